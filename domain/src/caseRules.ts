@@ -1,0 +1,40 @@
+import type { Case, Hearing } from './model'
+
+/** A finished case stays among those loaded first for this long after its last hearing. */
+export const RECENT_DAYS = 30
+
+const NEEDED_FIELDS = ['caseTypeId', 'stageId', 'clientId', 'opposingLawyerName'] as const
+
+export type Gap = (typeof NEEDED_FIELDS)[number] | 'nextHearing'
+
+export function isScheduled(hearing: Hearing): boolean {
+    return hearing.state === 'scheduled'
+}
+
+export function isRecorded(hearing: Hearing): boolean {
+    return hearing.state === 'done' || hearing.state === 'adjourned'
+}
+
+/** What makes a case incomplete. An overdue hearing still counts as its next one. */
+export function gapsOf(matter: Case, hearings: readonly Hearing[]): Gap[] {
+    const gaps: Gap[] = NEEDED_FIELDS.filter((field) => !matter[field])
+    if (matter.status === 'open' && !hearings.some(isScheduled)) gaps.push('nextHearing')
+    return gaps
+}
+
+/** The fields of a case that follow from its other fields and its hearings. */
+export function derivedFields(matter: Case, hearings: readonly Hearing[]): Pick<Case, 'incomplete' | 'activeUntil'> {
+    const running = matter.status === 'open' || hearings.some(isScheduled)
+    const lastDate = hearings.reduce((last, { date }) => (date > last ? date : last), '0001-01-01')
+    return { incomplete: gapsOf(matter, hearings).length > 0, activeUntil: running ? '9999-12-31' : lastDate }
+}
+
+/** Whether another hearing of the case has an outcome on a later day. */
+export function hasLaterOutcome(hearing: Hearing, hearings: readonly Hearing[]): boolean {
+    return hearings.some((other) => isRecorded(other) && other.date > hearing.date)
+}
+
+/** Whether colleagues see this case. */
+export function isShared(matter: Pick<Case, 'visibility' | 'deletedAt'>): boolean {
+    return matter.visibility === 'firm' && matter.deletedAt === null
+}

@@ -1,0 +1,13 @@
+export const LIMITS = {
+    label: 200,
+    title: 500,
+    notes: 20_000,
+    aliases: 50,
+    listItems: 5_000,
+    importBytes: 2 * 1024 * 1024,
+    requestBytes: 4 * 1024 * 1024,
+    /** Cases or hearings named by one operation. */
+    batch: 10_000,
+    page: 30,
+    feedPage: 1_000,
+} as const

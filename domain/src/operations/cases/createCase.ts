@@ -1,0 +1,53 @@
+import { DEFAULT_SETTINGS } from '../../model'
+import { unknownId } from '../../refusal'
+import { newHearing } from '../hearings/newHearing'
+import { alreadyMade, create, defineOperation } from '../operation'
+
+export const createCase = defineOperation({
+    name: 'createCase',
+    summary: 'Create a case, and with `nextHearing` its first hearing',
+    method: 'POST',
+    path: '/cases',
+    input: (s) =>
+        s.caseFields.partial().extend({
+            ...s.caseFields.pick({ caseNumber: true, title: true, courtId: true }).shape,
+            id: s.newId,
+            nextHearing: s.hearingFields
+                .pick({ time: true, purposeId: true })
+                .partial()
+                .extend({ id: s.newId, date: s.date })
+                .nullish(),
+            updatedAt: s.updatedAt,
+        }),
+    reads: (input) => ({
+        cases: [input.id],
+        hearings: [input.nextHearing?.id],
+        clients: [input.clientId],
+        listItems: [input.courtId, input.caseTypeId, input.stageId, input.nextHearing?.purposeId],
+        settings: true,
+    }),
+    apply(input, rows, actor) {
+        const { id, nextHearing } = input
+        if (alreadyMade(rows, 'cases', id, actor)) return []
+        if (nextHearing && rows.get('hearings', nextHearing.id)) throw unknownId('id')
+        const made = create('cases', id, {
+            caseNumber: input.caseNumber,
+            title: input.title,
+            courtId: input.courtId,
+            caseTypeId: input.caseTypeId ?? null,
+            stageId: input.stageId ?? null,
+            clientId: input.clientId ?? null,
+            clientSide: input.clientSide ?? null,
+            opposingParty: input.opposingParty ?? null,
+            opposingLawyerName: input.opposingLawyerName ?? null,
+            opposingLawyerPhone: input.opposingLawyerPhone ?? null,
+            filingDate: input.filingDate ?? null,
+            status: input.status ?? 'open',
+            visibility: input.visibility ?? (rows.get('settings', actor.userId) ?? DEFAULT_SETTINGS).defaultVisibility,
+            notes: input.notes ?? '',
+            deletedAt: null,
+        })
+        return nextHearing ? [made, newHearing(nextHearing.id, { ...nextHearing, caseId: id })] : [made]
+    },
+    reply: ({ id }, rows) => rows.get('cases', id),
+})

@@ -1,0 +1,19 @@
+import { LIMITS } from '../../limits'
+import { byListOrder } from '../../lists/survivor'
+import { checkListLink } from '../integrity'
+import { defineOperation, update } from '../operation'
+
+export const reorderList = defineOperation({
+    name: 'reorderList',
+    summary: 'Put a list in this order. Items that are not named follow, in the order that they had',
+    method: 'POST',
+    path: '/list-items/reorder',
+    input: (s) => s.z.object({ kind: s.listKind, ids: s.many(s.id, LIMITS.listItems), updatedAt: s.updatedAt }),
+    reads: ({ kind }) => ({ lists: [kind] }),
+    apply({ kind, ids }, rows) {
+        for (const id of ids) checkListLink(rows, kind, id, 'ids')
+        const all = [...rows.listOf(kind)].sort(byListOrder).map(({ id }) => id)
+        // Every item is stamped, so of two reorders at once the later wins whole.
+        return [...new Set([...ids, ...all])].map((id, order) => update('listItems', id, { order }))
+    },
+})

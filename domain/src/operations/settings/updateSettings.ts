@@ -1,0 +1,22 @@
+import { defineOperation, update } from '../operation'
+
+export const updateSettings = defineOperation({
+    name: 'updateSettings',
+    summary: 'Change the user’s settings',
+    method: 'PATCH',
+    path: '/settings',
+    input: (s) =>
+        s.z
+            .object({
+                reminderTime: s.time,
+                dayBefore: s.z.boolean(),
+                emailReminder: s.z.boolean(),
+                feeModule: s.z.boolean(),
+                defaultVisibility: s.caseFields.shape.visibility,
+            })
+            .partial()
+            .extend({ updatedAt: s.updatedAt }),
+    reads: () => ({ settings: true }),
+    apply: ({ updatedAt: _, ...fields }, _rows, actor) => [update('settings', actor.userId, fields)],
+    reply: (_input, rows, actor) => rows.get('settings', actor.userId),
+})
