@@ -1,0 +1,162 @@
+import type { Change, FeedPage } from '@advocate-diary/domain/wire'
+import { type Host, readJson, type TextStore } from './host'
+import type { LocalCopy } from './localCopy'
+import { Segments } from './segments'
+import { splitTiers } from './tiers'
+
+/** How far into the feed a set of rows reaches. */
+export type Place = Pick<FeedPage, 'nextCursor' | 'phase' | 'position' | 'epoch'>
+
+/** Written after the segments that it names, so a crash leaves either the old copy or the new one. */
+interface Manifest {
+    format: 1
+    /** Changes when rows leave the copy, which tells other tabs to read it whole. */
+    generation: string
+    place: Place
+    current: string[]
+    history: string[]
+    /** Segments added to `current` since it was last packed. */
+    appended: number
+    /** The store was full, so history is not kept and the next start loads afresh. */
+    lean: boolean
+}
+
+const MANIFEST = 'manifest'
+const PACK_AFTER = 60
+
+/** Keeps the backend's rows on the device, as a log of segments. Callers run one method at a time. */
+export class Cache {
+    /** Where the rows in memory reach. Undefined means that the diary must be loaded afresh. */
+    place: Place | undefined
+    /** Whether the store lags behind memory, because it refused a write. */
+    behind = false
+    private manifest: Manifest | undefined
+    private readonly seen = new Set<string>()
+    private readonly store: TextStore
+    private readonly segments: Segments
+    private readonly copy: LocalCopy
+    private readonly host: Host
+
+    constructor(store: TextStore, copy: LocalCopy, host: Host) {
+        this.store = store
+        this.segments = new Segments(store, host.newId)
+        this.copy = copy
+        this.host = host
+    }
+
+    get storedPlace(): Place | undefined {
+        return this.manifest?.place
+    }
+
+    get isLean(): boolean {
+        return this.manifest?.lean ?? false
+    }
+
+    /** Reads the current rows that memory lacks: all at a start, and later what another tab stored. */
+    async readCurrent(): Promise<void> {
+        const stored = await readJson<Manifest>(this.store, MANIFEST)
+        if (!stored?.place || !Array.isArray(stored.current) || !Array.isArray(stored.history)) return
+        if (JSON.stringify(stored) === JSON.stringify(this.manifest)) return
+        const afresh = stored.generation !== this.manifest?.generation
+        if (afresh) this.seen.clear()
+        if (afresh || this.place) this.place = stored.lean && afresh ? undefined : stored.place
+        this.manifest = stored
+        const batches = await Promise.all(stored.current.map((key) => this.readOnce(key)))
+        this.copy.receive(batches.flat(), afresh)
+    }
+
+    unreadHistory(): string[] {
+        return this.manifest?.history.filter((key) => !this.seen.has(key)) ?? []
+    }
+
+    async readHistory(key: string): Promise<void> {
+        this.copy.receive(await this.readOnce(key))
+    }
+
+    /** Replaces the whole copy with a first sync's current rows. */
+    async replace(changes: readonly Change[], place: Place): Promise<void> {
+        this.copy.receive(changes, true)
+        this.place = place
+        await this.guarded(async () => this.commit(this.fresh(place, await this.segments.write(changes)), true))
+    }
+
+    async append(changes: readonly Change[], place: Place, tier: 'current' | 'history'): Promise<void> {
+        const moved = place.nextCursor !== this.place?.nextCursor
+        this.copy.receive(changes)
+        this.place = place
+        const { manifest } = this
+        if (this.behind || !manifest) return this.keepLean()
+        if (!moved && changes.length === 0) return
+        await this.guarded(async () => {
+            const next = { ...(await this.scrubbed(manifest, changes)), place }
+            const kept = changes.filter((change) => 'row' in change && this.copy.tables.get(change.entity, change.row.id))
+            const added = tier === 'history' && next.lean ? [] : await this.segments.write(kept)
+            next[tier] = [...next[tier], ...added]
+            if (tier === 'current') next.appended += added.length
+            const pack = next.appended > PACK_AFTER
+            await this.commit(pack ? await this.packed(next) : next, pack || next.generation !== manifest.generation)
+        })
+    }
+
+    private async readOnce(key: string): Promise<Change[]> {
+        if (this.seen.has(key)) return []
+        this.seen.add(key)
+        return this.segments.read(key).catch(() => {
+            this.place = undefined
+            return []
+        })
+    }
+
+    private fresh(place: Place, current: string[], lean = false): Manifest {
+        return { format: 1, generation: this.host.newId(), place, current, history: [], appended: 0, lean }
+    }
+
+    /** A removed row must leave the disk as well as the screen. */
+    private async scrubbed(manifest: Manifest, changes: readonly Change[]): Promise<Manifest> {
+        const ids = new Set(changes.flatMap((change) => ('row' in change ? [] : change.id)))
+        if (ids.size === 0) return manifest
+        const current = await this.segments.without(manifest.current, ids)
+        const history = await this.segments.without(manifest.history, ids)
+        return { ...manifest, generation: this.host.newId(), current, history }
+    }
+
+    /** Folds the appended segments into few, and moves rows that are no longer current to history. */
+    private async packed(manifest: Manifest): Promise<Manifest> {
+        const logged = (await Promise.all(manifest.current.map((key) => this.segments.read(key)))).flat()
+        const ids = new Set(logged.map(({ row }) => row.id))
+        const { current, history } = splitTiers(this.copy.backendRows(), this.host.now())
+        const aged = manifest.lean ? [] : await this.segments.write(history.filter(({ row }) => ids.has(row.id)))
+        return {
+            ...manifest,
+            current: await this.segments.write(current),
+            history: [...manifest.history, ...aged],
+            appended: 0,
+        }
+    }
+
+    private async commit(manifest: Manifest, sweep: boolean): Promise<void> {
+        await this.store.set(MANIFEST, JSON.stringify(manifest))
+        const keys = [...manifest.current, ...manifest.history]
+        this.manifest = manifest
+        this.behind = false
+        for (const key of keys) this.seen.add(key)
+        if (sweep) await this.segments.keepOnly(keys)
+    }
+
+    private guarded(write: () => Promise<void>): Promise<void> {
+        return write().catch(() => this.keepLean())
+    }
+
+    /** Gives up the stored history, to keep room for today's rows and for the edit queue. */
+    private async keepLean(): Promise<void> {
+        const { manifest, place } = this
+        try {
+            await this.segments.keepOnly(manifest?.current ?? [])
+            const { current } = splitTiers(this.copy.backendRows(), this.host.now())
+            if (place) await this.commit(this.fresh(place, await this.segments.write(current), true), true)
+        } catch {
+            this.behind = true
+            await this.segments.keepOnly(this.manifest?.current ?? []).catch(() => undefined)
+        }
+    }
+}

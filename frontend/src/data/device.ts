@@ -1,0 +1,49 @@
+import { getRandomValues } from 'expo-crypto'
+import { addNetworkStateListener } from 'expo-network'
+import { AppState } from 'react-native'
+import { v4 } from 'uuid'
+import { apiUrl } from '../platform/apiUrl'
+import { tabs } from '../platform/tabs'
+import { textStore } from '../platform/textStore'
+import { tokenStore } from '../platform/tokenStore'
+import { Session } from './session'
+
+const SYNC_EVERY_MS = 15_000
+
+/** This device's one session. */
+export const session = new Session({
+    apiUrl,
+    store: textStore,
+    tokens: tokenStore,
+    tabs,
+    now: () => Date.now(),
+    newId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
+})
+
+/** Opens the stored diary and keeps it in step with the backend and other tabs. Returns a function that stops. */
+export function runSession(): () => void {
+    const sync = (): void => void session.state.get().diary?.sync()
+    const wake = (): void => {
+        sync()
+        if (session.state.get().account) session.refreshAccount().catch(() => undefined)
+    }
+    let { diary } = session.state.get()
+    const stopWatching = session.state.subscribe(() => {
+        if (diary === session.state.get().diary) return
+        diary = session.state.get().diary
+        // Today draws before the history is read.
+        setTimeout(wake, 0)
+    })
+    const stopListening = tabs.listen(() => void session.resume().then(() => session.state.get().diary?.catchUp()))
+    const timer = setInterval(() => AppState.currentState !== 'background' && sync(), SYNC_EVERY_MS)
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && wake())
+    const network = addNetworkStateListener(({ isConnected }) => isConnected && sync())
+    void session.resume()
+    return () => {
+        stopWatching()
+        stopListening()
+        clearInterval(timer)
+        foreground.remove()
+        network.remove()
+    }
+}

@@ -1,0 +1,167 @@
+import { DEFAULT_SETTINGS, type Fields, type Firm, type Member } from '@advocate-diary/domain/model'
+import type { Operation, Stamped } from '@advocate-diary/domain/operations/operation'
+import type { SettledRow } from '@advocate-diary/domain/operations/settle'
+import { undo, undoStepsOf } from '@advocate-diary/domain/operations/undo'
+import { planExpired, Refusal, removedFromFirm } from '@advocate-diary/domain/refusal'
+import { entitlementOf } from '@advocate-diary/domain/subscription'
+import type { Entitlement } from '@advocate-diary/domain/wire'
+import type { Api } from './api'
+import { type Edit, operationOf, overlaps } from './editQueue'
+import type { Host } from './host'
+import { type DiaryState, Replica } from './replica'
+import { SyncLoop } from './syncLoop'
+import type { DiaryRows } from './tables'
+import type { Watched } from './watched'
+
+export interface Saved {
+    /** Puts back what the edit changed in cases, hearings and lists. */
+    undo(): Promise<void>
+}
+
+export interface Membership {
+    userId: string
+    firm: Firm
+    member: Member
+}
+
+/** The input rules, which bring zod and so load after the first screen. */
+export function loadShapes(): Promise<typeof import('@advocate-diary/domain/operations/shapes')> {
+    return import('@advocate-diary/domain/operations/shapes')
+}
+
+function subjectsOf(rows: readonly SettledRow[], input: Edit['input']): string[] {
+    const ids = rows.map(({ row }) => ('caseId' in row ? row.caseId : row.id))
+    return [...new Set(typeof input.id === 'string' ? [...ids, input.id] : ids)]
+}
+
+function storeRefused(): never {
+    throw new Refusal(507, 'not_stored', 'This device could not store the change. Free some space and save again.')
+}
+
+/** One user's diary in one firm: what screens read, and the only way in which they write. */
+export class Diary {
+    readonly userId: string
+    readonly rows: DiaryRows
+    readonly state: Pick<Watched<DiaryState>, 'get' | 'subscribe'>
+    /** For the few actions that need a connection, such as messages and invitations. */
+    readonly api: Api
+    private readonly membership: Membership
+    private readonly replica: Replica
+    private readonly loop: SyncLoop
+
+    constructor(host: Host, api: Api, membership: Membership, refreshAccount: () => Promise<void>) {
+        this.userId = membership.userId
+        this.api = api
+        this.membership = membership
+        this.replica = new Replica(host, { userId: membership.userId, firmId: membership.firm.id })
+        this.loop = new SyncLoop(this.replica, api, refreshAccount)
+        this.rows = this.replica.copy.tables
+        this.state = this.replica.state
+    }
+
+    get firm(): Firm {
+        return this.rows.get('firms', this.membership.firm.id) ?? this.membership.firm
+    }
+
+    get member(): Member {
+        return this.rows.get('members', this.membership.member.id) ?? this.membership.member
+    }
+
+    get settings(): Fields<'settings'> {
+        return this.rows.get('settings', this.userId) ?? DEFAULT_SETTINGS
+    }
+
+    get entitlement(): Entitlement {
+        return entitlementOf(this.firm, this.replica.clock.now())
+    }
+
+    /** Why nothing can be edited, if so. */
+    get readOnly(): 'removed' | 'expired' | null {
+        if (this.member.status === 'removed') return 'removed'
+        return this.entitlement.state === 'expired' ? 'expired' : null
+    }
+
+    newId(): string {
+        return this.replica.host.newId()
+    }
+
+    /** Reads what the store holds of the current tier. `sync` goes on to the history and the backend. */
+    load(): Promise<void> {
+        return this.replica.readCurrent()
+    }
+
+    /** Takes in what another tab has stored. */
+    async catchUp(): Promise<void> {
+        await this.replica.readCurrent()
+        await this.replica.readHistory()
+    }
+
+    /** Never rejects: see `state` for how it went. */
+    sync(): Promise<void> {
+        return this.loop.run()
+    }
+
+    close(): void {
+        this.replica.open = false
+    }
+
+    /** Checks an edit, stores it and shows it. Rejects with a `Refusal`, whose `fields` a form can show. */
+    async perform<Input extends Stamped, Typed>(operation: Operation<Input, Typed>, typed: Typed): Promise<Saved> {
+        const { queue, copy, clock, host } = this.replica
+        const check = await this.checker(operation)
+        const { edit, rows } = await this.editQueue(async () => {
+            const input = check(typed, clock.stamp(queue.edits))
+            const { readOnly } = this
+            if (readOnly === 'removed') throw removedFromFirm()
+            if (readOnly && !operation.whenExpired?.(input as unknown as Input)) throw planExpired()
+            const settled = copy.preview({ name: operation.name, input })
+            const order = Math.max(clock.now(), (queue.edits.at(-1)?.order ?? 0) + 1)
+            const made = { id: host.newId(), order, name: operation.name, input, subjects: subjectsOf(settled, input) }
+            await queue.put(made).catch(storeRefused)
+            return { edit: made, rows: settled }
+        })
+        return {
+            undo: async () => {
+                await this.perform(undo, { steps: undoStepsOf(rows), actionAt: edit.input.updatedAt })
+            },
+        }
+    }
+
+    /** Sends a refused edit again as if it were made now, with `changes` laid over what was typed. */
+    async retry(editId: string, changes: Record<string, unknown> = {}): Promise<void> {
+        const { queue, clock } = this.replica
+        const refused = queue.edits.find(({ id }) => id === editId)
+        if (!refused) return
+        const check = await this.checker(operationOf(refused))
+        await this.editQueue(async () => {
+            const { refusal: _, ...edit } = refused
+            const input = check({ ...edit.input, ...changes }, clock.stamp(queue.edits))
+            // The edits held behind it take new stamps too, or they would lose to it.
+            const subjects = new Set(edit.subjects)
+            const held = queue.edits.filter((one) => one.order > edit.order && !one.acknowledged && overlaps(one, subjects))
+            await queue.put({ ...edit, input }).catch(storeRefused)
+            for (const one of held) {
+                await queue.put({ ...one, input: { ...one.input, updatedAt: clock.stamp(queue.edits) } }).catch(storeRefused)
+            }
+        })
+    }
+
+    /** Drops a refused edit. Those held behind it are then sent. */
+    async discard(editId: string): Promise<void> {
+        await this.editQueue(() => this.replica.queue.remove([editId]).catch(storeRefused))
+    }
+
+    private async checker(operation: Operation): Promise<(typed: unknown, updatedAt: string) => Edit['input']> {
+        const { shapes, parseOrRefuse } = await loadShapes()
+        return (typed, updatedAt) =>
+            parseOrRefuse(operation.input(shapes), { ...(typed as object), updatedAt }) as Edit['input']
+    }
+
+    private async editQueue<T>(work: () => Promise<T>): Promise<T> {
+        const result = await this.replica.holding('queue', work)
+        this.replica.host.tabs.tell()
+        // The screen draws the edit first.
+        setTimeout(() => void this.sync(), 0)
+        return result
+    }
+}

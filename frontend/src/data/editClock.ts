@@ -1,0 +1,46 @@
+import type { Edit } from './editQueue'
+import { readJson, type TextStore } from './host'
+
+interface Reading {
+    serverTime: number
+    deviceTime: number
+}
+
+const KEY = 'clock'
+
+/** The backend's time as this device last heard it, which keeps a wrong clock from winning or losing edits. */
+export class EditClock {
+    private reading: Reading | undefined
+    private readonly store: TextStore
+    private readonly deviceTime: () => number
+
+    constructor(store: TextStore, deviceTime: () => number) {
+        this.store = store
+        this.deviceTime = deviceTime
+    }
+
+    /** When the last sync ended, by the device's own clock. */
+    get heardAt(): number | undefined {
+        return this.reading?.deviceTime
+    }
+
+    async load(): Promise<void> {
+        this.reading = (await readJson<Reading>(this.store, KEY)) ?? this.reading
+    }
+
+    async hear(serverTime: string): Promise<void> {
+        this.reading = { serverTime: Date.parse(serverTime), deviceTime: this.deviceTime() }
+        await this.store.set(KEY, JSON.stringify(this.reading)).catch(() => undefined)
+    }
+
+    now(): number {
+        return this.deviceTime() + (this.reading ? this.reading.serverTime - this.reading.deviceTime : 0)
+    }
+
+    /** Later than every stamp that this device has seen or made: the backend's are never past its own time. */
+    stamp(queued: readonly Edit[]): string {
+        const seen = this.reading?.serverTime ?? 0
+        const newest = queued.reduce((latest, { input }) => Math.max(latest, Date.parse(input.updatedAt)), seen)
+        return new Date(Math.max(this.now(), newest + 1)).toISOString()
+    }
+}

@@ -1,0 +1,113 @@
+import type { Operation, Stamped } from '@advocate-diary/domain/operations/operation'
+import { OPERATIONS } from '@advocate-diary/domain/operations/table'
+import type { Refusal } from '@advocate-diary/domain/refusal'
+import { readJson, type TextStore } from './host'
+
+/** One operation that the user has saved. */
+export interface Edit {
+    /** Also its idempotency key. */
+    id: string
+    order: number
+    name: string
+    input: Stamped & Record<string, unknown>
+    /** The cases that it touches, or for other rows their own ids. A refused edit holds back later ones on these. */
+    subjects: string[]
+    acknowledged?: { position: number; epoch: string }
+    refusal?: Pick<Refusal, 'status' | 'code' | 'message' | 'fields'>
+}
+
+const WAITING = 'queue/'
+const SENT = 'sent/'
+const KEEP_SENT_MS = 35 * 86_400_000
+const BY_NAME = new Map(OPERATIONS.map((operation) => [operation.name, operation]))
+
+export function operationOf({ name }: Pick<Edit, 'name'>): Operation {
+    const operation = BY_NAME.get(name)
+    if (!operation) throw new Error(`No operation is named ${name}.`)
+    return operation
+}
+
+export function overlaps(edit: Edit, subjects: ReadonlySet<string>): boolean {
+    return edit.subjects.some((subject) => subjects.has(subject))
+}
+
+/** The edits that wait behind a refused one, and the refused ones themselves. */
+export function stuckEdits(edits: readonly Edit[]): Edit[] {
+    const blocked = new Set<string>()
+    return edits.filter((edit) => {
+        if (edit.acknowledged || !(edit.refusal || overlaps(edit, blocked))) return false
+        for (const subject of edit.subjects) blocked.add(subject)
+        return true
+    })
+}
+
+/** The stored edits. Each has a key of its own, so two tabs never overwrite each other's. */
+export class EditQueue {
+    edits: readonly Edit[] = []
+    private readonly store: TextStore
+
+    constructor(store: TextStore) {
+        this.store = store
+    }
+
+    async load(): Promise<void> {
+        const stored = await this.read(await this.store.keys(WAITING))
+        if (JSON.stringify(stored) !== JSON.stringify(this.edits)) this.edits = stored
+    }
+
+    /** Rejects, and changes nothing, if the store refuses. */
+    async put(edit: Edit): Promise<void> {
+        await this.store.set(WAITING + edit.id, JSON.stringify(edit))
+        this.keep(edit)
+    }
+
+    /** Notes the backend's answer. If the store refuses, a restart only sends the edit once more. */
+    async answer(edit: Edit): Promise<void> {
+        await this.put(edit).catch(() => this.keep(edit))
+    }
+
+    async remove(ids: readonly string[]): Promise<void> {
+        await this.store.remove(ids.map((id) => WAITING + id))
+        this.edits = this.edits.filter(({ id }) => !ids.includes(id))
+    }
+
+    /** Lets go of the edits that the stored cursor has passed, keeping a copy in case a backup is restored. */
+    async retire(position: number, epoch: string, now: number): Promise<void> {
+        const unfinished = new Set<string>()
+        const done = this.edits.filter((edit) => {
+            const passed = edit.acknowledged?.epoch === epoch && edit.acknowledged.position <= position
+            // An edit that overtook an earlier one stays, so that the earlier one does not show over it.
+            if (passed && !overlaps(edit, unfinished)) return true
+            for (const subject of edit.subjects) unfinished.add(subject)
+            return false
+        })
+        if (done.length === 0) return
+        for (const edit of done) {
+            await this.store.set(`${SENT}${now}/${epoch}/${edit.id}`, JSON.stringify(edit)).catch(() => undefined)
+        }
+        await this.remove(done.map(({ id }) => id))
+        const keys = await this.store.keys(SENT)
+        await this.store.remove(keys.filter((key) => Number(key.split('/')[1]) < now - KEEP_SENT_MS))
+    }
+
+    /** After a backup was restored, queues again whatever an earlier epoch acknowledged. */
+    async requeueEarlierEpochs(epoch: string): Promise<void> {
+        const keys = (await this.store.keys(SENT)).filter((key) => !key.includes(`/${epoch}/`))
+        const earlier = this.edits.filter(({ acknowledged }) => acknowledged && acknowledged.epoch !== epoch)
+        for (const { acknowledged: _, ...edit } of [...(await this.read(keys)), ...earlier]) await this.put(edit)
+        await this.store.remove(keys)
+    }
+
+    private keep(edit: Edit): void {
+        this.edits = inOrder([...this.edits.filter(({ id }) => id !== edit.id), edit])
+    }
+
+    private async read(keys: string[]): Promise<Edit[]> {
+        const edits = await Promise.all(keys.map((key) => readJson<Edit>(this.store, key)))
+        return inOrder(edits.filter((edit) => edit !== undefined))
+    }
+}
+
+function inOrder(edits: Edit[]): Edit[] {
+    return edits.sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1))
+}

@@ -1,0 +1,94 @@
+import type { AnyRow, Entity } from '@advocate-diary/domain/model'
+import type { Actor } from '@advocate-diary/domain/operations/operation'
+import { type SettledRow, settle } from '@advocate-diary/domain/operations/settle'
+import { Refusal } from '@advocate-diary/domain/refusal'
+import type { Change, RowChange } from '@advocate-diary/domain/wire'
+import { type Edit, operationOf } from './editQueue'
+import { CASE_PARTS, ENTITIES, Tables } from './tables'
+
+interface Covered {
+    entity: Entity
+    id: string
+    /** The backend's row under the device's own; undefined where the backend has none yet. */
+    row: AnyRow | undefined
+}
+
+/** The backend's rows with the device's queued edits applied on top. */
+export class LocalCopy {
+    readonly tables = new Tables()
+    private readonly covered = new Map<string, Covered>()
+    private readonly owner: Omit<Actor, 'now'>
+    private edits: readonly Edit[] = []
+
+    constructor(owner: Omit<Actor, 'now'>) {
+        this.owner = owner
+    }
+
+    /** What an edit would write. Throws a `Refusal` if it cannot be done. */
+    preview(edit: Pick<Edit, 'name' | 'input'>): SettledRow[] {
+        const actor = { ...this.owner, now: edit.input.updatedAt }
+        return settle(operationOf(edit), edit.input, this.tables, actor).rows.filter(({ changed }) => changed)
+    }
+
+    /** Takes in the backend's changes, under the edits. `afresh` drops every earlier row first. */
+    receive(changes: readonly Change[], afresh = false): void {
+        if (changes.length === 0 && !afresh) return
+        this.uncover()
+        if (afresh) this.tables.clear()
+        for (const change of changes) {
+            if (!('row' in change)) this.drop(change.entity, change.id)
+            else if (change.row.seq >= (this.tables.get(change.entity, change.row.id)?.seq ?? 0)) {
+                this.tables.put(change.entity, change.row.id, change.row)
+            }
+        }
+        this.cover(this.edits)
+    }
+
+    /** Shows these edits. Where they only add to those shown, the earlier ones are not applied again. */
+    show(edits: readonly Edit[]): void {
+        if (edits === this.edits) return
+        const extended = this.edits.every(({ id, input }, at) => id === edits[at]?.id && input.updatedAt === edits[at].input.updatedAt)
+        if (!extended) this.uncover()
+        this.cover(extended ? edits.slice(this.edits.length) : edits)
+        this.edits = edits
+    }
+
+    /** The backend's rows alone, as the cache stores them. */
+    backendRows(): RowChange[] {
+        return ENTITIES.flatMap((entity) =>
+            this.tables.all(entity).flatMap((shown) => {
+                const covered = this.covered.size > 0 ? this.covered.get(`${entity}/${shown.id}`) : undefined
+                const row = covered ? covered.row : shown
+                return row ? ({ entity, row } as RowChange) : []
+            }),
+        )
+    }
+
+    private cover(edits: readonly Edit[]): void {
+        for (const edit of edits) {
+            try {
+                for (const { entity, before, row } of this.preview(edit)) {
+                    const key = `${entity}/${row.id}`
+                    if (!this.covered.has(key)) this.covered.set(key, { entity, id: row.id, row: before })
+                    this.tables.put(entity, row.id, row)
+                }
+            } catch (error) {
+                // The backend has the last word on an edit that no longer fits. Until then it waits unseen.
+                if (!(error instanceof Refusal)) throw error
+            }
+        }
+    }
+
+    private uncover(): void {
+        for (const { entity, id, row } of this.covered.values()) this.tables.put(entity, id, row)
+        this.covered.clear()
+    }
+
+    private drop(entity: Entity, id: string): void {
+        this.tables.put(entity, id, undefined)
+        if (entity !== 'cases') return
+        for (const part of CASE_PARTS) {
+            for (const row of [...this.tables.partsOf(part, id)]) this.tables.put(part, row.id, undefined)
+        }
+    }
+}

@@ -1,0 +1,137 @@
+import type { AnyRow, Case, Entity, Hearing, ListItem, ListKind, Rows } from '@advocate-diary/domain/model'
+import type { Reader } from '@advocate-diary/domain/operations/operation'
+
+const NONE: readonly never[] = []
+
+/** The rows of one entity, grouped by one field. */
+class Grouping {
+    readonly groups = new Map<string, AnyRow[]>()
+    private readonly field: string
+
+    constructor(field: string) {
+        this.field = field
+    }
+
+    swap(old: AnyRow | undefined, row: AnyRow | undefined): void {
+        if (old) {
+            const group = this.groupOf(old)
+            group.splice(group.indexOf(old), 1)
+        }
+        if (row) this.groupOf(row).push(row)
+    }
+
+    private groupOf(row: AnyRow): AnyRow[] {
+        const key = row[this.field as keyof AnyRow] as string
+        let group = this.groups.get(key)
+        if (!group) {
+            group = []
+            this.groups.set(key, group)
+        }
+        return group
+    }
+}
+
+const GROUPED = {
+    firms: [],
+    members: [],
+    settings: [],
+    listItems: ['kind'],
+    clients: [],
+    cases: [],
+    hearings: ['caseId', 'date', 'state'],
+    feeAgreements: ['caseId'],
+    feePayments: ['caseId'],
+    messages: ['caseId'],
+} as const satisfies Record<Entity, readonly string[]>
+
+export const ENTITIES = Object.keys(GROUPED) as Entity[]
+export const CASE_PARTS = ['hearings', 'feeAgreements', 'feePayments', 'messages'] as const
+
+interface Table {
+    rows: Map<string, AnyRow>
+    groupings: Map<string, Grouping>
+    version: number
+}
+
+/** Rows in memory, with their indexes. A row is never changed in place; the arrays returned are, so copy to sort. */
+export class Tables implements Reader {
+    private readonly tables = {} as Record<Entity, Table>
+
+    constructor() {
+        for (const entity of ENTITIES) this.empty(entity, 0)
+    }
+
+    get<E extends Entity>(entity: E, id: string): Rows[E] | undefined {
+        return this.tables[entity].rows.get(id) as Rows[E] | undefined
+    }
+
+    /** Every row, deleted ones included. */
+    all<E extends Entity>(entity: E): Rows[E][] {
+        return [...this.tables[entity].rows.values()] as Rows[E][]
+    }
+
+    partsOf<E extends (typeof CASE_PARTS)[number]>(entity: E, caseId: string): readonly Rows[E][] {
+        return this.group(entity, 'caseId', caseId)
+    }
+
+    hearingsOf(caseId: string): readonly Hearing[] {
+        return this.partsOf('hearings', caseId)
+    }
+
+    /** Cancelled hearings and those of deleted cases included. */
+    hearingsOn(date: string): readonly Hearing[] {
+        return this.group('hearings', 'date', date)
+    }
+
+    /** Those of deleted cases included. */
+    scheduledHearings(): readonly Hearing[] {
+        return this.group('hearings', 'state', 'scheduled')
+    }
+
+    listOf(kind: ListKind): readonly ListItem[] {
+        return this.group('listItems', 'kind', kind)
+    }
+
+    casesOfClient(clientId: string): Case[] {
+        return this.all('cases').filter((matter) => matter.clientId === clientId)
+    }
+
+    /** A number that grows whenever a row of these entities changes. */
+    version(entities: readonly Entity[] = ENTITIES): number {
+        return entities.reduce((sum, entity) => sum + this.tables[entity].version, 0)
+    }
+
+    /** Stores a row, or with undefined drops it. */
+    put(entity: Entity, id: string, row: AnyRow | undefined): void {
+        const table = this.tables[entity]
+        const old = table.rows.get(id)
+        if (row) table.rows.set(id, row)
+        else table.rows.delete(id)
+        for (const [field, grouping] of table.groupings) {
+            // Only scheduled hearings are looked up by state: the other groups would be as large as the history.
+            if (field === 'state') grouping.swap(ifScheduled(old), ifScheduled(row))
+            else grouping.swap(old, row)
+        }
+        table.version++
+    }
+
+    clear(): void {
+        for (const entity of ENTITIES) this.empty(entity, this.tables[entity].version + 1)
+    }
+
+    private empty(entity: Entity, version: number): void {
+        const groupings = new Map(GROUPED[entity].map((field) => [field, new Grouping(field)]))
+        this.tables[entity] = { rows: new Map(), groupings, version }
+    }
+
+    private group<E extends Entity>(entity: E, field: string, key: string): readonly Rows[E][] {
+        return (this.tables[entity].groupings.get(field)?.groups.get(key) ?? NONE) as readonly Rows[E][]
+    }
+}
+
+function ifScheduled(row: AnyRow | undefined): AnyRow | undefined {
+    return (row as Hearing | undefined)?.state === 'scheduled' ? row : undefined
+}
+
+/** What screens may do with the local copy. */
+export type DiaryRows = Omit<Tables, 'put' | 'clear'>

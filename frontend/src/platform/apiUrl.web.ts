@@ -1,0 +1,2 @@
+/** The web app is served by its backend. */
+export const apiUrl: string = window.location.origin

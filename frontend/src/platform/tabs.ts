@@ -1,0 +1,3 @@
+import { loneTab, type Tabs } from '../data/host'
+
+export const tabs: Tabs = loneTab()
