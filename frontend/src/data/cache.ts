@@ -89,7 +89,9 @@ export class Cache {
         if (!moved && changes.length === 0) return
         await this.guarded(async () => {
             const next = { ...(await this.scrubbed(manifest, changes)), place }
-            const kept = changes.filter((change) => 'row' in change && this.copy.tables.get(change.entity, change.row.id))
+            const kept = changes.filter(
+                (change) => 'row' in change && this.copy.tables.get(change.entity, change.row.id),
+            )
             const added = tier === 'history' && next.lean ? [] : await this.segments.write(kept)
             next[tier] = [...next[tier], ...added]
             if (tier === 'current') next.appended += added.length

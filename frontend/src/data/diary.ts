@@ -138,10 +138,14 @@ export class Diary {
             const input = check({ ...edit.input, ...changes }, clock.stamp(queue.edits))
             // The edits held behind it take new stamps too, or they would lose to it.
             const subjects = new Set(edit.subjects)
-            const held = queue.edits.filter((one) => one.order > edit.order && !one.acknowledged && overlaps(one, subjects))
+            const held = queue.edits.filter(
+                (one) => one.order > edit.order && !one.acknowledged && overlaps(one, subjects),
+            )
             await queue.put({ ...edit, input }).catch(storeRefused)
             for (const one of held) {
-                await queue.put({ ...one, input: { ...one.input, updatedAt: clock.stamp(queue.edits) } }).catch(storeRefused)
+                await queue
+                    .put({ ...one, input: { ...one.input, updatedAt: clock.stamp(queue.edits) } })
+                    .catch(storeRefused)
             }
         })
     }

@@ -47,7 +47,9 @@ export class LocalCopy {
     /** Shows these edits. Where they only add to those shown, the earlier ones are not applied again. */
     show(edits: readonly Edit[]): void {
         if (edits === this.edits) return
-        const extended = this.edits.every(({ id, input }, at) => id === edits[at]?.id && input.updatedAt === edits[at].input.updatedAt)
+        const extended = this.edits.every(
+            ({ id, input }, at) => id === edits[at]?.id && input.updatedAt === edits[at].input.updatedAt,
+        )
         if (!extended) this.uncover()
         this.cover(extended ? edits.slice(this.edits.length) : edits)
         this.edits = edits

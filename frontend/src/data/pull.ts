@@ -13,7 +13,11 @@ function placeOf({ nextCursor, phase, position, epoch }: FeedPage): Place {
 }
 
 /** The feed's pages from a cursor on. The next one is on its way while the caller stores this one. */
-async function* pagesFrom(api: Api, cursor: string | undefined, until: (page: FeedPage) => boolean): AsyncGenerator<FeedPage> {
+async function* pagesFrom(
+    api: Api,
+    cursor: string | undefined,
+    until: (page: FeedPage) => boolean,
+): AsyncGenerator<FeedPage> {
     const ask = (from: string | undefined): Promise<FeedPage> =>
         api.call<FeedPage>('GET', '/sync', { params: { cursor: from, limit: LIMITS.feedPage } })
     for (let coming: Promise<FeedPage> | undefined = ask(cursor); coming; ) {

@@ -38,7 +38,10 @@ export class Session {
     /** Opens what the store holds, without the network: at a start, and when another tab has written. */
     async resume(): Promise<void> {
         await this.exclusively(async () => {
-            const [token, account] = await Promise.all([this.host.tokens.read(), readJson<Account>(this.host.store, ACCOUNT)])
+            const [token, account] = await Promise.all([
+                this.host.tokens.read(),
+                readJson<Account>(this.host.store, ACCOUNT),
+            ])
             // A token can outlive a reinstall, so it counts only together with its account.
             await this.enter(account ? token : null, token ? (account ?? null) : null)
         })

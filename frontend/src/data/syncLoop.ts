@@ -62,7 +62,9 @@ export class SyncLoop {
         await pull(replica, api, place, send)
         const stored = replica.cache.storedPlace
         if (stored) {
-            await replica.holding('queue', () => replica.queue.retire(stored.position, stored.epoch, replica.clock.now()))
+            await replica.holding('queue', () =>
+                replica.queue.retire(stored.position, stored.epoch, replica.clock.now()),
+            )
         }
         const after = replica.state.get()
         if (after.version !== before.version || after.edits !== before.edits) replica.host.tabs.tell()
