@@ -38,5 +38,5 @@ export function useRows<Args extends [unknown?, unknown?, unknown?, unknown?], T
     // The rows change in place, so their version is what makes the source new.
     const source = useMemo(() => ({ diary, version }), [diary, version])
     const [a, b, c, d] = args
-    return useMemo(() => select(source.diary, ...([a, b, c, d] as Args)), [source, select, a, b, c, d])
+    return useMemo(() => select(source.diary, ...([a, b, c, d] as unknown as Args)), [source, select, a, b, c, d])
 }

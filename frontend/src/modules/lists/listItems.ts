@@ -1,0 +1,26 @@
+import { byListOrder, survivorOf } from '@advocate-diary/domain/lists/survivor'
+import type { ListItem, ListKind } from '@advocate-diary/domain/model'
+import type { DiaryRows } from '@/src/data/tables'
+
+/** The item that a stored id stands for, once merges are followed. */
+export function itemOf(rows: DiaryRows, id: string | null | undefined): ListItem | undefined {
+    return id ? survivorOf(id, (each) => rows.get('listItems', each)) : undefined
+}
+
+export function labelOf(rows: DiaryRows, id: string | null | undefined): string {
+    return itemOf(rows, id)?.label ?? ''
+}
+
+/** For narrow rows: the code, where the item has one. */
+export function shortLabelOf(rows: DiaryRows, id: string | null | undefined): string {
+    const item = itemOf(rows, id)
+    return item?.code ?? item?.label ?? ''
+}
+
+/** A list's unmerged items in order, archived ones included. */
+export function itemsOf(rows: DiaryRows, kind: ListKind): ListItem[] {
+    return rows
+        .listOf(kind)
+        .filter((item) => !item.mergedIntoId)
+        .sort(byListOrder)
+}
