@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits'
-import { byListOrder } from '../../lists/survivor'
+import { byListOrder, survivorOf } from '../../lists/survivor'
 import { checkListLink } from '../integrity'
 import { defineOperation, update } from '../operation'
 
@@ -12,8 +12,14 @@ export const reorderList = defineOperation({
     reads: ({ kind }) => ({ lists: [kind] }),
     apply({ kind, ids }, rows) {
         for (const id of ids) checkListLink(rows, kind, id, 'ids')
+        // An item merged in the meantime gives its place to its survivor, unless that has a place of its own.
+        const named = new Set(ids)
+        const placed = ids.flatMap((id) => {
+            const survivor = survivorOf(id, (each) => rows.get('listItems', each))
+            return survivor && !named.has(survivor.id) ? [survivor.id, id] : id
+        })
         const all = [...rows.listOf(kind)].sort(byListOrder).map(({ id }) => id)
         // Every item is stamped, so of two reorders at once the later wins whole.
-        return [...new Set([...ids, ...all])].map((id, order) => update('listItems', id, { order }))
+        return [...new Set([...placed, ...all])].map((id, order) => update('listItems', id, { order }))
     },
 })
