@@ -1,0 +1,38 @@
+import { CASE_LIST_FIELDS, type Case, type CaseStatus, type ListKind } from '@advocate-diary/domain/model'
+import type { Diary } from '@/src/data/diary'
+import type { DiaryRows } from '@/src/data/tables'
+import { itemOf } from '../lists/listItems'
+
+/** Each list's filter, by its name in the address of All Cases. */
+export const LIST_FILTERS = { ...CASE_LIST_FIELDS, purpose: 'purposeId' } as const
+
+export type CaseFilters = { status?: CaseStatus } & Partial<Record<(typeof LIST_FILTERS)[ListKind], string>>
+
+/** Every id that stands for the same item as this one, once merges are followed. */
+function idsLike(rows: DiaryRows, kind: ListKind, id: string): Set<string | null> {
+    const survivor = itemOf(rows, id)
+    const alike = rows.listOf(kind).filter((item) => itemOf(rows, item.id) === survivor)
+    return new Set(alike.map((item) => item.id))
+}
+
+function listTest(rows: DiaryRows, kind: ListKind, id: string): (matter: Case) => boolean {
+    const ids = idsLike(rows, kind, id)
+    if (kind !== 'purpose') return (matter) => ids.has(matter[CASE_LIST_FIELDS[kind]])
+    return (matter) => rows.hearingsOf(matter.id).some((one) => one.state !== 'cancelled' && ids.has(one.purposeId))
+}
+
+/** The undeleted cases that pass every filter, in no order. A purpose is that of any hearing not cancelled. */
+export function casesMatching(diary: Pick<Diary, 'rows'>, filters: CaseFilters): Case[] {
+    const tests = Object.entries(LIST_FILTERS).flatMap(([kind, name]) => {
+        const id = filters[name]
+        return id ? [listTest(diary.rows, kind as ListKind, id)] : []
+    })
+    return diary.rows
+        .all('cases')
+        .filter(
+            (matter) =>
+                !matter.deletedAt &&
+                (!filters.status || matter.status === filters.status) &&
+                tests.every((passes) => passes(matter)),
+        )
+}
