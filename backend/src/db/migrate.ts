@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto'
+import { sql } from 'kysely'
+import { first } from './migrations/first'
+import type { Db } from './tables'
+
+/** A database's version is how many of these it has had. Each is SQL that both databases accept. */
+const MIGRATIONS: readonly (readonly string[])[] = [first]
+
+/** Brings the database up to date in one transaction. `lock` keeps out other processes that start at the same time. */
+export async function migrate(db: Db, lock?: string): Promise<void> {
+    await db.transaction().execute(async (trx) => {
+        if (lock) await sql.raw(lock).execute(trx)
+        await sql`create table if not exists installation (version integer not null, epoch text not null)`.execute(trx)
+        const found = await trx.selectFrom('installation').select('version').executeTakeFirst()
+        const version = found?.version ?? 0
+        if (version > MIGRATIONS.length) throw new Error('it was written by a newer version of Advocate Diary')
+        if (version === MIGRATIONS.length) return
+        if (!found) await trx.insertInto('installation').values({ version, epoch: randomUUID() }).execute()
+        for (const statement of MIGRATIONS.slice(version).flat()) await sql.raw(statement).execute(trx)
+        await trx.updateTable('installation').set({ version: MIGRATIONS.length }).execute()
+    })
+}

@@ -1,0 +1,70 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs'
+import { dirname } from 'node:path'
+import Sqlite from 'better-sqlite3'
+import { Kysely, type SqliteDatabase, SqliteDialect } from 'kysely'
+import { migrate } from './migrate'
+import type { Db } from './tables'
+
+const MOST_STATEMENTS = 500
+
+const TYPICAL_ROWS = 1_000_000
+/** How many rows share a value of an index's column in a large practice. Other columns narrow to a handful. */
+const TYPICAL_MATCHES: Record<string, number> = { firmId: 500_000, ownerId: 200_000, kind: 1_000 }
+
+function keepingStatements(sqlite: Sqlite.Database): SqliteDatabase {
+    const statements = new Map<string, Sqlite.Statement>()
+    return {
+        close: () => sqlite.close(),
+        get inTransaction(): boolean {
+            return sqlite.inTransaction
+        },
+        prepare(text: string): Sqlite.Statement {
+            if (statements.size > MOST_STATEMENTS) statements.clear()
+            const statement = statements.get(text) ?? sqlite.prepare(text)
+            statements.set(text, statement)
+            return statement
+        },
+    } as SqliteDatabase
+}
+
+/**
+ * Without statistics SQLite takes a firm to hold ten rows, and scans it where it should look up ids. Fixed figures
+ * give every installation the same plans from its first day (sqlite.org/lang_analyze.html, "Fixed results").
+ */
+function fixQueryPlans(sqlite: Sqlite.Database): void {
+    const indexes = sqlite.prepare<[], { name: string; tbl: string }>(
+        `select name, tbl_name as tbl from sqlite_schema where type = 'index'`,
+    )
+    const columns = sqlite.prepare<[string], string>('select name from pragma_index_info(?) order by seqno').pluck()
+    sqlite.exec('analyze sqlite_schema; delete from sqlite_stat1')
+    const insert = sqlite.prepare('insert into sqlite_stat1 values (?, ?, ?)')
+    for (const { name, tbl } of indexes.all()) {
+        let matches = TYPICAL_ROWS
+        const figures = columns.all(name).map((column) => {
+            matches = Math.min(matches, TYPICAL_MATCHES[column] ?? (column === 'id' || column === 'seq' ? 1 : 10))
+            return matches
+        })
+        insert.run(tbl, name, [TYPICAL_ROWS, ...figures].join(' '))
+    }
+    sqlite.exec('analyze sqlite_schema')
+}
+
+/** Opens or makes the file, readable by this user alone. Without a file, the database is in memory. */
+export async function openSqlite(file?: string): Promise<Db> {
+    if (file) {
+        mkdirSync(dirname(file), { recursive: true, mode: 0o700 })
+        closeSync(openSync(file, 'a', 0o600))
+    }
+    const sqlite = new Sqlite(file ?? ':memory:')
+    try {
+        sqlite.pragma('journal_mode = WAL')
+        sqlite.pragma('synchronous = FULL')
+        const db: Db = new Kysely({ dialect: new SqliteDialect({ database: keepingStatements(sqlite) }) })
+        await migrate(db)
+        sqlite.transaction(fixQueryPlans).immediate(sqlite)
+        return db
+    } catch (error) {
+        sqlite.close()
+        throw error
+    }
+}

@@ -1,0 +1,33 @@
+import type { Entity, Rows } from '@advocate-diary/domain/model'
+import type { Kysely } from 'kysely'
+
+type Cell<T> = T extends boolean ? number : T extends unknown[] ? string : T
+
+type EntityTables = {
+    [E in Entity]: { [F in Exclude<keyof Rows[E], 'clientCard'>]: Cell<Rows[E][F]> } & { stamps: string }
+}
+
+interface Tables extends EntityTables {
+    /** One row. */
+    installation: { version: number; epoch: string }
+    /** The last number given out in each firm's change feed. */
+    feeds: { firmId: string; position: number }
+    removals: { firmId: string; seq: number; entity: Entity; id: string; ownerId: string; audience: Audience }
+    users: { id: string; email: string; createdAt: string }
+    tokens: { hash: string; userId: string; usedAt: number }
+    /** One row an address. `sentAt` is a JSON array of the times of the last day's codes. */
+    signInCodes: { email: string; hash: string | null; expiresAt: number; tries: number; sentAt: string }
+    idempotencyKeys: { userId: string; key: string }
+}
+
+/** Who is told that a row has gone. */
+export type Audience = 'owner' | 'colleagues'
+
+/** The database, or a transaction in it. */
+export type Db = Kysely<Tables>
+
+/** Splits values so that a statement stays under both databases' limits on parameters. */
+export function* batchesOf<T>(values: readonly T[]): Generator<T[]> {
+    const size = 250
+    for (let start = 0; start < values.length; start += size) yield values.slice(start, start + size)
+}

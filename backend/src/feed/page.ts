@@ -1,0 +1,106 @@
+import { RECENT_DAYS } from '@advocate-diary/domain/caseRules'
+import type { Entity } from '@advocate-diary/domain/model'
+import type { Change, FeedPage } from '@advocate-diary/domain/wire'
+import type { Caller } from '../auth/tokens'
+import { ENTITIES } from '../db/columns'
+import { DAY_MS } from '../services'
+import type { Scope } from '../store/scope'
+import type { Condition } from '../store/visibility'
+import { type FirstSync, type Place, readCursor, writeCursor } from './cursor'
+import { between, countPhase, entitiesOf, phaseConditions } from './phases'
+
+interface Numbered {
+    seq: number
+    change: Change
+}
+
+/** The first `count` changes of one table, up to the number `upTo`. */
+type Source = (upTo: number, count: number) => Promise<Numbered[]>
+
+interface Step {
+    changes: Change[]
+    next: Place
+    remaining?: number
+}
+
+function rowSources(scope: Scope, entities: Entity[], where: (entity: Entity, upTo: number) => Condition[]): Source[] {
+    // Hearings outnumber the rest, so reading them first narrows the range for all the others.
+    return [...entities]
+        .sort((a, b) => Number(b === 'hearings') - Number(a === 'hearings'))
+        .map((entity) => async (upTo, limit) => {
+            const rows = await scope.select(entity, { where: where(entity, upTo), orderBy: ['seq'], limit })
+            return rows.map((row) => ({ seq: row.seq, change: { entity, row } as Change }))
+        })
+}
+
+/** The lowest-numbered changes of all the sources. `last` is set if more follow. */
+async function merge(sources: Source[], upTo: number, limit: number): Promise<{ changes: Change[]; last?: number }> {
+    let found: Numbered[] = []
+    for (const source of sources) {
+        const more = await source(found[limit]?.seq ?? upTo, limit + 1)
+        if (more.length > 0)
+            found = found
+                .concat(more)
+                .sort((a, b) => a.seq - b.seq)
+                .slice(0, limit + 1)
+    }
+    return { changes: found.slice(0, limit).map(({ change }) => change), last: found[limit] && found[limit - 1]?.seq }
+}
+
+async function liveStep(scope: Scope, after: number, position: number, limit: number): Promise<Step> {
+    if (after === position) return { changes: [], next: { phase: 'live', after } }
+    const removals: Source = async (upTo, count) => {
+        const found = await scope.removals({ where: [between(after, upTo)], orderBy: ['seq'], limit: count })
+        return found.map(({ seq, ...change }) => ({ seq, change }))
+    }
+    const rows = rowSources(scope, ENTITIES, (_entity, upTo) => [between(after, upTo)])
+    const { changes, last } = await merge([...rows, removals], position, limit)
+    return { changes, next: { phase: 'live', after: last ?? position } }
+}
+
+async function firstSyncStep(scope: Scope, given: FirstSync, limit: number): Promise<Step> {
+    const place = { ...given, remaining: given.remaining ?? (await countPhase(scope, given)) }
+    const { phase, start, cutoff } = place
+    const sources = rowSources(scope, entitiesOf(place), (entity, upTo) =>
+        phaseConditions(scope.viewer, entity, place, upTo, limit),
+    )
+    const { changes, last } = await merge(sources, start, limit)
+    if (last === undefined) {
+        const next: Place =
+            phase === 'current' ? { phase: 'history', after: 0, start, cutoff } : { phase: 'live', after: start }
+        return { changes, next, remaining: 0 }
+    }
+    const remaining = Math.max(1, place.remaining - changes.length)
+    return { changes, next: { ...place, after: last, remaining }, remaining }
+}
+
+/** One page of the feed. The caller's position was read first, so every change up to it is already committed. */
+export async function feedPage(
+    scope: Scope,
+    caller: Caller,
+    { cursor, limit }: { cursor?: string; limit: number },
+    now: number,
+): Promise<FeedPage> {
+    const { position, epoch } = caller
+    const place: Place = cursor
+        ? readCursor(cursor, caller)
+        : {
+              phase: 'current',
+              after: 0,
+              start: position,
+              cutoff: new Date(now - RECENT_DAYS * DAY_MS).toISOString().slice(0, 10),
+          }
+    const { changes, next, remaining } = await (place.phase === 'live'
+        ? liveStep(scope, place.after, position, limit)
+        : firstSyncStep(scope, place, limit))
+    return {
+        changes,
+        nextCursor: writeCursor(next, caller),
+        hasMore: next.phase !== 'live' || next.after < position,
+        phase: next.phase,
+        position: next.phase === 'live' ? next.after : 0,
+        remaining,
+        epoch,
+        serverTime: new Date(now).toISOString(),
+    }
+}

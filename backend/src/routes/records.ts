@@ -1,0 +1,98 @@
+import { LIMITS } from '@advocate-diary/domain/limits'
+import { survivorOf } from '@advocate-diary/domain/lists/survivor'
+import { type AnyRow, CASE_LIST_FIELDS, type Entity } from '@advocate-diary/domain/model'
+import { shapes } from '@advocate-diary/domain/operations/shapes'
+import { notFound } from '@advocate-diary/domain/refusal'
+import { sql } from 'kysely'
+import { type ZodType, z } from 'zod'
+import { packCursor, unpackCursor } from '../http/opaque'
+import { rowShape } from '../http/openApi'
+import { defineRoute, type Route } from '../http/route'
+import { loadReads } from '../store/loadedRows'
+import { column, oneOf, type Scope, undeleted } from '../store/scope'
+import type { Condition } from '../store/visibility'
+import { pagingShape } from './paging'
+
+interface Collection {
+    entity: Entity
+    path: string
+    /** The id breaks ties. */
+    orderBy: string[]
+    filters?: Record<string, ZodType<string>>
+}
+
+const { id, date } = shapes
+
+const COLLECTIONS: readonly Collection[] = [
+    {
+        entity: 'cases',
+        path: '/cases',
+        orderBy: ['caseNumber'],
+        filters: { status: shapes.caseFields.shape.status, courtId: id, caseTypeId: id, stageId: id, ownerId: id },
+    },
+    { entity: 'hearings', path: '/hearings', orderBy: ['date'], filters: { caseId: id, from: date, to: date } },
+    { entity: 'clients', path: '/clients', orderBy: ['name'] },
+    { entity: 'listItems', path: '/list-items', orderBy: ['kind', 'order'], filters: { kind: shapes.listKind } },
+    { entity: 'feeAgreements', path: '/fee-agreements', orderBy: [], filters: { caseId: id } },
+    { entity: 'feePayments', path: '/fee-payments', orderBy: ['receivedOn'], filters: { caseId: id } },
+    { entity: 'members', path: '/members', orderBy: ['email'] },
+    { entity: 'messages', path: '/messages', orderBy: ['createdAt'], filters: { caseId: id } },
+]
+
+/** A merge rewrites no case, so filtering by an item takes in all that were merged with it. */
+async function mergedWith(scope: Scope, itemId: string): Promise<string[]> {
+    const rows = await loadReads(scope, { listsOf: [itemId] })
+    const survivor = (of: string): string | undefined => survivorOf(of, (next) => rows.get('listItems', next))?.id
+    return [itemId, ...rows.all('listItems').flatMap((item) => (survivor(item.id) === survivor(itemId) ? item.id : []))]
+}
+
+async function filterCondition(scope: Scope, name: string, value: string): Promise<Condition> {
+    if (name === 'from') return sql`r.date >= ${value}`
+    if (name === 'to') return sql`r.date <= ${value}`
+    if (Object.values<string>(CASE_LIST_FIELDS).includes(name)) return oneOf(name, await mergedWith(scope, value))
+    return sql`${column(name)} = ${value}`
+}
+
+function listRoute({ entity, path, orderBy: leading, filters = {} }: Collection): Route {
+    const orderBy = [...leading, 'id']
+    const keyParts: ZodType[] = orderBy.map((name) => (name === 'order' ? z.int() : shapes.text(LIMITS.title)))
+    const keyShape = z.tuple(keyParts as [ZodType])
+    return defineRoute({
+        method: 'GET',
+        path,
+        summary: `List ${path.slice(1).replace('-', ' ')}, ordered by ${orderBy.join(', ')}`,
+        access: 'member',
+        input: pagingShape(LIMITS.page).extend(z.object(filters).partial().shape as Record<never, never>),
+        output: z.object({ items: z.array(rowShape(entity)), nextCursor: z.string().nullable() }),
+        async handle(input, { scope }) {
+            const { cursor, limit, ...given } = input
+            const where = undeleted(entity)
+            for (const [name, value] of Object.entries<string>(given))
+                where.push(await filterCondition(scope, name, value))
+            if (cursor)
+                where.push(sql`(${sql.join(orderBy.map(column))}) > (${sql.join(unpackCursor(cursor, keyShape))})`)
+            const rows = await scope.select(entity, { where, orderBy, limit: limit + 1 })
+            const last = rows[limit] && rows[limit - 1]
+            const nextCursor = last ? packCursor(orderBy.map((name) => last[name as keyof AnyRow])) : null
+            return { items: rows.slice(0, limit), nextCursor }
+        },
+    })
+}
+
+function rowRoute({ entity, path }: Collection): Route {
+    return defineRoute({
+        method: 'GET',
+        path: `${path}/:id`,
+        summary: `Read one of the ${path.slice(1).replace('-', ' ')}`,
+        access: 'member',
+        input: z.object({ id }),
+        output: rowShape(entity),
+        async handle(input, { scope }) {
+            const row = await scope.get(entity, input.id)
+            if (!row) throw notFound()
+            return row
+        },
+    })
+}
+
+export const recordRoutes = COLLECTIONS.flatMap((collection) => [listRoute(collection), rowRoute(collection)])

@@ -1,0 +1,17 @@
+import type { Route } from '../http/route'
+import { accountRoutes } from './account'
+import { operationRoutes } from './operations'
+import { recordRoutes } from './records'
+import { serviceRoutes } from './service'
+import { signInRoutes } from './signIn'
+import { syncRoute } from './sync'
+
+/** Every route under `/api`. The OpenAPI document comes from here, and the leak test from that. */
+export const ROUTES: readonly Route[] = [
+    ...serviceRoutes,
+    ...signInRoutes,
+    ...accountRoutes,
+    ...recordRoutes,
+    ...operationRoutes,
+    syncRoute,
+]

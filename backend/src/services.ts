@@ -1,0 +1,15 @@
+import type { Db } from './db/tables'
+import type { SendMail } from './mail'
+
+/** All that the backend takes from outside. The stand-in swaps these and nothing else. */
+export interface Services {
+    db: Db
+    /** In milliseconds. */
+    now(): number
+    /** Absent where no mail server is set up. */
+    sendMail?: SendMail
+    /** Writes a line to the server's terminal. Never give it a token, a query string or a case's content. */
+    log(line: string): void
+}
+
+export const DAY_MS = 24 * 60 * 60 * 1000
