@@ -64,7 +64,7 @@ describe('over HTTP', () => {
 
     test('a second backend on the same database sees the first one’s rows', async () => {
         const location = { file: join(tempFolder(), 'diary.sqlite'), ...(await freshDatabase()) }
-        const [first, second] = await Promise.all([openBackend(location), openBackend(location)])
+        const [first, second] = [await openBackend(location), await openBackend(location)]
         const account = await first.register('owner@example.com')
         const client = await actingAs(first, account).add('/clients', { name: 'Sita' })
         expect(await actingAs(second, account).ok('GET', `/clients/${client.id}`)).toEqual(client)
