@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto'
+import { newHearing } from '@advocate-diary/domain/operations/hearings/newHearing'
 import { update } from '@advocate-diary/domain/operations/operation'
 import fc from 'fast-check'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, test, vi } from 'vitest'
+import { Scope } from '../store/scope'
 import { openFirm } from './harness'
 
 const idsOf = (changes, entity) => changes.filter((change) => change.entity === entity).map(({ row }) => row?.id)
@@ -48,6 +50,29 @@ describe('a first sync', () => {
         expect(pages[0].remaining).toBe(current.length - pages[0].changes.length)
         expect(pages[split].remaining).toBe(history.length - pages[split].changes.length)
         expect(pages.map(({ position }) => position)).toEqual([...pages.slice(1).map(() => 0), caseless.seq])
+    })
+
+    test('finds a few open cases among many closed ones, though one is edited in the middle of a page', async () => {
+        const firm = await openFirm()
+        const open = []
+        for (let n = 0; n < 6; n++) open.push(await addMatter(firm, firm.owner))
+        const { id: caseId } = await addMatter(firm, firm.colleague, { closed: true })
+        await firm.colleague.write(
+            Array.from({ length: 3000 }, () => newHearing(randomUUID(), { caseId, date: '2020-01-01' })),
+            { cases: [caseId] },
+        )
+        const { seq } = await firm.owner.ok('GET', `/clients/${open[0].clientId}`)
+        const first = await firm.owner.ok('GET', `/sync?limit=${seq - 2}`)
+        const select = Scope.prototype.select
+        const spy = vi.spyOn(Scope.prototype, 'select').mockImplementation(async function (entity, query) {
+            if (entity !== 'hearings') return select.call(this, entity, query)
+            spy.mockRestore()
+            await firm.owner.ok('PATCH', `/hearings/${open[0].hearingId}`, { itemNumber: '7' })
+            return this.select(entity, query)
+        })
+        const { changes } = await firm.owner.sync(first.nextCursor, 2)
+        const hearings = idsOf([...first.changes, ...changes], 'hearings')
+        expect(hearings).toEqual([...open.slice(1), open[0]].map(({ hearingId }) => hearingId))
     })
 
     test('misses nothing, whatever is edited, shared or deleted between its pages', async () => {

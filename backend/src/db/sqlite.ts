@@ -32,18 +32,19 @@ function keepingStatements(sqlite: Sqlite.Database): SqliteDatabase {
  * give every installation the same plans from its first day (sqlite.org/lang_analyze.html, "Fixed results").
  */
 function fixQueryPlans(sqlite: Sqlite.Database): void {
-    const indexes = sqlite.prepare<[], { name: string; tbl: string }>(
-        `select name, tbl_name as tbl from sqlite_schema where type = 'index'`,
+    const indexes = sqlite.prepare<[], { name: string; tbl: string; unique: number }>(
+        'select i.name, t.name as tbl, i."unique" from sqlite_schema t, pragma_index_list(t.name) i',
     )
     const columns = sqlite.prepare<[string], string>('select name from pragma_index_info(?) order by seqno').pluck()
     sqlite.exec('analyze sqlite_schema; delete from sqlite_stat1')
     const insert = sqlite.prepare('insert into sqlite_stat1 values (?, ?, ?)')
-    for (const { name, tbl } of indexes.all()) {
+    for (const { name, tbl, unique } of indexes.all()) {
         let matches = TYPICAL_ROWS
         const figures = columns.all(name).map((column) => {
             matches = Math.min(matches, TYPICAL_MATCHES[column] ?? (column === 'id' || column === 'seq' ? 1 : 10))
             return matches
         })
+        if (unique) figures.fill(1, -1)
         insert.run(tbl, name, [TYPICAL_ROWS, ...figures].join(' '))
     }
     sqlite.exec('analyze sqlite_schema')

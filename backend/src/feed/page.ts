@@ -1,13 +1,12 @@
 import { RECENT_DAYS } from '@advocate-diary/domain/caseRules'
-import type { Entity } from '@advocate-diary/domain/model'
+import type { AnyRow, Entity } from '@advocate-diary/domain/model'
 import type { Change, FeedPage } from '@advocate-diary/domain/wire'
 import type { Caller } from '../auth/tokens'
 import { ENTITIES } from '../db/columns'
 import { DAY_MS } from '../services'
-import type { Scope } from '../store/scope'
-import type { Condition } from '../store/visibility'
+import type { Query, Scope } from '../store/scope'
 import { type FirstSync, type Place, readCursor, writeCursor } from './cursor'
-import { between, countPhase, entitiesOf, phaseConditions } from './phases'
+import { between, countPhase, entitiesOf, phaseRows } from './phases'
 
 interface Numbered {
     seq: number
@@ -23,14 +22,16 @@ interface Step {
     remaining?: number
 }
 
-function rowSources(scope: Scope, entities: Entity[], where: (entity: Entity, upTo: number) => Condition[]): Source[] {
+function rowSources(
+    entities: Entity[],
+    read: (entity: Entity, upTo: number, count: number) => Promise<AnyRow[]>,
+): Source[] {
     // Hearings outnumber the rest, so reading them first narrows the range for all the others.
-    return [...entities]
-        .sort((a, b) => Number(b === 'hearings') - Number(a === 'hearings'))
-        .map((entity) => async (upTo, limit) => {
-            const rows = await scope.select(entity, { where: where(entity, upTo), orderBy: ['seq'], limit })
-            return rows.map((row) => ({ seq: row.seq, change: { entity, row } as Change }))
-        })
+    const ordered = [...entities].sort((a, b) => Number(b === 'hearings') - Number(a === 'hearings'))
+    return ordered.map(
+        (entity) => async (upTo, count) =>
+            (await read(entity, upTo, count)).map((row) => ({ seq: row.seq, change: { entity, row } as Change })),
+    )
 }
 
 /** The lowest-numbered changes of all the sources. `last` is set if more follow. */
@@ -49,11 +50,16 @@ async function merge(sources: Source[], upTo: number, limit: number): Promise<{ 
 
 async function liveStep(scope: Scope, after: number, position: number, limit: number): Promise<Step> {
     if (after === position) return { changes: [], next: { phase: 'live', after } }
+    const query = (upTo: number, count: number): Query => ({
+        where: [between(after, upTo)],
+        orderBy: ['seq'],
+        limit: count,
+    })
     const removals: Source = async (upTo, count) => {
-        const found = await scope.removals({ where: [between(after, upTo)], orderBy: ['seq'], limit: count })
+        const found = await scope.removals(query(upTo, count))
         return found.map(({ seq, ...change }) => ({ seq, change }))
     }
-    const rows = rowSources(scope, ENTITIES, (_entity, upTo) => [between(after, upTo)])
+    const rows = rowSources(ENTITIES, (entity, upTo, count) => scope.select(entity, query(upTo, count)))
     const { changes, last } = await merge([...rows, removals], position, limit)
     return { changes, next: { phase: 'live', after: last ?? position } }
 }
@@ -61,9 +67,7 @@ async function liveStep(scope: Scope, after: number, position: number, limit: nu
 async function firstSyncStep(scope: Scope, given: FirstSync, limit: number): Promise<Step> {
     const place = { ...given, remaining: given.remaining ?? (await countPhase(scope, given)) }
     const { phase, start, cutoff } = place
-    const sources = rowSources(scope, entitiesOf(place), (entity, upTo) =>
-        phaseConditions(scope.viewer, entity, place, upTo, limit),
-    )
+    const sources = rowSources(entitiesOf(place), (entity, upTo, count) => phaseRows(scope, entity, place, upTo, count))
     const { changes, last } = await merge(sources, start, limit)
     if (last === undefined) {
         const next: Place =

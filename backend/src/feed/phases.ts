@@ -1,4 +1,4 @@
-import type { Entity } from '@advocate-diary/domain/model'
+import type { AnyRow, Entity } from '@advocate-diary/domain/model'
 import { sql } from 'kysely'
 import { ENTITIES, hasColumn } from '../db/columns'
 import type { Scope } from '../store/scope'
@@ -34,7 +34,7 @@ function casesFor(viewer: Viewer, entity: Entity): Condition {
 function numbersVia(viewer: Viewer, entity: Entity, matching: Condition, after: number, upTo: number): Condition {
     const cases = sql`from cases c where ${casesFor(viewer, entity)} and ${matching}`
     const link = linkOf(entity)
-    if (!link) return sql`select c.seq ${cases} and c.seq + 0 > ${after} and c.seq + 0 <= ${upTo}`
+    if (!link) return sql`select c.seq + 0 as seq ${cases} and c.seq + 0 > ${after} and c.seq + 0 <= ${upTo}`
     return sql`select r.seq from ${sql.id(entity)} r
         where ${link.row} in (select ${link.matter} ${cases}) and r.seq > ${after} and r.seq <= ${upTo}`
 }
@@ -42,8 +42,9 @@ function numbersVia(viewer: Viewer, entity: Entity, matching: Condition, after: 
 /** Whether a row is in the phase, found from the row's side. */
 function inPhase(entity: Entity, place: FirstSync): Condition {
     const link = linkOf(entity)
+    // Unlike `exists`, this stays one lookup a row on PostgreSQL, whatever its statistics say of the firm.
     const current = link
-        ? sql`exists (select 1 from cases c where ${link.matter} = ${link.row} and ${isCurrent(place)})`
+        ? sql`(select 1 from cases c where ${link.matter} = ${link.row} and ${isCurrent(place)} limit 1) is not null`
         : sql`r."activeUntil" >= ${place.cutoff}`
     return place.phase === 'current' ? current : sql`not (${current})`
 }
@@ -56,21 +57,37 @@ export function between(after: number, upTo: number): Condition {
     return sql`r.seq > ${after} and r.seq <= ${upTo}`
 }
 
-/** What picks an entity's rows for the next page of a phase, up to the number `upTo`. */
-export function phaseConditions(
-    viewer: Viewer,
+function walking(entity: Entity, place: FirstSync, upTo: number): Condition[] {
+    return [between(place.after, upTo), ...(comesFirst(entity) ? [] : [inPhase(entity, place)])]
+}
+
+async function gather(scope: Scope, entity: Entity, place: FirstSync, upTo: number, limit: number): Promise<AnyRow[]> {
+    const query = numbersVia(scope.viewer, entity, isCurrent(place), place.after, upTo)
+    const numbers = (await sql<{ seq: number }>`${query} order by 1 limit ${limit}`.execute(scope.db)).rows.map(
+        ({ seq }) => seq,
+    )
+    const last = numbers.at(-1)
+    if (last === undefined) return []
+    const rows = await scope.select(entity, { where: [sql`r.seq in (${sql.join(numbers)})`], orderBy: ['seq'] })
+    if (numbers.length < limit || rows.length === limit) return rows
+    // Some were edited between the two queries, and a short page would end the phase early.
+    return [...rows, ...(await gather(scope, entity, { ...place, after: last }, upTo, limit - rows.length))]
+}
+
+/** An entity's next rows in the phase, up to the number `upTo`. */
+export function phaseRows(
+    scope: Scope,
     entity: Entity,
     place: FirstSync,
     upTo: number,
     limit: number,
-): Condition[] {
-    const { after, start, remaining = 0 } = place
-    if (comesFirst(entity)) return [between(after, upTo)]
-    // Gathering reads all the remaining current rows for each page, and walking reads the whole feed once. Gathering
+): Promise<AnyRow[]> {
+    const { phase, after, start, remaining = 0 } = place
+    // Gathering passes all the remaining current rows for each page, and walking passes the whole feed once. Gathering
     // wins where a few open cases sit among years of closed ones.
-    const gather = place.phase === 'current' && remaining * (remaining / limit) < 2 * (start - after)
-    if (gather) return [sql`r.seq in (${numbersVia(viewer, entity, isCurrent(place), after, upTo)})`]
-    return [between(after, upTo), inPhase(entity, place)]
+    const sparse = phase === 'current' && !comesFirst(entity) && remaining * (1 + remaining / limit) < start - after
+    if (sparse) return gather(scope, entity, place, upTo, limit)
+    return scope.select(entity, { where: walking(entity, place, upTo), orderBy: ['seq'], limit })
 }
 
 /** How many rows the phase holds, counted in the indexes. */
@@ -78,7 +95,7 @@ export async function countPhase({ db, viewer }: Scope, place: FirstSync): Promi
     const counts = entitiesOf(place).map((entity) => {
         // A client may have no case at all, so those in history cannot be reached from the cases.
         if (comesFirst(entity) || (entity === 'clients' && place.phase === 'history')) {
-            const where = [visibleTo(viewer, entity), ...phaseConditions(viewer, entity, place, place.start, 1)]
+            const where = [visibleTo(viewer, entity), ...walking(entity, place, place.start)]
             return sql`(select count(*) from ${sql.id(entity)} r where ${sql.join(where, sql` and `)})`
         }
         const matching = place.phase === 'current' ? isCurrent(place) : sql`not (${isCurrent(place)})`
