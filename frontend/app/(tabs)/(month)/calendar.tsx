@@ -1,0 +1,1 @@
+export { BareTab as default } from '@/src/modules/shell/BareTab'

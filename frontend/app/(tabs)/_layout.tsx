@@ -1,0 +1,1 @@
+export { TabsFrame as default } from '@/src/modules/shell/TabsFrame'

@@ -1,0 +1,81 @@
+import { Picker } from '@react-native-picker/picker'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform, View } from 'react-native'
+import { ActionButton } from './ActionButton'
+import { usePalette } from './appearance'
+import { Field, type FieldProps, useInputLook } from './Field'
+import { FieldButton } from './FieldButton'
+import { Panel } from './Panel'
+import type { Choice } from './Segments'
+
+type Props<Id extends string> = FieldProps & {
+    choices: readonly Choice<Id>[]
+    value: Id | null
+    onChange: (id: Id) => void
+    /** Shown while the value is none of the choices. To let users clear it, offer a choice whose id is ''. */
+    placeholder?: string
+    disabled?: boolean
+}
+
+export function ChoicePicker<Id extends string>({
+    choices,
+    value,
+    onChange,
+    placeholder,
+    disabled,
+    ...field
+}: Props<Id>): ReactNode {
+    const { t } = useTranslation()
+    const palette = usePalette()
+    const look = useInputLook(field.error)
+    const [open, setOpen] = useState(false)
+    const chosen = choices.find((choice) => choice.id === (value ?? ''))
+    const items = chosen ? choices : [{ id: '', label: placeholder ?? t('kit.choose') }, ...choices]
+    const picker = (
+        <Picker<string>
+            aria-label={field.label}
+            accessibilityLabel={field.label}
+            enabled={!disabled}
+            selectedValue={chosen?.id ?? ''}
+            onValueChange={(id) => {
+                const picked = choices.find((choice) => choice.id === id)
+                if (picked) onChange(picked.id)
+            }}
+            dropdownIconColor={palette.secondary}
+            itemStyle={{ color: palette.text }}
+            style={Platform.OS === 'web' ? [look, { backgroundColor: palette.surface }] : { color: palette.text }}
+        >
+            {items.map((choice) => (
+                <Picker.Item key={choice.id} value={choice.id} label={choice.label} />
+            ))}
+        </Picker>
+    )
+    if (Platform.OS !== 'ios') {
+        return (
+            <Field {...field}>
+                <View style={Platform.OS === 'android' && [look, { paddingHorizontal: 0 }]}>{picker}</View>
+            </Field>
+        )
+    }
+    const close = (): void => setOpen(false)
+    return (
+        <View>
+            <FieldButton
+                {...field}
+                value={chosen?.label}
+                placeholder={placeholder}
+                disabled={disabled}
+                onPress={() => setOpen(true)}
+            />
+            <Panel
+                visible={open}
+                title={field.label}
+                onClose={close}
+                footer={<ActionButton label={t('kit.done')} onPress={close} />}
+            >
+                {picker}
+            </Panel>
+        </View>
+    )
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { corner, size, space } from '@/src/constants/metrics'
+import { AppText } from './AppText'
+import { usePalette } from './appearance'
+import { askToDiscard } from './ask'
+import { IconButton } from './IconButton'
+import { Overlay } from './Overlay'
+import { QuestionHost } from './QuestionHost'
+import { useWide } from './useWide'
+
+type Props = {
+    visible?: boolean
+    title: string
+    subtitle?: string
+    onClose: () => void
+    /** Asks before closing. */
+    dirty?: boolean
+    /** Takes the full height and neither scrolls nor pads, for a list of its own. */
+    fill?: boolean
+    footer?: ReactNode
+    children: ReactNode
+}
+
+/** Rises from the bottom on a phone, and is a centred dialog from tablet width. To stack two, put one inside the other. */
+export function Panel({ visible = true, title, subtitle, onClose, dirty, fill, footer, children }: Props): ReactNode {
+    const { t } = useTranslation()
+    const palette = usePalette()
+    const insets = useSafeAreaInsets()
+    const wide = useWide()
+    if (!visible) return null
+    const close = async (): Promise<void> => {
+        if (!dirty || (await askToDiscard())) onClose()
+    }
+    const shape = wide ? styles.dialog : { paddingBottom: insets.bottom }
+    return (
+        <Overlay
+            name={title}
+            onClose={close}
+            style={[wide ? styles.centre : styles.bottom, { paddingTop: insets.top + space.section }]}
+        >
+            <View style={[styles.panel, shape, fill && styles.fill, { backgroundColor: palette.surface }]}>
+                {!wide && <View style={[styles.grabber, { backgroundColor: palette.border }]} />}
+                <View style={styles.header}>
+                    <View style={styles.fill}>
+                        <AppText role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+                            {title}
+                        </AppText>
+                        {!!subtitle && (
+                            <AppText variant="detail" tone="secondary" numberOfLines={2}>
+                                {subtitle}
+                            </AppText>
+                        )}
+                    </View>
+                    <IconButton icon="times" tone="secondary" name={t('kit.close')} onPress={close} />
+                </View>
+                {fill ? (
+                    <View style={styles.fill}>{children}</View>
+                ) : (
+                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                        {children}
+                    </ScrollView>
+                )}
+                {!!footer && <View style={[styles.footer, { borderColor: palette.hairline }]}>{footer}</View>}
+            </View>
+            <QuestionHost />
+        </Overlay>
+    )
+}
+
+const styles = StyleSheet.create({
+    bottom: { justifyContent: 'flex-end' },
+    centre: { alignItems: 'center', justifyContent: 'center', paddingBottom: space.section },
+    panel: { flexShrink: 1, borderTopLeftRadius: corner.panel, borderTopRightRadius: corner.panel, overflow: 'hidden' },
+    dialog: { width: size.dialog, maxHeight: 820, paddingTop: space.sm, borderRadius: corner.panel },
+    fill: { flex: 1 },
+    grabber: { alignSelf: 'center', width: 36, height: space.xs, marginTop: space.sm, borderRadius: corner.round },
+    header: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: space.gutter },
+    content: { gap: space.gutter, padding: space.gutter, paddingTop: space.xs },
+    footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md, borderTopWidth: 1 },
+})

@@ -1,0 +1,21 @@
+import { Tabs } from 'expo-router/js-tabs'
+import type { ReactNode } from 'react'
+import { usePalette } from '@/src/modules/kit/appearance'
+import { useWide } from '@/src/modules/kit/useWide'
+import { TabBar, tabs } from './TabBar'
+
+export function TabsFrame(): ReactNode {
+    const palette = usePalette()
+    const tabBarPosition = useWide() ? 'left' : 'bottom'
+    return (
+        <Tabs
+            backBehavior="history"
+            tabBar={(props) => <TabBar {...props} />}
+            screenOptions={{ headerShown: false, tabBarPosition, sceneStyle: { backgroundColor: palette.page } }}
+        >
+            {tabs.map(({ group }) => (
+                <Tabs.Screen key={group} name={group} />
+            ))}
+        </Tabs>
+    )
+}
