@@ -1,0 +1,87 @@
+import { type Browser, type BrowserContext, chromium, type Page } from 'playwright-core'
+import { expect, onTestFinished } from 'vitest'
+import { findChromium } from '../../scripts/chromium'
+
+const SIZES = {
+    phone: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true },
+    tablet: { viewport: { width: 820, height: 1180 }, hasTouch: true },
+    desktop: { viewport: { width: 1280, height: 800 } },
+}
+
+/** Reaches the loopback server under a name that the browser does not trust, as on an office network. */
+const PLAIN_HTTP_HOST = 'office.test'
+
+export interface DeviceOptions {
+    size?: keyof typeof SIZES
+    colorScheme?: 'light' | 'dark'
+    timeZone?: string
+    /** The device's clock starts at this instant and runs on. Move it with `page.clock`. */
+    now?: string
+    permissions?: string[]
+    plainHttp?: boolean
+}
+
+let browser: Promise<Browser> | undefined
+
+export async function closeBrowser(): Promise<void> {
+    await (await browser)?.close()
+    browser = undefined
+}
+
+/** Collects uncaught errors, breaches of the content security policy and requests to other origins. */
+function watchForFaults(context: BrowserContext, origin: string): string[] {
+    const faults: string[] = []
+    context.on('weberror', (failure) => faults.push(failure.error().stack || failure.error().message))
+    context.on('console', (message) => {
+        if (message.text().includes('Content Security Policy')) faults.push(message.text())
+    })
+    context.on('request', (request) => {
+        const url = new URL(request.url())
+        if (url.protocol.startsWith('http') && url.origin !== origin) faults.push(`Request to ${url}`)
+    })
+    return faults
+}
+
+/** A browser with its own storage, closed when the test ends. Paths given to `page.goto` are the server's. */
+export async function openDevice(server: { url: string }, options: DeviceOptions = {}) {
+    const { size = 'phone', colorScheme = 'light', timeZone = 'Asia/Kolkata', now, permissions, plainHttp } = options
+    const address = new URL(server.url)
+    if (plainHttp) address.hostname = PLAIN_HTTP_HOST
+    browser ??= chromium.launch({
+        executablePath: findChromium(),
+        args: [`--host-resolver-rules=MAP ${PLAIN_HTTP_HOST} 127.0.0.1`, '--no-proxy-server'],
+    })
+    const context = await (await browser).newContext({
+        ...SIZES[size],
+        baseURL: address.origin,
+        colorScheme,
+        locale: 'en-IN',
+        timezoneId: timeZone,
+        permissions,
+    })
+    context.setDefaultTimeout(30_000)
+    const faults = watchForFaults(context, address.origin)
+    if (now) await context.clock.install({ time: new Date(now) })
+    const page = await context.newPage()
+    onTestFinished(async ({ task }) => {
+        if (task.result?.state === 'fail') {
+            const name = `failed-${task.name.replace(/\W+/g, '-').slice(0, 80)}`
+            await screenshot(page, name).then(console.error, () => undefined)
+        }
+        await context.close()
+        expect(faults, 'faults in the page').toEqual([])
+    })
+    return { page, context }
+}
+
+/** Saves a picture of the page under .cache/screenshots, and gives its path. */
+export async function screenshot(page: Page, name: string): Promise<string> {
+    const path = `.cache/screenshots/${name}.png`
+    await page.screenshot({ path, animations: 'disabled' })
+    return path
+}
+
+/** Waits until the app is stored, so that the page can be reloaded with no connection. */
+export async function storedForOffline(page: Page): Promise<void> {
+    await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated')
+}
