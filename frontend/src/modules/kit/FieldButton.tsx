@@ -28,13 +28,14 @@ export function FieldButton({
 }: Props): ReactNode {
     const { t } = useTranslation()
     const look = useInputLook(field.error)
-    const name = value ? `${field.label}, ${value}` : field.label
+    const shown = value || (placeholder ?? t('kit.choose'))
+    const name = `${field.label}, ${shown}`
     return (
         <Field {...field}>
             <View style={styles.line}>
                 <Tappable role="button" name={name} disabled={disabled} onPress={onPress} style={[look, styles.button]}>
                     <AppText tone={value ? 'text' : 'secondary'} style={styles.value}>
-                        {value || (placeholder ?? t('kit.choose'))}
+                        {shown}
                     </AppText>
                     <Icon name={icon} />
                 </Tappable>

@@ -29,7 +29,7 @@ export function SearchBox({ label, ...input }: Props): ReactNode {
                 autoCorrect={false}
                 enterKeyHint="search"
                 {...input}
-                style={[look, styles.input]}
+                style={{ ...look, paddingHorizontal: size.target }}
             />
             <View style={styles.lens}>
                 <Icon name="search" size={16} />
@@ -50,7 +50,6 @@ export function SearchBox({ label, ...input }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     box: { justifyContent: 'center' },
-    input: { paddingLeft: 40, paddingRight: size.target },
     lens: { position: 'absolute', left: space.gutter, pointerEvents: 'none' },
     clear: { position: 'absolute', right: 0 },
 })
