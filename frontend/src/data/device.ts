@@ -10,6 +10,10 @@ import { Session } from './session'
 
 const SYNC_EVERY_MS = 15_000
 
+function defer(work: () => void): void {
+    requestAnimationFrame(() => setTimeout(work, 0))
+}
+
 /** This device's one session. */
 export const session = new Session({
     apiUrl,
@@ -17,6 +21,7 @@ export const session = new Session({
     tokens: tokenStore,
     tabs,
     now: () => Date.now(),
+    defer,
     newId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
 })
 
@@ -32,7 +37,7 @@ export function runSession(): () => void {
         if (diary === session.state.get().diary) return
         diary = session.state.get().diary
         // Today draws before the history is read.
-        setTimeout(wake, 0)
+        defer(wake)
     })
     const stopListening = tabs.listen(() => void session.resume().then(() => session.state.get().diary?.catchUp()))
     const timer = setInterval(() => AppState.currentState !== 'background' && sync(), SYNC_EVERY_MS)

@@ -164,8 +164,7 @@ export class Diary {
     private async editQueue<T>(work: () => Promise<T>): Promise<T> {
         const result = await this.replica.holding('queue', work)
         this.replica.host.tabs.tell()
-        // The screen draws the edit first.
-        setTimeout(() => void this.sync(), 0)
+        this.replica.host.defer(() => void this.sync())
         return result
     }
 }

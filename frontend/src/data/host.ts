@@ -28,6 +28,8 @@ export interface Host {
     tabs: Tabs
     now(): number
     newId(): string
+    /** Runs `work` once the screen has drawn. */
+    defer(work: () => void): void
     /** Replaces the network, in tests. */
     adapter?: AxiosAdapter
 }

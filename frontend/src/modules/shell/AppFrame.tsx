@@ -1,7 +1,8 @@
 import '@/src/locales/i18n'
 import { Stack } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
+import { runSession } from '@/src/data/device'
 import { AppearanceRoot, useAppearance, usePalette } from '@/src/modules/kit/appearance'
 import { NoticeHost } from '@/src/modules/kit/NoticeHost'
 import { QuestionHost } from '@/src/modules/kit/QuestionHost'
@@ -18,6 +19,7 @@ function RootStack(): ReactNode {
 }
 
 export function AppFrame(): ReactNode {
+    useEffect(() => runSession(), [])
     return (
         <AppearanceRoot>
             <QuestionHost />

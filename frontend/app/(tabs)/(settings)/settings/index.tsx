@@ -1,1 +1,1 @@
-export { BareTab as default } from '@/src/modules/shell/BareTab'
+export { PreferencesScreen as default } from '@/src/modules/preferences/PreferencesScreen'

@@ -1,0 +1,1 @@
+export { SubscriptionScreen as default } from '@/src/modules/account/SubscriptionScreen'

@@ -1,0 +1,1 @@
+export { NewFirmScreen as default } from '@/src/modules/account/NewFirmScreen'

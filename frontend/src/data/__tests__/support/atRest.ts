@@ -1,0 +1,91 @@
+import { ENTITIES, toRow } from '@advocate-diary/backend/db/columns'
+import { derivedFields } from '@advocate-diary/domain/caseRules'
+import { derivedHearingId } from '@advocate-diary/domain/operations/hearings/nextHearing'
+import { labelKey } from '@advocate-diary/domain/text/labelKey'
+import { expect } from 'vitest'
+
+async function storedRows(db, firmId) {
+    const stored = {}
+    for (const entity of ENTITIES) {
+        const records = await db
+            .selectFrom(entity)
+            .selectAll()
+            .where(entity === 'firms' ? 'id' : 'firmId', '=', firmId)
+            .execute()
+        stored[entity] = records.map(({ stamps: _, ...record }) => toRow(entity, record))
+    }
+    return stored
+}
+
+/** The visibility rule, said again on purpose: the backend's own must not judge itself. */
+function visibleTo(user, stored) {
+    const active = stored.members.some(({ userId, status }) => userId === user.id && status === 'active')
+    const shared = new Set(
+        stored.cases.filter((one) => active && one.visibility === 'firm' && !one.deletedAt).map(({ id }) => id),
+    )
+    const own = (row) => row.ownerId === user.id
+    const card = ({ clientId }) => {
+        const client = stored.clients.find(({ id }) => id === clientId)
+        return client ? { name: client.name, phone: client.phone, email: client.email } : null
+    }
+    return {
+        cases: stored.cases
+            .filter((row) => own(row) || shared.has(row.id))
+            .map((row) => (own(row) ? row : { ...row, clientCard: card(row) })),
+        hearings: stored.hearings.filter((row) => own(row) || shared.has(row.caseId)),
+        ...Object.fromEntries(
+            ['clients', 'settings', 'feeAgreements', 'feePayments', 'messages'].map((entity) => [
+                entity,
+                stored[entity].filter(own),
+            ]),
+        ),
+        ...(active && { listItems: stored.listItems, members: stored.members, firms: stored.firms }),
+    }
+}
+
+const byId = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]))
+
+function expectDeviceMatches(device, stored) {
+    const held = device.diary.replica.copy.backendRows()
+    const visible = visibleTo(device.user, stored)
+    for (const [entity, rows] of Object.entries(visible)) {
+        expect(byId(held.filter((one) => one.entity === entity).map(({ row }) => row)), entity).toEqual(byId(rows))
+    }
+    const seen = byId(visible.cases)
+    const { text } = device.store
+    expect(
+        stored.cases.filter(({ id, title }) => !seen[id] && (text.includes(id) || text.includes(`"${title}"`))),
+    ).toEqual([])
+}
+
+function expectSoundRows(stored) {
+    const hearings = byId(stored.hearings)
+    for (const matter of stored.cases) {
+        expect(matter).toMatchObject(
+            derivedFields(
+                matter,
+                stored.hearings.filter(({ caseId }) => caseId === matter.id),
+            ),
+        )
+    }
+    const derivable = new Set(stored.hearings.map(({ id }) => derivedHearingId(id)))
+    for (const { id, caseId, nextHearingId } of stored.hearings) {
+        if (nextHearingId) expect(hearings[nextHearingId].caseId).toBe(caseId)
+        if (id[14] === '5') expect(derivable.has(id)).toBe(true)
+    }
+    const labels = stored.listItems
+        .filter((item) => !item.mergedIntoId)
+        .map((item) => `${item.kind}/${labelKey(item.label)}`)
+    expect(new Set(labels).size).toBe(labels.length)
+}
+
+/** What must hold once every device has synced. */
+export async function expectSoundAtRest(simulation) {
+    const stored = await storedRows(simulation.server.db, simulation.firm.id)
+    expect(simulation.faults).toEqual([])
+    expectSoundRows(stored)
+    for (const device of simulation.devices) expectDeviceMatches(device, stored)
+    const { needingAttention, applied } = simulation
+    expect([...simulation.saved].filter((id) => applied.has(id) === needingAttention.has(id))).toEqual([])
+    for (const matter of stored.cases) expect(matter.notes).toBe(simulation.notes.get(matter.id)?.text ?? '')
+}

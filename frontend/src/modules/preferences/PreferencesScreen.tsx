@@ -1,0 +1,63 @@
+import { LIST_KINDS } from '@advocate-diary/domain/model'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { Diary } from '@/src/data/diary'
+import { useDiaryValue, useRows } from '@/src/data/hooks'
+import { SignOutRow } from '../account/SignOutRow'
+import { useAppearance } from '../kit/appearance'
+import { Group } from '../kit/Group'
+import { Page } from '../kit/Page'
+import { Row } from '../kit/Row'
+import { Segments } from '../kit/Segments'
+import { itemsOf } from '../lists/listItems'
+import { ReminderBanner } from '../reminders/ReminderBanner'
+import { ReminderSettings } from '../reminders/ReminderSettings'
+
+const LOOKS = ['system', 'light', 'dark'] as const
+
+function listSizes({ rows }: Diary): number[] {
+    return LIST_KINDS.map((kind) => itemsOf(rows, kind).filter(({ archived }) => !archived).length)
+}
+
+export function PreferencesScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { choice, setChoice } = useAppearance()
+    const sizes = useRows(['listItems'], listSizes)
+    const email = useDiaryValue((_state, diary) => diary.member.email)
+    const plan = useDiaryValue((_state, diary) => diary.entitlement.state)
+    return (
+        <Page title={t('preferences.title')}>
+            <Group heading={t('preferences.lists')}>
+                {LIST_KINDS.map((kind, at) => (
+                    <Row
+                        key={kind}
+                        label={t(`preferences.list.${kind}`)}
+                        value={String(sizes[at])}
+                        mark="chevron"
+                        onPress={() => router.push(`/settings/lists/${kind}`)}
+                    />
+                ))}
+            </Group>
+            <ReminderBanner />
+            <ReminderSettings />
+            <Group padded heading={t('preferences.appearance')}>
+                <Segments
+                    label={t('preferences.appearance')}
+                    choices={LOOKS.map((id) => ({ id, label: t(`preferences.look.${id}`) }))}
+                    value={choice}
+                    onChange={setChoice}
+                />
+            </Group>
+            <Group heading={t('preferences.account')} footnote={email}>
+                <Row
+                    label={t('account.subscription')}
+                    value={t(`account.state.${plan}`)}
+                    mark="chevron"
+                    onPress={() => router.push('/settings/subscription')}
+                />
+                <SignOutRow />
+            </Group>
+        </Page>
+    )
+}

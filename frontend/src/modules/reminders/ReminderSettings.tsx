@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { space } from '@/src/constants/metrics'
+import { notifier } from '@/src/platform/notifier'
+import { Group } from '../kit/Group'
+import { Row } from '../kit/Row'
+import { TimeField } from '../kit/TimeField'
+import { useSettings } from '../preferences/useSettings'
+import { askPermission, usePermission } from './permission'
+
+export function ReminderSettings(): ReactNode {
+    const { t } = useTranslation()
+    const { settings, change, disabled } = useSettings()
+    const permission = usePermission()
+    return (
+        <Group heading={t('reminders.title')} footnote={notifier.worksWhenClosed ? undefined : t('reminders.webOnly')}>
+            <View style={styles.time}>
+                <TimeField
+                    label={t('reminders.time')}
+                    value={settings.reminderTime}
+                    disabled={disabled}
+                    onChange={(reminderTime) => reminderTime && change({ reminderTime })}
+                />
+            </View>
+            <Row
+                label={t('reminders.dayBefore')}
+                mark="switch"
+                checked={settings.dayBefore}
+                disabled={disabled}
+                onPress={() => change({ dayBefore: !settings.dayBefore })}
+            />
+            {permission === 'undetermined' && (
+                <Row label={t('reminders.allow')} tone="accent" onPress={askPermission} />
+            )}
+        </Group>
+    )
+}
+
+const styles = StyleSheet.create({ time: { padding: space.gutter } })

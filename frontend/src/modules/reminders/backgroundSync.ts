@@ -1,0 +1,22 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task'
+import { defineTask } from 'expo-task-manager'
+import { session } from '@/src/data/device'
+import { notifier } from '@/src/platform/notifier'
+import { reconcileReminders } from './reconcile'
+
+const TASK = 'sync-and-remind'
+const EVERY_MINUTES = 15
+
+// A date entered at the computer reaches a closed app this way, whenever the system grants it time.
+defineTask(TASK, async () => {
+    await session.resume()
+    const { diary } = session.state.get()
+    if (diary) {
+        await diary.sync()
+        await reconcileReminders(diary, notifier)
+    }
+    return BackgroundTaskResult.Success
+})
+
+// Where the user has turned background work off, reminders still follow each sync in the open app.
+registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES }).catch(() => undefined)

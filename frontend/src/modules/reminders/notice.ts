@@ -1,0 +1,24 @@
+export interface Notice {
+    /** Made from the rest, so that a notice whose time or text changes is a different one. */
+    id: string
+    at: number
+    /** The day that a tap opens. */
+    day: string
+    title: string
+    body: string
+}
+
+export type Permission = 'granted' | 'denied' | 'undetermined'
+
+/** The platform's way of reminding. */
+export interface Notifier {
+    /** False on the web, where nothing fires once the page is closed. */
+    worksWhenClosed: boolean
+    permission(): Promise<Permission>
+    askPermission(): Promise<Permission>
+    pendingIds(): Promise<string[]>
+    schedule(notice: Notice): Promise<void>
+    cancel(id: string): Promise<void>
+    /** `onOpened` hears taps. `onDue` hears a notice that the app should show itself. Returns a function that stops. */
+    listen(onOpened: (day: string) => void, onDue: (notice: Notice) => void): () => void
+}

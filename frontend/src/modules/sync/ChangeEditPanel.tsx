@@ -1,0 +1,48 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { Edit } from '@/src/data/editQueue'
+import { useDiary } from '@/src/data/hooks'
+import { ActionButton } from '../kit/ActionButton'
+import { Panel } from '../kit/Panel'
+import { Row } from '../kit/Row'
+import { TextField } from '../kit/TextField'
+import { type TypedField, typedFields } from './typedFields'
+import { useSave } from './useSave'
+
+/** Changes what was typed in a refused edit, and sends it again. */
+export function ChangeEditPanel({ edit, onClose }: { edit: Edit; onClose: () => void }): ReactNode {
+    const { t } = useTranslation()
+    const diary = useDiary()
+    const { save, errors, busy } = useSave()
+    const [changes, setChanges] = useState<Record<string, unknown>>({})
+    const control = ({ name, kind, value }: TypedField): ReactNode => {
+        const onChange = (next: unknown): void => setChanges((earlier) => ({ ...earlier, [name]: next }))
+        const error = errors[name] ?? (name in changes ? undefined : edit.refusal?.fields?.[name])
+        const field = { label: t(`sync.field.${name}`), error }
+        if (kind === 'flag')
+            return (
+                <Row
+                    key={name}
+                    label={field.label}
+                    mark="switch"
+                    checked={Boolean(value)}
+                    onPress={() => onChange(!value)}
+                />
+            )
+        const text = value as string | null
+        return <TextField key={name} {...field} value={text ?? ''} onChangeText={onChange} />
+    }
+    const send = async (): Promise<void> => {
+        if (await save(() => diary.retry(edit.id, changes))) onClose()
+    }
+    return (
+        <Panel
+            title={t('sync.change')}
+            dirty={Object.keys(changes).length > 0}
+            onClose={onClose}
+            footer={<ActionButton label={t('sync.saveAndRetry')} busy={busy} onPress={send} />}
+        >
+            {typedFields({ ...edit.input, ...changes }).map(control)}
+        </Panel>
+    )
+}

@@ -1,0 +1,13 @@
+import { useMemo } from 'react'
+import { stuckEdits } from '@/src/data/editQueue'
+import { useDiaryValue } from '@/src/data/hooks'
+
+/** The ids of the cases whose edits were refused, or wait behind one that was. */
+export function useNotSynced(): ReadonlySet<string> {
+    const ids = useDiaryValue(({ edits }) =>
+        stuckEdits(edits)
+            .flatMap(({ subjects }) => subjects)
+            .join(),
+    )
+    return useMemo(() => new Set(ids ? ids.split(',') : []), [ids])
+}
