@@ -30,6 +30,8 @@ export class Cache {
     place: Place | undefined
     /** Whether the store lags behind memory, because it refused a write. */
     behind = false
+    /** Whether some of the current rows could not be read. */
+    torn = false
     private manifest: Manifest | undefined
     private readonly seen = new Set<string>()
     private readonly store: TextStore
@@ -62,7 +64,11 @@ export class Cache {
         if (afresh || this.place) this.place = stored.lean && afresh ? undefined : stored.place
         this.manifest = stored
         const batches = await Promise.all(stored.current.map((key) => this.readOnce(key)))
-        this.copy.receive(batches.flat(), afresh)
+        this.torn = batches.includes(undefined) || (this.torn && !afresh)
+        this.copy.receive(
+            batches.flatMap((batch) => batch ?? []),
+            afresh,
+        )
     }
 
     unreadHistory(): string[] {
@@ -70,12 +76,13 @@ export class Cache {
     }
 
     async readHistory(key: string): Promise<void> {
-        this.copy.receive(await this.readOnce(key))
+        this.copy.receive((await this.readOnce(key)) ?? [])
     }
 
     /** Replaces the whole copy with a first sync's current rows. */
     async replace(changes: readonly Change[], place: Place): Promise<void> {
         this.copy.receive(changes, true)
+        this.torn = false
         this.place = place
         await this.guarded(async () => this.commit(this.fresh(place, await this.segments.write(changes)), true))
     }
@@ -100,12 +107,13 @@ export class Cache {
         })
     }
 
-    private async readOnce(key: string): Promise<Change[]> {
+    /** Undefined for a damaged segment, after which the diary is loaded afresh. */
+    private async readOnce(key: string): Promise<Change[] | undefined> {
         if (this.seen.has(key)) return []
         this.seen.add(key)
         return this.segments.read(key).catch(() => {
             this.place = undefined
-            return []
+            return undefined
         })
     }
 
@@ -154,6 +162,7 @@ export class Cache {
         const { manifest, place } = this
         try {
             await this.segments.keepOnly(manifest?.current ?? [])
+            if (manifest && !manifest.lean) await this.commit(this.fresh(manifest.place, manifest.current, true), false)
             const { current } = splitTiers(this.copy.backendRows(), this.host.now())
             if (place) await this.commit(this.fresh(place, await this.segments.write(current), true), true)
         } catch {

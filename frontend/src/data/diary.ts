@@ -71,8 +71,9 @@ export class Diary {
         return this.rows.get('settings', this.userId) ?? DEFAULT_SETTINGS
     }
 
+    /** As of the last sync, so that neither a wrong clock nor a day without signal stops anyone recording. */
     get entitlement(): Entitlement {
-        return entitlementOf(this.firm, this.replica.clock.now())
+        return entitlementOf(this.firm, this.replica.clock.heard)
     }
 
     /** Why nothing can be edited, if so. */

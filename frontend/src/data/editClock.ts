@@ -24,6 +24,11 @@ export class EditClock {
         return this.reading?.deviceTime
     }
 
+    /** The backend's time at the last sync. */
+    get heard(): number {
+        return this.reading?.serverTime ?? 0
+    }
+
     async load(): Promise<void> {
         this.reading = (await readJson<Reading>(this.store, KEY)) ?? this.reading
     }
@@ -39,8 +44,7 @@ export class EditClock {
 
     /** Later than every stamp that this device has seen or made: the backend's are never past its own time. */
     stamp(queued: readonly Edit[]): string {
-        const seen = this.reading?.serverTime ?? 0
-        const newest = queued.reduce((latest, { input }) => Math.max(latest, Date.parse(input.updatedAt)), seen)
+        const newest = queued.reduce((latest, { input }) => Math.max(latest, Date.parse(input.updatedAt)), this.heard)
         return new Date(Math.max(this.now(), newest + 1)).toISOString()
     }
 }

@@ -99,7 +99,7 @@ export class Replica {
     publish(fields: Partial<DiaryState> = {}): void {
         const { cache, copy, queue } = this
         copy.show(queue.edits)
-        const usable = copy.tables.get('firms', this.owner.firmId) !== undefined
+        const usable = !cache.torn && copy.tables.get('firms', this.owner.firmId) !== undefined
         const whole = cache.place?.phase === 'live' && cache.unreadHistory().length === 0
         this.state.patch({
             version: copy.tables.version(),

@@ -4,6 +4,7 @@ import { Refusal } from '@advocate-diary/domain/refusal'
 import { v4 } from 'uuid'
 import { expect } from 'vitest'
 import { stuckEdits } from '../../editQueue'
+import { changeRow } from './practice'
 import { simulatedEdits } from './simulatedActions'
 import { TestDevice } from './testDevice'
 
@@ -77,7 +78,7 @@ export class Simulation {
     }
 
     async setPlan(subscriptionState) {
-        await this.server.changeFirm(this.firm.id, { subscriptionState })
+        await changeRow(this.server, this.firm, 'firms', { id: this.firm.id }, { subscriptionState })
     }
 
     async step() {
@@ -103,7 +104,8 @@ export class Simulation {
         else if (event < 3) await this.setPlan('expired')
         else if (event < 7) await this.setPlan('active')
         else if (event < 9) this.clock.time += 3 * DAY
-        else await this.server.removeColleague(this.users[2].user, this.firm)
+        else
+            await changeRow(this.server, this.firm, 'members', { userId: this.users[2].user.id }, { status: 'removed' })
     }
 
     async signInAgain(device) {

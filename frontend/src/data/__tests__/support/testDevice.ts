@@ -115,7 +115,7 @@ export class TestDevice {
             payload: config.data,
         }
         this.requests.push(request)
-        let reply
+        let reply = null
         for (let tries = fault === 'repeat' ? 2 : 1; tries > 0; tries--) {
             reply = await this.server.app.inject(request)
             this.onReply(request, reply)

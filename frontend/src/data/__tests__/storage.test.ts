@@ -1,0 +1,108 @@
+import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
+import { addListItems } from '@advocate-diary/domain/operations/lists/addListItems'
+import { expect, test } from 'vitest'
+import { inSmallValues } from '../smallValues'
+import { addCase, EMAIL, openPractice, syncAll, todaysHearings } from './support/practice'
+import { TestDevice, TestStore } from './support/testDevice'
+
+async function restartOffline(device) {
+    device.online = false
+    await device.start()
+    await device.diary.catchUp()
+}
+
+test('18,000 hearings and a queued edit reopen offline on a store with Android’s limits', async () => {
+    const { device } = await openPractice(1_800)
+    const store = Object.assign(new TestStore(), { largestValue: 2 * 1024 * 1024 })
+    const phone = await device(EMAIL, { store, wrapStore: inSmallValues })
+    const id = await addCase(phone, { notes: 'Queued' })
+    const items = Array.from({ length: 4_000 }, (_, at) => ({
+        id: phone.diary.newId(),
+        label: `${'न्यायालय '.repeat(20)}${at}😀`,
+    }))
+    await phone.diary.perform(addListItems, { kind: 'court', items })
+    phone.online = false
+    await phone.start()
+    expect(todaysHearings(phone)).toHaveLength(25)
+    expect(phone.diary.state.get().loading).toBe('history')
+    await phone.diary.catchUp()
+    expect(phone.diary.state.get().loading).toBeNull()
+    expect(phone.diary.rows.all('hearings')).toHaveLength(18_000)
+    expect(phone.diary.rows.get('cases', id).notes).toBe('Queued')
+    expect(items.every(({ id, label }) => phone.diary.rows.get('listItems', id).label === label)).toBe(true)
+})
+
+test('an edit that the store refuses is reported, and is neither shown nor sent', async () => {
+    const phone = await (await openPractice()).device()
+    const [{ caseId: id }] = todaysHearings(phone)
+    phone.store.capacity = phone.store.size
+    await expect(phone.diary.perform(updateCase, { id, notes: 'No room' })).rejects.toMatchObject({
+        code: 'not_stored',
+    })
+    expect(phone.edits).toEqual([])
+    expect(phone.diary.rows.get('cases', id).notes).toBe('')
+})
+
+test('a store too small for the history keeps today’s rows and the queue', async () => {
+    const { device, read } = await openPractice(1_500)
+    const phone = await device(EMAIL, { store: Object.assign(new TestStore(), { capacity: 5_000_000 }) })
+    expect(phone.diary.state.get().storageFull).toBe(true)
+    expect(phone.diary.rows.all('hearings')).toHaveLength(15_000)
+    const id = await addCase(phone)
+    await restartOffline(phone)
+    expect(todaysHearings(phone)).toHaveLength(25)
+
+    Object.assign(phone, { online: true }).store.capacity = Number.POSITIVE_INFINITY
+    await syncAll(phone)
+    await restartOffline(phone)
+    expect(phone.diary.rows.all('hearings')).toHaveLength(15_000)
+    expect(phone.diary.state.get()).toMatchObject({ storageFull: false, edits: [] })
+    expect((await read(`/cases/${id}`)).id).toBe(id)
+})
+
+test.each(['/rows/', '/manifest'])('a cache damaged at %s is rebuilt with the queue intact', async (part) => {
+    const { device, read } = await openPractice(300)
+    const phone = await device()
+    const id = await addCase(phone)
+    phone.store.values.set(
+        [...phone.store.values.keys()].findLast((key) => key.includes(part)),
+        '[{"entity":"hea',
+    )
+    await restartOffline(phone)
+    // Part of a diary would read as days without hearings.
+    expect(phone.diary.state.get().usable).toBe(false)
+    expect(phone.edits).toHaveLength(1)
+    phone.online = true
+    await syncAll(phone)
+    await restartOffline(phone)
+    expect(phone.diary.rows.all('hearings')).toHaveLength(3_000)
+    expect((await read(`/cases/${id}`)).id).toBe(id)
+})
+
+test('many small syncs are packed, so the store does not grow with their number', async () => {
+    const phone = await (await openPractice()).device()
+    const [{ caseId: id }] = todaysHearings(phone)
+    for (let edit = 0; edit < 150; edit++) {
+        await phone.diary.perform(updateCase, { id, notes: `Note ${edit}` })
+        await syncAll(phone)
+    }
+    await restartOffline(phone)
+    expect(phone.diary.rows.get('cases', id).notes).toBe('Note 149')
+    expect(phone.diary.rows.all('hearings')).toHaveLength(300)
+    expect([...phone.store.values.keys()].filter((key) => key.includes('/rows/')).length).toBeLessThan(65)
+})
+
+test('two tabs that share a store and edit offline lose nothing', async () => {
+    const { server, clock, device, read } = await openPractice()
+    const first = await device()
+    const second = await Object.assign(new TestDevice(server, { now: () => clock.now }), {
+        store: first.store,
+        tabs: first.tabs,
+    }).start()
+    const ids = await Promise.all([addCase(first), addCase(second), addCase(first)])
+    await Promise.all([first.diary.sync(), second.diary.sync()])
+    for (const id of ids) {
+        expect((await read(`/cases/${id}`)).id).toBe(id)
+        expect([first, second].map(({ diary }) => diary.rows.get('cases', id).seq > 0)).toEqual([true, true])
+    }
+})
