@@ -104,15 +104,15 @@ export class Session {
     /** After a 401 the copy and queue stay in the store, for when the same user signs in again. */
     private async lapse(token: string): Promise<void> {
         await this.exclusively(async () => {
-            if ((await this.host.tokens.read()) === token) await this.host.tokens.write(null)
             if (this.token === token) await this.enter(null, null)
+            if ((await this.host.tokens.read()) === token) await this.host.tokens.write(null)
         })
     }
 
     private async enter(token: string | null, account: Account | null): Promise<void> {
         const old = this.state.get().diary
         const sameToken = token === this.token
-        if (!sameToken) this.api = token ? new Api(this.host, token, () => void this.lapse(token)) : new Api(this.host)
+        if (!sameToken) this.api = this.apiFor(token)
         this.token = token
         let diary = sameToken && old?.firm.id === account?.firm?.id ? old : null
         if (diary !== old) old?.close()
@@ -122,6 +122,13 @@ export class Session {
             await diary.load()
         }
         this.state.patch({ started: true, account, diary })
+    }
+
+    private apiFor(token: string | null): Api {
+        // A dead token that the store fails to drop only earns another 401.
+        return token
+            ? new Api(this.host, token, () => void this.lapse(token).catch(() => undefined))
+            : new Api(this.host)
     }
 
     private remember(account: Account): Promise<void> {

@@ -1,8 +1,9 @@
 import { Redirect } from 'expo-router'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { size } from '@/src/constants/metrics'
 import { DiaryContext, useDiary, useDiaryValue, useSessionState } from '@/src/data/hooks'
+import { prepareOfflineShell } from '@/src/platform/offlineShell'
 import { EmptyLine } from '../kit/EmptyLine'
 import { Page } from '../kit/Page'
 import { Spinner } from '../kit/Spinner'
@@ -16,6 +17,9 @@ function WhenUsable({ children }: { children: ReactNode }): ReactNode {
     const usable = useDiaryValue((state) => state.usable)
     const reachable = useDiaryValue((state) => state.reachable)
     useReminders(diary)
+    useEffect(() => {
+        if (usable) prepareOfflineShell()
+    }, [usable])
     if (usable) return children
     const retry = { label: t('sync.tryAgain'), onPress: () => void diary.sync() }
     return (

@@ -1,7 +1,8 @@
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import { type ReactNode, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiaryValue } from '@/src/data/hooks'
+import { applyUpdate, offlineShell } from '@/src/platform/offlineShell'
 import { Banner } from '../kit/Banner'
 import { LoadingProgress } from './LoadingProgress'
 
@@ -11,6 +12,7 @@ export function SyncNotices(): ReactNode {
     const count = useDiaryValue(({ edits }) => edits.filter(({ refusal }) => refusal).length)
     const storageFull = useDiaryValue((state) => state.storageFull)
     const standing = useDiaryValue((_state, diary) => diary.readOnly ?? diary.entitlement.state)
+    const { reopensOffline, updateReady } = useSyncExternalStore(offlineShell.subscribe, offlineShell.get)
     const review = { label: t('sync.review'), onPress: () => router.push('/attention') }
     const plans = { label: t('sync.plans'), onPress: () => router.push('/settings/subscription') }
     const newFirm = { label: t('sync.newFirm'), onPress: () => router.push('/new-firm') }
@@ -21,6 +23,10 @@ export function SyncNotices(): ReactNode {
             {standing === 'past_due' && <Banner tone="warning" message={t('sync.pastDue')} action={plans} />}
             {standing === 'removed' && <Banner tone="warning" message={t('sync.removed')} action={newFirm} />}
             {storageFull && <Banner tone="warning" message={t('sync.storageFull')} />}
+            {reopensOffline === false && <Banner tone="warning" message={t('sync.noOfflineReload')} />}
+            {updateReady && (
+                <Banner message={t('sync.updateReady')} action={{ label: t('sync.update'), onPress: applyUpdate }} />
+            )}
             <LoadingProgress />
         </>
     )
