@@ -3,6 +3,8 @@ import { runSteps, runTool } from './tools'
 const TYPED = ['domain', 'backend', 'frontend', '.']
 // These two checks ask Expo's servers, which would make the result depend on the day.
 const OFFLINE_DOCTOR = { EXPO_DOCTOR_ENABLE_DIRECTORY_CHECK: '0', EXPO_DOCTOR_WARN_ON_NETWORK_ERRORS: '1' }
+// It reads npm's error messages, which `npm run --silent` would hide.
+const DOCTOR_ENV = { ...OFFLINE_DOCTOR, npm_config_loglevel: 'notice' }
 
 const [only, ...paths] = process.argv.slice(2)
 
@@ -13,7 +15,7 @@ await runSteps(
         types: () => runTool('tsc', ['--build', ...(paths.length > 0 ? paths : TYPED)]),
         'dead-code': () => runTool('fallow', ['dead-code', '--fail-on-issues']),
         duplicates: () => runTool('fallow', ['dupes']),
-        expo: () => runTool('expo-doctor', [], { cwd: 'frontend', env: OFFLINE_DOCTOR }),
+        expo: () => runTool('expo-doctor', [], { cwd: 'frontend', env: DOCTOR_ENV }),
     },
     only,
 )

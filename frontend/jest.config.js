@@ -1,0 +1,25 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset')
+
+/** Packages that ship only as ES modules, or as source, beyond those that the preset knows. */
+const TO_TRANSFORM = ['uuid']
+
+function project({ watchPlugins: _rootOnly, ...preset }) {
+    const [untransformed, ...others] = preset.transformIgnorePatterns
+    return {
+        ...preset,
+        testMatch: ['**/__tests__/**/*.native.test.tsx'],
+        transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${TO_TRANSFORM.join('|')}|`), ...others],
+        moduleNameMapper: {
+            ...preset.moduleNameMapper,
+            // The presets have no XMLHttpRequest, so requests go through Node.
+            '^axios$': require.resolve('axios'),
+        },
+        setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    }
+}
+
+module.exports = {
+    projects: [project(getIOSPreset()), project(getAndroidPreset())],
+    // The first render transforms most of React Native, which is slow on a cold cache.
+    testTimeout: 180_000,
+}

@@ -1,0 +1,34 @@
+import { session } from '@/src/data/device'
+import { startBackend } from '@/test/backend'
+import { setConnected } from '@/test/fakes/network'
+import { phone } from '@/test/phone'
+import { shareFile } from '../shareFile'
+
+test('a shared file reaches the share sheet, and replaces the last of its name', async () => {
+    await shareFile('list.csv', 'text/csv', 'old')
+    await shareFile('list.csv', 'text/csv', 'राम')
+
+    expect(phone.shared.map(({ content }) => content.toString())).toEqual(['old', 'राम'])
+    expect(phone.files.size).toBe(1)
+})
+
+test('signing in needs a connection, and keeps the token in the keychain', async () => {
+    const backend = await startBackend()
+    try {
+        const email = 'advocate@example.com'
+        await backend.register(email)
+        await session.resume()
+        setConnected(false)
+        await expect(session.requestCode(email)).rejects.toMatchObject({ code: 'unreachable' })
+
+        setConnected(true)
+        await session.requestCode(email)
+        await session.signIn(email, await backend.lastCode(email))
+        await session.state.get().diary.sync()
+
+        const { body } = await backend.call(phone.secrets.get('token'), 'GET', '/me')
+        expect(body.user.email).toBe(email)
+    } finally {
+        backend.close()
+    }
+})

@@ -1,0 +1,40 @@
+function freshPhone() {
+    return {
+        /** The notification permission, and what the user answers when asked for it. */
+        permission: 'undetermined',
+        permissionAnswer: 'granted',
+        channels: new Set<string>(),
+        /** Pending notifications by identifier. */
+        scheduled: new Map(),
+        lastResponse: null,
+        secrets: new Map<string, string>(),
+        /** Contents by URI. A printed PDF holds its HTML. */
+        files: new Map<string, Buffer>(),
+        printed: [],
+        shared: [],
+        /** What the user picks next in the document picker: `{ name, content }`, or null to cancel. */
+        nextDocument: null,
+        connected: true,
+    }
+}
+
+/** What the fake native modules hold. Tests read and set it, and each test starts with a fresh one. */
+export const phone = freshPhone()
+
+export function resetPhone() {
+    Object.assign(phone, freshPhone())
+}
+
+/** The listeners of one native event. */
+export function nativeEvent() {
+    const listeners = new Set<(event: unknown) => void>()
+    return {
+        add(listener) {
+            listeners.add(listener)
+            return { remove: () => listeners.delete(listener) }
+        },
+        emit(event) {
+            for (const listener of [...listeners]) listener(event)
+        },
+    }
+}

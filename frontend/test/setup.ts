@@ -1,0 +1,27 @@
+import 'react-native-gesture-handler/jestSetup'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { configure } from '@testing-library/react-native'
+import { resetPhone } from './phone'
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+    jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+)
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'))
+jest.mock('react-native-reorderable-list', () => jest.requireActual('./fakes/dragList'))
+jest.mock('expo-background-task', () => jest.requireActual('./fakes/backgroundTask'))
+jest.mock('expo-task-manager', () => jest.requireActual('./fakes/backgroundTask'))
+jest.mock('expo-crypto', () => jest.requireActual('./fakes/crypto'))
+jest.mock('expo-file-system', () => jest.requireActual('./fakes/files'))
+jest.mock('expo-print', () => jest.requireActual('./fakes/handOver'))
+jest.mock('expo-sharing', () => jest.requireActual('./fakes/handOver'))
+jest.mock('expo-document-picker', () => jest.requireActual('./fakes/handOver'))
+jest.mock('expo-network', () => jest.requireActual('./fakes/network'))
+jest.mock('expo-notifications', () => jest.requireActual('./fakes/notifications'))
+jest.mock('expo-secure-store', () => jest.requireActual('./fakes/secureStore'))
+
+configure({ asyncUtilTimeout: 30_000 })
+
+beforeEach(async () => {
+    resetPhone()
+    await AsyncStorage.clear()
+})
