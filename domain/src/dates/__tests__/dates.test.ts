@@ -1,0 +1,97 @@
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { addDays, addMonths, dateIn, daysBetween, isDate, localDate, weekdayOf } from '../days'
+import { clockTime, longDate, monthAndYear, shortDate } from '../display'
+import { readTypedDate, readTypedTime } from '../typed'
+
+const india = { countryCode: 'IN', after: '2027-01-06' }
+
+test('days and months are counted by the calendar', () => {
+    expect(['2028-02-29', '2027-02-29', '2027-13-01', '2027-3-1'].map(isDate)).toEqual([true, false, false, false])
+    expect(addMonths('2027-01-31', 1)).toBe('2027-02-28')
+    expect(addMonths('2027-01-15', -2)).toBe('2026-11-15')
+    expect(weekdayOf('2027-03-14')).toBe(0)
+})
+
+test('an instant has its date by place', () => {
+    const instant = Date.parse('2027-03-09T19:00:00Z')
+    expect(dateIn('Asia/Kolkata', instant)).toBe('2027-03-10')
+    expect(dateIn('America/Los_Angeles', instant)).toBe('2027-03-09')
+    expect(localDate(new Date(2027, 2, 10, 0, 30).getTime())).toBe('2027-03-10')
+})
+
+test('dates are shown with the weekday and the name of the month', () => {
+    expect(longDate('2027-03-14')).toBe('Sunday, 14 March 2027')
+    expect(shortDate('2027-03-14', '2027-01-06')).toBe('Sun 14 Mar')
+    expect(shortDate('2027-03-14', '2026-12-31')).toBe('Sun 14 Mar 2027')
+    expect(monthAndYear('2027-03-14')).toBe('March 2027')
+    expect(clockTime('14:30')).toBe('2:30 pm')
+})
+
+test.each([
+    '14/3',
+    '14-03-27',
+    '14.3.2027',
+    '14 Mar',
+    '14mar27',
+    'March 14th',
+    '14th of March, 2027',
+    '2027-03-14',
+    '१४/३',
+])('%s is 14 March', (text) => expect(readTypedDate(text, india)).toEqual({ date: '2027-03-14' }))
+
+test.each([
+    [' ', 'empty'],
+    ['14', 'unreadable'],
+    ['14/3/202', 'unreadable'],
+    ['March 2027', 'unreadable'],
+    ['2027-03', 'unreadable'],
+    ['14 Ma', 'unreadable'],
+    ['1/2/3/4', 'unreadable'],
+    ['31/4', 'noSuchDay'],
+    ['3/14', 'noSuchDay'],
+    ['29/2/27', 'noSuchDay'],
+    ['Mon 14 Mar', 'wrongWeekday'],
+])('%j is %s', (text, problem) => expect(readTypedDate(text, india)).toEqual({ problem }))
+
+test('the country and the direction settle what the text leaves open', () => {
+    expect(readTypedDate('3/4', { ...india, countryCode: 'US' }).date).toBe('2027-03-04')
+    expect(readTypedDate('6/1', india).date).toBe('2028-01-06')
+    expect(readTypedDate('29/2', india).date).toBe('2028-02-29')
+    const filing = { countryCode: 'IN', notAfter: '2027-01-06' }
+    expect(['6/1', '7/1', '7/1/98'].map((text) => readTypedDate(text, filing).date)).toEqual([
+        '2027-01-06',
+        '2026-01-07',
+        '1998-01-07',
+    ])
+})
+
+test('a date that is shown reads back', () => {
+    fc.assert(
+        fc.property(fc.integer({ min: -20_000, max: 20_000 }), (days) => {
+            const date = addDays(india.after, days)
+            expect(daysBetween(india.after, date)).toBe(days)
+            for (const text of [date, longDate(date), shortDate(date)])
+                expect(readTypedDate(text, india)).toEqual({ date })
+        }),
+        { seed: 3 },
+    )
+})
+
+test.each([
+    ['10:30', '10:30'],
+    ['2.30 pm', '14:30'],
+    ['2.30', '14:30'],
+    ['02:30', '02:30'],
+    ['930', '09:30'],
+    ['1430', '14:30'],
+    ['11', '11:00'],
+    ['12 A.M.', '00:00'],
+    ['12pm', '12:00'],
+    ['१०:३०', '10:30'],
+    ['24:00', null],
+    ['10:60', null],
+    ['10:3', null],
+    ['14 am', null],
+    ['', null],
+])('the time %j is %s', (text, time) => expect(readTypedTime(text)).toBe(time))

@@ -1,0 +1,34 @@
+import type { ListItem } from '../model'
+import { byListOrder, survivorOf } from './survivor'
+
+export interface Choice {
+    item: ListItem
+    /** The items that were merged into it, whose names still lead to it. */
+    merged: ListItem[]
+}
+
+/** A list's unmerged items, archived ones too, in list order. */
+export function choicesOf(items: readonly ListItem[]): Choice[] {
+    const byId = new Map(items.map((item) => [item.id, item]))
+    const standing = items.filter((item) => !item.mergedIntoId).sort(byListOrder)
+    const choices = new Map(standing.map((item): [string, Choice] => [item.id, { item, merged: [] }]))
+    for (const item of items) {
+        const survivor = item.mergedIntoId && survivorOf(item.id, (id) => byId.get(id))
+        if (survivor) choices.get(survivor.id)?.merged.push(item)
+    }
+    return [...choices.values()]
+}
+
+/** What a picker offers: the unmerged items that are not archived, in list order. */
+export function activeItems(items: readonly ListItem[]): ListItem[] {
+    return items.filter((item) => !item.mergedIntoId && !item.archived).sort(byListOrder)
+}
+
+export function ownNames({ label, code }: ListItem): string[] {
+    return code ? [label, code] : [label]
+}
+
+/** Aliases, and all that the merged items were called. */
+export function otherNames({ item, merged }: Choice): string[] {
+    return [...item.aliases, ...merged.flatMap((old) => [...ownNames(old), ...old.aliases])]
+}
