@@ -8,6 +8,7 @@ import firm from './en/firm.json'
 import hearings from './en/hearings.json'
 import incomplete from './en/incomplete.json'
 import kit from './en/kit.json'
+import listField from './en/listField.json'
 import lists from './en/lists.json'
 import messages from './en/messages.json'
 import preferences from './en/preferences.json'
@@ -28,6 +29,7 @@ export const english: Record<string, string> = {
     ...hearings,
     ...incomplete,
     ...kit,
+    ...listField,
     ...lists,
     ...messages,
     ...preferences,

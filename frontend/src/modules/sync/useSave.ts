@@ -18,7 +18,7 @@ export function reportFailure(error: unknown): void {
     notify(error instanceof Refusal ? error.message : i18n.t('sync.failed'), { tone: 'error' })
 }
 
-function reportDone(done: string, result: unknown): void {
+export function reportDone(done: string, result: unknown): void {
     const { undo } = (result ?? {}) as Partial<Saved>
     const onPress = (): void => void undo?.().then(() => notify(i18n.t('sync.undone')), reportFailure)
     notify(done, undo && { action: { label: i18n.t('sync.undo'), onPress } })

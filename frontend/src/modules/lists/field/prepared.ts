@@ -1,0 +1,39 @@
+import { additionJudge } from '@advocate-diary/domain/lists/addition'
+import { caseTypeSuggester } from '@advocate-diary/domain/lists/caseTypes'
+import { activeItems } from '@advocate-diary/domain/lists/choices'
+import { listFinder } from '@advocate-diary/domain/lists/find'
+import { rankByGroup } from '@advocate-diary/domain/lists/suggestions'
+import type { Entity, ListKind } from '@advocate-diary/domain/model'
+import type { Diary } from '@/src/data/diary'
+
+type Select<Args extends unknown[], T> = (diary: Diary, ...args: Args) => T
+
+/** `select`, with its results shared by every field on screen until a row of `entities` changes. */
+export function oncePerChange<Args extends (string | null)[], T>(
+    entities: readonly Entity[],
+    select: Select<Args, T>,
+): Select<Args, T> {
+    const kept = new WeakMap<Diary, { version: number; results: Map<string, T> }>()
+    return (diary, ...args) => {
+        const version = diary.rows.version(entities)
+        const last = kept.get(diary)
+        const results = last?.version === version ? last.results : new Map<string, T>()
+        kept.set(diary, { version, results })
+        const key = JSON.stringify(args)
+        if (!results.has(key)) results.set(key, select(diary, ...args))
+        return results.get(key) as T
+    }
+}
+
+export const LISTS = ['listItems'] as const
+
+/** What the picker offers: list order, with the items of other groups than the case type's last. */
+export const offeredItems = oncePerChange(LISTS, ({ rows }, kind: ListKind, group: string | null) =>
+    rankByGroup(activeItems(rows.listOf(kind)), group),
+)
+
+export const finderOf = oncePerChange(LISTS, ({ rows }, kind: ListKind) => listFinder(rows.listOf(kind)))
+
+export const judgeOf = oncePerChange(LISTS, ({ rows }, kind: ListKind) => additionJudge(rows.listOf(kind)))
+
+export const typeSuggesterOf = oncePerChange(LISTS, ({ rows }) => caseTypeSuggester(rows.listOf('caseType')))
