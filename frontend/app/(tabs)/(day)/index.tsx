@@ -1,1 +1,1 @@
-export { BareTab as default } from '@/src/modules/shell/BareTab'
+export { TodayScreen as default } from '@/src/modules/hearings/TodayScreen'

@@ -1,0 +1,76 @@
+import { addDays } from '@advocate-diary/domain/dates/days'
+import { longDate, shortDate } from '@advocate-diary/domain/dates/display'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { corner, space } from '@/src/constants/metrics'
+import { ActionButton } from '@/src/modules/kit/ActionButton'
+import { AppText } from '@/src/modules/kit/AppText'
+import { Icon } from '@/src/modules/kit/Icon'
+import { IconButton } from '@/src/modules/kit/IconButton'
+import { Panel } from '@/src/modules/kit/Panel'
+import { Tappable } from '@/src/modules/kit/Tappable'
+import { useWide } from '@/src/modules/kit/useWide'
+import { MonthGrid } from '../MonthGrid'
+
+type Props = { date: string; today: string; onChange: (date: string) => void }
+
+/** The arrows come first, so that they stay under the finger as the date's width changes. */
+export function DayBar({ date, today, onChange }: Props): ReactNode {
+    const { t } = useTranslation()
+    const wide = useWide()
+    const [picking, setPicking] = useState(false)
+    return (
+        <View style={styles.bar}>
+            <IconButton
+                icon="chevron-left"
+                name={t('hearings.previousDay')}
+                onPress={() => onChange(addDays(date, -1))}
+            />
+            <IconButton icon="chevron-right" name={t('hearings.nextDay')} onPress={() => onChange(addDays(date, 1))} />
+            <Tappable
+                role="button"
+                name={`${t('hearings.chooseDay')}, ${longDate(date)}`}
+                onPress={() => setPicking(true)}
+                style={styles.date}
+            >
+                <AppText variant="heading" aria-live="polite" style={styles.words}>
+                    {wide ? longDate(date) : shortDate(date, today)}
+                </AppText>
+                <Icon name="angle-down" />
+            </Tappable>
+            {date !== today && (
+                <ActionButton
+                    kind="text"
+                    label={t('hearings.today')}
+                    name={t('hearings.backToToday')}
+                    onPress={() => onChange(today)}
+                    style={styles.today}
+                />
+            )}
+            <Panel visible={picking} title={t('hearings.chooseDay')} onClose={() => setPicking(false)}>
+                <MonthGrid
+                    value={date}
+                    onChoose={(chosen) => {
+                        setPicking(false)
+                        onChange(chosen)
+                    }}
+                />
+            </Panel>
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', alignItems: 'center' },
+    date: {
+        flexShrink: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.sm,
+        paddingHorizontal: space.sm,
+        borderRadius: corner.control,
+    },
+    words: { flexShrink: 1 },
+    today: { marginLeft: 'auto' },
+})

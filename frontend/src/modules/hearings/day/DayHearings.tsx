@@ -1,0 +1,120 @@
+import { isRecorded } from '@advocate-diary/domain/caseRules'
+import type { CourtDay } from '@advocate-diary/domain/dayList'
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform, SectionList, StyleSheet, View } from 'react-native'
+import { space } from '@/src/constants/metrics'
+import { AppText } from '@/src/modules/kit/AppText'
+import { usePalette } from '@/src/modules/kit/appearance'
+import { ReminderBanner } from '@/src/modules/reminders/ReminderBanner'
+import { LastSynced } from '@/src/modules/sync/LastSynced'
+import { SyncNotices } from '@/src/modules/sync/SyncNotices'
+import { useNotSynced } from '@/src/modules/sync/useNotSynced'
+import { OutcomePanel } from '../OutcomePanel'
+import { HearingRow } from './HearingRow'
+import { useDayKeys } from './useDayKeys'
+
+/** A usual day in full, with its headings. */
+const FIRST_ROWS = 40
+
+function CourtHeading({ court, entries }: CourtDay): ReactNode {
+    const { t } = useTranslation()
+    const recorded = entries.filter(({ hearing }) => isRecorded(hearing)).length
+    return (
+        <View style={[styles.court, { backgroundColor: usePalette().page }]}>
+            <View style={styles.courtName}>
+                <AppText role="heading" aria-level={2} variant="label" bold>
+                    {court?.label ?? t('hearings.unknownCourt')}
+                </AppText>
+                {!!court?.note && (
+                    <AppText variant="caption" tone="secondary" numberOfLines={1}>
+                        {court.note}
+                    </AppText>
+                )}
+            </View>
+            <AppText variant="label" tone={recorded === entries.length ? 'accent' : 'secondary'}>
+                {t('hearings.courtProgress', { recorded, total: entries.length })}
+            </AppText>
+        </View>
+    )
+}
+
+type Props = {
+    date: string
+    day: CourtDay[]
+    wide: boolean
+    empty: ReactElement
+    openCaseId: string | null
+    onOpen: (caseId: string) => void
+}
+
+/** A day's hearings under their courts, and the outcome that is being recorded. */
+export function DayHearings({ date, day, wide, empty, openCaseId, onOpen }: Props): ReactNode {
+    const notSynced = useNotSynced()
+    const { courts, keys } = useDayKeys(day)
+    const sections = useMemo(
+        () => courts.map((one) => ({ ...one, key: one.court?.id ?? '', data: one.entries })),
+        [courts],
+    )
+    const [recording, setRecording] = useState<string | null>(null)
+
+    // When the panel closes, Enter is ready to open the next hearing that needs an outcome.
+    const lastRecording = useRef<string | null>(null)
+    useEffect(() => {
+        if (Platform.OS === 'web' && !recording && lastRecording.current) keys.focusOutcome(lastRecording.current)
+        lastRecording.current = recording
+    }, [recording, keys])
+
+    return (
+        <>
+            <SectionList
+                key={date}
+                sections={sections}
+                keyExtractor={({ hearing }) => hearing.id}
+                initialNumToRender={FIRST_ROWS}
+                stickySectionHeadersEnabled
+                removeClippedSubviews={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ paddingHorizontal: wide ? space.gutter : space.sm }}
+                renderSectionHeader={({ section }) => <CourtHeading court={section.court} entries={section.entries} />}
+                renderItem={({ item, index, section }) => (
+                    <HearingRow
+                        {...item}
+                        first={index === 0}
+                        last={index === section.data.length - 1}
+                        wide={wide}
+                        selected={item.matter.id === openCaseId}
+                        notSynced={notSynced.has(item.matter.id)}
+                        keys={keys}
+                        onOpen={onOpen}
+                        onOutcome={setRecording}
+                    />
+                )}
+                ListHeaderComponentStyle={styles.notices}
+                ListHeaderComponent={
+                    <>
+                        <SyncNotices />
+                        <ReminderBanner />
+                    </>
+                }
+                ListEmptyComponent={empty}
+                ListFooterComponentStyle={styles.foot}
+                ListFooterComponent={LastSynced}
+            />
+            {recording && <OutcomePanel hearingId={recording} onClose={() => setRecording(null)} />}
+        </>
+    )
+}
+
+const styles = StyleSheet.create({
+    notices: { gap: space.sm },
+    court: {
+        flexDirection: 'row',
+        alignItems: 'baseline',
+        gap: space.sm,
+        padding: space.sm,
+        paddingTop: space.gutter,
+    },
+    courtName: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+    foot: { paddingVertical: space.section },
+})

@@ -1,0 +1,30 @@
+import { shortDate } from '@advocate-diary/domain/dates/display'
+import { hearingsListedOn } from '@advocate-diary/domain/dayList'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { Diary } from '@/src/data/diary'
+import { useRows } from '@/src/data/hooks'
+import { EmptyLine } from '@/src/modules/kit/EmptyLine'
+
+function nextListedDay({ rows, userId }: Diary, after: string): string | undefined {
+    const later = new Set(rows.scheduledHearings().flatMap(({ date }) => (date > after ? [date] : [])))
+    return [...later].sort().find((date) => hearingsListedOn(rows, date, userId).length > 0)
+}
+
+type Props = { date: string; today: string; onGo: (date: string) => void }
+
+export function EmptyDay({ date, today, onGo }: Props): ReactNode {
+    const { t } = useTranslation()
+    const next = useRows(['hearings', 'cases'], nextListedDay, date)
+    return (
+        <EmptyLine
+            message={date === today ? t('hearings.noneToday') : t('hearings.noneOn', { date: shortDate(date, today) })}
+            action={
+                next
+                    ? { label: t('hearings.nextListed', { date: shortDate(next, today) }), onPress: () => onGo(next) }
+                    : { label: t('hearings.addCase'), onPress: () => router.push('/cases/new') }
+            }
+        />
+    )
+}

@@ -1,0 +1,73 @@
+import { isRecorded } from '@advocate-diary/domain/caseRules'
+import type { CourtDay, DayEntry } from '@advocate-diary/domain/dayList'
+import { useEffect, useMemo, useRef, useState } from 'react'
+
+/** Long enough for the tap that ended the typing to land before rows move. */
+const SETTLE_MS = 500
+
+interface Control {
+    focus(): void
+}
+
+/** What the rows of a day use to pass the keyboard along. It never changes, so it leaves rows memoised. */
+export interface DayKeys {
+    itemRef(hearingId: string, control: Control | null): void
+    outcomeRef(hearingId: string, control: Control | null): void
+    holdOrder(): void
+    releaseOrder(): void
+    /** Moves to the item number below (1) or above (-1). False at the end of the list. */
+    stepItem(hearingId: string, step: 1 | -1): boolean
+    /** Moves to the first hearing from this one on that awaits its outcome. */
+    focusOutcome(hearingId: string): void
+}
+
+function inHeldOrder(courts: CourtDay[], held: string[] | null): CourtDay[] {
+    if (!held) return courts
+    const places = new Map(held.map((id, place) => [id, place]))
+    const placeOf = ({ hearing }: DayEntry): number => places.get(hearing.id) ?? held.length
+    return courts.map(({ court, entries }) => ({
+        court,
+        entries: [...entries].sort((a, b) => placeOf(a) - placeOf(b)),
+    }))
+}
+
+/** Item numbers decide the order, so rows are held in place for as long as those are being typed. */
+export function useDayKeys(sorted: CourtDay[]): { courts: CourtDay[]; keys: DayKeys } {
+    const [held, setHeld] = useState<string[] | null>(null)
+    const courts = useMemo(() => inHeldOrder(sorted, held), [sorted, held])
+    const shown = useRef<DayEntry[]>([])
+    useEffect(() => {
+        shown.current = courts.flatMap(({ entries }) => entries)
+    }, [courts])
+
+    const keys = useMemo<DayKeys>(() => {
+        const items = new Map<string, Control>()
+        const outcomes = new Map<string, Control>()
+        const ids = (): string[] => shown.current.map(({ hearing }) => hearing.id)
+        let settling: ReturnType<typeof setTimeout> | undefined
+        return {
+            itemRef: (id, control) => void (control ? items.set(id, control) : items.delete(id)),
+            outcomeRef: (id, control) => void (control ? outcomes.set(id, control) : outcomes.delete(id)),
+            holdOrder(): void {
+                clearTimeout(settling)
+                setHeld(ids())
+            },
+            releaseOrder(): void {
+                clearTimeout(settling)
+                settling = setTimeout(() => setHeld(null), SETTLE_MS)
+            },
+            stepItem(id: string, step: 1 | -1): boolean {
+                const editable = ids().filter((one) => items.has(one))
+                const next = items.get(editable[editable.indexOf(id) + step] ?? '')
+                next?.focus()
+                return !!next
+            },
+            focusOutcome(id: string): void {
+                const rest = shown.current.slice(ids().indexOf(id))
+                const waiting = rest.find(({ hearing }) => !isRecorded(hearing) && outcomes.has(hearing.id))
+                outcomes.get(waiting?.hearing.id ?? id)?.focus()
+            },
+        }
+    }, [])
+    return { courts, keys }
+}
