@@ -7,6 +7,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'))
+jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('./fakes/timePicker'))
 jest.mock('react-native-reorderable-list', () => jest.requireActual('./fakes/dragList'))
 jest.mock('expo-background-task', () => jest.requireActual('./fakes/backgroundTask'))
 jest.mock('expo-task-manager', () => jest.requireActual('./fakes/backgroundTask'))
