@@ -1,1 +1,1 @@
-export { BareTab as default } from '@/src/modules/shell/BareTab'
+export { AllCasesScreen as default } from '@/src/modules/cases/list/AllCasesScreen'

@@ -1,0 +1,1 @@
+export { CaseEditScreen as default } from '@/src/modules/cases/form/CaseEditScreen'

@@ -1,0 +1,39 @@
+import { isScheduled } from '@advocate-diary/domain/caseRules'
+import { shortDate } from '@advocate-diary/domain/dates/display'
+import type { Case, Hearing } from '@advocate-diary/domain/model'
+import type { Diary } from '@/src/data/diary'
+
+function soonestFirst(a: Hearing, b: Hearing): number {
+    const [first, second] = [a, b].map((one) => `${one.date} ${one.time ?? ''} ${one.id}`)
+    return first < second ? -1 : 1
+}
+
+export function caseById(diary: Diary, id: string | undefined): Case | undefined {
+    return id ? diary.rows.get('cases', id) : undefined
+}
+
+/** Every hearing of a case, soonest first. */
+export function hearingsInOrder(diary: Diary, caseId: string | undefined): Hearing[] {
+    return caseId ? [...diary.rows.hearingsOf(caseId)].sort(soonestFirst) : []
+}
+
+/** The first scheduled hearing from today on, or else the latest that is overdue. */
+export function nextHearingAmong(ordered: readonly Hearing[], today: string): Hearing | undefined {
+    const scheduled = ordered.filter(isScheduled)
+    return scheduled.find(({ date }) => date >= today) ?? scheduled.at(-1)
+}
+
+/** The hearings that closing the case cancelled, which Reopen offers back. */
+export function cancelledByClosing(hearings: readonly Hearing[]): Hearing[] {
+    return hearings.filter((hearing) => hearing.state === 'cancelled' && hearing.cancelledWithCase)
+}
+
+/** An item number belongs to one day's list, so it does not follow a hearing to another day. */
+export function movedTo(hearing: Hearing, date: string): Partial<Pick<Hearing, 'date' | 'itemNumber'>> {
+    if (date === hearing.date) return {}
+    return hearing.itemNumber ? { date, itemNumber: null } : { date }
+}
+
+export function datesOf(hearings: readonly Hearing[]): string {
+    return hearings.map(({ date }) => shortDate(date)).join(', ')
+}

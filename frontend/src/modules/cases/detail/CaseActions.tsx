@@ -1,0 +1,86 @@
+import { isScheduled } from '@advocate-diary/domain/caseRules'
+import type { Case, Hearing } from '@advocate-diary/domain/model'
+import { closeCase } from '@advocate-diary/domain/operations/cases/closeCase'
+import { deleteCase } from '@advocate-diary/domain/operations/cases/deleteCase'
+import { reopenCase } from '@advocate-diary/domain/operations/cases/reopenCase'
+import { restoreCase } from '@advocate-diary/domain/operations/cases/restoreCase'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { Saved } from '@/src/data/diary'
+import { useDiary } from '@/src/data/hooks'
+import { ask } from '../../kit/ask'
+import { Group } from '../../kit/Group'
+import { Row } from '../../kit/Row'
+import { useCanEdit } from '../../sync/useCanEdit'
+import { useSave } from '../../sync/useSave'
+import { cancelledByClosing, datesOf } from '../caseHearings'
+
+type Props = { matter: Case; hearings: readonly Hearing[]; onDeleted: () => void }
+
+function idsOf(hearings: readonly Hearing[]): string[] {
+    return hearings.map(({ id }) => id)
+}
+
+/** Close or Reopen, and Delete. Each acts on the hearings that its question named, and no others. */
+export function CaseActions({ matter, hearings, onDeleted }: Props): ReactNode {
+    const { t } = useTranslation()
+    const diary = useDiary()
+    const disabled = !useCanEdit(matter.ownerId)
+    const { save } = useSave()
+    const { id, caseNumber: number } = matter
+
+    const close = async (): Promise<void> => {
+        const shown = hearings.filter(isScheduled)
+        const status = await ask({
+            title: t('cases.closeTitle', { number }),
+            message: t('cases.closeMessage', { count: shown.length, dates: datesOf(shown) }),
+            choices: [
+                { id: 'closed', label: t('cases.close') },
+                { id: 'disposed', label: t('cases.markDisposed') },
+            ],
+        })
+        if (!status) return
+        const cancelHearingIds = idsOf(shown)
+        await save(() => diary.perform(closeCase, { id, status, cancelHearingIds }), t(`cases.now.${status}`))
+    }
+    const reopen = async (): Promise<void> => {
+        const offered = cancelledByClosing(hearings)
+        const count = offered.length
+        const answer =
+            count === 0
+                ? 'without'
+                : await ask({
+                      title: t('cases.reopenTitle', { number }),
+                      message: t('cases.reopenMessage', { count, dates: datesOf(offered) }),
+                      choices: [
+                          { id: 'with', label: t('cases.reopenWith', { count }) },
+                          { id: 'without', label: t('cases.reopenWithout') },
+                      ],
+                  })
+        if (!answer) return
+        const restoreHearingIds = answer === 'with' ? idsOf(offered) : []
+        await save(() => diary.perform(reopenCase, { id, restoreHearingIds }), t('cases.now.open'))
+    }
+    const remove = async (): Promise<void> => {
+        const answer = await ask({
+            title: t('cases.deleteTitle', { number }),
+            message: t('cases.deleteMessage', { title: matter.title }),
+            choices: [{ id: 'delete', label: t('cases.deleteConfirm'), danger: true }],
+        })
+        const work = async (): Promise<Saved> => {
+            await diary.perform(deleteCase, { id })
+            return { undo: async () => void (await diary.perform(restoreCase, { id })) }
+        }
+        if (answer && (await save(work, t('cases.deleted', { number })))) onDeleted()
+    }
+    return (
+        <Group>
+            {matter.status === 'open' ? (
+                <Row icon="archive" label={t('cases.close')} disabled={disabled} onPress={close} />
+            ) : (
+                <Row icon="folder-open-o" label={t('cases.reopen')} disabled={disabled} onPress={reopen} />
+            )}
+            <Row icon="trash-o" tone="error" label={t('cases.delete')} disabled={disabled} onPress={remove} />
+        </Group>
+    )
+}

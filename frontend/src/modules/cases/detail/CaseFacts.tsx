@@ -1,0 +1,35 @@
+import { shortDate } from '@advocate-diary/domain/dates/display'
+import type { Case } from '@advocate-diary/domain/model'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDiaryValue } from '@/src/data/hooks'
+import { AppText } from '../../kit/AppText'
+import { Group } from '../../kit/Group'
+import { Row } from '../../kit/Row'
+import { itemOf } from '../../lists/listItems'
+import { useLabel } from '../useLabel'
+
+export function CaseFacts({ matter }: { matter: Case }): ReactNode {
+    const { t } = useTranslation()
+    const court = useDiaryValue((_, diary) => itemOf(diary.rows, matter.courtId))
+    const caseType = useLabel(matter.caseTypeId)
+    const stage = useLabel(matter.stageId)
+    return (
+        <Group>
+            <Row icon="university" label={court?.label ?? ''} detail={court?.note} />
+            {!!caseType && <Row label={t('cases.list.caseType')} value={caseType} />}
+            {!!stage && <Row label={t('cases.list.stage')} value={stage} />}
+            {!!matter.filingDate && <Row label={t('cases.field.filingDate')} value={shortDate(matter.filingDate)} />}
+        </Group>
+    )
+}
+
+export function CaseNotes({ matter }: { matter: Case }): ReactNode {
+    const { t } = useTranslation()
+    if (!matter.notes) return null
+    return (
+        <Group padded heading={t('cases.field.notes')}>
+            <AppText selectable>{matter.notes}</AppText>
+        </Group>
+    )
+}

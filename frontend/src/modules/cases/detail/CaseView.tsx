@@ -1,0 +1,38 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDiary, useRows } from '@/src/data/hooks'
+import { Page } from '../../kit/Page'
+import { useCanEdit } from '../../sync/useCanEdit'
+import { caseById, hearingsInOrder } from '../caseHearings'
+import { MissingCase } from '../MissingCase'
+import { CaseActions } from './CaseActions'
+import { CaseFacts, CaseNotes } from './CaseFacts'
+import { CaseSummary } from './CaseSummary'
+import { ClientSection, OpposingSection } from './ContactSections'
+import { SharingSection } from './SharingSection'
+import { Timeline } from './Timeline'
+
+/** Case Detail, as a screen or in the pane beside a list. */
+export function CaseView({ caseId, onDeleted }: { caseId: string; onDeleted: () => void }): ReactNode {
+    const { t } = useTranslation()
+    const { userId } = useDiary()
+    const matter = useRows(['cases'], caseById, caseId)
+    const hearings = useRows(['hearings'], hearingsInOrder, caseId)
+    const canEdit = useCanEdit(matter?.ownerId)
+    if (!matter || matter.deletedAt) return <MissingCase deleted={matter} />
+    const own = matter.ownerId === userId
+    const edit = { label: t('cases.edit'), disabled: !canEdit, onPress: () => router.push(`/cases/${caseId}/edit`) }
+    return (
+        <Page title={matter.caseNumber} back="/cases" action={own ? edit : undefined}>
+            <CaseSummary matter={matter} hearings={hearings} />
+            <CaseFacts matter={matter} />
+            <Timeline matter={matter} hearings={hearings} />
+            <ClientSection matter={matter} />
+            <OpposingSection matter={matter} />
+            <CaseNotes matter={matter} />
+            {own && <SharingSection matter={matter} />}
+            {own && <CaseActions matter={matter} hearings={hearings} onDeleted={onDeleted} />}
+        </Page>
+    )
+}

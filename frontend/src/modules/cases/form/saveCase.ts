@@ -1,0 +1,63 @@
+import { isScheduled } from '@advocate-diary/domain/caseRules'
+import type { Case, Hearing } from '@advocate-diary/domain/model'
+import { closeCase } from '@advocate-diary/domain/operations/cases/closeCase'
+import { createCase } from '@advocate-diary/domain/operations/cases/createCase'
+import { reopenCase } from '@advocate-diary/domain/operations/cases/reopenCase'
+import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
+import { cancelHearing } from '@advocate-diary/domain/operations/hearings/cancelHearing'
+import { createHearing } from '@advocate-diary/domain/operations/hearings/createHearing'
+import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
+import type { Diary, Saved } from '@/src/data/diary'
+import { movedTo } from '../caseHearings'
+import type { CaseValues } from './caseValues'
+
+export async function saveNewCase(diary: Diary, id: string, values: CaseValues): Promise<void> {
+    const { nextDate, nextPurposeId, courtId, ...fields } = values
+    const nextHearing =
+        nextDate && fields.status === 'open' ? { id: diary.newId(), date: nextDate, purposeId: nextPurposeId } : null
+    await diary.perform(createCase, { ...fields, id, courtId: courtId ?? '', nextHearing })
+}
+
+/** What the form showed beside the user's changes. */
+export interface Shown {
+    matter: Case
+    hearings: readonly Hearing[]
+    next: Hearing | undefined
+}
+
+type Step = Promise<Saved> | undefined
+
+function saveStatus(diary: Diary, { matter, hearings, next }: Shown, { status }: Partial<CaseValues>): Step {
+    if (!status) return undefined
+    if (status === 'open') return diary.perform(reopenCase, { id: matter.id, restoreHearingIds: next ? [next.id] : [] })
+    const cancelHearingIds = hearings.filter(isScheduled).map(({ id }) => id)
+    return diary.perform(closeCase, { id: matter.id, status, cancelHearingIds })
+}
+
+function saveNextHearing(diary: Diary, { matter, next }: Shown, changes: Partial<CaseValues>): Step {
+    const { nextDate: date, nextPurposeId: purposeId, status = matter.status } = changes
+    if (status !== 'open' || (date === undefined && purposeId === undefined)) return undefined
+    if (!next) {
+        return date
+            ? diary.perform(createHearing, { id: diary.newId(), caseId: matter.id, date, purposeId })
+            : undefined
+    }
+    if (date === null) return diary.perform(cancelHearing, { id: next.id })
+    return diary.perform(updateHearing, { id: next.id, purposeId, ...movedTo(next, date ?? next.date) })
+}
+
+/** Writes the changed fields and no others. After a failure midway, saving again writes only what is left. */
+export async function saveCaseChanges(diary: Diary, shown: Shown, changes: Partial<CaseValues>): Promise<Saved> {
+    const { nextDate: _date, nextPurposeId: _purpose, status: _status, courtId, ...rest } = changes
+    const fields = courtId ? { ...rest, courtId } : rest
+    const steps = [
+        Object.keys(fields).length > 0 && (await diary.perform(updateCase, { ...fields, id: shown.matter.id })),
+        await saveStatus(diary, shown, changes),
+        await saveNextHearing(diary, shown, changes),
+    ].reverse()
+    return {
+        undo: async () => {
+            for (const step of steps) if (step) await step.undo()
+        },
+    }
+}

@@ -1,0 +1,84 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDiaryValue } from '@/src/data/hooks'
+import { EmptyLine } from '../../kit/EmptyLine'
+import { IconButton } from '../../kit/IconButton'
+import { Page } from '../../kit/Page'
+import { Spinner } from '../../kit/Spinner'
+import { TwoPane } from '../../kit/TwoPane'
+import { useWide } from '../../kit/useWide'
+import { SyncChip } from '../../sync/SyncChip'
+import { useCanEdit } from '../../sync/useCanEdit'
+import { CaseView } from '../detail/CaseView'
+import { joinFacts } from '../facts'
+import { clearFilters, FilterPills } from './FilterPills'
+import { PagedCases } from './PagedCases'
+import { useCaseList } from './useCaseList'
+
+function addCase(): void {
+    router.push('/cases/new')
+}
+
+function showBeside(id: string | undefined): void {
+    router.setParams({ case: id })
+}
+
+function showAlone(id: string): void {
+    router.push(`/cases/${id}`)
+}
+
+function NoCases({ filtered }: { filtered: boolean }): ReactNode {
+    const { t } = useTranslation()
+    const canEdit = useCanEdit()
+    if (filtered) {
+        return (
+            <EmptyLine
+                message={t('cases.noMatch')}
+                action={{ label: t('cases.clearFilters'), onPress: clearFilters }}
+            />
+        )
+    }
+    const action = { label: t('cases.addFirst'), disabled: !canEdit, onPress: addCase }
+    return <EmptyLine message={t('cases.none')} action={action} />
+}
+
+export function AllCasesScreen(): ReactNode {
+    const { t } = useTranslation()
+    const wide = useWide()
+    const canEdit = useCanEdit()
+    const loading = useDiaryValue((state) => state.loading !== null)
+    const { filters, cases } = useCaseList()
+    const { case: chosenId } = useLocalSearchParams<{ case?: string }>()
+    const list = (
+        <Page
+            fill
+            title={t('cases.allCases')}
+            subtitle={joinFacts(t('cases.count', { count: cases.length }), loading && t('cases.stillLoading'))}
+            right={<IconButton icon="plus" name={t('cases.newCase')} disabled={!canEdit} onPress={addCase} />}
+            top={
+                <>
+                    <SyncChip />
+                    <FilterPills filters={filters} />
+                </>
+            }
+        >
+            <PagedCases
+                key={JSON.stringify(filters)}
+                cases={cases}
+                chosenId={wide ? chosenId : undefined}
+                empty={loading ? <Spinner /> : <NoCases filtered={Object.values(filters).some(Boolean)} />}
+                onOpen={wide ? showBeside : showAlone}
+            />
+        </Page>
+    )
+    const detail = chosenId ? (
+        <CaseView key={chosenId} caseId={chosenId} onDeleted={() => showBeside(undefined)} />
+    ) : (
+        <View style={styles.unchosen}>{cases.length > 0 && <EmptyLine message={t('cases.choose')} />}</View>
+    )
+    return <TwoPane list={list} detail={detail} />
+}
+
+const styles = StyleSheet.create({ unchosen: { flex: 1, justifyContent: 'center' } })

@@ -1,0 +1,55 @@
+import { type ListFinder, listFinder } from '@advocate-diary/domain/lists/find'
+import type { ListKind } from '@advocate-diary/domain/model'
+import { type ReactNode, useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { Diary } from '@/src/data/diary'
+import { useDiaryValue, useRows } from '@/src/data/hooks'
+import { ActionButton } from '../../kit/ActionButton'
+import { Panel } from '../../kit/Panel'
+import { SearchedChoices } from '../../kit/SearchedChoices'
+import { itemOf } from '../../lists/listItems'
+import { joinFacts } from '../facts'
+
+type Props = {
+    kind: ListKind
+    value: string | undefined
+    onChoose: (id: string | undefined) => void
+    onClose: () => void
+}
+
+// Archived items stay on their cases, so they can be filtered by.
+function finderFor(diary: Diary, kind: ListKind): ListFinder {
+    return listFinder(diary.rows.listOf(kind), { withArchived: true })
+}
+
+export function ListFilterPanel({ kind, value, onChoose, onClose }: Props): ReactNode {
+    const { t } = useTranslation()
+    const find = useRows(['listItems'], finderFor, kind)
+    const chosenId = useDiaryValue((_, diary) => itemOf(diary.rows, value)?.id)
+    const [text, setText] = useState('')
+    const items = useMemo(() => find(text), [find, text])
+    return (
+        <Panel
+            fill
+            title={t(`cases.list.${kind}`)}
+            onClose={onClose}
+            footer={
+                !!value && <ActionButton kind="plain" label={t('cases.showAny')} onPress={() => onChoose(undefined)} />
+            }
+        >
+            <SearchedChoices
+                label={t('cases.findItem')}
+                text={text}
+                onChangeText={setText}
+                items={items}
+                describe={({ label, code, archived }) => ({
+                    label,
+                    detail: joinFacts(code, archived && t('cases.archived')),
+                })}
+                value={chosenId}
+                empty={t('cases.noItem')}
+                onChoose={onChoose}
+            />
+        </Panel>
+    )
+}

@@ -1,0 +1,7 @@
+import { useDiaryValue } from '@/src/data/hooks'
+import { labelOf } from '../lists/listItems'
+
+/** A list item's label as it is now, through renames and merges. */
+export function useLabel(id: string | null | undefined): string {
+    return useDiaryValue((_, diary) => labelOf(diary.rows, id))
+}

@@ -1,0 +1,48 @@
+import { type ReactNode, useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useRows } from '@/src/data/hooks'
+import { ActionButton } from '../kit/ActionButton'
+import { Panel } from '../kit/Panel'
+import { SearchedChoices } from '../kit/SearchedChoices'
+import { findableClients, findClients } from './findClients'
+import { NewClientPanel } from './NewClientPanel'
+
+type Props = { value: string | null; onChoose: (id: string) => void; onClose: () => void }
+
+export function FindClientPanel({ value, onChoose, onClose }: Props): ReactNode {
+    const { t } = useTranslation()
+    const clients = useRows(['clients'], findableClients)
+    const [text, setText] = useState('')
+    const [adding, setAdding] = useState(false)
+    const found = useMemo(() => findClients(clients, text), [clients, text])
+    const searched = text.trim()
+    const add = (): void => setAdding(true)
+    return (
+        <Panel
+            fill
+            title={t('clients.client')}
+            onClose={onClose}
+            footer={
+                <ActionButton
+                    icon="plus"
+                    kind={found.length > 0 ? 'plain' : 'accent'}
+                    label={t('clients.new')}
+                    onPress={add}
+                />
+            }
+        >
+            <SearchedChoices
+                label={t('clients.find')}
+                text={text}
+                onChangeText={setText}
+                items={found}
+                describe={({ name, phone, email }) => ({ label: name, detail: phone ?? email })}
+                value={value}
+                empty={searched ? t('clients.noMatch', { text: searched }) : t('clients.none')}
+                onChoose={onChoose}
+                onSubmitUnmatched={add}
+            />
+            {adding && <NewClientPanel searched={searched} onAdded={onChoose} onClose={() => setAdding(false)} />}
+        </Panel>
+    )
+}
