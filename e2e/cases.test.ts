@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { openDevice, storedForOffline } from './support/browser'
 import { openDiary, signIn } from './support/diary'
-import { apiFor } from './support/server'
 
 const NOW = '2027-03-10T10:00:00+05:30'
 
@@ -280,7 +279,7 @@ test('Delete asks first, and can be undone', async () => {
 })
 
 test('a colleague reads a shared case and its client’s card, and cannot change it', async () => {
-    const { page, api, server, matter, stored } = await openCase('/cases/:id', {
+    const { page, account, server, matter, stored } = await openCase('/cases/:id', {
         more: async (api, { matter }) => {
             const client = await api.add('/clients', {
                 name: 'Anil Rao',
@@ -291,8 +290,7 @@ test('a colleague reads a shared case and its client’s card, and cannot change
         },
     })
     const email = 'colleague@example.com'
-    const invitation = await api.post('/invitations', { email })
-    await apiFor(server, (await server.signIn(email)).token).post(`/invitations/${invitation.id}/accept`)
+    await server.addColleague(email, account.firm)
     const { page: other } = await openDevice(server, { now: NOW })
     await signIn(other, email, server)
     await other.goto(`/cases/${matter.id}`)

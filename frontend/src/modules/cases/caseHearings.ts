@@ -4,8 +4,8 @@ import type { Case, Hearing } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
 
 function soonestFirst(a: Hearing, b: Hearing): number {
-    const [first, second] = [a, b].map((one) => `${one.date} ${one.time ?? ''} ${one.id}`)
-    return first < second ? -1 : 1
+    if (a.date !== b.date) return a.date < b.date ? -1 : 1
+    return `${a.time} ${a.id}` < `${b.time} ${b.id}` ? -1 : 1
 }
 
 export function caseById(diary: Diary, id: string | undefined): Case | undefined {

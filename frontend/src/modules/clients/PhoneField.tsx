@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react'
-import { type Mask, useMaskedInputProps } from 'react-native-mask-input'
+import { useMaskedInputProps } from 'react-native-mask-input'
 import { TextField } from '../kit/TextField'
 
 type Props = Omit<ComponentProps<typeof TextField>, 'value' | 'onChange' | 'onChangeText'> & {
@@ -9,7 +9,7 @@ type Props = Omit<ComponentProps<typeof TextField>, 'value' | 'onChange' | 'onCh
 }
 
 // Lengths and groupings differ by country, so the mask only keeps out what no number holds.
-function phoneMask(text = ''): Mask {
+function phoneMask(text = ''): RegExp[] {
     return text.split('').map(() => /[\p{Nd}+()\s/,-]/u)
 }
 

@@ -22,8 +22,8 @@ type Props<Item> = {
 export function SearchedChoices<Item extends { id: string }>(props: Props<Item>): ReactNode {
     const { label, text, onChangeText, items, describe, value, empty, onChoose, onSubmitUnmatched } = props
     const submit = (): void => {
-        if (items.length === 1) onChoose(items[0].id)
-        if (items.length === 0) onSubmitUnmatched?.()
+        if (!items[0]) onSubmitUnmatched?.()
+        else if (items.length === 1) onChoose(items[0].id)
     }
     return (
         <>
