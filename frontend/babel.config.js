@@ -1,4 +1,5 @@
-module.exports = (api) => {
-    api.cache(true)
-    return { presets: ['babel-preset-expo'] }
-}
+module.exports = (api) => ({
+    presets: ['babel-preset-expo'],
+    // Metro loads `import()` by itself, and Jest needs it as `require`.
+    plugins: api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
+})

@@ -1,5 +1,5 @@
+import { shortDate } from '@advocate-diary/domain/dates/display'
 import { router } from 'expo-router'
-import moment from 'moment'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiaryValue } from '@/src/data/hooks'
@@ -16,7 +16,7 @@ function PlanSummary(): ReactNode {
         <Group>
             <Row label={t('account.plan')} value={plan === 'trial' ? t('account.freeTrial') : plan} />
             <Row label={t('account.state')} value={t(`account.state.${state}`)} />
-            <Row label={t('account.trialEnds')} value={moment(trialEndsAt).format('ddd D MMM YYYY')} />
+            <Row label={t('account.trialEnds')} value={shortDate(trialEndsAt)} />
         </Group>
     )
 }

@@ -1,5 +1,5 @@
+import { shortDate } from '@advocate-diary/domain/dates/display'
 import { router } from 'expo-router'
-import moment from 'moment'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -28,7 +28,7 @@ function StuckEdit({ edit }: { edit: Edit }): ReactNode {
     const shown = ({ kind, value }: TypedField): string => {
         if (kind === 'flag') return t(value ? 'sync.yes' : 'sync.no')
         if (typeof value !== 'string') return t('sync.empty')
-        if (kind === 'date') return moment(value).format('ddd D MMM YYYY')
+        if (kind === 'date') return shortDate(value)
         if (kind === 'client') return diary.rows.get('clients', value)?.name ?? ''
         return kind === 'text' ? value : labelOf(diary.rows, value)
     }

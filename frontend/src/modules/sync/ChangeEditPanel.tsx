@@ -2,10 +2,13 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Edit } from '@/src/data/editQueue'
 import { useDiary } from '@/src/data/hooks'
+import { ClientField } from '../clients/ClientField'
+import { DateField } from '../hearings/DateField'
 import { ActionButton } from '../kit/ActionButton'
 import { Panel } from '../kit/Panel'
 import { Row } from '../kit/Row'
 import { TextField } from '../kit/TextField'
+import { ListField } from '../lists/field/ListField'
 import { type TypedField, typedFields } from './typedFields'
 import { useSave } from './useSave'
 
@@ -13,8 +16,9 @@ import { useSave } from './useSave'
 export function ChangeEditPanel({ edit, onClose }: { edit: Edit; onClose: () => void }): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
-    const { save, errors, busy } = useSave()
+    const { save, errors, setErrors, busy } = useSave()
     const [changes, setChanges] = useState<Record<string, unknown>>({})
+    const [unread, setUnread] = useState<Record<string, string | null>>({})
     const control = ({ name, kind, value }: TypedField): ReactNode => {
         const onChange = (next: unknown): void => setChanges((earlier) => ({ ...earlier, [name]: next }))
         const error = errors[name] ?? (name in changes ? undefined : edit.refusal?.fields?.[name])
@@ -30,10 +34,25 @@ export function ChangeEditPanel({ edit, onClose }: { edit: Edit; onClose: () => 
                 />
             )
         const text = value as string | null
-        return <TextField key={name} {...field} value={text ?? ''} onChangeText={onChange} />
+        if (kind === 'text') return <TextField key={name} {...field} value={text ?? ''} onChangeText={onChange} />
+        if (kind === 'client') return <ClientField key={name} error={error} value={text} onChange={onChange} />
+        if (kind !== 'date') return <ListField key={name} {...field} kind={kind} value={text} onChange={onChange} />
+        const onProblem = (problem: string | null): void => setUnread((earlier) => ({ ...earlier, [name]: problem }))
+        return (
+            <DateField
+                key={name}
+                {...field}
+                value={text}
+                past={name === 'filingDate'}
+                onChange={onChange}
+                onProblem={onProblem}
+            />
+        )
     }
     const send = async (): Promise<void> => {
-        if (await save(() => diary.retry(edit.id, changes))) onClose()
+        const problems = Object.entries(unread).filter((entry): entry is [string, string] => entry[1] !== null)
+        if (problems.length > 0) setErrors(Object.fromEntries(problems))
+        else if (await save(() => diary.retry(edit.id, changes))) onClose()
     }
     return (
         <Panel
