@@ -15,13 +15,18 @@ function idsLike(rows: DiaryRows, kind: ListKind, id: string): Set<string | null
     return new Set(alike.map((item) => item.id))
 }
 
-function listTest(rows: DiaryRows, kind: ListKind, id: string): (matter: Case) => boolean {
-    const ids = idsLike(rows, kind, id)
-    if (kind !== 'purpose') return (matter) => ids.has(matter[CASE_LIST_FIELDS[kind]])
-    return (matter) => rows.hearingsOf(matter.id).some((one) => one.state !== 'cancelled' && ids.has(one.purposeId))
+/** A case's stored ids in one list. Its purposes are those of its hearings that are not cancelled. */
+export function listIdsOn(rows: DiaryRows, matter: Case, kind: ListKind): (string | null)[] {
+    if (kind !== 'purpose') return [matter[CASE_LIST_FIELDS[kind]]]
+    return rows.hearingsOf(matter.id).flatMap((one) => (one.state === 'cancelled' ? [] : one.purposeId))
 }
 
-/** The undeleted cases that pass every filter, in no order. A purpose is that of any hearing not cancelled. */
+function listTest(rows: DiaryRows, kind: ListKind, id: string): (matter: Case) => boolean {
+    const ids = idsLike(rows, kind, id)
+    return (matter) => listIdsOn(rows, matter, kind).some((each) => ids.has(each))
+}
+
+/** The undeleted cases that pass every filter, in no order. */
 export function casesMatching(diary: Pick<Diary, 'rows'>, filters: CaseFilters): Case[] {
     const tests = Object.entries(LIST_FILTERS).flatMap(([kind, name]) => {
         const id = filters[name]

@@ -1,0 +1,125 @@
+import type { ListItem, ListKind } from '@advocate-diary/domain/model'
+import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { space } from '@/src/constants/metrics'
+import { EmptyLine } from '../../kit/EmptyLine'
+import { GroupItem } from '../../kit/Group'
+import { Page } from '../../kit/Page'
+import { SearchBox } from '../../kit/SearchBox'
+import { Segments } from '../../kit/Segments'
+import { useCanEdit } from '../../sync/useCanEdit'
+import { EmptyList } from './EmptyList'
+import { ForKind } from './ForKind'
+import { ItemRow } from './ItemRow'
+import { ListPanels, type OpenPanel } from './ListPanels'
+import { SelectionBar } from './SelectionBar'
+import { UsageNote } from './UsageNote'
+import { mostUsedFirst, usageText, useUsage } from './usage'
+import { useListMenu } from './useListMenu'
+import { useShownItems } from './useShownItems'
+import { useTicks } from './useTicks'
+
+export function ListScreen(): ReactNode {
+    return <ForKind Screen={ListOfKind} />
+}
+
+function ListOfKind({ kind }: { kind: ListKind }): ReactNode {
+    const { t } = useTranslation()
+    const canEdit = useCanEdit()
+    const [query, setQuery] = useState('')
+    const [panel, setPanel] = useState<OpenPanel | null>(null)
+    const [selecting, setSelecting] = useState(false)
+    const { ticked, toggle, tickOnly } = useTicks()
+    const sought = useDeferredValue(query).trim()
+    const { active, archived, shown, shelf, setShelf } = useShownItems(kind, sought)
+    const usage = useUsage(kind)
+    const { setUp, menu } = useListMenu(kind, { active, archived, open: setPanel, select: () => setSelecting(true) })
+
+    const edit = useCallback((id: string): void => setPanel({ name: 'edit', id }), [])
+    const add = (): void => setPanel({ name: 'add', label: query.trim() })
+    const endSelecting = (): void => {
+        setSelecting(false)
+        tickOnly([])
+    }
+    const selected = selecting ? [...active, ...archived].filter(({ id }) => ticked.has(id)) : []
+    const merge = (): void => setPanel({ name: 'merge', ids: mostUsedFirst(selected, usage).map(({ id }) => id) })
+    const allTicked = selecting && shown.every(({ id }) => ticked.has(id))
+    const header = selecting
+        ? {
+              subtitle: t('lists.selected', { count: selected.length }),
+              action: { label: t('kit.done'), onPress: endSelecting },
+          }
+        : { action: { label: t('lists.add'), onPress: add, disabled: !canEdit }, menu }
+
+    const top = active.length + archived.length > 0 && (
+        <View style={styles.top}>
+            <SearchBox label={t(`lists.search.${kind}`)} value={query} onChangeText={setQuery} />
+            {archived.length > 0 && !sought && (
+                <Segments
+                    label={t('lists.show')}
+                    value={shelf}
+                    onChange={setShelf}
+                    choices={[
+                        { id: 'active', label: t('lists.activeShelf', { total: active.length }) },
+                        { id: 'archived', label: t('lists.archivedShelf', { total: archived.length }) },
+                    ]}
+                />
+            )}
+        </View>
+    )
+    const footer = selecting && (
+        <SelectionBar
+            selected={selected}
+            allTicked={allTicked}
+            onTickAll={() => tickOnly(allTicked ? [] : [...ticked, ...shown.map(({ id }) => id)])}
+            onMerge={merge}
+            onDone={endSelecting}
+        />
+    )
+    const empty = sought ? (
+        <EmptyLine
+            message={t('lists.noMatch')}
+            action={{ label: t('lists.addTyped', { label: sought }), onPress: add, disabled: !canEdit }}
+        />
+    ) : (
+        <EmptyList kind={kind} ways={setUp} />
+    )
+    const renderItem = ({ item, index }: { item: ListItem; index: number }): ReactElement => (
+        <GroupItem first={index === 0} last={index === shown.length - 1}>
+            <ItemRow
+                item={item}
+                usage={usageText(usage.get(item.id))}
+                mark={selecting ? 'checkbox' : 'chevron'}
+                checked={ticked.has(item.id)}
+                onPress={selecting ? toggle : edit}
+            />
+        </GroupItem>
+    )
+
+    return (
+        <Page fill title={t(`lists.title.${kind}`)} back="/settings" top={top} footer={footer} {...header}>
+            <FlatList
+                // Another search starts from the top.
+                key={`${shelf} ${sought}`}
+                testID="list-items"
+                data={shown}
+                renderItem={renderItem}
+                initialNumToRender={16}
+                windowSize={7}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.list}
+                ListHeaderComponent={shown.length > 0 ? <UsageNote /> : null}
+                ListHeaderComponentStyle={styles.note}
+                ListEmptyComponent={empty}
+            />
+            {panel && <ListPanels kind={kind} panel={panel} open={setPanel} onMerged={endSelecting} />}
+        </Page>
+    )
+}
+
+const styles = StyleSheet.create({
+    top: { gap: space.sm },
+    list: { paddingHorizontal: space.gutter, paddingBottom: space.section },
+    note: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+})

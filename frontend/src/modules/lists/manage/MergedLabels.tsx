@@ -1,0 +1,76 @@
+import type { ListItem } from '@advocate-diary/domain/model'
+import { updateListItem } from '@advocate-diary/domain/operations/lists/updateListItem'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { Diary } from '@/src/data/diary'
+import { useDiary, useRows } from '@/src/data/hooks'
+import { ActionButton } from '../../kit/ActionButton'
+import { Row } from '../../kit/Row'
+import { useCanEdit } from '../../sync/useCanEdit'
+import { useSave } from '../../sync/useSave'
+import { itemOf } from '../listItems'
+import { holderOf, type ItemPartProps } from './itemForm'
+import { LabelPanel } from './LabelPanel'
+import { PanelRows } from './PanelRows'
+
+/** The items that were merged into this one. A repeated label whose adding was undone is left out. */
+function mergedInto({ rows }: Diary, item: ListItem): ListItem[] {
+    return rows
+        .listOf(item.kind)
+        .filter((other) => other.mergedIntoId && !(other.mergedOnAdd && other.archived))
+        .filter((other) => itemOf(rows, other.id)?.id === item.id)
+}
+
+export function MergedLabels({ item, mayLeave, onDone }: ItemPartProps): ReactNode {
+    const { t } = useTranslation()
+    const diary = useDiary()
+    const canEdit = useCanEdit()
+    const { save, errors, busy } = useSave()
+    const merged = useRows(['listItems'], mergedInto, item)
+    const [renaming, setRenaming] = useState<ListItem>()
+    if (merged.length === 0) return null
+
+    const unmerge = async ({ id, label }: ListItem, newLabel?: string): Promise<void> => {
+        const write = () => diary.perform(updateListItem, { id, mergedIntoId: null, label: newLabel })
+        if (await save(write, t('lists.didUnmerge', { label: newLabel ?? label }))) onDone()
+    }
+    const begin = async (other: ListItem): Promise<void> => {
+        if (!(await mayLeave())) return
+        if (holderOf(diary.rows, other, other.label)) setRenaming(other)
+        else await unmerge(other)
+    }
+    return (
+        <>
+            <PanelRows heading={t('lists.mergedHere')}>
+                {merged.map((other) => (
+                    <Row
+                        key={other.id}
+                        label={other.label}
+                        detail={other.mergedOnAdd ? t('lists.addedTwice') : other.code}
+                        trailing={
+                            <ActionButton
+                                kind="text"
+                                label={t('lists.unmerge')}
+                                name={t('lists.unmergeNamed', { label: other.label })}
+                                disabled={!canEdit}
+                                onPress={() => begin(other)}
+                            />
+                        }
+                    />
+                ))}
+            </PanelRows>
+            {renaming && (
+                <LabelPanel
+                    title={t('lists.newLabel')}
+                    action={t('lists.unmerge')}
+                    initial={renaming.label}
+                    hint={t('lists.newLabelHint', { label: renaming.label })}
+                    error={errors.label}
+                    busy={busy}
+                    onSubmit={(label) => unmerge(renaming, label)}
+                    onClose={() => setRenaming(undefined)}
+                />
+            )}
+        </>
+    )
+}

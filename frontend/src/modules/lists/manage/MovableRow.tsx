@@ -1,0 +1,45 @@
+import type { ListItem } from '@advocate-diary/domain/model'
+import { memo, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useReorderableDrag } from 'react-native-reorderable-list'
+import { size } from '@/src/constants/metrics'
+import { Icon } from '../../kit/Icon'
+import { Row } from '../../kit/Row'
+
+type Props = { item: ListItem; place: number; picked: boolean; onPick: (id: string) => void }
+
+export const MovableRow = memo(function MovableRow({ item, place, picked, onPick }: Props): ReactNode {
+    const drag = useReorderableDrag()
+    // Screen readers and keyboards use the move buttons, so the handle is hidden from them.
+    const handle = (
+        <View
+            aria-hidden
+            testID="drag-handle"
+            style={styles.handle}
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={() => drag()}
+        >
+            <Icon name="bars" />
+        </View>
+    )
+    return (
+        <Row
+            label={`${place}.  ${item.label}`}
+            mark="tick"
+            checked={picked}
+            highlighted={picked}
+            trailing={handle}
+            onPress={() => onPick(item.id)}
+        />
+    )
+})
+
+const styles = StyleSheet.create({
+    handle: {
+        width: size.target,
+        alignSelf: 'stretch',
+        alignItems: 'center',
+        justifyContent: 'center',
+        cursor: 'pointer',
+    },
+})

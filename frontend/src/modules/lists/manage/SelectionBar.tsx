@@ -1,0 +1,36 @@
+import type { ListItem } from '@advocate-diary/domain/model'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ButtonBar } from './ButtonBar'
+import { useArchive } from './useArchive'
+
+type Props = {
+    selected: readonly ListItem[]
+    allTicked: boolean
+    onTickAll: () => void
+    onMerge: () => void
+    onDone: () => void
+}
+
+export function SelectionBar({ selected, allTicked, onTickAll, onMerge, onDone }: Props): ReactNode {
+    const { t } = useTranslation()
+    const setArchived = useArchive()
+    const active = selected.filter((item) => !item.archived)
+    const restoring = selected.length > 0 && active.length === 0
+    const shelve = async (): Promise<void> => {
+        if (await setArchived(restoring ? selected : active, !restoring)) onDone()
+    }
+    return (
+        <ButtonBar
+            actions={[
+                { label: t(allTicked ? 'lists.selectNone' : 'lists.selectAll'), onPress: onTickAll },
+                { label: t('lists.merge'), onPress: onMerge, disabled: selected.length < 2 },
+                {
+                    label: t(restoring ? 'lists.restore' : 'lists.archive'),
+                    onPress: shelve,
+                    disabled: !selected.length,
+                },
+            ]}
+        />
+    )
+}

@@ -1,0 +1,30 @@
+import { listFinder } from '@advocate-diary/domain/lists/find'
+import type { ListItem, ListKind } from '@advocate-diary/domain/model'
+import { useMemo, useState } from 'react'
+import type { Diary } from '@/src/data/diary'
+import { useRows } from '@/src/data/hooks'
+import { itemsOf } from '../listItems'
+
+type Shelf = 'active' | 'archived'
+export type Shelves = Record<Shelf, ListItem[]>
+
+export function shelvesOf({ rows }: Diary, kind: ListKind): Shelves {
+    const items = itemsOf(rows, kind)
+    return { active: items.filter((item) => !item.archived), archived: items.filter((item) => item.archived) }
+}
+
+function finderOf({ rows }: Diary, kind: ListKind): ReturnType<typeof listFinder> {
+    return listFinder(rows.listOf(kind), { withArchived: true })
+}
+
+type Shown = Shelves & { shown: ListItem[]; shelf: Shelf; setShelf: (shelf: Shelf) => void }
+
+/** One shelf of a list, or what a search finds on both. */
+export function useShownItems(kind: ListKind, sought: string): Shown {
+    const shelves = useRows(['listItems'], shelvesOf, kind)
+    const [shelf, setShelf] = useState<Shelf>('active')
+    if (shelf === 'archived' && shelves.archived.length === 0) setShelf('active')
+    const find = useRows(['listItems'], finderOf, kind)
+    const found = useMemo(() => (sought ? find(sought) : undefined), [find, sought])
+    return { ...shelves, shown: found ?? shelves[shelf], shelf, setShelf }
+}
