@@ -79,7 +79,7 @@ test('one form makes a complete case, with a new client and a next date', async 
     await box(page, 'Title').fill('Khan v. State')
     for (const list of ['Court', 'Case type', 'Stage', 'Purpose']) await picker(page, list).selectOption({ index: 1 })
     await box(page, 'Next date').fill('2/4')
-    await button(page, 'Client').click()
+    await button(page, 'Client, Find or add a client').click()
     await page.getByRole('searchbox').fill('Sana Khan')
     await button(page, 'New client').click()
     await box(page, 'Phone').fill('098765 43210')

@@ -38,6 +38,7 @@ export function CaseActions({ matter, hearings, onDeleted }: Props): ReactNode {
                 { id: 'closed', label: t('cases.close') },
                 { id: 'disposed', label: t('cases.markDisposed') },
             ],
+            cancelLabel: t('cases.keepOpen'),
         })
         if (!status) return
         const cancelHearingIds = idsOf(shown)

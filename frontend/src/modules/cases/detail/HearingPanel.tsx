@@ -38,7 +38,8 @@ export function HearingPanel({ matter, hearings, hearingId, onClose }: Props): R
         const { date } = values
         if (!valid || !date) return
         const work = hearing
-            ? () => changeHearing(diary, hearing, changes)
+            ? () =>
+                  changeHearing(diary, hearing, changes.date ? { ...changes, itemNumber: values.itemNumber } : changes)
             : await addOrMoveHearing(diary, matter, nextHearingAmong(hearings, today), { ...values, date })
         if (work && (await save(work, t('cases.hearingSaved', { date: shortDate(date) })))) onClose()
     }
@@ -67,6 +68,7 @@ export function HearingPanel({ matter, hearings, hearingId, onClose }: Props): R
                 onProblem={setProblem}
                 onChange={(date) => {
                     set('date', date)
+                    if (hearing?.itemNumber) set('itemNumber', date === hearing.date ? hearing.itemNumber : null)
                     setErrors({})
                 }}
             />
@@ -87,7 +89,7 @@ export function HearingPanel({ matter, hearings, hearingId, onClose }: Props): R
             />
             <TextField
                 label={t('cases.field.itemNumber')}
-                value={(changes.date ? changes.itemNumber : values.itemNumber) ?? ''}
+                value={values.itemNumber ?? ''}
                 error={errors.itemNumber}
                 autoComplete="off"
                 keyboardType="numbers-and-punctuation"

@@ -6,6 +6,7 @@ import { Group } from '../../kit/Group'
 import { Panel } from '../../kit/Panel'
 import { Pill, PillRow } from '../../kit/Pill'
 import { Row } from '../../kit/Row'
+import { useWide } from '../../kit/useWide'
 import { type CaseFilters, LIST_FILTERS } from '../caseFilters'
 import { useLabel } from '../useLabel'
 import { ListFilterPanel } from './ListFilterPanel'
@@ -32,6 +33,8 @@ function ListPill({ kind, id, onPress }: { kind: ListKind; id: string | undefine
 export function FilterPills({ filters }: { filters: CaseFilters }): ReactNode {
     const { t } = useTranslation()
     const [open, setOpen] = useState<ListKind | 'status' | null>(null)
+    const wide = useWide()
+    const filtered = Object.values(filters).some(Boolean)
     const close = (): void => setOpen(null)
     const choose = (name: keyof CaseFilters, value: string | undefined): void => {
         close()
@@ -40,7 +43,8 @@ export function FilterPills({ filters }: { filters: CaseFilters }): ReactNode {
     const statusLabel = (status: CaseStatus | undefined): string | undefined => status && t(`cases.status.${status}`)
     return (
         <>
-            <PillRow>
+            {/* A filter in force must never be scrolled out of sight. */}
+            <PillRow scroll={!wide && !filtered}>
                 <FilterPill
                     label={t('cases.field.status')}
                     value={statusLabel(filters.status)}
@@ -49,7 +53,7 @@ export function FilterPills({ filters }: { filters: CaseFilters }): ReactNode {
                 {LIST_KINDS.map((kind) => (
                     <ListPill key={kind} kind={kind} id={filters[LIST_FILTERS[kind]]} onPress={() => setOpen(kind)} />
                 ))}
-                {Object.values(filters).some(Boolean) && (
+                {filtered && (
                     <Pill label={t('cases.clear')} name={t('cases.clearAll')} icon="times" onPress={clearFilters} />
                 )}
             </PillRow>
