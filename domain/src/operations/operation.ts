@@ -6,6 +6,10 @@ import type { Shapes } from './shapes'
 /** When each field of a row was last written, in milliseconds. `*` covers the fields not named. */
 export type Stamps = Record<string, number>
 
+export function writtenAt(stamps: Stamps | undefined, field: string): number {
+    return stamps?.[field] ?? stamps?.['*'] ?? 0
+}
+
 /** The rows that the actor may see, deleted ones included: the local copy, or what the backend loaded for `Reads`. */
 export interface Reader {
     get<E extends Entity>(entity: E, id: string): Rows[E] | undefined

@@ -2,7 +2,16 @@ import { derivedFields } from '../caseRules'
 import type { AnyRow, Entity } from '../model'
 import { Draft, type Touched } from './draft'
 import { checkIntegrity } from './integrity'
-import { type Actor, force, type Operation, type Reader, type Stamped, target, type Write } from './operation'
+import {
+    type Actor,
+    force,
+    type Operation,
+    type Reader,
+    type Stamped,
+    target,
+    type Write,
+    writtenAt,
+} from './operation'
 
 export interface SettledRow extends Touched {
     /** False where only stamps moved: the backend stores those, but the feed has nothing new to say. */
@@ -36,7 +45,7 @@ function applyWrite(draft: Draft, { entity, id, fields, mode }: Write, stamp: nu
     }
     const { row, stamps } = draft.open(entity, target(draft, entity, id, actor))
     for (const [field, value] of Object.entries(fields)) {
-        const written = stamps[field] ?? stamps['*'] ?? 0
+        const written = writtenAt(stamps, field)
         if (value === undefined || (mode === 'update' && written > stamp)) continue
         // The stamp moves even where the value stays, so that an older edit which arrives later still loses.
         stamps[field] = Math.max(written, stamp)

@@ -1,8 +1,11 @@
 import { isScheduled } from '../../caseRules'
-import { defineOperation, type Reader, update, type Write } from '../operation'
+import { defineOperation, type Reader, update, type Write, writtenAt } from '../operation'
 
 /** Cancels those of the case's scheduled hearings that the user was shown, and no others. */
-export function cancelShown(rows: Reader, caseId: string, shownIds: readonly string[]): Write[] {
+export function cancelShown(rows: Reader, caseId: string, shownIds: readonly string[], updatedAt: string): Write[] {
+    // A case that a later edit keeps open keeps its hearings, as nothing would offer them back.
+    const decidedLater = writtenAt(rows.stampsOf?.('cases', caseId), 'status') > Date.parse(updatedAt)
+    if (decidedLater && rows.get('cases', caseId)?.status === 'open') return []
     return rows
         .hearingsOf(caseId)
         .filter((hearing) => isScheduled(hearing) && shownIds.includes(hearing.id))
@@ -22,9 +25,9 @@ export const closeCase = defineOperation({
             updatedAt: s.updatedAt,
         }),
     reads: ({ id }) => ({ cases: [id] }),
-    apply: ({ id, status, cancelHearingIds }, rows) => [
+    apply: ({ id, status, cancelHearingIds, updatedAt }, rows) => [
         update('cases', id, { status }),
-        ...cancelShown(rows, id, cancelHearingIds),
+        ...cancelShown(rows, id, cancelHearingIds, updatedAt),
     ],
     reply: ({ id }, rows) => rows.get('cases', id),
 })

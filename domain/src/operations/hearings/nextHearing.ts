@@ -12,10 +12,27 @@ export function derivedHearingId(hearingId: string): string {
     return v5(hearingId, NAMESPACE)
 }
 
+/** Whether this hearing's stored outcome disposed of its case. */
+export function disposedAt(hearing: Hearing, rows: Reader): boolean {
+    return isRecorded(hearing) && !hearing.nextHearingId && rows.get('cases', hearing.caseId)?.status === 'disposed'
+}
+
+function cancelledBy(hearing: Hearing, rows: Reader): Hearing[] {
+    return disposedAt(hearing, rows) ? rows.hearingsOf(hearing.caseId).filter((one) => one.cancelledWithCase) : []
+}
+
+/** Schedules again what this hearing's disposal cancelled. */
+export function restoreCancelled(hearing: Hearing, rows: Reader): Write[] {
+    return cancelledBy(hearing, rows).map(({ id }) =>
+        update('hearings', id, { state: 'scheduled', cancelledWithCase: false }),
+    )
+}
+
 /** The id that an outcome gives its next hearing: one that the case already has on that date, or the derived one. */
 export function nextHearingIdFor(hearing: Hearing, nextDate: string, rows: Reader): string {
     const derivedId = derivedHearingId(hearing.id)
-    const sameDay = rows.hearingsOf(hearing.caseId).filter((one) => one.date === nextDate && one.state !== 'cancelled')
+    const standing = rows.hearingsOf(hearing.caseId).filter((one) => one.state !== 'cancelled')
+    const sameDay = [...standing, ...cancelledBy(hearing, rows)].filter((one) => one.date === nextDate)
     return (sameDay.find(({ id }) => id === derivedId) ?? sameDay[0])?.id ?? derivedId
 }
 
@@ -27,13 +44,28 @@ export function chosenNextId(hearing: Hearing, nextDate: string, seenId: string 
     return seen?.date === nextDate && seen.state !== 'cancelled' ? seen.id : nextHearingIdFor(hearing, nextDate, rows)
 }
 
+function othersLeadingTo(nextId: string, hearing: Hearing, rows: Reader): Hearing[] {
+    return rows.hearingsOf(hearing.caseId).filter((one) => one.id !== hearing.id && one.nextHearingId === nextId)
+}
+
+/** Before the derived hearing moves, gives other outcomes that lead to it a hearing of their own on its day. */
+export function keepOthersDate(hearing: Hearing, date: string, rows: Reader): Write[] {
+    const derived = rows.get('hearings', derivedHearingId(hearing.id))
+    if (!derived || !isScheduled(derived) || derived.date === date) return []
+    const others = othersLeadingTo(derived.id, hearing, rows).sort((a, b) => (a.id < b.id ? -1 : 1))
+    const [first] = others
+    if (!first) return []
+    return [
+        ...scheduleDerived(first, derived.date, undefined, rows),
+        ...others.map(({ id }) => force('hearings', id, { nextHearingId: derivedHearingId(first.id) })),
+    ]
+}
+
 /** Cancels the hearing that this one's outcome made, unless another outcome leads to it too. */
 export function dropDerived(hearing: Hearing, rows: Reader): Write[] {
     const derived = rows.get('hearings', derivedHearingId(hearing.id))
     if (!derived || derived.id !== hearing.nextHearingId || !isScheduled(derived)) return []
-    const needed = rows
-        .hearingsOf(hearing.caseId)
-        .some((one) => one.id !== hearing.id && one.nextHearingId === derived.id)
+    const needed = othersLeadingTo(derived.id, hearing, rows).length > 0
     return needed ? [] : [update('hearings', derived.id, { state: 'cancelled' })]
 }
 

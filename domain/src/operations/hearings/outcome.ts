@@ -8,9 +8,11 @@ import {
     chosenNextId,
     derivedHearingId,
     dropDerived,
+    keepOthersDate,
     laterOutcome,
     newerOutcome,
     outcomeIsNewer,
+    restoreCancelled,
     scheduleDerived,
 } from './nextHearing'
 
@@ -58,20 +60,28 @@ function checkOutcome(given: Outcome, hearing: Hearing, rows: Reader): void {
 
 function nextWrites(given: Outcome, hearing: Hearing, nextId: string | null, rows: Reader): Write[] {
     if (given.nextDate && nextId === derivedHearingId(hearing.id)) {
-        return scheduleDerived(hearing, given.nextDate, given.nextPurposeId, rows)
+        return [
+            ...keepOthersDate(hearing, given.nextDate, rows),
+            ...scheduleDerived(hearing, given.nextDate, given.nextPurposeId, rows),
+        ]
     }
     const linked = nextId ? rows.get('hearings', nextId) : undefined
     // A hearing that was already there keeps its own purpose.
     const purposeId = linked?.purposeId ?? given.nextPurposeId
-    const keep = linked && !isRecorded(linked) ? [update('hearings', linked.id, { state: 'scheduled', purposeId })] : []
+    const write = linked?.state === 'cancelled' ? force : update
+    const keep = linked && !isRecorded(linked) ? [write('hearings', linked.id, { state: 'scheduled', purposeId })] : []
     return [...dropDerived(hearing, rows), ...keep]
 }
 
 function caseWrites(given: Outcome, hearing: Hearing, rows: Reader): Write[] {
-    const shown = given.disposed ? (given.cancelHearingIds ?? []).filter((id) => id !== hearing.id) : []
+    // The outcome's own next hearing is dropped for good, not cancelled with the case.
+    const own = [hearing.id, ...dropDerived(hearing, rows).map(({ id }) => id)]
+    const shown = (given.cancelHearingIds ?? []).filter((id) => !own.includes(id))
     return [
         update('cases', hearing.caseId, { status: given.disposed ? 'disposed' : 'open', stageId: given.stageId }),
-        ...cancelShown(rows, hearing.caseId, shown),
+        ...(given.disposed
+            ? cancelShown(rows, hearing.caseId, shown, given.updatedAt)
+            : restoreCancelled(hearing, rows)),
     ]
 }
 

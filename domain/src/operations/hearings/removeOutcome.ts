@@ -1,6 +1,6 @@
 import { hasLaterOutcome, isRecorded } from '../../caseRules'
 import { defineOperation, force, target, update } from '../operation'
-import { dropDerived, laterOutcome, newerOutcome, outcomeIsNewer } from './nextHearing'
+import { disposedAt, dropDerived, laterOutcome, newerOutcome, outcomeIsNewer, restoreCancelled } from './nextHearing'
 
 export const removeOutcome = defineOperation({
     name: 'removeOutcome',
@@ -14,8 +14,6 @@ export const removeOutcome = defineOperation({
         if (!isRecorded(hearing)) return []
         if (outcomeIsNewer(hearing, updatedAt)) throw newerOutcome()
         if (hasLaterOutcome(hearing, rows.hearingsOf(hearing.caseId))) throw laterOutcome()
-        const disposedHere = !hearing.nextHearingId && rows.get('cases', hearing.caseId)?.status === 'disposed'
-        const cancelledHere = disposedHere ? rows.hearingsOf(hearing.caseId).filter((one) => one.cancelledWithCase) : []
         return [
             force('hearings', id, {
                 state: 'scheduled',
@@ -26,8 +24,8 @@ export const removeOutcome = defineOperation({
                 stageId: null,
             }),
             ...dropDerived(hearing, rows),
-            ...(disposedHere ? [update('cases', hearing.caseId, { status: 'open' })] : []),
-            ...cancelledHere.map((one) => update('hearings', one.id, { state: 'scheduled', cancelledWithCase: false })),
+            ...(disposedAt(hearing, rows) ? [update('cases', hearing.caseId, { status: 'open' })] : []),
+            ...restoreCancelled(hearing, rows),
         ]
     },
     reply: ({ id }, rows) => rows.get('hearings', id),
