@@ -6,9 +6,10 @@ import { planExpired, Refusal, removedFromFirm } from '@advocate-diary/domain/re
 import { entitlementOf } from '@advocate-diary/domain/subscription'
 import type { Entitlement } from '@advocate-diary/domain/wire'
 import type { Api } from './api'
-import { type Edit, operationOf, overlaps } from './editQueue'
+import { type Edit, operationOf } from './editQueue'
 import type { Host } from './host'
 import { type DiaryState, Replica } from './replica'
+import { retryEdit } from './retryEdit'
 import { SyncLoop } from './syncLoop'
 import type { DiaryRows } from './tables'
 import type { Watched } from './watched'
@@ -135,19 +136,8 @@ export class Diary {
         if (!refused) return
         const check = await this.checker(operationOf(refused))
         await this.editQueue(async () => {
-            const { refusal: _, ...edit } = refused
-            const input = check({ ...edit.input, ...changes }, clock.stamp(queue.edits))
-            // The edits held behind it take new stamps too, or they would lose to it.
-            const subjects = new Set(edit.subjects)
-            const held = queue.edits.filter(
-                (one) => one.order > edit.order && !one.acknowledged && overlaps(one, subjects),
-            )
-            await queue.put({ ...edit, input }).catch(storeRefused)
-            for (const one of held) {
-                await queue
-                    .put({ ...one, input: { ...one.input, updatedAt: clock.stamp(queue.edits) } })
-                    .catch(storeRefused)
-            }
+            const input = check({ ...refused.input, ...changes }, clock.stamp(queue.edits))
+            await retryEdit(this.replica, refused, input).catch(storeRefused)
         })
     }
 

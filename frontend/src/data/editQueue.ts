@@ -18,6 +18,7 @@ export interface Edit {
 
 const WAITING = 'queue/'
 const SENT = 'sent/'
+const REVISION = 'revision'
 const KEEP_SENT_MS = 35 * 86_400_000
 const BY_NAME = new Map(OPERATIONS.map((operation) => [operation.name, operation]))
 
@@ -25,6 +26,11 @@ export function operationOf({ name }: Pick<Edit, 'name'>): Operation {
     const operation = BY_NAME.get(name)
     if (!operation) throw new Error(`No operation is named ${name}.`)
     return operation
+}
+
+/** Ending a colleague's access must not wait behind anything, nor for a payment. */
+export function isUrgent(edit: Edit): boolean {
+    return operationOf(edit).whenExpired?.(edit.input) ?? false
 }
 
 export function overlaps(edit: Edit, subjects: ReadonlySet<string>): boolean {
@@ -44,15 +50,25 @@ export function stuckEdits(edits: readonly Edit[]): Edit[] {
 /** The stored edits. Each has a key of its own, so two tabs never overwrite each other's. */
 export class EditQueue {
     edits: readonly Edit[] = []
+    /** The stored mark as last read. It changes when an edit is rewritten, so until then only new edits are read. */
+    private revision: string | undefined
     private readonly store: TextStore
+    private readonly newId: () => string
 
-    constructor(store: TextStore) {
+    constructor(store: TextStore, newId: () => string) {
         this.store = store
+        this.newId = newId
     }
 
     async load(): Promise<void> {
-        const stored = await this.read(await this.store.keys(WAITING))
-        if (JSON.stringify(stored) !== JSON.stringify(this.edits)) this.edits = stored
+        const [keys, revision = ''] = await Promise.all([this.store.keys(WAITING), this.store.get(REVISION)])
+        const unread = new Set(keys)
+        const known = revision === this.revision ? this.edits.filter(({ id }) => unread.delete(WAITING + id)) : []
+        const stored = inOrder([...known, ...(await this.read([...unread]))])
+        const same = (edit: Edit, at: number): boolean =>
+            edit === this.edits[at] || JSON.stringify(edit) === JSON.stringify(this.edits[at])
+        if (stored.length !== this.edits.length || !stored.every(same)) this.edits = stored
+        this.revision = revision
     }
 
     /** Rejects, and changes nothing, if the store refuses. */
@@ -61,14 +77,22 @@ export class EditQueue {
         this.keep(edit)
     }
 
+    /** As `put`, for an edit that other tabs may have read already. */
+    async rewrite(edit: Edit): Promise<void> {
+        this.revision = undefined
+        await this.store.set(REVISION, this.newId())
+        await this.put(edit)
+    }
+
     /** Notes the backend's answer. If the store refuses, a restart only sends the edit once more. */
     async answer(edit: Edit): Promise<void> {
-        await this.put(edit).catch(() => this.keep(edit))
+        await this.rewrite(edit).catch(() => this.keep(edit))
     }
 
     async remove(ids: readonly string[]): Promise<void> {
         await this.store.remove(ids.map((id) => WAITING + id))
-        this.edits = this.edits.filter(({ id }) => !ids.includes(id))
+        const gone = new Set(ids)
+        this.edits = this.edits.filter(({ id }) => !gone.has(id))
     }
 
     /** Lets go of the edits that the stored cursor has passed, keeping a copy in case a backup is restored. */
@@ -90,11 +114,11 @@ export class EditQueue {
         await this.store.remove(keys.filter((key) => Number(key.split('/')[1]) < now - KEEP_SENT_MS))
     }
 
-    /** After a backup was restored, queues again whatever an earlier epoch acknowledged. */
-    async requeueEarlierEpochs(epoch: string): Promise<void> {
-        const keys = (await this.store.keys(SENT)).filter((key) => !key.includes(`/${epoch}/`))
+    /** After a backup was restored, queues again whatever an epoch other than this one, if any, acknowledged. */
+    async requeueEarlierEpochs(epoch?: string): Promise<void> {
+        const keys = (await this.store.keys(SENT)).filter((key) => key.split('/')[2] !== epoch)
         const earlier = this.edits.filter(({ acknowledged }) => acknowledged && acknowledged.epoch !== epoch)
-        for (const { acknowledged: _, ...edit } of [...(await this.read(keys)), ...earlier]) await this.put(edit)
+        for (const { acknowledged: _, ...edit } of [...(await this.read(keys)), ...earlier]) await this.rewrite(edit)
         await this.store.remove(keys)
     }
 

@@ -5,8 +5,8 @@ import type { Api } from './api'
 import type { Place } from './cache'
 import type { Replica } from './replica'
 
-/** History is taken in this many rows at a time, so that screens redraw a few times and not once a page. */
-const HISTORY_BATCH = 10_000
+/** History is taken in this many pages at a time, so that screens redraw a few times and not once a page. */
+const HISTORY_PAGES = 10
 
 function placeOf({ nextCursor, phase, position, epoch }: FeedPage): Place {
     return { nextCursor, phase, position, epoch }
@@ -62,18 +62,27 @@ export async function loadAfresh(replica: Replica, api: Api): Promise<void> {
 export async function pull(replica: Replica, api: Api, from: Place, between: () => Promise<void>): Promise<void> {
     const count = progressMeter(replica)
     let { phase } = from
-    let changes: Change[] = []
-    for await (const page of pagesFrom(api, from.nextCursor, () => !replica.open)) {
-        const tier = phase === 'history' ? 'history' : 'current'
-        phase = page.phase
-        changes.push(...page.changes)
-        if (tier === 'history') count(page)
-        if (phase === 'history' && changes.length < HISTORY_BATCH) continue
-        const batch = changes
-        changes = []
-        if (!page.hasMore) await replica.clock.hear(page.serverTime)
-        await replica.holding('cache', () => replica.cache.append(batch, placeOf(page), tier))
-        if (phase === 'history') await between()
+    let unstored: FeedPage[] = []
+    const store = async (tier: 'current' | 'history'): Promise<void> => {
+        const last = unstored.at(-1)
+        const changes = unstored.flatMap((page) => page.changes)
+        unstored = []
+        if (last) await replica.holding('cache', () => replica.cache.append(changes, placeOf(last), tier))
+    }
+    try {
+        for await (const page of pagesFrom(api, from.nextCursor, () => !replica.open)) {
+            const tier = phase === 'history' ? 'history' : 'current'
+            phase = page.phase
+            unstored.push(page)
+            if (tier === 'history') count(page)
+            if (phase === 'history' && unstored.length < HISTORY_PAGES) continue
+            if (!page.hasMore) await replica.clock.hear(page.serverTime)
+            await store(tier)
+            if (phase === 'history') await between()
+        }
+    } finally {
+        // What arrived before the connection dropped is kept, or a weak signal would never finish the history.
+        await store('history')
     }
     replica.state.patch({ progress: null })
 }

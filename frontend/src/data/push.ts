@@ -1,7 +1,7 @@
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { type Api, isPassing } from './api'
 import type { Place } from './cache'
-import { type Edit, operationOf, overlaps } from './editQueue'
+import { type Edit, isUrgent, operationOf, overlaps } from './editQueue'
 import type { Replica } from './replica'
 
 /** The edit with the backend's answer. A failure that may pass is thrown instead. */
@@ -22,11 +22,9 @@ export async function push(replica: Replica, api: Api, place: Place): Promise<vo
     let expired = false
     for (const waiting of replica.queue.edits) {
         if (waiting.acknowledged || !replica.open) continue
-        // Ending a colleague's access must not wait behind anything, nor for a payment.
-        const urgent = operationOf(waiting).whenExpired?.(waiting.input) ?? false
         const blocked = expired || overlaps(waiting, held)
         let edit = waiting
-        if (!waiting.refusal && (!blocked || urgent)) {
+        if (!waiting.refusal && (!blocked || isUrgent(waiting))) {
             try {
                 const sent = await answered(waiting, api, place)
                 // An edit that overtook others may have failed for want of them, so it waits its turn.

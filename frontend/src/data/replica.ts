@@ -60,7 +60,7 @@ export class Replica {
         this.host = host
         this.copy = new LocalCopy(owner)
         this.cache = new Cache(store, this.copy, host)
-        this.queue = new EditQueue(store)
+        this.queue = new EditQueue(store, host.newId)
         this.clock = new EditClock(store, host.now)
     }
 

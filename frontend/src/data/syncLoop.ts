@@ -81,6 +81,8 @@ export class SyncLoop {
             const removals = theirs.map(({ id }) => ({ entity: 'cases' as const, id }))
             await replica.holding('cache', () => replica.cache.append(removals, place, 'current'))
         }
+        // A database that was put back by hand keeps its epoch, and has lost edits all the same.
+        if (error.code === 'new_epoch') await replica.holding('queue', () => replica.queue.requeueEarlierEpochs())
         await this.refreshAccount()
         replica.cache.place = undefined
         await this.round()

@@ -5,19 +5,36 @@ const NONE: readonly never[] = []
 
 /** The rows of one entity, grouped by one field. */
 class Grouping {
-    readonly groups = new Map<string, AnyRow[]>()
+    private readonly groups = new Map<string, AnyRow[]>()
+    /** Rows taken out of a group when it is next read, so that changing all of a long list is one pass over it. */
+    private readonly leaving = new Map<AnyRow[], Set<AnyRow>>()
     private readonly field: string
 
     constructor(field: string) {
         this.field = field
     }
 
+    get(key: string): readonly AnyRow[] {
+        const group = this.groups.get(key)
+        const leaving = group && this.leaving.get(group)
+        if (group && leaving) {
+            let kept = 0
+            for (const row of group) if (!leaving.has(row)) group[kept++] = row
+            group.length = kept
+            this.leaving.delete(group)
+        }
+        return group ?? NONE
+    }
+
     swap(old: AnyRow | undefined, row: AnyRow | undefined): void {
         if (old) {
             const group = this.groupOf(old)
-            group.splice(group.indexOf(old), 1)
+            this.leaving.set(group, (this.leaving.get(group) ?? new Set<AnyRow>()).add(old))
         }
-        if (row) this.groupOf(row).push(row)
+        if (row) {
+            const group = this.groupOf(row)
+            if (!this.leaving.get(group)?.delete(row)) group.push(row)
+        }
     }
 
     private groupOf(row: AnyRow): AnyRow[] {
@@ -125,7 +142,7 @@ export class Tables implements Reader {
     }
 
     private group<E extends Entity>(entity: E, field: string, key: string): readonly Rows[E][] {
-        return (this.tables[entity].groupings.get(field)?.groups.get(key) ?? NONE) as readonly Rows[E][]
+        return (this.tables[entity].groupings.get(field)?.get(key) ?? NONE) as readonly Rows[E][]
     }
 }
 
