@@ -93,3 +93,15 @@ test('a date picked at 00:30 in Kolkata is the same date in Los Angeles', async 
     await button(abroad, 'Next hearings: Wed 10 Mar').click()
     await button(abroad, 'Correct outcome, OS 1/2027, Done, Thu 11 Mar').waitFor()
 })
+
+test('a row opens its case: as a screen on a phone, and beside the list at a computer', async () => {
+    const { page, seeded } = await openDiary({ now: NOW, size: 'desktop', seed: seedCourtDay })
+    await button(page, /^OS 2\/2027/).click()
+    await page.getByRole('heading', { level: 1, name: 'OS 2/2027' }).waitFor()
+    expect(await orderOf(page)).toBe('1234')
+    await button(page, 'Hide case').click()
+    await page.setViewportSize({ width: 390, height: 844 })
+    await page.getByText('Wed 10 Mar', { exact: true }).waitFor()
+    await button(page, /^OS 3\/2027/).click()
+    await page.waitForURL(`**/cases/${seeded.cases[2].id}`)
+})

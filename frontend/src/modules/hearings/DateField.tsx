@@ -12,6 +12,7 @@ import { usePalette } from '@/src/modules/kit/appearance'
 import { Field, useInputLook } from '@/src/modules/kit/Field'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { MonthGrid } from './MonthGrid'
+import { selectOnFocus } from './selectOnFocus'
 
 type Props = {
     label: string
@@ -99,7 +100,7 @@ export function DateField({
                         keyboardType="numbers-and-punctuation"
                         autoComplete="off"
                         autoCorrect={false}
-                        selectTextOnFocus
+                        {...selectOnFocus()}
                         blurOnSubmit={!onSubmit}
                         onChangeText={type}
                         onBlur={() => setTyping(false)}

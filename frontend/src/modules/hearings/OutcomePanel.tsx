@@ -6,6 +6,7 @@ import { Platform, StyleSheet, type TextInput } from 'react-native'
 import { size } from '@/src/constants/metrics'
 import { useRows } from '@/src/data/hooks'
 import { useToday } from '@/src/data/useToday'
+import { joinFacts } from '@/src/modules/cases/facts'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { Banner } from '@/src/modules/kit/Banner'
 import { Panel } from '@/src/modules/kit/Panel'
@@ -35,7 +36,7 @@ function OutcomeEditor({ view, onClose }: { view: OutcomeView; onClose: () => vo
     return (
         <Panel
             title={t(title)}
-            subtitle={[day, matter.caseNumber, matter.title].filter(Boolean).join(' · ')}
+            subtitle={joinFacts(day, matter.caseNumber, matter.title)}
             dirty={form.dirty}
             onClose={onClose}
             footer={

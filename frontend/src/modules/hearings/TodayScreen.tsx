@@ -2,7 +2,7 @@ import { isRecorded } from '@advocate-diary/domain/caseRules'
 import { isDate } from '@advocate-diary/domain/dates/days'
 import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
 import { router, useLocalSearchParams } from 'expo-router'
-import { type ReactNode, useCallback } from 'react'
+import { type ReactNode, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import type { Diary } from '@/src/data/diary'
@@ -13,11 +13,13 @@ import { Page } from '@/src/modules/kit/Page'
 import { ProgressBar } from '@/src/modules/kit/ProgressBar'
 import { SyncChip } from '@/src/modules/sync/SyncChip'
 import { useCanEdit } from '@/src/modules/sync/useCanEdit'
+import { CaseBeside } from './day/CaseBeside'
 import { DayBar } from './day/DayBar'
 import { DayHearings } from './day/DayHearings'
 import { EmptyDay } from './day/EmptyDay'
 
 const COLUMNS_FROM = 800
+const CASE_BESIDE_FROM = 1100
 const WIDEST = 1200
 
 function ownDay(diary: Diary, date: string): CourtDay[] {
@@ -32,10 +34,17 @@ export function TodayScreen(): ReactNode {
     const day = useRows(['hearings', 'cases', 'listItems'], ownDay, date)
     const canEdit = useCanEdit()
     const { width } = useWindowDimensions()
+    const roomy = width >= CASE_BESIDE_FROM
+    const [chosenCaseId, setChosenCaseId] = useState<string | null>(null)
+    const openCaseId = roomy ? chosenCaseId : null
 
     // Today is the absence of a date, so that the list follows midnight.
     const goTo = (next: string): void => router.setParams({ date: next === today ? undefined : next })
-    const openCase = useCallback((id: string): void => router.push(`/cases/${id}`), [])
+    const openCase = useCallback(
+        (id: string): void =>
+            roomy ? setChosenCaseId((shown) => (shown === id ? null : id)) : router.push(`/cases/${id}`),
+        [roomy],
+    )
 
     const entries = day.flatMap((court) => court.entries)
     const total = entries.length
@@ -43,35 +52,37 @@ export function TodayScreen(): ReactNode {
     const counted = date > today && recorded === 0
     const progress = counted ? t('hearings.count', { count: total }) : t('hearings.progress', { recorded, total })
     return (
-        <Page
-            fill
-            maxWidth={WIDEST}
-            title={t(date === today ? 'hearings.title' : 'hearings.dayTitle')}
-            subtitle={total > 0 ? progress : undefined}
-            left={<SyncChip />}
-            right={
-                <IconButton
-                    icon="plus"
-                    name={t('hearings.newCase')}
-                    disabled={!canEdit}
-                    onPress={() => router.push('/cases/new')}
+        <CaseBeside caseId={openCaseId} onClose={() => setChosenCaseId(null)}>
+            <Page
+                fill
+                maxWidth={WIDEST}
+                title={t(date === today ? 'hearings.title' : 'hearings.dayTitle')}
+                subtitle={total > 0 ? progress : undefined}
+                left={<SyncChip />}
+                right={
+                    <IconButton
+                        icon="plus"
+                        name={t('hearings.newCase')}
+                        disabled={!canEdit}
+                        onPress={() => router.push('/cases/new')}
+                    />
+                }
+                top={
+                    <>
+                        <DayBar date={date} today={today} onChange={goTo} />
+                        <ProgressBar label={progress} value={recorded} total={total} />
+                    </>
+                }
+            >
+                <DayHearings
+                    date={date}
+                    day={day}
+                    wide={width >= COLUMNS_FROM && !openCaseId}
+                    empty={<EmptyDay date={date} today={today} onGo={goTo} />}
+                    openCaseId={openCaseId}
+                    onOpen={openCase}
                 />
-            }
-            top={
-                <>
-                    <DayBar date={date} today={today} onChange={goTo} />
-                    <ProgressBar label={progress} value={recorded} total={total} />
-                </>
-            }
-        >
-            <DayHearings
-                date={date}
-                day={day}
-                wide={width >= COLUMNS_FROM}
-                empty={<EmptyDay date={date} today={today} onGo={goTo} />}
-                openCaseId={null}
-                onOpen={openCase}
-            />
-        </Page>
+            </Page>
+        </CaseBeside>
     )
 }

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { corner, size, space } from '@/src/constants/metrics'
+import { joinFacts } from '@/src/modules/cases/facts'
 import { AppText } from '@/src/modules/kit/AppText'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { GroupItem } from '@/src/modules/kit/Group'
@@ -30,9 +31,9 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
     const { t } = useTranslation()
     const palette = usePalette()
     const editable = useCanEdit(matter.ownerId)
-    const business = [stage?.label, purpose?.label !== stage?.label && purpose?.label].filter(Boolean).join(' · ')
+    const business = joinFacts(stage?.label, purpose?.label !== stage?.label && purpose?.label)
     const previous = previousDate && t('hearings.previous', { date: shortDate(previousDate, hearing.date) })
-    const when = [hearing.time && clockTime(hearing.time), previous].filter(Boolean).join(' · ')
+    const when = joinFacts(hearing.time && clockTime(hearing.time), previous)
     return (
         <GroupItem first={props.first} last={props.last}>
             <View
@@ -42,9 +43,13 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
                 <ItemNumber hearing={hearing} caseNumber={matter.caseNumber} editable={editable} keys={keys} />
                 <Tappable
                     role="button"
-                    name={[matter.caseNumber, matter.title, business, when, props.notSynced && t('hearings.notSynced')]
-                        .filter(Boolean)
-                        .join(' · ')}
+                    name={joinFacts(
+                        matter.caseNumber,
+                        matter.title,
+                        business,
+                        when,
+                        props.notSynced && t('hearings.notSynced'),
+                    )}
                     onPress={() => props.onOpen(matter.id)}
                     style={[styles.facts, wide && styles.columns]}
                 >

@@ -7,6 +7,7 @@ import { corner, size, textStyles } from '@/src/constants/metrics'
 import { useDiary } from '@/src/data/hooks'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { useSave } from '@/src/modules/sync/useSave'
+import { selectOnFocus } from '../selectOnFocus'
 import type { DayKeys } from './useDayKeys'
 
 const STEPS: Record<string, 1 | -1 | undefined> = { ArrowDown: 1, ArrowUp: -1 }
@@ -50,10 +51,9 @@ export function ItemNumber({ hearing, caseNumber, editable, keys }: Props): Reac
             autoComplete="off"
             autoCorrect={false}
             maxFontSizeMultiplier={1.3}
-            selectTextOnFocus
+            {...selectOnFocus(keys.holdOrder)}
             blurOnSubmit={false}
             onChangeText={setTyped}
-            onFocus={keys.holdOrder}
             onBlur={() => {
                 keys.releaseOrder()
                 void store()

@@ -71,40 +71,31 @@ export function ResultFields({ view, form, dateRef }: Props): ReactNode {
                     />
                 )}
             </View>
-            <View style={styles.lists}>
-                {!superseded && (
-                    <View style={styles.list}>
-                        <ListField
-                            kind="stage"
-                            label={t('hearings.stage')}
-                            value={draft.stageId}
-                            error={errors.stageId}
-                            caseTypeId={matter.caseTypeId}
-                            followsId={matter.stageId}
-                            onChange={(stageId) => change({ stageId })}
-                        />
-                    </View>
-                )}
-                {!draft.ending && (
-                    <View style={styles.list}>
-                        <ListField
-                            kind="purpose"
-                            label={t('hearings.nextPurpose')}
-                            value={draft.purposeId}
-                            error={errors.nextPurposeId}
-                            caseTypeId={matter.caseTypeId}
-                            followsId={hearing.purposeId}
-                            onChange={(purposeId) => change({ purposeId })}
-                        />
-                    </View>
-                )}
-            </View>
+
+            {!superseded && (
+                <ListField
+                    kind="stage"
+                    label={t('hearings.stage')}
+                    value={draft.stageId}
+                    error={errors.stageId}
+                    caseTypeId={matter.caseTypeId}
+                    followsId={matter.stageId}
+                    onChange={(stageId) => change({ stageId })}
+                />
+            )}
+            {!draft.ending && (
+                <ListField
+                    kind="purpose"
+                    label={t('hearings.nextPurpose')}
+                    value={draft.purposeId}
+                    error={errors.nextPurposeId}
+                    caseTypeId={matter.caseTypeId}
+                    followsId={hearing.purposeId}
+                    onChange={(purposeId) => change({ purposeId })}
+                />
+            )}
         </>
     )
 }
 
-const styles = StyleSheet.create({
-    next: { gap: space.sm },
-    lists: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-    list: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
-})
+const styles = StyleSheet.create({ next: { gap: space.sm } })
