@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import { describe, expect, it } from 'vitest'
-import { openDevice } from './support/browser'
+import { openDevice, storedForOffline } from './support/browser'
 import { signIn } from './support/diary'
 import {
     button,
@@ -20,6 +20,7 @@ describe('8. Edit', () => {
     it('saves every field offline, shows the rename on the case, and finds it by alias', async () => {
         const { page, context, api, ids } = await openCourts(['Fam Crt', 'High Court'], [{ court: 0 }])
         await row(page, 'Fam Crt').click()
+        await storedForOffline(page)
         await context.setOffline(true)
         await field(page, 'Label').fill('Family Court, Pune')
         await field(page, 'Short code').fill('FC')

@@ -3,6 +3,9 @@ import type { Case, Hearing } from './model'
 /** A finished case stays among those loaded first for this long after its last hearing. */
 export const RECENT_DAYS = 30
 
+/** A deleted case can be restored for this long. */
+export const KEPT_DELETED_DAYS = 30
+
 const NEEDED_FIELDS = ['caseTypeId', 'stageId', 'clientId', 'opposingLawyerName'] as const
 
 export type Gap = (typeof NEEDED_FIELDS)[number] | 'nextHearing'

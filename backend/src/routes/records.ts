@@ -3,6 +3,7 @@ import { survivorOf } from '@advocate-diary/domain/lists/survivor'
 import { type AnyRow, CASE_LIST_FIELDS, type Entity } from '@advocate-diary/domain/model'
 import { shapes } from '@advocate-diary/domain/operations/shapes'
 import { notFound } from '@advocate-diary/domain/refusal'
+import { isSearch } from '@advocate-diary/domain/search/caseSearch'
 import { sql } from 'kysely'
 import { type ZodType, z } from 'zod'
 import { packCursor, unpackCursor } from '../http/opaque'
@@ -11,6 +12,7 @@ import { defineRoute, type Route } from '../http/route'
 import { loadReads } from '../store/loadedRows'
 import { column, oneOf, type Scope, undeleted } from '../store/scope'
 import type { Condition } from '../store/visibility'
+import { searchPage } from './caseSearch'
 import { pagingShape } from './paging'
 
 interface Collection {
@@ -28,7 +30,14 @@ const COLLECTIONS: readonly Collection[] = [
         entity: 'cases',
         path: '/cases',
         orderBy: ['caseNumber'],
-        filters: { status: shapes.caseFields.shape.status, courtId: id, caseTypeId: id, stageId: id, ownerId: id },
+        filters: {
+            q: shapes.text(LIMITS.label),
+            status: shapes.caseFields.shape.status,
+            courtId: id,
+            caseTypeId: id,
+            stageId: id,
+            ownerId: id,
+        },
     },
     { entity: 'hearings', path: '/hearings', orderBy: ['date'], filters: { caseId: id, from: date, to: date } },
     { entity: 'clients', path: '/clients', orderBy: ['name'] },
@@ -65,10 +74,11 @@ function listRoute({ entity, path, orderBy: leading, filters = {} }: Collection)
         input: pagingShape(LIMITS.page).extend(z.object(filters).partial().shape as Record<never, never>),
         output: z.object({ items: z.array(rowShape(entity)), nextCursor: z.string().nullable() }),
         async handle(input, { scope }) {
-            const { cursor, limit, ...given } = input
+            const { cursor, limit, q, ...given } = input as typeof input & { q?: string }
             const where = undeleted(entity)
             for (const [name, value] of Object.entries<string>(given))
                 where.push(await filterCondition(scope, name, value))
+            if (q && isSearch(q)) return searchPage(scope, where, { q, cursor, limit })
             if (cursor)
                 where.push(sql`(${sql.join(orderBy.map(column))}) > (${sql.join(unpackCursor(cursor, keyShape))})`)
             const rows = await scope.select(entity, { where, orderBy, limit: limit + 1 })

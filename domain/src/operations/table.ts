@@ -6,6 +6,7 @@ import { restoreCase } from './cases/restoreCase'
 import { transferCases } from './cases/transferCases'
 import { updateCase } from './cases/updateCase'
 import { createClient } from './clients/createClient'
+import { adjournHearings } from './hearings/adjournHearings'
 import { cancelHearing } from './hearings/cancelHearing'
 import { createHearing } from './hearings/createHearing'
 import { recordOutcome } from './hearings/recordOutcome'
@@ -24,6 +25,7 @@ import { undo } from './undo'
 
 /** Every edit. The API's write routes, their OpenAPI entries and the edit queue's sender all come from here. */
 export const OPERATIONS: readonly Operation[] = [
+    adjournHearings,
     closeCase,
     createCase,
     deleteCase,

@@ -6,7 +6,12 @@ import { itemOf } from '../lists/listItems'
 /** Each list's filter, by its name in the address of All Cases. */
 export const LIST_FILTERS = { ...CASE_LIST_FIELDS, purpose: 'purposeId' } as const
 
-export type CaseFilters = { status?: CaseStatus } & Partial<Record<(typeof LIST_FILTERS)[ListKind], string>>
+/** In place of an owner's id: "shared with me". */
+export const COLLEAGUES = 'colleagues'
+
+export type CaseFilters = { status?: CaseStatus; ownerId?: string } & Partial<
+    Record<(typeof LIST_FILTERS)[ListKind], string>
+>
 
 /** Every id that stands for the same item as this one, once merges are followed. */
 function idsLike(rows: DiaryRows, kind: ListKind, id: string): Set<string | null> {
@@ -27,7 +32,9 @@ function listTest(rows: DiaryRows, kind: ListKind, id: string): (matter: Case) =
 }
 
 /** The undeleted cases that pass every filter, in no order. */
-export function casesMatching(diary: Pick<Diary, 'rows'>, filters: CaseFilters): Case[] {
+export function casesMatching(diary: Pick<Diary, 'rows' | 'userId'>, filters: CaseFilters): Case[] {
+    const { ownerId } = filters
+    const owned = (by: string): boolean => (ownerId === COLLEAGUES ? by !== diary.userId : by === ownerId)
     const tests = Object.entries(LIST_FILTERS).flatMap(([kind, name]) => {
         const id = filters[name]
         return id ? [listTest(diary.rows, kind as ListKind, id)] : []
@@ -37,6 +44,7 @@ export function casesMatching(diary: Pick<Diary, 'rows'>, filters: CaseFilters):
         .filter(
             (matter) =>
                 !matter.deletedAt &&
+                (!ownerId || owned(matter.ownerId)) &&
                 (!filters.status || matter.status === filters.status) &&
                 tests.every((passes) => passes(matter)),
         )

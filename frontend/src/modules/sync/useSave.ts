@@ -11,11 +11,17 @@ interface Saver {
     save(work: () => Promise<unknown>, done?: string): Promise<boolean>
     errors: FieldErrors
     setErrors(errors: FieldErrors): void
+    /** Why the last save failed, where no field is at fault. A panel shows it, as it covers the toast. */
+    failure: string | null
     busy: boolean
 }
 
+function messageOf(error: unknown): string {
+    return error instanceof Refusal ? error.message : i18n.t('sync.failed')
+}
+
 export function reportFailure(error: unknown): void {
-    notify(error instanceof Refusal ? error.message : i18n.t('sync.failed'), { tone: 'error' })
+    notify(messageOf(error), { tone: 'error' })
 }
 
 export function reportDone(done: string, result: unknown): void {
@@ -27,12 +33,14 @@ export function reportDone(done: string, result: unknown): void {
 /** Runs a form's save once at a time, and turns a refusal into errors at its fields. */
 export function useSave(): Saver {
     const [errors, setErrors] = useState<FieldErrors>({})
+    const [failure, setFailure] = useState<string | null>(null)
     const [busy, setBusy] = useState(false)
     const running = useRef(false)
     const save = useCallback(async (work: () => Promise<unknown>, done?: string): Promise<boolean> => {
         if (running.current) return false
         running.current = true
         setBusy(true)
+        setFailure(null)
         try {
             const result = await work()
             setErrors({})
@@ -40,6 +48,7 @@ export function useSave(): Saver {
             return true
         } catch (error) {
             setErrors((error instanceof Refusal && error.fields) || {})
+            if (!(error instanceof Refusal && error.fields)) setFailure(messageOf(error))
             reportFailure(error)
             return false
         } finally {
@@ -47,5 +56,5 @@ export function useSave(): Saver {
             setBusy(false)
         }
     }, [])
-    return { save, errors, setErrors, busy }
+    return { save, errors, setErrors, failure, busy }
 }

@@ -96,6 +96,14 @@ export function simulatedEdits({ diary, pick, chance, today, mark }) {
                     return { ...given, nextDate, nextHearingId: nextHearingIdFor(hearing, nextDate, rows) }
                 }),
         ],
+        adjournHearings: [
+            2,
+            () => {
+                const date = pick(mine('hearings').filter(isScheduled))?.date
+                const hearings = mine('hearings').flatMap((one) => (one.date === date ? { id: one.id } : []))
+                return date && { date, hearings, nextDate: chance(0.8) ? someDay(date) : null }
+            },
+        ],
         removeOutcome: [2, () => on(pick(mine('hearings').filter(isRecorded)), () => ({}))],
         createClient: [1, () => ({ id, name: mark() })],
         addListItem: [2, () => ({ id, kind: 'court', label: pick(LABELS) })],

@@ -1,6 +1,7 @@
 import { isScheduled } from '@advocate-diary/domain/caseRules'
 import { shortDate } from '@advocate-diary/domain/dates/display'
 import { CASE_STATUSES, CLIENT_SIDES } from '@advocate-diary/domain/model'
+import { numberKey } from '@advocate-diary/domain/search/caseNumbers'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type TextInputProps, View } from 'react-native'
@@ -18,7 +19,7 @@ import { ListField } from '../../lists/field/ListField'
 import { datesOf } from '../caseHearings'
 import { SharingSwitch } from '../SharingSwitch'
 import type { CaseValues } from './caseValues'
-import { numberKey, numbersInCourt } from './sameNumber'
+import { numbersInCourt } from './sameNumber'
 import type { CaseDraft } from './useCaseForm'
 
 type Props = { form: CaseDraft; spot: (field: keyof CaseValues) => (view: View | null) => void }

@@ -1,11 +1,13 @@
+import { isSearch } from '@advocate-diary/domain/search/caseSearch'
 import { router, useLocalSearchParams } from 'expo-router'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDiaryValue } from '@/src/data/hooks'
 import { EmptyLine } from '../../kit/EmptyLine'
 import { IconButton } from '../../kit/IconButton'
 import { Page } from '../../kit/Page'
+import { SearchBox } from '../../kit/SearchBox'
 import { Spinner } from '../../kit/Spinner'
 import { TwoPane } from '../../kit/TwoPane'
 import { useWide } from '../../kit/useWide'
@@ -16,6 +18,7 @@ import { joinFacts } from '../facts'
 import { clearFilters, FilterPills } from './FilterPills'
 import { PagedCases } from './PagedCases'
 import { useCaseList } from './useCaseList'
+import { useQuery } from './useQuery'
 
 function addCase(): void {
     router.push('/cases/new')
@@ -29,7 +32,7 @@ function showAlone(id: string): void {
     router.push(`/cases/${id}`)
 }
 
-function NoCases({ filtered }: { filtered: boolean }): ReactNode {
+function NoCases({ query, filtered }: { query: string; filtered: boolean }): ReactNode {
     const { t } = useTranslation()
     const canEdit = useCanEdit()
     if (filtered) {
@@ -40,6 +43,7 @@ function NoCases({ filtered }: { filtered: boolean }): ReactNode {
             />
         )
     }
+    if (isSearch(query)) return <EmptyLine message={t('cases.noneFound', { query })} />
     const action = { label: t('cases.addFirst'), disabled: !canEdit, onPress: addCase }
     return <EmptyLine message={t('cases.none')} action={action} />
 }
@@ -49,7 +53,9 @@ export function AllCasesScreen(): ReactNode {
     const wide = useWide()
     const canEdit = useCanEdit()
     const loading = useDiaryValue((state) => state.loading !== null)
-    const { filters, cases } = useCaseList()
+    const [query, setQuery] = useQuery()
+    const [typing, setTyping] = useState(false)
+    const { filters, cases } = useCaseList(query, typing)
     const { case: chosenId } = useLocalSearchParams<{ case?: string }>()
     const list = (
         <Page
@@ -57,18 +63,31 @@ export function AllCasesScreen(): ReactNode {
             title={t('cases.allCases')}
             subtitle={joinFacts(t('cases.count', { count: cases.length }), loading && t('cases.stillLoading'))}
             right={<IconButton icon="plus" name={t('cases.newCase')} disabled={!canEdit} onPress={addCase} />}
+            menu={[
+                { label: t('cases.recentlyDeleted'), icon: 'trash-o', onPress: () => router.push('/cases/deleted') },
+            ]}
             top={
                 <>
+                    <SearchBox
+                        label={t('cases.search')}
+                        placeholder={t('cases.searchHint')}
+                        value={query}
+                        onChangeText={setQuery}
+                        onFocus={() => setTyping(true)}
+                        onBlur={() => setTyping(false)}
+                    />
                     <SyncChip />
                     <FilterPills filters={filters} />
                 </>
             }
         >
             <PagedCases
-                key={JSON.stringify(filters)}
+                sought={JSON.stringify([filters, query])}
                 cases={cases}
                 chosenId={wide ? chosenId : undefined}
-                empty={loading ? <Spinner /> : <NoCases filtered={Object.values(filters).some(Boolean)} />}
+                empty={
+                    loading ? <Spinner /> : <NoCases query={query} filtered={Object.values(filters).some(Boolean)} />
+                }
                 onOpen={wide ? showBeside : showAlone}
             />
         </Page>

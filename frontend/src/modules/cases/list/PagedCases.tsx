@@ -1,6 +1,6 @@
 import { LIMITS } from '@advocate-diary/domain/limits'
 import type { Case } from '@advocate-diary/domain/model'
-import { type ReactElement, type ReactNode, useState } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
 import { space } from '@/src/constants/metrics'
@@ -10,21 +10,33 @@ import { GroupItem } from '../../kit/Group'
 import { useNotSynced } from '../../sync/useNotSynced'
 import { CaseRow } from './CaseRow'
 
-type Props = { cases: readonly Case[]; chosenId?: string; empty: ReactElement; onOpen: (id: string) => void }
+type Props = {
+    cases: readonly Case[]
+    /** When this changes, the list starts from its top. */
+    sought: string
+    chosenId?: string
+    empty: ReactElement
+    onOpen: (id: string) => void
+}
 
 /** Shows a page of cases, and another as the end comes near or on request. */
-export function PagedCases({ cases, chosenId, empty, onOpen }: Props): ReactNode {
+export function PagedCases({ cases, sought, chosenId, empty, onOpen }: Props): ReactNode {
     const { t } = useTranslation()
     const today = useToday()
     const notSynced = useNotSynced()
-    const [limit, setLimit] = useState<number>(LIMITS.page)
+    const list = useRef<FlatList<Case>>(null)
+    const [paged, setPaged] = useState<{ sought: string; limit: number }>()
+    const limit = paged?.sought === sought ? paged.limit : LIMITS.page
+    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [sought])
     const shown = cases.slice(0, limit)
     const more = shown.length < cases.length
-    const showMore = (): void => setLimit(limit + LIMITS.page)
+    const showMore = (): void => setPaged({ sought, limit: limit + LIMITS.page })
     return (
         <FlatList
+            ref={list}
             data={shown}
-            keyExtractor={({ id }) => id}
+            // By place, so that a keystroke changes the rows' text and does not build them anew.
+            keyExtractor={(_matter, place) => String(place)}
             initialNumToRender={LIMITS.page}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

@@ -3,21 +3,28 @@ import type { CourtDay } from '@advocate-diary/domain/dayList'
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, SectionList, StyleSheet, View } from 'react-native'
-import { space } from '@/src/constants/metrics'
+import { size, space } from '@/src/constants/metrics'
+import { useDiary } from '@/src/data/hooks'
 import { AppText } from '@/src/modules/kit/AppText'
 import { usePalette } from '@/src/modules/kit/appearance'
+import { IconButton } from '@/src/modules/kit/IconButton'
 import { ReminderBanner } from '@/src/modules/reminders/ReminderBanner'
 import { LastSynced } from '@/src/modules/sync/LastSynced'
 import { SyncNotices } from '@/src/modules/sync/SyncNotices'
+import { useCanEdit } from '@/src/modules/sync/useCanEdit'
 import { useNotSynced } from '@/src/modules/sync/useNotSynced'
 import { OutcomePanel } from '../OutcomePanel'
 import { HearingRow } from './HearingRow'
+import { NotSittingPanel } from './NotSittingPanel'
 import { useDayKeys } from './useDayKeys'
 
 /** A usual day in full, with its headings. */
 const FIRST_ROWS = 40
 
-function CourtHeading({ court, entries }: CourtDay): ReactNode {
+function CourtHeading({ court, entries, onNotSitting }: CourtDay & { onNotSitting: () => void }): ReactNode {
+    const { userId } = useDiary()
+    const adjournable =
+        useCanEdit() && entries.some(({ hearing }) => !isRecorded(hearing) && hearing.ownerId === userId)
     const { t } = useTranslation()
     const recorded = entries.filter(({ hearing }) => isRecorded(hearing)).length
     return (
@@ -35,6 +42,14 @@ function CourtHeading({ court, entries }: CourtDay): ReactNode {
             <AppText variant="label" tone={recorded === entries.length ? 'accent' : 'secondary'}>
                 {t('hearings.courtProgress', { recorded, total: entries.length })}
             </AppText>
+            {adjournable && (
+                <IconButton
+                    icon="calendar-times-o"
+                    tone="secondary"
+                    name={`${t('hearings.notSitting')}, ${court?.label}`}
+                    onPress={onNotSitting}
+                />
+            )}
         </View>
     )
 }
@@ -56,6 +71,7 @@ export function DayHearings({ date, day, wide, empty, openCaseId, onOpen }: Prop
         () => courts.map((one) => ({ ...one, key: one.court?.id ?? '', data: one.entries })),
         [courts],
     )
+    const [notSitting, setNotSitting] = useState<{ courtId: string | undefined }>()
     const [recording, setRecording] = useState<string | null>(null)
 
     // When the panel closes, Enter is ready to open the next hearing that needs an outcome.
@@ -76,7 +92,13 @@ export function DayHearings({ date, day, wide, empty, openCaseId, onOpen }: Prop
                 removeClippedSubviews={false}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{ paddingHorizontal: wide ? space.gutter : space.sm }}
-                renderSectionHeader={({ section }) => <CourtHeading court={section.court} entries={section.entries} />}
+                renderSectionHeader={({ section }) => (
+                    <CourtHeading
+                        court={section.court}
+                        entries={section.entries}
+                        onNotSitting={() => setNotSitting({ courtId: section.court?.id })}
+                    />
+                )}
                 renderItem={({ item, index, section }) => (
                     <HearingRow
                         {...item}
@@ -101,6 +123,9 @@ export function DayHearings({ date, day, wide, empty, openCaseId, onOpen }: Prop
                 ListFooterComponentStyle={styles.foot}
                 ListFooterComponent={LastSynced}
             />
+            {notSitting && (
+                <NotSittingPanel {...notSitting} date={date} day={day} onClose={() => setNotSitting(undefined)} />
+            )}
             {recording && <OutcomePanel hearingId={recording} onClose={() => setRecording(null)} />}
         </>
     )
@@ -110,10 +135,10 @@ const styles = StyleSheet.create({
     notices: { gap: space.sm },
     court: {
         flexDirection: 'row',
-        alignItems: 'baseline',
+        alignItems: 'center',
         gap: space.sm,
-        padding: space.sm,
-        paddingTop: space.gutter,
+        minHeight: size.target,
+        paddingLeft: space.sm,
     },
     courtName: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
     foot: { paddingVertical: space.section },

@@ -11,12 +11,12 @@ import { EmptyLine } from '../../kit/EmptyLine'
 import { Group } from '../../kit/Group'
 import { Page } from '../../kit/Page'
 import { Row } from '../../kit/Row'
+import { useTicks } from '../../kit/useTicks'
 import { useCanEdit } from '../../sync/useCanEdit'
 import { ForKind } from './ForKind'
 import { ItemRow } from './ItemRow'
 import { MergePanel } from './MergePanel'
 import { mostUsedFirst, type UsageById, usageText, useUsage } from './usage'
-import { useTicks } from './useTicks'
 
 function groupsOf({ rows }: Diary, kind: ListKind): ListItem[][] {
     return duplicateGroups(rows.listOf(kind))

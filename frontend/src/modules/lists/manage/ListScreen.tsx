@@ -8,6 +8,7 @@ import { GroupItem } from '../../kit/Group'
 import { Page } from '../../kit/Page'
 import { SearchBox } from '../../kit/SearchBox'
 import { Segments } from '../../kit/Segments'
+import { useTicks } from '../../kit/useTicks'
 import { useCanEdit } from '../../sync/useCanEdit'
 import { EmptyList } from './EmptyList'
 import { ForKind } from './ForKind'
@@ -18,7 +19,6 @@ import { UsageNote } from './UsageNote'
 import { mostUsedFirst, usageText, useUsage } from './usage'
 import { useListMenu } from './useListMenu'
 import { useShownItems } from './useShownItems'
-import { useTicks } from './useTicks'
 
 export function ListScreen(): ReactNode {
     return <ForKind Screen={ListOfKind} />

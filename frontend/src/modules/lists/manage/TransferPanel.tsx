@@ -14,10 +14,10 @@ import { EmptyLine } from '../../kit/EmptyLine'
 import { GroupItem } from '../../kit/Group'
 import { Panel } from '../../kit/Panel'
 import { Row } from '../../kit/Row'
+import { useTicks } from '../../kit/useTicks'
 import { useSave } from '../../sync/useSave'
 import { ListField } from '../field/ListField'
 import { itemOf } from '../listItems'
-import { useTicks } from './useTicks'
 
 function ownOpenCases(diary: Diary, courtId: string): Case[] {
     return sortNaturally(

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { numberKey } from '../form/sameNumber'
+import { numberKey } from '../caseNumbers'
 
 test.each(['os 123 of 2024', 'O.S. No. 0123/2024', 'OS–१२३–2024'])('%s is the number O.S. 123/2024', (typed) => {
     expect(numberKey(typed)).toBe(numberKey('O.S. 123/2024'))

@@ -1,0 +1,114 @@
+import type { Case, ListItem } from '../model'
+import { isNumberWord, labelKey, wordsOf } from '../text/labelKey'
+import { numberWords } from './caseNumbers'
+
+const SHORTEST_SEARCH = 2
+
+/** What a search reads beyond the case's own fields. */
+export interface CaseLinks {
+    clientName(matter: Case): string | undefined
+    /** Through its merges. */
+    court(id: string): ListItem | undefined
+}
+
+/** A case with the text that a search scans. */
+export interface Searchable {
+    matter: Case
+    key: string
+    /** The numbers in its case number, and its letters. */
+    numbers: string[]
+    letters: string
+}
+
+interface Sought {
+    /** Each must be part of the key. */
+    terms: string[]
+    numbers: string[]
+    letters: string
+}
+
+/** The order of All Cases: open cases first, then the latest changed. */
+export function byCaseOrder(a: Case, b: Case): number {
+    const byStatus = Number(b.status === 'open') - Number(a.status === 'open')
+    if (byStatus !== 0) return byStatus
+    if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt ? -1 : 1
+    return a.id < b.id ? -1 : 1
+}
+
+/** Prepares cases for searching. Names recur, so each one's key is worked out once. */
+export function searchPreparer(links: CaseLinks): (matter: Case) => Searchable {
+    const keys = new Map<string, string>()
+    const keyOf = (text: string | null | undefined): string => {
+        if (!text) return ''
+        const key = keys.get(text) ?? labelKey(text)
+        keys.set(text, key)
+        return key
+    }
+    return (matter) => {
+        const words = numberWords(matter.caseNumber)
+        const numbers = words.filter(isNumberWord)
+        const letters = words.filter((word) => !isNumberWord(word)).join('')
+        const court = links.court(matter.courtId)
+        const names = [
+            matter.opposingParty,
+            links.clientName(matter),
+            matter.opposingLawyerName,
+            court?.label,
+            court?.code,
+        ]
+        // Joining gives one flat string, which is far quicker to scan than a chain of pieces.
+        const key = [letters, numbers.join(' '), labelKey(matter.title), ...names.map(keyOf)].join('|')
+        return { matter, key, numbers, letters }
+    }
+}
+
+function soughtIn(query: string): Sought {
+    const numbered = wordsOf(query).some(isNumberWord)
+    const terms = query.split(/[\s,;]+/).flatMap((piece) => {
+        const words = wordsOf(piece).filter((word) => !numbered || (word !== 'no' && word !== 'of'))
+        // Letters that only punctuation parts are one word, as in `W.P.(C)`.
+        return words
+            .map((word) => (isNumberWord(word) ? ` ${word.replace(/^0+(?=\d)/, '')} ` : word))
+            .join('')
+            .split(' ')
+    })
+    const words = numberWords(query)
+    return {
+        terms: [...new Set(terms)].filter(Boolean).sort((a, b) => b.length - a.length),
+        numbers: words.filter(isNumberWord),
+        letters: words.filter((word) => !isNumberWord(word)).join(''),
+    }
+}
+
+/** 0 for this very case number, 1 for its numbers under other letters, 2 for its first number, and 3 for the rest. */
+function rankOf({ numbers, letters }: Searchable, sought: Sought): number {
+    if (sought.numbers.length === 0 || !numbers.includes(sought.numbers[0] as string)) return 3
+    if (!sought.numbers.every((number) => numbers.includes(number))) return 2
+    return letters === sought.letters ? 0 : 1
+}
+
+export function isSearch(query: string): boolean {
+    return query.trim().length >= SHORTEST_SEARCH
+}
+
+/** Gives a case's rank for the query, lower first, or undefined where it does not match. */
+export function caseRanker(query: string): (entry: Searchable) => number | undefined {
+    const sought = soughtIn(query)
+    const { terms } = sought
+    return (entry) => {
+        for (const term of terms) if (!entry.key.includes(term)) return undefined
+        return terms.length > 0 ? rankOf(entry, sought) : undefined
+    }
+}
+
+/** The cases that hold every word of the query. Exact numbers come first, and otherwise the order given stands. */
+export function searchCases(entries: readonly Searchable[], query: string): Case[] {
+    const rank = caseRanker(query)
+    const [exact, ...others]: [Case[], Case[], Case[], Case[]] = [[], [], [], []]
+    const ranks = [exact, ...others]
+    for (const entry of entries) {
+        const found = rank(entry)
+        if (found !== undefined) ranks[found]?.push(entry.matter)
+    }
+    return exact.concat(...others)
+}

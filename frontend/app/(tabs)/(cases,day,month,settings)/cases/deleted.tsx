@@ -1,0 +1,1 @@
+export { DeletedCasesScreen as default } from '@/src/modules/cases/DeletedCasesScreen'

@@ -1,0 +1,1 @@
+export { IncompleteScreen as default } from '@/src/modules/incomplete/IncompleteScreen'

@@ -1,0 +1,15 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useRows } from '@/src/data/hooks'
+import { useToday } from '@/src/data/useToday'
+import { IconButton } from '../kit/IconButton'
+import { countIncomplete } from './entries'
+
+export function IncompleteButton(): ReactNode {
+    const { t } = useTranslation()
+    const count = useRows(['cases', 'hearings'], countIncomplete, useToday())
+    return (
+        <IconButton icon="inbox" name={t('incomplete.name')} badge={count} onPress={() => router.push('/incomplete')} />
+    )
+}

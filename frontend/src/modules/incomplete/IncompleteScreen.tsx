@@ -1,0 +1,109 @@
+import { daysBetween } from '@advocate-diary/domain/dates/days'
+import { shortDate } from '@advocate-diary/domain/dates/display'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { SectionList, StyleSheet, View } from 'react-native'
+import { space } from '@/src/constants/metrics'
+import { useDiary, useRows } from '@/src/data/hooks'
+import { useToday } from '@/src/data/useToday'
+import { joinFacts } from '../cases/facts'
+import { OutcomePanel } from '../hearings/OutcomePanel'
+import { ActionButton } from '../kit/ActionButton'
+import { AppText } from '../kit/AppText'
+import { EmptyLine } from '../kit/EmptyLine'
+import { GroupHeading, GroupItem } from '../kit/Group'
+import { Page } from '../kit/Page'
+import { Row } from '../kit/Row'
+import { labelOf, shortLabelOf } from '../lists/listItems'
+import { useCanEdit } from '../sync/useCanEdit'
+import { type Entry, incompleteEntries } from './entries'
+import { GapEditor } from './GapEditor'
+
+type RowProps = { entry: Entry; today: string; onRecord: (hearingId: string) => void }
+
+function EntryRow({ entry: { matter, overdue, gaps, since }, today, onRecord }: RowProps): ReactNode {
+    const { t } = useTranslation()
+    const { rows } = useDiary()
+    const canEdit = useCanEdit()
+    const age = since && t('incomplete.age', { count: Math.max(0, daysBetween(since, today)) })
+    const facts = joinFacts(
+        overdue && shortDate(overdue.date, today),
+        shortLabelOf(rows, matter.courtId),
+        labelOf(rows, matter.stageId),
+        age,
+    )
+    const record = overdue && (
+        <ActionButton
+            kind="text"
+            label={t('incomplete.record')}
+            name={`${t('hearings.record')}, ${matter.caseNumber}`}
+            disabled={!canEdit}
+            onPress={() => onRecord(overdue.id)}
+        />
+    )
+    return (
+        <View testID="incomplete-entry">
+            <Row
+                label={matter.caseNumber}
+                detail={matter.title}
+                trailing={record}
+                onPress={() => router.push(`/cases/${matter.id}`)}
+            >
+                <AppText variant="detail" tone="secondary">
+                    {facts}
+                </AppText>
+                {gaps.length > 0 && (
+                    <AppText variant="label" tone="warning">
+                        {t('incomplete.lacks', { fields: joinFacts(...gaps.map((gap) => t(`incomplete.gap.${gap}`))) })}
+                    </AppText>
+                )}
+            </Row>
+            {canEdit && gaps.length > 0 && (
+                <View style={styles.editors}>
+                    {gaps.map((gap) => (
+                        <GapEditor key={gap} matter={matter} gap={gap} />
+                    ))}
+                </View>
+            )}
+        </View>
+    )
+}
+
+export function IncompleteScreen(): ReactNode {
+    const { t } = useTranslation()
+    const today = useToday()
+    const entries = useRows(['cases', 'hearings', 'listItems'], incompleteEntries, today)
+    const [recording, setRecording] = useState<string | null>(null)
+    const sections = Object.entries(entries).flatMap(([key, data]) => (data.length > 0 ? { key, data } : []))
+    return (
+        <Page fill title={t('incomplete.title')} back="/">
+            <SectionList
+                sections={sections}
+                initialNumToRender={8}
+                windowSize={7}
+                stickySectionHeadersEnabled={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.list}
+                ListEmptyComponent={<EmptyLine message={t('incomplete.none')} />}
+                renderSectionHeader={({ section }) => (
+                    <View style={styles.heading}>
+                        <GroupHeading title={t(`incomplete.${section.key}`)} aside={String(section.data.length)} />
+                    </View>
+                )}
+                renderItem={({ item, index, section }) => (
+                    <GroupItem first={index === 0} last={index === section.data.length - 1}>
+                        <EntryRow entry={item} today={today} onRecord={setRecording} />
+                    </GroupItem>
+                )}
+            />
+            {recording && <OutcomePanel hearingId={recording} onClose={() => setRecording(null)} />}
+        </Page>
+    )
+}
+
+const styles = StyleSheet.create({
+    list: { paddingHorizontal: space.gutter, paddingBottom: space.section },
+    heading: { paddingTop: space.gutter },
+    editors: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+})
