@@ -8,6 +8,7 @@ import { useWindowDimensions } from 'react-native'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
 import { useToday } from '@/src/data/useToday'
+import { IncompleteButton } from '@/src/modules/incomplete/IncompleteButton'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { Page } from '@/src/modules/kit/Page'
 import { ProgressBar } from '@/src/modules/kit/ProgressBar'
@@ -58,7 +59,7 @@ export function TodayScreen(): ReactNode {
                 maxWidth={WIDEST}
                 title={t(date === today ? 'hearings.title' : 'hearings.dayTitle')}
                 subtitle={total > 0 ? progress : undefined}
-                left={<SyncChip />}
+                left={<IncompleteButton />}
                 right={
                     <IconButton
                         icon="plus"
@@ -69,7 +70,9 @@ export function TodayScreen(): ReactNode {
                 }
                 top={
                     <>
-                        <DayBar date={date} today={today} onChange={goTo} />
+                        <DayBar date={date} today={today} onChange={goTo}>
+                            <SyncChip />
+                        </DayBar>
                         <ProgressBar label={progress} value={recorded} total={total} />
                     </>
                 }

@@ -29,6 +29,7 @@ export const CaseRow = memo(function CaseRow({ matter, today, chosen, notSynced,
     return (
         <Tappable
             role="button"
+            testID="case-row"
             name={[matter.caseNumber, matter.title, facts, standing, notSynced && t('cases.notSynced')]
                 .filter(Boolean)
                 .join(', ')}

@@ -13,10 +13,10 @@ import { Tappable } from '@/src/modules/kit/Tappable'
 import { useWide } from '@/src/modules/kit/useWide'
 import { MonthGrid } from '../MonthGrid'
 
-type Props = { date: string; today: string; onChange: (date: string) => void }
+type Props = { date: string; today: string; onChange: (date: string) => void; children: ReactNode }
 
 /** The arrows come first, so that they stay under the finger as the date's width changes. */
-export function DayBar({ date, today, onChange }: Props): ReactNode {
+export function DayBar({ date, today, onChange, children }: Props): ReactNode {
     const { t } = useTranslation()
     const wide = useWide()
     const [picking, setPicking] = useState(false)
@@ -39,15 +39,17 @@ export function DayBar({ date, today, onChange }: Props): ReactNode {
                 </AppText>
                 <Icon name="angle-down" />
             </Tappable>
-            {date !== today && (
-                <ActionButton
-                    kind="text"
-                    label={t('hearings.today')}
-                    name={t('hearings.backToToday')}
-                    onPress={() => onChange(today)}
-                    style={styles.today}
-                />
-            )}
+            <View style={styles.end}>
+                {children}
+                {date !== today && (
+                    <ActionButton
+                        kind="text"
+                        label={t('hearings.today')}
+                        name={t('hearings.backToToday')}
+                        onPress={() => onChange(today)}
+                    />
+                )}
+            </View>
             <Panel visible={picking} title={t('hearings.chooseDay')} onClose={() => setPicking(false)}>
                 <MonthGrid
                     value={date}
@@ -62,7 +64,7 @@ export function DayBar({ date, today, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', alignItems: 'center' },
+    bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
     date: {
         flexShrink: 1,
         flexDirection: 'row',
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
         borderRadius: corner.control,
     },
     words: { flexShrink: 1 },
-    today: { marginLeft: 'auto' },
+    end: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
 })
