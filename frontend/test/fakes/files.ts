@@ -38,6 +38,11 @@ export class File {
         return new Uint8Array(contentOf(this.uri))
     }
 
+    open() {
+        const content = contentOf(this.uri)
+        return { size: content.length, readBytes: (length) => new Uint8Array(content.subarray(0, length)), close() {} }
+    }
+
     delete() {
         contentOf(this.uri)
         phone.files.delete(this.uri)
