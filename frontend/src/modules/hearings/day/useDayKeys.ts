@@ -36,6 +36,7 @@ export function useDayKeys(sorted: CourtDay[]): { courts: CourtDay[]; keys: DayK
     const [held, setHeld] = useState<string[] | null>(null)
     const courts = useMemo(() => inHeldOrder(sorted, held), [sorted, held])
     const shown = useRef<DayEntry[]>([])
+    const settling = useRef<ReturnType<typeof setTimeout>>(undefined)
     useEffect(() => {
         shown.current = courts.flatMap(({ entries }) => entries)
     }, [courts])
@@ -44,17 +45,16 @@ export function useDayKeys(sorted: CourtDay[]): { courts: CourtDay[]; keys: DayK
         const items = new Map<string, Control>()
         const outcomes = new Map<string, Control>()
         const ids = (): string[] => shown.current.map(({ hearing }) => hearing.id)
-        let settling: ReturnType<typeof setTimeout> | undefined
         return {
             itemRef: (id, control) => void (control ? items.set(id, control) : items.delete(id)),
             outcomeRef: (id, control) => void (control ? outcomes.set(id, control) : outcomes.delete(id)),
             holdOrder(): void {
-                clearTimeout(settling)
+                clearTimeout(settling.current)
                 setHeld(ids())
             },
             releaseOrder(): void {
-                clearTimeout(settling)
-                settling = setTimeout(() => setHeld(null), SETTLE_MS)
+                clearTimeout(settling.current)
+                settling.current = setTimeout(() => setHeld(null), SETTLE_MS)
             },
             stepItem(id: string, step: 1 | -1): boolean {
                 const editable = ids().filter((one) => items.has(one))
