@@ -15,7 +15,6 @@ import type { Services } from './services'
 interface AppOptions {
     /** The built web app. Without it, only the API is served. */
     webDir?: string
-    publicUrl?: string
     /** Takes the caller's address from the one proxy in front. */
     trustProxy?: boolean
 }
@@ -41,7 +40,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
         trustProxy: options.trustProxy ? (_address, hop) => hop === 0 : false,
         frameworkErrors: onError,
     })
-    const headers = securityHeaders(options.publicUrl)
+    const headers = securityHeaders(services.publicUrl)
     app.addHook('onRequest', (_request, reply, done) => {
         reply.headers(headers)
         done()

@@ -26,7 +26,7 @@ const SETTINGS = z
     })
     .refine((given) => !given.SMTP_URL || given.MAIL_FROM, { path: ['MAIL_FROM'], error: 'is needed with SMTP_URL' })
 
-export type Config = z.output<typeof SETTINGS> & { database: DbLocation }
+export type Config = z.output<typeof SETTINGS> & { database: DbLocation; plansFile: string }
 
 export const SETTING_NAMES = Object.keys(SETTINGS.shape)
 
@@ -37,5 +37,9 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
         throw new Error(parsed.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`)[0])
     }
     const { DATABASE_URL, DATA_DIR } = parsed.data
-    return { ...parsed.data, database: { databaseUrl: DATABASE_URL, file: join(resolve(DATA_DIR), 'diary.sqlite') } }
+    return {
+        ...parsed.data,
+        plansFile: join(resolve(DATA_DIR), 'plans.json'),
+        database: { databaseUrl: DATABASE_URL, file: join(resolve(DATA_DIR), 'diary.sqlite') },
+    }
 }

@@ -1,4 +1,5 @@
 import type { Db } from './db/tables'
+import type { Plan } from './firms/plans'
 import type { SendMail } from './mail'
 
 /** All that the backend takes from outside. The stand-in swaps these and nothing else. */
@@ -8,6 +9,12 @@ export interface Services {
     now(): number
     /** Absent where no mail server is set up. */
     sendMail?: SendMail
+    /** The address that users open. */
+    publicUrl?: string
+    /** By default the built-in ones. */
+    plans?: readonly Plan[]
+    /** Replaces the built-in plan page. */
+    planPageUrl?: string
     /** Writes a line to the server's terminal. Never give it a token, a query string or a case's content. */
     log(line: string): void
 }

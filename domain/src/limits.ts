@@ -8,6 +8,7 @@ export const LIMITS = {
     requestBytes: 4 * 1024 * 1024,
     /** Cases or hearings named by one operation. */
     batch: 10_000,
+    amountMinor: 10_000_000_000_000,
     page: 30,
     feedPage: 1_000,
 } as const

@@ -6,6 +6,7 @@ import type { FastifyInstance } from 'fastify'
 import { buildApp } from '../app'
 import type { Config } from '../config'
 import { openDatabase } from '../db/open'
+import { readPlans } from '../firms/plans'
 import { smtpSender } from '../mail'
 import type { Command } from './command'
 
@@ -36,8 +37,16 @@ export const serve: Command = {
         const sendMail = SMTP_URL && MAIL_FROM ? smtpSender(SMTP_URL, MAIL_FROM) : undefined
         const db = await openDatabase(database)
         try {
-            const services = { db, now: Date.now, sendMail, log: console.log }
-            const app = await buildApp(services, { webDir, publicUrl: PUBLIC_URL, trustProxy: TRUST_PROXY })
+            const services = {
+                db,
+                now: Date.now,
+                sendMail,
+                log: console.log,
+                publicUrl: PUBLIC_URL,
+                plans: readPlans(config.plansFile),
+                planPageUrl: config.PLAN_PAGE_URL,
+            }
+            const app = await buildApp(services, { webDir, trustProxy: TRUST_PROXY })
             const address = await listen(app, config)
             const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve))
             console.log(`Advocate Diary is running at ${address}${PUBLIC_URL ? ` (public: ${PUBLIC_URL})` : ''}`)

@@ -1,4 +1,5 @@
 import type { Command } from './command'
+import { plan } from './plan'
 import { serve } from './serve'
 
-export const COMMANDS: readonly Command[] = [serve]
+export const COMMANDS: readonly Command[] = [serve, plan]

@@ -17,6 +17,8 @@ interface Tables extends EntityTables {
     tokens: { hash: string; userId: string; usedAt: number }
     /** One row an address. `sentAt` is a JSON array of the times of the last day's codes. */
     signInCodes: { email: string; hash: string | null; expiresAt: number; tries: number; sentAt: string }
+    /** The plan that an owner chose, and their latest link to the plan page. */
+    planChoices: { firmId: string; chosen: string | null; linkHash: string; linkExpiresAt: number }
     idempotencyKeys: { userId: string; key: string }
 }
 

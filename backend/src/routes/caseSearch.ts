@@ -1,32 +1,12 @@
-import { setImmediate as nextTurn } from 'node:timers/promises'
 import { survivorOf } from '@advocate-diary/domain/lists/survivor'
-import type { Case, Rows } from '@advocate-diary/domain/model'
+import type { Case } from '@advocate-diary/domain/model'
 import { byCaseOrder, caseRanker, searchPreparer } from '@advocate-diary/domain/search/caseSearch'
-import { sql } from 'kysely'
 import { z } from 'zod'
 import { packCursor, unpackCursor } from '../http/opaque'
+import { inBatches } from '../store/inBatches'
 import { loadReads } from '../store/loadedRows'
 import type { Scope } from '../store/scope'
 import type { Condition } from '../store/visibility'
-
-const BATCH = 2_000
-
-/** The visible rows a batch at a time, letting other requests in between. */
-async function* inBatches<E extends 'cases' | 'clients'>(
-    scope: Scope,
-    entity: E,
-    where: readonly Condition[],
-): AsyncGenerator<Rows[E][]> {
-    for (let after: number | undefined = 0; after !== undefined; await nextTurn()) {
-        const rows: Rows[E][] = await scope.select(entity, {
-            where: [...where, sql`r.seq > ${after}`],
-            orderBy: ['seq'],
-            limit: BATCH,
-        })
-        yield rows
-        after = rows[BATCH - 1]?.seq
-    }
-}
 
 /** One page of the cases that the app's own search would find, in the same order. */
 export async function searchPage(
@@ -37,7 +17,7 @@ export async function searchPage(
     const start = cursor ? unpackCursor(cursor, z.int().min(0)) : 0
     const lists = await loadReads(scope, { lists: ['court'] })
     const names = new Map<string | null, string>()
-    for await (const clients of inBatches(scope, 'clients', [])) for (const { id, name } of clients) names.set(id, name)
+    for await (const clients of inBatches(scope, 'clients')) for (const { id, name } of clients) names.set(id, name)
     const prepare = searchPreparer({
         clientName: ({ clientId, clientCard }) => clientCard?.name ?? names.get(clientId),
         court: (id) => survivorOf(id, (each) => lists.get('listItems', each)),

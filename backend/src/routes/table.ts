@@ -1,6 +1,9 @@
 import type { Route } from '../http/route'
 import { accountRoutes } from './account'
+import { exportRoute } from './export'
+import { memberRoutes } from './members'
 import { operationRoutes } from './operations'
+import { planRoutes } from './plans'
 import { recordRoutes } from './records'
 import { serviceRoutes } from './service'
 import { signInRoutes } from './signIn'
@@ -13,5 +16,8 @@ export const ROUTES: readonly Route[] = [
     ...accountRoutes,
     ...recordRoutes,
     ...operationRoutes,
+    ...memberRoutes,
+    ...planRoutes,
     syncRoute,
+    exportRoute,
 ]

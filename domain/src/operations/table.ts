@@ -6,6 +6,14 @@ import { restoreCase } from './cases/restoreCase'
 import { transferCases } from './cases/transferCases'
 import { updateCase } from './cases/updateCase'
 import { createClient } from './clients/createClient'
+import { deleteClient } from './clients/deleteClient'
+import { updateClient } from './clients/updateClient'
+import { agreeFee } from './fees/agreeFee'
+import { createPayment } from './fees/createPayment'
+import { deleteAgreement } from './fees/deleteAgreement'
+import { deletePayment } from './fees/deletePayment'
+import { updateAgreement } from './fees/updateAgreement'
+import { updatePayment } from './fees/updatePayment'
 import { adjournHearings } from './hearings/adjournHearings'
 import { cancelHearing } from './hearings/cancelHearing'
 import { createHearing } from './hearings/createHearing'
@@ -19,12 +27,22 @@ import { archiveListItems } from './lists/archiveListItems'
 import { mergeListItems } from './lists/mergeListItems'
 import { reorderList } from './lists/reorderList'
 import { updateListItem } from './lists/updateListItem'
+import { renameMember } from './members/renameMember'
 import type { Operation } from './operation'
 import { updateSettings } from './settings/updateSettings'
 import { undo } from './undo'
 
 /** Every edit. The API's write routes, their OpenAPI entries and the edit queue's sender all come from here. */
 export const OPERATIONS: readonly Operation[] = [
+    renameMember,
+    deleteClient,
+    updateClient,
+    deletePayment,
+    updatePayment,
+    createPayment,
+    deleteAgreement,
+    updateAgreement,
+    agreeFee,
     adjournHearings,
     closeCase,
     createCase,

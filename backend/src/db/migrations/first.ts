@@ -19,6 +19,9 @@ export const first: readonly string[] = [
         "timeZone" text not null, "ownerId" text not null, plan text not null, "subscriptionState" text not null,
         "trialEndsAt" text not null, "createdAt" text not null)`,
     'create table feeds ("firmId" text not null primary key, position bigint not null)',
+    `create table "planChoices" (
+        "firmId" text not null primary key references firms (id), chosen text, "linkHash" text not null unique,
+        "linkExpiresAt" bigint not null)`,
     `create table removals (
         "firmId" text not null references firms (id), seq bigint not null, entity text not null, id text not null,
         "ownerId" text not null, audience text not null, primary key ("firmId", seq))`,

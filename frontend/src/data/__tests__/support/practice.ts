@@ -1,5 +1,6 @@
 import { openBackend } from '@advocate-diary/backend/__tests__/harness'
 import { withLedger } from '@advocate-diary/backend/store/ledger'
+import { revised } from '@advocate-diary/backend/store/revised'
 import { createCase } from '@advocate-diary/domain/operations/cases/createCase'
 import { seedPractice } from '../../../../../demo/seedPractice'
 import { TestDevice } from './testDevice'
@@ -11,14 +12,12 @@ export const HOUR = 3_600_000
 /** Changes a firm's or a member's row, as whoever runs the server or owns the firm would. */
 export function changeRow(server, firm, entity, where, fields) {
     return withLedger(server.db, firm.id, async (ledger) => {
-        const { stamps, ...before } = await ledger.db
+        const record = await ledger.db
             .selectFrom(entity)
             .selectAll()
             .where((eb) => eb.and(where))
             .executeTakeFirstOrThrow()
-        await ledger.store([
-            { entity, before, row: { ...before, ...fields }, stamps: JSON.parse(stamps), changed: true },
-        ])
+        await ledger.store([revised(entity, record, fields, Date.parse(record.updatedAt))])
     })
 }
 

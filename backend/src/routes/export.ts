@@ -1,0 +1,54 @@
+import { Readable } from 'node:stream'
+import type { Entity } from '@advocate-diary/domain/model'
+import { sql } from 'kysely'
+import { z } from 'zod'
+import { ENTITIES, perEntity } from '../db/columns'
+import type { Db } from '../db/tables'
+import { rowShape } from '../http/openApi'
+import { defineRoute } from '../http/route'
+import { inBatches } from '../store/inBatches'
+import { Scope } from '../store/scope'
+import type { Condition, Viewer } from '../store/visibility'
+
+async function scopesOf(db: Db, userId: string): Promise<Scope[]> {
+    const places = await db
+        .selectFrom('members')
+        .select(['id as memberId', 'firmId', 'status', 'seq as memberSeq'])
+        .where('userId', '=', userId)
+        .execute()
+    return places.map((place) => new Scope(db, { ...place, userId } as Viewer))
+}
+
+function own(entity: Entity, userId: string): Condition[] {
+    if (entity === 'firms' || entity === 'listItems') return []
+    return [entity === 'members' ? sql`r."userId" = ${userId}` : sql`r."ownerId" = ${userId}`]
+}
+
+async function* exportText(scopes: readonly Scope[]): AsyncGenerator<string> {
+    for (const [index, entity] of ENTITIES.entries()) {
+        yield `${index === 0 ? '{' : '],'}"${entity}":[`
+        let comma = ''
+        for (const scope of scopes) {
+            const sent = new Set<string>()
+            for await (const batch of inBatches(scope, entity, own(entity, scope.viewer.userId))) {
+                const rows = batch.filter(({ id }) => !sent.has(id) && sent.add(id))
+                if (rows.length === 0) continue
+                yield comma + JSON.stringify(rows).slice(1, -1)
+                comma = ','
+            }
+        }
+    }
+    yield ']}'
+}
+
+export const exportRoute = defineRoute({
+    method: 'GET',
+    path: '/export',
+    summary: 'Every row that the user owns, in every firm that they have been in, with those firms’ lists',
+    access: 'user',
+    output: z.object(perEntity((entity) => z.array(rowShape(entity)))),
+    async handle(_input, { services, session, reply }) {
+        const scopes = await scopesOf(services.db, session.user.id)
+        return reply.type('application/json').send(Readable.from(exportText(scopes)))
+    },
+})

@@ -1,0 +1,27 @@
+import { LIMITS } from '../../limits'
+import { alreadyMade, create, defineOperation, named } from '../operation'
+import { paymentShape } from './feeShapes'
+
+export const createPayment = defineOperation({
+    name: 'createPayment',
+    summary: 'Record a payment. It may be more than is outstanding',
+    method: 'POST',
+    path: '/fee-payments',
+    input: (s) =>
+        s.z.object({
+            id: s.newId,
+            caseId: s.id,
+            amountMinor: paymentShape(s),
+            receivedOn: s.date,
+            mode: s.text(LIMITS.label).nullish(),
+            note: s.notes.optional(),
+            updatedAt: s.updatedAt,
+        }),
+    reads: ({ id, caseId }) => ({ feePayments: [id], cases: [caseId] }),
+    apply({ id, caseId, amountMinor, receivedOn, mode, note = '' }, rows, actor) {
+        named(rows, 'cases', caseId, actor, 'caseId')
+        if (alreadyMade(rows, 'feePayments', id, actor)) return []
+        return [create('feePayments', id, { caseId, amountMinor, receivedOn, mode: mode ?? '', note, deletedAt: null })]
+    },
+    reply: ({ id }, rows) => rows.get('feePayments', id),
+})

@@ -1,0 +1,17 @@
+import { defineOperation, update } from '../operation'
+import { amountShape, currencyShape } from './feeShapes'
+
+export const updateAgreement = defineOperation({
+    name: 'updateAgreement',
+    summary: 'Change a case’s agreed fee',
+    method: 'PATCH',
+    path: '/fee-agreements/:id',
+    input: (s) =>
+        s.z
+            .object({ amountMinor: amountShape(s), currency: currencyShape(s), notes: s.notes })
+            .partial()
+            .extend({ id: s.id, updatedAt: s.updatedAt }),
+    reads: ({ id }) => ({ cases: [id] }),
+    apply: ({ id, updatedAt: _, ...fields }) => [update('feeAgreements', id, fields)],
+    reply: ({ id }, rows) => rows.get('feeAgreements', id),
+})
