@@ -18,7 +18,8 @@ test('Case Edit blocks a case with no court, and then saves it with no signal', 
     await screen.findByText('This is required.')
     expect(diary.rows.all('cases')).toEqual([])
 
-    fireEvent.press(screen.getByRole('button', { name: /Court.*District Court/ }))
+    fireEvent.press(screen.getByLabelText(/^Find or add.*Court/i))
+    fireEvent.press(await screen.findByText('District Court'))
     fireEvent.press(screen.getByLabelText('Save'))
     await screen.findByText('Next: Wednesday, 24 March 2027')
 
