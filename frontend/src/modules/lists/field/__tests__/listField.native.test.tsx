@@ -7,6 +7,7 @@ import { useState } from 'react'
 import { Platform } from 'react-native'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import { session } from '@/src/data/device'
+import type { Diary } from '@/src/data/diary'
 import { DiaryContext } from '@/src/data/hooks'
 import { startBackend } from '@/test/backend'
 import { phone } from '@/test/phone'
@@ -14,9 +15,9 @@ import { itemsOf, labelOf } from '../../listItems'
 import { AddManyPanel } from '../../setup/AddManyPanel'
 import { ListField } from '../ListField'
 
-let backend
-let diary
-let chosen
+let backend: Awaited<ReturnType<typeof startBackend>>
+let diary: Diary
+let chosen: string | null
 let users = 0
 
 beforeAll(async () => {
