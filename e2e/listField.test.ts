@@ -42,7 +42,8 @@ test('one list field: the picker in list order, three one-tap suggestions, and F
     await button(page, 'Suggested for Court: Dwarka').click()
     await fillCase(page)
     await button(page, 'Save').click()
-    await expect.poll(async () => (await api.get('/cases?q=Rao')).items).toMatchObject([{ courtId: seeded[1] }])
+    const saved = async () => (await storedCases(api)).find(({ title }) => title === 'Rao v. Rao')
+    await expect.poll(saved).toMatchObject({ courtId: seeded[1] })
 })
 
 test('one list field: an archived court and a merged stage are shown, and saving keeps their ids', async () => {
@@ -242,5 +243,6 @@ test('suggestions: an outcome offers what followed in the user’s own cases of 
     await find(page, 'Next purpose', 'Site inspection')
     await page.keyboard.press('Enter')
     await expect.poll(() => chosenIn(page, 'Next purpose')).toBe('Site inspection')
+    await button(page, 'Find or add: Next purpose').and(page.locator(':focus')).waitFor()
     expect(await chosenIn(page, 'Stage')).toBe('Pleadings')
 })

@@ -189,11 +189,12 @@ test('add many: a list’s CSV imports back unchanged, also as a spreadsheet sav
 
 test('add many: 2,000 lines against 2,000 items show progress, and only a few rows are drawn', async () => {
     const courts = (from) => Array.from({ length: 2000 }, (_, at) => `Civil Judge ${from + at}`)
-    const { page } = await openCourts(courts(1))
+    const { page } = await openCourts(courts(1), [], { permissions: ['clipboard-read', 'clipboard-write'] })
     await fromMenu(page, 'Add many')
+    await page.evaluate((text) => navigator.clipboard.writeText(text), courts(501).join('\n'))
     await Promise.all([
         page.waitForFunction(() => document.querySelector('[aria-label="Comparing with your list"]')),
-        field(page, 'Paste lines').fill(courts(501).join('\n')),
+        field(page, 'Paste lines').press('ControlOrMeta+V'),
     ])
     await heading(page, 'Already there (1500)')
     await button(page, 'Show more (495)').waitFor()

@@ -33,7 +33,7 @@ export async function suggestedFor(page: Page, name: string): Promise<string[]> 
 /** Opens a field's Find, and types where the focus has gone. */
 export async function find(page: Page, name: string, query = ''): Promise<void> {
     await button(page, `Find or add: ${name}`).click()
-    await panel(page).getByRole('searchbox').waitFor()
+    await panel(page).getByRole('searchbox').and(page.locator(':focus')).waitFor()
     await page.keyboard.type(query)
 }
 

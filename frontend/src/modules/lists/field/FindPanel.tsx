@@ -14,6 +14,7 @@ import { useSave } from '../../sync/useSave'
 import { FindRow } from './FindRow'
 import { judgeOf, LISTS } from './prepared'
 import { useAddLabel } from './useAddLabel'
+import { useFirstFocus } from './useFirstFocus'
 import { useMatches } from './useMatches'
 
 type Props = {
@@ -40,6 +41,7 @@ export function FindPanel({ kind, onChoose, onClose, excludeIds, group = null }:
     const judge = useRows(LISTS, judgeOf, kind)
     const addLabel = useAddLabel(kind)
     const { save, errors, setErrors } = useSave()
+    const firstFocus = useFirstFocus()
     const mayAdd = useCanEdit() && !excludeIds
 
     const matches = excludeIds ? all.filter(({ id }) => !excludeIds.includes(id)) : all
@@ -74,7 +76,7 @@ export function FindPanel({ kind, onChoose, onClose, excludeIds, group = null }:
         <Panel fill title={t(`listField.findTitle.${kind}`)} onClose={onClose}>
             <View style={styles.search}>
                 <SearchBox
-                    autoFocus
+                    {...firstFocus}
                     label={t('listField.findHint')}
                     value={typed}
                     enterKeyHint="done"

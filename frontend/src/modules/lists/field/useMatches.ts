@@ -3,9 +3,9 @@ import { labelKey } from '@advocate-diary/domain/text/labelKey'
 import { useMemo, useSyncExternalStore } from 'react'
 import type { Diary } from '@/src/data/diary'
 import { useDiary, useRows } from '@/src/data/hooks'
+import { recentChoicesOf } from '@/src/data/recentChoices'
 import { itemOf } from '../listItems'
 import { finderOf, LISTS, offeredItems } from './prepared'
-import { recentChoicesOf } from './recentChoices'
 
 function stillOffered({ rows }: Diary, ids: readonly string[] = []): ListItem[] {
     return ids.flatMap((id) => itemOf(rows, id) ?? []).filter(({ archived }) => !archived)

@@ -28,7 +28,7 @@ export function useListMenu(kind: ListKind, screen: Screen): { setUp: MenuItem[]
         disabled: !enabled,
     })
     const exportCsv = async (): Promise<void> => {
-        const { listCsv } = await import('@advocate-diary/domain/lists/listCsv')
+        const { listCsv } = await import('@/src/data/csvTools')
         await shareFile(t(`lists.file.${kind}`), 'text/csv', listCsv(diary.rows.listOf(kind)))
     }
     const setUp = [

@@ -39,9 +39,8 @@ function wholeList({ rows }: Diary, kind: ListKind): ListItem[] {
 
 /** Works in slices that let the screen paint, until it is done or `report` answers false. */
 async function work({ source, options, items }: Job, report: (findings: Findings) => boolean): Promise<void> {
-    // The readers bring the CSV library, which no other part of a form needs.
     const [{ readListFile, readPastedList }] = await Promise.all([
-        import('@advocate-diary/domain/lists/import/read'),
+        import('@/src/data/csvTools'),
         pause(typeof source === 'string' ? TYPING_PAUSE_MS : 0),
     ])
     if (!report({ progress: 0 })) return

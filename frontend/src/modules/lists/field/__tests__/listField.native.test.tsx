@@ -126,7 +126,7 @@ test('a CSV file from the phone’s picker is added', async () => {
     phone.nextDocument = { name: 'courts.csv', content: 'Label;Code\r\nकुटुंब न्यायालय;FC\r\n' }
     const onClose = jest.fn()
     show(<AddManyPanel kind="court" onClose={onClose} />)
-    await press('Choose a CSV file')
+    fireEvent.press(screen.getByRole('button', { name: 'Choose a CSV file' }))
     await press('Add 1 court')
     await waitFor(() => expect(onClose).toHaveBeenCalled())
     expect(itemsOf(diary.rows, 'court')).toMatchObject([{ label: 'कुटुंब न्यायालय', code: 'FC' }])

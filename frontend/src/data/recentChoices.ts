@@ -1,10 +1,10 @@
 import type { ListKind } from '@advocate-diary/domain/model'
-import { session } from '@/src/data/device'
-import type { Diary } from '@/src/data/diary'
-import { readJson, storeWithin, type TextStore } from '@/src/data/host'
-import { storagePrefix } from '@/src/data/replica'
-import { Watched } from '@/src/data/watched'
-import { textStore } from '@/src/platform/textStore'
+import { textStore } from '../platform/textStore'
+import { session } from './device'
+import type { Diary } from './diary'
+import { readJson, storeWithin, type TextStore } from './host'
+import { storagePrefix } from './replica'
+import { Watched } from './watched'
 
 type Recent = Partial<Record<ListKind, readonly string[]>>
 

@@ -1,0 +1,4 @@
+// Load this file with `import()`, and reach the CSV library through it alone: the web build moves whatever two
+// lazy files share into the first screen's bundle.
+export { readListFile, readPastedList } from '@advocate-diary/domain/lists/import/read'
+export { listCsv } from '@advocate-diary/domain/lists/listCsv'
