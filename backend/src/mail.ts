@@ -11,14 +11,14 @@ export interface Mail {
 export type SendMail = (mail: Mail) => Promise<string>
 
 // Inside the 15 seconds that a device waits for a reply.
-const TIMEOUT_MS = 10_000
+export const SEND_TIMEOUT_MS = 10_000
 
 export function smtpSender(url: string, from: string): SendMail {
     const transport = createTransport({
         url,
-        connectionTimeout: TIMEOUT_MS,
-        greetingTimeout: TIMEOUT_MS,
-        socketTimeout: TIMEOUT_MS,
+        connectionTimeout: SEND_TIMEOUT_MS,
+        greetingTimeout: SEND_TIMEOUT_MS,
+        socketTimeout: SEND_TIMEOUT_MS,
     })
     return async (mail) => (await transport.sendMail({ ...mail, from })).messageId
 }

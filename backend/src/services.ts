@@ -1,6 +1,7 @@
 import type { Db } from './db/tables'
 import type { Plan } from './firms/plans'
 import type { SendMail } from './mail'
+import type { SendSms } from './sms'
 
 /** All that the backend takes from outside. The stand-in swaps these and nothing else. */
 export interface Services {
@@ -9,6 +10,8 @@ export interface Services {
     now(): number
     /** Absent where no mail server is set up. */
     sendMail?: SendMail
+    /** Absent where no SMS gateway is set up. */
+    sendSms?: SendSms
     /** The address that users open. */
     publicUrl?: string
     /** By default the built-in ones. */
@@ -19,4 +22,5 @@ export interface Services {
     log(line: string): void
 }
 
-export const DAY_MS = 24 * 60 * 60 * 1000
+export const MINUTE_MS = 60 * 1000
+export const DAY_MS = 24 * 60 * MINUTE_MS

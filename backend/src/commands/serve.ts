@@ -7,7 +7,9 @@ import { buildApp } from '../app'
 import type { Config } from '../config'
 import { openDatabase } from '../db/open'
 import { readPlans } from '../firms/plans'
+import { startJobs } from '../jobs/startJobs'
 import { smtpSender } from '../mail'
+import { gatewaySender } from '../sms'
 import type { Command } from './command'
 
 /** How long requests under way may take to finish once the server is told to stop. */
@@ -30,17 +32,19 @@ export const serve: Command = {
     summary: 'Serve the API and the web app (the default)',
     async run(args, config) {
         parseArgs({ args })
-        const { SMTP_URL, MAIL_FROM, PUBLIC_URL, TRUST_PROXY, database } = config
+        const { SMTP_URL, MAIL_FROM, SMS_GATEWAY_URL, PUBLIC_URL, TRUST_PROXY, database } = config
         // The build bundles this file into the command's script, and puts the web app beside it.
         const web = fileURLToPath(new URL('web', import.meta.url))
         const webDir = existsSync(web) ? web : undefined
         const sendMail = SMTP_URL && MAIL_FROM ? smtpSender(SMTP_URL, MAIL_FROM) : undefined
+        const sendSms = SMS_GATEWAY_URL ? gatewaySender(SMS_GATEWAY_URL) : undefined
         const db = await openDatabase(database)
         try {
             const services = {
                 db,
                 now: Date.now,
                 sendMail,
+                sendSms,
                 log: console.log,
                 publicUrl: PUBLIC_URL,
                 plans: readPlans(config.plansFile),
@@ -53,9 +57,10 @@ export const serve: Command = {
             console.log(`Its data is in ${database.databaseUrl ? 'PostgreSQL' : database.file}`)
             if (!webDir) console.log('The web app is not built, so only the API is served.')
             if (!sendMail) console.log('SMTP_URL is not set, so sign-in codes appear here.')
+            const stopJobs = startJobs(services)
             await stopped
             setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref()
-            await app.close()
+            await Promise.all([app.close(), stopJobs()])
         } finally {
             await db.destroy()
         }

@@ -20,6 +20,10 @@ interface Tables extends EntityTables {
     /** The plan that an owner chose, and their latest link to the plan page. */
     planChoices: { firmId: string; chosen: string | null; linkHash: string; linkExpiresAt: number }
     idempotencyKeys: { userId: string; key: string }
+    /** A turn is one reminder e-mail, or a day's reminder time as a whole. Until `heldUntil` no process takes it. */
+    reminderTurns: { userId: string; turn: string; done: number; heldUntil: number }
+    /** The messages that count against a firm's limit for the day. */
+    messagesOfDay: { firmId: string; day: string; messageId: string }
 }
 
 /** Who is told that a row has gone. */

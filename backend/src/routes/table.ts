@@ -2,6 +2,7 @@ import type { Route } from '../http/route'
 import { accountRoutes } from './account'
 import { exportRoute } from './export'
 import { memberRoutes } from './members'
+import { messageRoutes } from './messages'
 import { operationRoutes } from './operations'
 import { planRoutes } from './plans'
 import { recordRoutes } from './records'
@@ -18,6 +19,7 @@ export const ROUTES: readonly Route[] = [
     ...operationRoutes,
     ...memberRoutes,
     ...planRoutes,
+    ...messageRoutes,
     syncRoute,
     exportRoute,
 ]

@@ -60,6 +60,7 @@ export const first: readonly string[] = [
         "activeUntil" text not null, "deletedAt" text)`,
     'create unique index cases_feed on cases ("firmId", seq)',
     'create index cases_order on cases ("firmId", "caseNumber", id)',
+    'create index cases_deleted on cases ("deletedAt", "firmId") where "deletedAt" is not null',
     'create index cases_client on cases ("clientId")',
     // Holds all that choosing a first sync's cases reads, so that the rows themselves stay on disk.
     `create index cases_active on cases (
@@ -91,4 +92,12 @@ export const first: readonly string[] = [
     'create unique index messages_feed on messages ("firmId", "ownerId", seq)',
     'create index messages_order on messages ("firmId", "createdAt", id)',
     'create index messages_case on messages ("caseId", seq)',
+    `create index messages_queued on messages ("updatedAt") where state = 'queued'`,
+    `create table "messagesOfDay" (
+        "firmId" text not null, day text not null, "messageId" text not null,
+        primary key ("firmId", day, "messageId"))`,
+
+    `create table "reminderTurns" (
+        "userId" text not null, turn text not null, done integer not null, "heldUntil" bigint not null,
+        primary key ("userId", turn))`,
 ]

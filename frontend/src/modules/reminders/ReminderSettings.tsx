@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
+import { useSessionState } from '@/src/data/hooks'
 import { notifier } from '@/src/platform/notifier'
 import { Group } from '../kit/Group'
 import { Row } from '../kit/Row'
@@ -13,6 +14,7 @@ export function ReminderSettings(): ReactNode {
     const { t } = useTranslation()
     const { settings, change, disabled } = useSettings()
     const permission = usePermission()
+    const { account } = useSessionState()
     return (
         <Group heading={t('reminders.title')} footnote={notifier.worksWhenClosed ? undefined : t('reminders.webOnly')}>
             <View style={styles.time}>
@@ -30,6 +32,16 @@ export function ReminderSettings(): ReactNode {
                 disabled={disabled}
                 onPress={() => change({ dayBefore: !settings.dayBefore })}
             />
+            {account?.canSendMail && (
+                <Row
+                    label={t('reminders.byEmail')}
+                    detail={account.user.email}
+                    mark="switch"
+                    checked={settings.emailReminder}
+                    disabled={disabled}
+                    onPress={() => change({ emailReminder: !settings.emailReminder })}
+                />
+            )}
             {permission === 'undetermined' && (
                 <Row label={t('reminders.allow')} tone="accent" onPress={askPermission} />
             )}

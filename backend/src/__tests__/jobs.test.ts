@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto'
+import { create } from '@advocate-diary/domain/operations/operation'
+import { expect, test, vi } from 'vitest'
+import { mailReminders } from '../jobs/mailReminders'
+import { purgeCases } from '../jobs/purgeCases'
+import { startJobs } from '../jobs/startJobs'
+import { DAY } from './harness'
+import { localMailServer, twoBackends } from './senders'
+
+/** At 11:30 on 10 March in Kolkata, with a hearing on the 12th and reminders at 08:00. */
+async function reminded() {
+    const smtp = await localMailServer()
+    const firm = await twoBackends({ sendMail: smtp.sendMail })
+    const { owner, addCase, clock, backend, second } = firm
+    await addCase(owner, { nextHearing: { id: randomUUID(), date: '2027-03-12' } })
+    await owner.ok('PATCH', '/settings', { emailReminder: true })
+    const runAt = async (time) => {
+        clock.now = Date.parse(`2027-03-${time}:00+05:30`)
+        await Promise.all([backend, second, backend].map(({ services }) => mailReminders({ ...services, log() {} })))
+        return smtp.received.splice(0).map(({ to, data }) => `${to} ${/^Subject: (.*)/m.exec(data)[1]}`)
+    }
+    return { ...firm, smtp, runAt }
+}
+
+const TOMORROW = 'owner@example.com In court tomorrow: OS 1/2027 in District Court'
+
+test('each reminder is mailed once by two backends, in the firm’s time, for the user’s own live cases', async () => {
+    const { runAt, addCase, owner, colleague } = await reminded()
+    const onThatDay = () => ({ nextHearing: { id: randomUUID(), date: '2027-03-12' } })
+    await addCase(colleague, { ...onThatDay(), visibility: 'firm' })
+    await owner.ok('DELETE', `/cases/${(await addCase(owner, onThatDay())).id}`)
+    expect(await runAt('11T07:59')).toEqual([])
+    expect(await runAt('11T08:00')).toEqual([TOMORROW])
+    await owner.ok('PATCH', '/settings', { reminderTime: '09:00' })
+    expect(await runAt('11T09:00')).toEqual([])
+    expect(await runAt('12T00:10')).toEqual([])
+    expect(await runAt('12T13:00')).toEqual([TOMORROW.replace('tomorrow', 'today')])
+    expect(await runAt('12T13:01')).toEqual([])
+})
+
+test('a refused reminder is tried again, and a time that had passed when it was chosen is not', async () => {
+    const { runAt, smtp, owner } = await reminded()
+    smtp.refuseWith = 451
+    expect(await runAt('11T08:00')).toEqual([])
+    smtp.refuseWith = 0
+    expect(await runAt('11T08:01')).toEqual([TOMORROW])
+    await owner.ok('PATCH', '/settings', { emailReminder: false })
+    expect(await runAt('12T15:00')).toEqual([])
+    await owner.ok('PATCH', '/settings', { emailReminder: true })
+    expect(await runAt('12T15:01')).toEqual([])
+})
+
+test('a deleted case is purged after 30 days with all that hangs on it, and only its owner is told', async () => {
+    const { backend, clock, owner, colleague, addCase } = await twoBackends()
+    const client = await owner.add('/clients', { name: 'Sita', phone: '+919876543210' })
+    const add = () => addCase(owner, { clientId: client.id, nextHearing: { id: randomUUID(), date: '2027-06-01' } })
+    const [{ id: caseId }, kept] = [await add(), await add()]
+    await owner.add('/messages', { caseId, clientId: client.id, channel: 'sms', to: client.phone, body: 'Hello' })
+    const money = { caseId, amountMinor: 100, deletedAt: null }
+    await owner.write([
+        create('feeAgreements', caseId, { ...money, currency: 'INR', notes: '' }),
+        create('feePayments', randomUUID(), { ...money, receivedOn: '2027-03-01', mode: 'cash', note: '' }),
+    ])
+    await owner.ok('DELETE', `/cases/${caseId}`)
+    const [own, theirs] = [await owner.sync(), await colleague.sync()]
+    clock.now += 30 * DAY
+    await purgeCases(backend.services)
+    expect((await owner.sync(own.cursor)).changes).toEqual([])
+    clock.now += 1
+    const stop = startJobs(backend.services)
+    await vi.waitUntil(async () => (await owner.sync(own.cursor)).changes.length > 0, 30_000).finally(stop)
+    expect((await owner.sync(own.cursor)).changes).toEqual([{ entity: 'cases', id: caseId }])
+    expect((await colleague.sync(theirs.cursor)).changes).toEqual([])
+    const everything = JSON.stringify((await owner.sync()).changes)
+    expect([caseId, kept.id, client.id].map((id) => everything.includes(id))).toEqual([false, true, true])
+    for (const table of ['hearings', 'feeAgreements', 'feePayments', 'messages']) {
+        expect(await backend.db.selectFrom(table).select('id').where('caseId', '=', caseId).execute()).toEqual([])
+    }
+})

@@ -1,0 +1,127 @@
+import { addDays, dateIn } from '@advocate-diary/domain/dates/days'
+import { longDate } from '@advocate-diary/domain/dates/display'
+import { survivorOf } from '@advocate-diary/domain/lists/survivor'
+import { writtenAt } from '@advocate-diary/domain/operations/operation'
+import { type Reminder, remindersFor } from '@advocate-diary/domain/reminders'
+import { sql } from 'kysely'
+import type { Db } from '../db/tables'
+import type { SendMail } from '../mail'
+import { DAY_MS, MINUTE_MS, type Services } from '../services'
+import { loadReads } from '../store/loadedRows'
+import { Scope, undeleted } from '../store/scope'
+import { ownedBy, type Viewer } from '../store/visibility'
+
+/** A process that took a mail and has not reported on it for this long has died. */
+const LEASE_MS = 10 * MINUTE_MS
+/** The wait after a refusal that the mail server calls permanent. */
+const REFUSED_MS = 60 * MINUTE_MS
+
+interface Subscriber extends Viewer {
+    email: string
+    timeZone: string
+    reminderTime: string
+    dayBefore: number
+    stamps: string
+}
+
+const timeFormats = new Map<string, Intl.DateTimeFormat>()
+
+/** `YYYY-MM-DD HH:mm` in that zone, which sorts as text. */
+function minuteIn(timeZone: string, ms: number): string {
+    const format = timeFormats.get(timeZone) ?? new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' })
+    timeFormats.set(timeZone, format)
+    return `${dateIn(timeZone, ms)} ${format.format(ms)}`
+}
+
+/** A removed member is reminded until they move to another firm. */
+async function subscribers(db: Db): Promise<Subscriber[]> {
+    const found = await sql<Subscriber>`
+        select m."userId", m."firmId", m.id as "memberId", m.status, m.seq as "memberSeq", m.email,
+            f."timeZone", s."reminderTime", s."dayBefore", s.stamps
+        from settings s join firms f on f.id = s."firmId"
+            join members m on m."firmId" = s."firmId" and m."userId" = s.id
+        where s."emailReminder" = 1 and (m.status = 'active' or m.status = 'removed' and not exists (
+            select 1 from members o where o."userId" = m."userId"
+                and (o.status = 'active' or o.status = 'removed' and o."updatedAt" > m."updatedAt")))`.execute(db)
+    return found.rows
+}
+
+async function remindersOn(db: Db, user: Subscriber, today: string): Promise<Reminder[]> {
+    const scope = new Scope(db, user)
+    const soon = sql`r.date in (${today}, ${addDays(today, 1)}) and r.state = 'scheduled'`
+    const hearings = await scope.select('hearings', { where: [ownedBy(user, 'r'), soon, ...undeleted('hearings')] })
+    if (hearings.length === 0) return []
+    const rows = await loadReads(scope, { lists: ['court'] })
+    const caseIds = hearings.map(({ caseId }) => caseId)
+    await rows.load(scope, 'cases', 'id', caseIds)
+    const reminded = hearings.flatMap(({ date, caseId }) => {
+        const matter = rows.get('cases', caseId)
+        const court = matter && survivorOf(matter.courtId, (id) => rows.get('listItems', id))
+        return matter ? { date, caseNumber: matter.caseNumber, court: court?.label ?? '' } : []
+    })
+    return remindersFor(reminded, { dayBefore: user.dayBefore === 1 }).filter(({ givenOn }) => givenOn === today)
+}
+
+/** Resolves to whether the reminder has been mailed, now or earlier, by this process or another. */
+async function mailOnce(services: Services, send: SendMail, user: Subscriber, reminder: Reminder): Promise<boolean> {
+    const { db, now, log } = services
+    const { userId, email } = user
+    const turn = `${reminder.givenOn} for ${reminder.day}`
+    const thisTurn = sql<boolean>`"userId" = ${userId} and turn = ${turn}`
+    const heldUntil = now() + LEASE_MS
+    const taken = await db
+        .insertInto('reminderTurns')
+        .values({ userId, turn, done: 0, heldUntil })
+        .onConflict((conflict) =>
+            conflict
+                .columns(['userId', 'turn'])
+                .doUpdateSet({ heldUntil })
+                .where('reminderTurns.done', '=', 0)
+                .where('reminderTurns.heldUntil', '<=', now()),
+        )
+        .returning('turn')
+        .executeTakeFirst()
+    if (!taken)
+        return (await db.selectFrom('reminderTurns').select('done').where(thisTurn).executeTakeFirst())?.done === 1
+    const { title, body, day } = reminder
+    const text = `${title}, ${longDate(day)}: ${body}\n\nTurn these e-mails off in Advocate Diary's Settings.`
+    const result = await send({ to: email, subject: `${title}: ${body}`, text }).then(
+        () => ({ done: 1 }),
+        ({ code, responseCode }: { code?: string; responseCode?: number }) => {
+            log(`A reminder was not mailed (${responseCode ?? code}), and will be tried again.`)
+            return { done: 0, heldUntil: now() + ((responseCode ?? 0) >= 500 ? REFUSED_MS : 0) }
+        },
+    )
+    await db.updateTable('reminderTurns').set(result).where(thisTurn).execute()
+    return result.done === 1
+}
+
+/** Mails the reminders whose time has come today. Those missed while the server was down go late, that same day. */
+export async function mailReminders(services: Services, stop?: AbortSignal): Promise<void> {
+    const { db, sendMail } = services
+    if (!sendMail) return
+    const now = services.now()
+    await db
+        .deleteFrom('reminderTurns')
+        .where('heldUntil', '<', now - 2 * DAY_MS)
+        .execute()
+    const finished = await db.selectFrom('reminderTurns').select(['userId', 'turn']).where('done', '=', 1).execute()
+    const done = new Set(finished.map(({ userId, turn }) => userId + turn))
+    for (const user of await subscribers(db)) {
+        const { userId, timeZone } = user
+        const today = dateIn(timeZone, now)
+        const turn = `${today} ${user.reminderTime}`
+        if (stop?.aborted || done.has(userId + turn) || turn > minuteIn(timeZone, now)) continue
+        // As on a device, a time that had passed when it was chosen waits for the next day.
+        const stamps = JSON.parse(user.stamps)
+        const chosenAt = Math.max(writtenAt(stamps, 'emailReminder'), writtenAt(stamps, 'reminderTime'))
+        const due = minuteIn(timeZone, chosenAt) > turn ? [] : await remindersOn(db, user, today)
+        const mailed = await Promise.all(due.map((reminder) => mailOnce(services, sendMail, user, reminder)))
+        if (!mailed.every(Boolean)) continue
+        await db
+            .insertInto('reminderTurns')
+            .values({ userId, turn, done: 1, heldUntil: now })
+            .onConflict((conflict) => conflict.doNothing())
+            .execute()
+    }
+}
