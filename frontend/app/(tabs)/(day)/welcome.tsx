@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from '@/src/modules/account/SubscriptionScreen'
+export { WelcomeScreen as default } from '@/src/modules/firm/SubscriptionScreen'

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { size } from '@/src/constants/metrics'
 import { session } from '@/src/data/device'
 import { useSessionState } from '@/src/data/hooks'
+import { Invitations } from '../firm/Invitations'
 import { ActionButton } from '../kit/ActionButton'
 import { ChoicePicker } from '../kit/ChoicePicker'
 import { Group } from '../kit/Group'
@@ -42,6 +43,7 @@ export function NewFirmScreen(): ReactNode {
     }
     return (
         <Page title={t('account.firmTitle')} maxWidth={size.dialog} back={account.member ? '/' : undefined}>
+            <Invitations />
             <Group padded>
                 <TextField
                     label={t('account.firmName')}

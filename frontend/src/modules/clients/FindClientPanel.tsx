@@ -4,8 +4,8 @@ import { useRows } from '@/src/data/hooks'
 import { ActionButton } from '../kit/ActionButton'
 import { Panel } from '../kit/Panel'
 import { SearchedChoices } from '../kit/SearchedChoices'
+import { ClientPanel } from './ClientPanel'
 import { findableClients, findClients } from './findClients'
-import { NewClientPanel } from './NewClientPanel'
 
 type Props = { value: string | null; onChoose: (id: string) => void; onClose: () => void }
 
@@ -42,7 +42,7 @@ export function FindClientPanel({ value, onChoose, onClose }: Props): ReactNode 
                 onChoose={onChoose}
                 onSubmitUnmatched={add}
             />
-            {adding && <NewClientPanel searched={searched} onAdded={onChoose} onClose={() => setAdding(false)} />}
+            {adding && <ClientPanel searched={searched} onSaved={onChoose} onClose={() => setAdding(false)} />}
         </Panel>
     )
 }

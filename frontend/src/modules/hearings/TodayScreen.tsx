@@ -8,6 +8,7 @@ import { useWindowDimensions } from 'react-native'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
 import { useToday } from '@/src/data/useToday'
+import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { IncompleteButton } from '@/src/modules/incomplete/IncompleteButton'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { Page } from '@/src/modules/kit/Page'
@@ -23,8 +24,8 @@ const COLUMNS_FROM = 800
 const CASE_BESIDE_FROM = 1100
 const WIDEST = 1200
 
-function ownDay(diary: Diary, date: string): CourtDay[] {
-    return dayList(diary.rows, date, diary.userId)
+function dayOf(diary: Diary, date: string, ownerId: string | null): CourtDay[] {
+    return dayList(diary.rows, date, ownerId)
 }
 
 export function TodayScreen(): ReactNode {
@@ -32,7 +33,7 @@ export function TodayScreen(): ReactNode {
     const today = useToday()
     const asked = useLocalSearchParams<{ date?: string }>().date
     const date = typeof asked === 'string' && isDate(asked) ? asked : today
-    const day = useRows(['hearings', 'cases', 'listItems'], ownDay, date)
+    const day = useRows(['hearings', 'cases', 'listItems'], dayOf, date, useShownOwner())
     const canEdit = useCanEdit()
     const { width } = useWindowDimensions()
     const roomy = width >= CASE_BESIDE_FROM
@@ -73,6 +74,7 @@ export function TodayScreen(): ReactNode {
                         <DayBar date={date} today={today} onChange={goTo}>
                             <SyncChip />
                         </DayBar>
+                        <WholeFirmSwitch />
                         <ProgressBar label={progress} value={recorded} total={total} />
                     </>
                 }

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next'
 import type { Diary } from '@/src/data/diary'
 import { useDiaryValue, useRows } from '@/src/data/hooks'
 import { SignOutRow } from '../account/SignOutRow'
+import { ExportRow } from '../export/ExportRow'
+import { Invitations } from '../firm/Invitations'
 import { useAppearance } from '../kit/appearance'
 import { Group } from '../kit/Group'
 import { Page } from '../kit/Page'
@@ -13,6 +15,7 @@ import { Segments } from '../kit/Segments'
 import { itemsOf } from '../lists/listItems'
 import { ReminderBanner } from '../reminders/ReminderBanner'
 import { ReminderSettings } from '../reminders/ReminderSettings'
+import { PracticeSettings } from './PracticeSettings'
 
 const LOOKS = ['system', 'light', 'dark'] as const
 
@@ -28,6 +31,7 @@ export function PreferencesScreen(): ReactNode {
     const plan = useDiaryValue((_state, diary) => diary.entitlement.state)
     return (
         <Page title={t('preferences.title')}>
+            <Invitations />
             <Group heading={t('preferences.lists')}>
                 {LIST_KINDS.map((kind, at) => (
                     <Row
@@ -41,6 +45,7 @@ export function PreferencesScreen(): ReactNode {
             </Group>
             <ReminderBanner />
             <ReminderSettings />
+            <PracticeSettings />
             <Group padded heading={t('preferences.appearance')}>
                 <Segments
                     label={t('preferences.appearance')}
@@ -56,6 +61,8 @@ export function PreferencesScreen(): ReactNode {
                     mark="chevron"
                     onPress={() => router.push('/settings/subscription')}
                 />
+                <Row label={t('firm.title')} mark="chevron" onPress={() => router.push('/settings/firm')} />
+                <ExportRow />
                 <SignOutRow />
             </Group>
         </Page>

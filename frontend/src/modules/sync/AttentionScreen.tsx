@@ -1,4 +1,5 @@
 import { shortDate } from '@advocate-diary/domain/dates/display'
+import { currencyOf, formatMoney } from '@advocate-diary/domain/money'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -27,10 +28,12 @@ function StuckEdit({ edit }: { edit: Edit }): ReactNode {
     const fields = [...own, ...typedFields((edit.input.nextHearing ?? {}) as Edit['input'])]
     const shown = ({ kind, value }: TypedField): string => {
         if (kind === 'flag') return t(value ? 'sync.yes' : 'sync.no')
+        const { countryCode } = diary.firm
+        if (typeof value === 'number') return formatMoney(value, currencyOf(countryCode), countryCode)
         if (typeof value !== 'string') return t('sync.empty')
         if (kind === 'date') return shortDate(value)
         if (kind === 'client') return diary.rows.get('clients', value)?.name ?? ''
-        return kind === 'text' ? value : labelOf(diary.rows, value)
+        return kind === 'text' || kind === 'money' ? value : labelOf(diary.rows, value)
     }
     const discard = async (): Promise<void> => {
         const choices = [{ id: 'discard', label: t('sync.discard'), danger: true }]

@@ -33,6 +33,8 @@ export function ChangeEditPanel({ edit, onClose }: { edit: Edit; onClose: () => 
                     onPress={() => onChange(!value)}
                 />
             )
+        // An amount is never the reason for a refusal, and is corrected on its case.
+        if (kind === 'money') return null
         const text = value as string | null
         if (kind === 'text') return <TextField key={name} {...field} value={text ?? ''} onChangeText={onChange} />
         if (kind === 'client') return <ClientField key={name} error={error} value={text} onChange={onChange} />

@@ -27,15 +27,18 @@ const FIELD_KINDS = {
     phone: 'text',
     email: 'text',
     address: 'text',
+    amountMinor: 'money',
+    receivedOn: 'date',
+    mode: 'text',
     outcome: 'text',
     note: 'text',
     notes: 'text',
-} as const satisfies Record<string, 'text' | 'date' | 'flag' | 'client' | ListKind>
+} as const satisfies Record<string, 'text' | 'date' | 'flag' | 'money' | 'client' | ListKind>
 
 export interface TypedField {
     name: string
     kind: (typeof FIELD_KINDS)[keyof typeof FIELD_KINDS]
-    value: string | boolean | null
+    value: string | number | boolean | null
 }
 
 export function typedFields(input: Record<string, unknown>): TypedField[] {

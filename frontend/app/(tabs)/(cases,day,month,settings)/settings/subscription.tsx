@@ -1,1 +1,1 @@
-export { SubscriptionScreen as default } from '@/src/modules/account/SubscriptionScreen'
+export { SubscriptionScreen as default } from '@/src/modules/firm/SubscriptionScreen'

@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiary, useRows } from '@/src/data/hooks'
+import { FeesSection } from '../../fees/FeesSection'
 import { Page } from '../../kit/Page'
 import { useCanEdit } from '../../sync/useCanEdit'
 import { caseById, hearingsInOrder } from '../caseHearings'
@@ -31,6 +32,7 @@ export function CaseView({ caseId, onDeleted }: { caseId: string; onDeleted: () 
             <ClientSection matter={matter} />
             <OpposingSection matter={matter} />
             <CaseNotes matter={matter} />
+            {own && <FeesSection caseId={caseId} />}
             {own && <SharingSection matter={matter} />}
             {own && <CaseActions matter={matter} hearings={hearings} onDeleted={onDeleted} />}
         </Page>

@@ -10,10 +10,10 @@ import { ActionButton } from '../../kit/ActionButton'
 import { Panel } from '../../kit/Panel'
 import { TextField } from '../../kit/TextField'
 import { TimeField } from '../../kit/TimeField'
+import { useTouched } from '../../kit/useTouched'
 import { ListField } from '../../lists/field/ListField'
 import { useSave } from '../../sync/useSave'
 import { nextHearingAmong } from '../caseHearings'
-import { useTouched } from '../form/useTouched'
 import { addOrMoveHearing, cancelAfterAsking, changeHearing, hearingValuesOf } from './saveHearing'
 
 type Props = { matter: Case; hearings: readonly Hearing[]; hearingId?: string; onClose: () => void }

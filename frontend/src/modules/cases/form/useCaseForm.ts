@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next'
 import { useDiary, useDiaryValue, useRows } from '@/src/data/hooks'
 import { useToday } from '@/src/data/useToday'
 import { checkFields, checkPhone, type Problems } from '../../clients/checkFields'
+import { type Touched, useTouched } from '../../kit/useTouched'
 import { type FieldErrors, useSave } from '../../sync/useSave'
 import { cancelledByClosing, hearingsInOrder, nextHearingAmong } from '../caseHearings'
 import { type CaseValues, valuesOf } from './caseValues'
 import { type Shown, saveCaseChanges, saveNewCase } from './saveCase'
-import { type Touched, useTouched } from './useTouched'
 
 /** What "Save and add another" carries to the next case. */
 export type Carried = Partial<Pick<CaseValues, 'courtId' | 'nextDate'>>

@@ -62,6 +62,9 @@ export function AllCasesScreen(): ReactNode {
             fill
             title={t('cases.allCases')}
             subtitle={joinFacts(t('cases.count', { count: cases.length }), loading && t('cases.stillLoading'))}
+            left={
+                <IconButton icon="address-book-o" name={t('clients.title')} onPress={() => router.push('/clients')} />
+            }
             right={<IconButton icon="plus" name={t('cases.newCase')} disabled={!canEdit} onPress={addCase} />}
             menu={[
                 { label: t('cases.recentlyDeleted'), icon: 'trash-o', onPress: () => router.push('/cases/deleted') },

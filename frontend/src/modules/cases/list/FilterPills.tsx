@@ -1,26 +1,20 @@
-import { CASE_STATUSES, type CaseStatus, LIST_KINDS, type ListKind } from '@advocate-diary/domain/model'
+import { CASE_STATUSES, LIST_KINDS, type ListKind } from '@advocate-diary/domain/model'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Group } from '../../kit/Group'
-import { Panel } from '../../kit/Panel'
+import { useDiary, useRows } from '@/src/data/hooks'
+import { colleaguesOf } from '../../firm/members'
 import { Pill, PillRow } from '../../kit/Pill'
-import { Row } from '../../kit/Row'
 import { useWide } from '../../kit/useWide'
-import { type CaseFilters, LIST_FILTERS } from '../caseFilters'
+import { type CaseFilters, COLLEAGUES, LIST_FILTERS } from '../caseFilters'
 import { useLabel } from '../useLabel'
+import { ChoicePill, FilterPill } from './ChoicePill'
 import { ListFilterPanel } from './ListFilterPanel'
 
 export function clearFilters(): void {
-    router.setParams(Object.fromEntries(['status', ...Object.values(LIST_FILTERS)].map((name) => [name, undefined])))
-}
-
-type FilterPillProps = { label: string; value: string | undefined; onPress: () => void }
-
-function FilterPill({ label, value, onPress }: FilterPillProps): ReactNode {
-    const { t } = useTranslation()
-    const name = t('cases.filterBy', { label, value: value ?? t('cases.any') })
-    return <Pill label={value ?? label} name={name} icon="angle-down" selected={!!value} onPress={onPress} />
+    router.setParams(
+        Object.fromEntries(['status', 'ownerId', ...Object.values(LIST_FILTERS)].map((name) => [name, undefined])),
+    )
 }
 
 function ListPill({ kind, id, onPress }: { kind: ListKind; id: string | undefined; onPress: () => void }): ReactNode {
@@ -32,7 +26,7 @@ function ListPill({ kind, id, onPress }: { kind: ListKind; id: string | undefine
 /** One pill for the status and one for each list. The choices live in the address. */
 export function FilterPills({ filters }: { filters: CaseFilters }): ReactNode {
     const { t } = useTranslation()
-    const [open, setOpen] = useState<ListKind | 'status' | null>(null)
+    const [open, setOpen] = useState<ListKind | null>(null)
     const wide = useWide()
     const filtered = Object.values(filters).some(Boolean)
     const close = (): void => setOpen(null)
@@ -40,37 +34,42 @@ export function FilterPills({ filters }: { filters: CaseFilters }): ReactNode {
         close()
         router.setParams({ [name]: value })
     }
-    const statusLabel = (status: CaseStatus | undefined): string | undefined => status && t(`cases.status.${status}`)
+    const statuses = CASE_STATUSES.map((id) => ({ id, label: t(`cases.status.${id}`) }))
+    const colleagues = useRows(['members'], colleaguesOf).map(({ userId, displayName }) => ({
+        id: userId ?? '',
+        label: displayName,
+    }))
+    const owners = [
+        { id: useDiary().userId, label: t('cases.mine') },
+        { id: COLLEAGUES, label: t('cases.sharedWithMe') },
+        ...colleagues,
+    ]
     return (
         <>
             {/* A filter in force must never be scrolled out of sight. */}
             <PillRow scroll={!wide && !filtered}>
-                <FilterPill
+                <ChoicePill
                     label={t('cases.field.status')}
-                    value={statusLabel(filters.status)}
-                    onPress={() => setOpen('status')}
+                    choices={statuses}
+                    value={filters.status}
+                    onChoose={(id) => choose('status', id)}
                 />
                 {LIST_KINDS.map((kind) => (
                     <ListPill key={kind} kind={kind} id={filters[LIST_FILTERS[kind]]} onPress={() => setOpen(kind)} />
                 ))}
+                {colleagues.length > 0 && (
+                    <ChoicePill
+                        label={t('cases.owner')}
+                        choices={owners}
+                        value={filters.ownerId}
+                        onChoose={(id) => choose('ownerId', id)}
+                    />
+                )}
                 {filtered && (
                     <Pill label={t('cases.clear')} name={t('cases.clearAll')} icon="times" onPress={clearFilters} />
                 )}
             </PillRow>
-            <Panel visible={open === 'status'} title={t('cases.field.status')} onClose={close}>
-                <Group>
-                    {[undefined, ...CASE_STATUSES].map((status) => (
-                        <Row
-                            key={status ?? 'any'}
-                            label={statusLabel(status) ?? t('cases.any')}
-                            mark="tick"
-                            checked={status === filters.status}
-                            onPress={() => choose('status', status)}
-                        />
-                    ))}
-                </Group>
-            </Panel>
-            {open && open !== 'status' && (
+            {open && (
                 <ListFilterPanel
                     kind={open}
                     value={filters[LIST_FILTERS[open]]}

@@ -1,0 +1,64 @@
+import { type CsvCell, writeCsv } from './csv/write'
+import { survivorOf } from './lists/survivor'
+import type { AnyRow, Entity, Rows } from './model'
+
+export type Exported = { [E in Entity]: Rows[E][] }
+
+const FILE_NAMES: Record<Entity, string> = {
+    cases: 'cases',
+    hearings: 'hearings',
+    clients: 'clients',
+    feeAgreements: 'fee-agreements',
+    feePayments: 'fee-payments',
+    messages: 'messages',
+    listItems: 'list-items',
+    settings: 'settings',
+    members: 'members',
+    firms: 'firms',
+}
+
+export const EXPORT_FILE_COUNT = 2 * Object.keys(FILE_NAMES).length
+
+type Labeller = (id: string) => string | undefined
+
+function byId<Row extends AnyRow>(rows: readonly Row[]): Map<string, Row> {
+    return new Map(rows.map((row) => [row.id, row]))
+}
+
+/** For each field that holds an id: the column that goes beside it, and how to fill it. */
+function labelColumns(data: Exported): Partial<Record<string, [string, Labeller]>> {
+    const [items, cases, clients] = [byId(data.listItems), byId(data.cases), byId(data.clients)]
+    const label: Labeller = (id) => survivorOf(id, (each) => items.get(each))?.label
+    return {
+        courtId: ['court', label],
+        caseTypeId: ['caseType', label],
+        stageId: ['stage', label],
+        purposeId: ['purpose', label],
+        mergedIntoId: ['mergedInto', label],
+        caseId: ['caseNumber', (id) => cases.get(id)?.caseNumber],
+        clientId: ['client', (id) => clients.get(id)?.name],
+    }
+}
+
+function csvOf(rows: readonly AnyRow[], labels: ReturnType<typeof labelColumns>): string {
+    const fields = Object.keys(rows[0] ?? { id: '' })
+    const header = fields.flatMap((field) => [field, ...(labels[field]?.slice(0, 1) ?? [])]) as string[]
+    const cellsOf = (row: AnyRow): CsvCell[] =>
+        fields.flatMap((field) => {
+            const value = row[field as keyof AnyRow] as CsvCell | string[]
+            const label = labels[field]?.[1]
+            if (label) return [value as string, value ? label(value as string) : null]
+            return [Array.isArray(value) ? value.join('\n') : value]
+        })
+    return writeCsv(header, rows.map(cellsOf))
+}
+
+/** Each entity as exact JSON and as CSV with labels beside ids, one file at a time. */
+export function* exportFiles(data: Exported): Generator<{ name: string; text: string }> {
+    const labels = labelColumns(data)
+    for (const [entity, name] of Object.entries(FILE_NAMES)) {
+        const rows = data[entity as Entity]
+        yield { name: `${name}.json`, text: JSON.stringify(rows) }
+        yield { name: `${name}.csv`, text: csvOf(rows, labels) }
+    }
+}

@@ -1,0 +1,55 @@
+import type { Client } from '@advocate-diary/domain/model'
+import { type ReactNode, useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDiary, useRows } from '@/src/data/hooks'
+import { joinFacts } from '../cases/facts'
+import { EmptyLine } from '../kit/EmptyLine'
+import { GroupList } from '../kit/GroupList'
+import { IconButton } from '../kit/IconButton'
+import { Page } from '../kit/Page'
+import { Row } from '../kit/Row'
+import { SearchBox } from '../kit/SearchBox'
+import { useCanEdit } from '../sync/useCanEdit'
+import { ClientPanel } from './ClientPanel'
+import { findableClients, findClients } from './findClients'
+
+export function ClientsScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { rows } = useDiary()
+    const disabled = !useCanEdit()
+    const clients = useRows(['clients'], findableClients)
+    const [text, setText] = useState('')
+    /** A client's id, or '' for a new one. */
+    const [open, setOpen] = useState<string | null>(null)
+    const found = useMemo(() => findClients(clients, text), [clients, text])
+    const searched = text.trim()
+    const add = (): void => setOpen('')
+    const close = (): void => setOpen(null)
+    const row = ({ id, name, phone, email }: Client): ReactNode => (
+        <Row label={name} detail={joinFacts(phone, email)} mark="chevron" onPress={() => setOpen(id)} />
+    )
+    const none = searched ? t('clients.noMatch', { text: searched }) : t('clients.none')
+    return (
+        <Page
+            fill
+            title={t('clients.title')}
+            back="/cases"
+            right={<IconButton icon="plus" name={t('clients.new')} disabled={disabled} onPress={add} />}
+            top={<SearchBox label={t('clients.find')} value={text} onChangeText={setText} />}
+        >
+            <GroupList
+                items={found}
+                row={row}
+                empty={<EmptyLine message={none} action={{ label: t('clients.add'), disabled, onPress: add }} />}
+            />
+            {open !== null && (
+                <ClientPanel
+                    client={rows.get('clients', open)}
+                    searched={open ? '' : searched}
+                    onSaved={close}
+                    onClose={close}
+                />
+            )}
+        </Page>
+    )
+}
