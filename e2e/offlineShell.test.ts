@@ -81,7 +81,7 @@ test('on plain HTTP, every screen still opens after the signal drops', async () 
     await openSubscription(page)
 })
 
-test.for([false, true])('a new version waits for a reload (plain HTTP: %s)', async (plainHttp) => {
+test.for([false, true])('a new version waits until the user takes it (plain HTTP: %s)', async (plainHttp) => {
     const { server, release } = await serveCopy()
     const { page } = await openDevice(server, { plainHttp })
     await signIn(page, EMAIL, server)
@@ -90,14 +90,13 @@ test.for([false, true])('a new version waits for a reload (plain HTTP: %s)', asy
 
     await release()
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
-    if (!plainHttp) {
-        const stored = () => page.evaluate(async () => (await fetch('/index.html')).text())
-        await expect.poll(stored).not.toContain(first)
-    }
+    // Chromium puts off the hand-over while the old worker is busy, so this waits without making requests.
+    await page.getByText('A new version is ready').waitFor()
 
     await openSubscription(page)
     expect(await versionOf(page)).toBe(first)
-    await page.reload()
-    await page.getByText('Trial', { exact: true }).waitFor()
+    await page.getByRole('tab', { name: 'Today' }).click()
+    await Promise.all([page.waitForEvent('load'), page.getByRole('button', { name: 'Update', exact: true }).click()])
+    await page.getByText('No hearings today').waitFor()
     expect(await versionOf(page)).not.toBe(first)
 })

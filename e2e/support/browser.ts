@@ -33,7 +33,9 @@ function watchForFaults(context: BrowserContext, origin: string): string[] {
     const faults: string[] = []
     context.on('weberror', (failure) => faults.push(failure.error().stack || failure.error().message))
     context.on('console', (message) => {
-        if (message.text().includes('Content Security Policy')) faults.push(message.text())
+        // What a timer throws under a set clock, or a screen while drawing, reaches only the console.
+        const thrown = message.type() === 'error' && /^\w*Error: /.test(message.text())
+        if (thrown || message.text().includes('Content Security Policy')) faults.push(message.text())
     })
     context.on('request', (request) => {
         const url = new URL(request.url())
