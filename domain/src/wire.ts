@@ -20,6 +20,12 @@ export interface Entitlement {
     trialEndsAt: string
 }
 
+export interface Holiday {
+    date: string
+    name: string
+    countryCode: string
+}
+
 export type RowChange = { [E in Entity]: { entity: E; row: Rows[E] } }[Entity]
 
 /** A bare id: drop the row, and for a case all that hangs on it. */

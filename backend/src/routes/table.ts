@@ -1,6 +1,7 @@
 import type { Route } from '../http/route'
 import { accountRoutes } from './account'
 import { exportRoute } from './export'
+import { holidaysRoute } from './holidays'
 import { memberRoutes } from './members'
 import { messageRoutes } from './messages'
 import { operationRoutes } from './operations'
@@ -22,4 +23,5 @@ export const ROUTES: readonly Route[] = [
     ...messageRoutes,
     syncRoute,
     exportRoute,
+    holidaysRoute,
 ]

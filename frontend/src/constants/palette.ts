@@ -12,6 +12,8 @@ const light = {
     error: '#B00020',
     info: '#1565C0',
     warning: '#8A5A00',
+    /** Shades a public holiday, and carries the main text colour only. */
+    holiday: '#F0C36D59',
     border: '#E0E0E0',
     hairline: '#00000014',
     fill: '#0000000D',
@@ -36,6 +38,7 @@ const dark: Palette = {
     error: '#F2B8B5',
     info: '#64B5F6',
     warning: '#F0C36D',
+    holiday: '#F0C36D33',
     border: '#404040',
     hairline: '#FFFFFF14',
     fill: '#FFFFFF0D',

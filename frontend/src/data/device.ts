@@ -30,6 +30,7 @@ export function runSession(): () => void {
     const sync = (): void => void session.state.get().diary?.sync()
     const wake = (): void => {
         sync()
+        session.state.get().diary?.holidays.loadAhead()
         if (session.state.get().account) session.refreshAccount().catch(() => undefined)
     }
     let { diary } = session.state.get()

@@ -7,6 +7,7 @@ import { entitlementOf } from '@advocate-diary/domain/subscription'
 import type { Entitlement } from '@advocate-diary/domain/wire'
 import type { Api } from './api'
 import { type Edit, operationOf } from './editQueue'
+import { Holidays } from './holidays'
 import type { Host } from './host'
 import { type DiaryState, Replica } from './replica'
 import { retryEdit } from './retryEdit'
@@ -46,6 +47,7 @@ export class Diary {
     readonly state: Pick<Watched<DiaryState>, 'get' | 'subscribe'>
     /** For the few actions that need a connection, such as messages and invitations. */
     readonly api: Api
+    readonly holidays: Holidays
     private readonly membership: Membership
     private readonly replica: Replica
     private readonly loop: SyncLoop
@@ -56,6 +58,7 @@ export class Diary {
         this.membership = membership
         this.replica = new Replica(host, { userId: membership.userId, firmId: membership.firm.id })
         this.loop = new SyncLoop(this.replica, api, refreshAccount)
+        this.holidays = new Holidays(this.replica.store, api, membership.firm.countryCode)
         this.rows = this.replica.copy.tables
         this.state = this.replica.state
     }

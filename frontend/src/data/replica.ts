@@ -1,7 +1,7 @@
 import { Cache } from './cache'
 import { EditClock } from './editClock'
 import { type Edit, EditQueue } from './editQueue'
-import { type Host, storeWithin } from './host'
+import { type Host, storeWithin, type TextStore } from './host'
 import { LocalCopy } from './localCopy'
 import { Watched } from './watched'
 
@@ -38,6 +38,7 @@ export class Replica {
     open = true
     readonly owner: Owner
     readonly host: Host
+    readonly store: TextStore
     readonly copy: LocalCopy
     readonly cache: Cache
     readonly queue: EditQueue
@@ -58,6 +59,7 @@ export class Replica {
         const store = storeWithin(host.store, storagePrefix(owner.userId, owner.firmId), () => this.open)
         this.owner = owner
         this.host = host
+        this.store = store
         this.copy = new LocalCopy(owner)
         this.cache = new Cache(store, this.copy, host)
         this.queue = new EditQueue(store, host.newId)

@@ -1,1 +1,1 @@
-export { BareTab as default } from '@/src/modules/shell/BareTab'
+export { MonthScreen as default } from '@/src/modules/calendar/MonthScreen'

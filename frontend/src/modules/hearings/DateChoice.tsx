@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
 import { useRows } from '@/src/data/hooks'
+import { ClosedDayWarning } from '@/src/modules/calendar/ClosedDayWarning'
 import { AppText } from '@/src/modules/kit/AppText'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { Tappable } from '@/src/modules/kit/Tappable'
@@ -72,6 +73,7 @@ export function DateChoice({ day, courtId, fixed, ...field }: Props): ReactNode 
             <DateField {...field} after={day} />
             {tiles(quick.recent)}
             {tiles(quick.periods)}
+            {!!field.value && <ClosedDayWarning date={field.value} />}
         </View>
     )
 }

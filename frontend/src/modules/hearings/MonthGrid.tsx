@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
 import { useDiary, useRows } from '@/src/data/hooks'
+import { useHolidays } from '@/src/data/useHolidays'
 import { useToday } from '@/src/data/useToday'
+import { MonthHolidays } from '@/src/modules/calendar/MonthHolidays'
 import { AppText } from '@/src/modules/kit/AppText'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { IconButton } from '@/src/modules/kit/IconButton'
@@ -15,20 +17,27 @@ import { type MonthDay, monthWeeks } from './monthWeeks'
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0]
 
-type DayProps = MonthDay & { chosen: boolean; today: boolean; disabled: boolean; onChoose: (date: string) => void }
+type DayProps = MonthDay & {
+    holiday: string | undefined
+    chosen: boolean
+    today: boolean
+    disabled: boolean
+    onChoose: (date: string) => void
+}
 
-function DayCell({ date, count, chosen, today, disabled, onChoose }: DayProps): ReactNode {
+function DayCell({ date, count, holiday, chosen, today, disabled, onChoose }: DayProps): ReactNode {
     const { t } = useTranslation()
     const palette = usePalette()
     return (
         <Tappable
             role="button"
-            name={`${longDate(date)}, ${t('hearings.count', { count })}`}
+            name={[longDate(date), t('hearings.count', { count }), holiday].filter(Boolean).join(', ')}
             selected={chosen}
             disabled={disabled}
             onPress={() => onChoose(date)}
             style={[
                 styles.cell,
+                !!holiday && { backgroundColor: palette.holiday },
                 today && { borderColor: palette.accent },
                 chosen && { backgroundColor: palette.accent },
             ]}
@@ -50,16 +59,20 @@ type Props = {
     onChoose: (date: string) => void
     /** This date and those before it cannot be chosen. */
     after?: string
+    /** Whose hearings are counted: the user's by default, and with null the whole firm's. */
+    ownerId?: string | null
 }
 
-/** A month, Monday first, with the number of the user's hearings under each day. */
-export function MonthGrid({ value, onChoose, after }: Props): ReactNode {
+/** A month, Monday first, with the number of hearings under each day and the public holidays shaded. */
+export function MonthGrid({ value, onChoose, after, ownerId }: Props): ReactNode {
     const { t } = useTranslation()
     const today = useToday()
     const [turned, setTurned] = useState({ from: value, months: 0 })
     const months = turned.from === value ? turned.months : 0
     const month = addMonths(value ?? after ?? today, months).slice(0, 7)
-    const weeks = useRows(['hearings', 'cases'], monthWeeks, month, useDiary().userId)
+    const { userId } = useDiary()
+    const weeks = useRows(['hearings', 'cases'], monthWeeks, month, ownerId === undefined ? userId : ownerId)
+    const holidays = useHolidays(month)
     const turn = (by: number): void => setTurned({ from: value, months: months + by })
     return (
         <View>
@@ -91,6 +104,7 @@ export function MonthGrid({ value, onChoose, after }: Props): ReactNode {
                                 {day && (
                                     <DayCell
                                         {...day}
+                                        holiday={holidays[day.date]}
                                         chosen={day.date === value}
                                         today={day.date === today}
                                         disabled={!!after && day.date <= after}
@@ -102,6 +116,7 @@ export function MonthGrid({ value, onChoose, after }: Props): ReactNode {
                     })}
                 </View>
             ))}
+            <MonthHolidays month={month} holidays={holidays} />
         </View>
     )
 }

@@ -58,13 +58,15 @@ type Props = {
     date: string
     day: CourtDay[]
     wide: boolean
+    /** Scrolls with the list in place of the notices, and stays as the date changes. */
+    header?: ReactElement
     empty: ReactElement
     openCaseId: string | null
     onOpen: (caseId: string) => void
 }
 
 /** A day's hearings under their courts, and the outcome that is being recorded. */
-export function DayHearings({ date, day, wide, empty, openCaseId, onOpen }: Props): ReactNode {
+export function DayHearings({ date, day, wide, header, empty, openCaseId, onOpen }: Props): ReactNode {
     const notSynced = useNotSynced()
     const { courts, keys } = useDayKeys(day)
     const sections = useMemo(
@@ -84,7 +86,7 @@ export function DayHearings({ date, day, wide, empty, openCaseId, onOpen }: Prop
     return (
         <>
             <SectionList
-                key={date}
+                key={header ? undefined : date}
                 sections={sections}
                 keyExtractor={({ hearing }) => hearing.id}
                 initialNumToRender={FIRST_ROWS}
@@ -114,10 +116,12 @@ export function DayHearings({ date, day, wide, empty, openCaseId, onOpen }: Prop
                 )}
                 ListHeaderComponentStyle={styles.notices}
                 ListHeaderComponent={
-                    <>
-                        <SyncNotices />
-                        <ReminderBanner />
-                    </>
+                    header ?? (
+                        <>
+                            <SyncNotices />
+                            <ReminderBanner />
+                        </>
+                    )
                 }
                 ListEmptyComponent={empty}
                 ListFooterComponentStyle={styles.foot}

@@ -1,0 +1,114 @@
+import { isDate } from '@advocate-diary/domain/dates/days'
+import { longDate } from '@advocate-diary/domain/dates/display'
+import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
+import { router, useLocalSearchParams } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { corner, space } from '@/src/constants/metrics'
+import type { Diary } from '@/src/data/diary'
+import { useDiary, useRows } from '@/src/data/hooks'
+import { useHolidays } from '@/src/data/useHolidays'
+import { useToday } from '@/src/data/useToday'
+import { joinFacts } from '@/src/modules/cases/facts'
+import { DayHearings } from '@/src/modules/hearings/day/DayHearings'
+import { EmptyDay } from '@/src/modules/hearings/day/EmptyDay'
+import { MonthGrid } from '@/src/modules/hearings/MonthGrid'
+import { ActionButton } from '@/src/modules/kit/ActionButton'
+import { AppText } from '@/src/modules/kit/AppText'
+import { usePalette } from '@/src/modules/kit/appearance'
+import { Page } from '@/src/modules/kit/Page'
+import { LoadingProgress } from '@/src/modules/sync/LoadingProgress'
+import { SyncChip } from '@/src/modules/sync/SyncChip'
+
+const BESIDE_FROM = 900
+const WIDEST = 1200
+
+function listedDay({ rows }: Diary, date: string, ownerId: string | null): CourtDay[] {
+    return dayList(rows, date, ownerId)
+}
+
+function openCase(id: string): void {
+    router.push(`/cases/${id}`)
+}
+
+export function MonthScreen(): ReactNode {
+    const { t } = useTranslation()
+    const palette = usePalette()
+    const today = useToday()
+    const asked = useLocalSearchParams<{ date?: string }>().date
+    const date = typeof asked === 'string' && isDate(asked) ? asked : today
+    const ownerId = useDiary().userId
+    const day = useRows(['hearings', 'cases', 'listItems'], listedDay, date, ownerId)
+    const holiday = useHolidays(date)[date]
+    const beside = useWindowDimensions().width >= BESIDE_FROM
+    // Today also turns the grid back when only the month has moved.
+    const [returns, setReturns] = useState(0)
+    const goTo = (next: string): void => router.setParams({ date: next === today ? undefined : next })
+    const goToToday = (): void => {
+        setReturns(returns + 1)
+        goTo(today)
+    }
+
+    const count = day.reduce((sum, { entries }) => sum + entries.length, 0)
+    const month = (
+        <View style={[styles.month, { backgroundColor: palette.surface }]}>
+            <MonthGrid key={returns} value={date} ownerId={ownerId} onChoose={goTo} />
+        </View>
+    )
+    const header = (
+        <>
+            {!beside && month}
+            <LoadingProgress />
+            <View style={styles.day}>
+                <View style={styles.fill}>
+                    <AppText role="heading" aria-level={2} variant="heading">
+                        {longDate(date)}
+                    </AppText>
+                    <AppText variant="detail" tone="secondary">
+                        {joinFacts(count > 0 && t('hearings.count', { count }), holiday)}
+                    </AppText>
+                </View>
+                <SyncChip />
+            </View>
+        </>
+    )
+    return (
+        <Page
+            fill
+            maxWidth={WIDEST}
+            title={t('calendar.title')}
+            left={
+                <ActionButton
+                    kind="text"
+                    label={t('hearings.today')}
+                    name={t('hearings.backToToday')}
+                    onPress={goToToday}
+                />
+            }
+        >
+            <View style={styles.panes}>
+                {beside && <ScrollView style={styles.aside}>{month}</ScrollView>}
+                <View style={styles.fill}>
+                    <DayHearings
+                        date={date}
+                        day={day}
+                        wide={false}
+                        header={header}
+                        empty={<EmptyDay date={date} today={today} onGo={goTo} />}
+                        openCaseId={null}
+                        onOpen={openCase}
+                    />
+                </View>
+            </View>
+        </Page>
+    )
+}
+
+const styles = StyleSheet.create({
+    panes: { flex: 1, flexDirection: 'row' },
+    fill: { flex: 1 },
+    aside: { flexGrow: 0, width: '44%', paddingHorizontal: space.gutter },
+    month: { padding: space.xs, borderRadius: corner.group },
+    day: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm, paddingTop: space.sm },
+})
