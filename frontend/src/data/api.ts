@@ -18,10 +18,12 @@ export function isPassing({ status }: Refusal): boolean {
 /** The backend, as one token sees it. Every failure is a `Refusal`; status 0 means unreachable. */
 export class Api {
     private readonly http: AxiosInstance
+    private readonly refused: boolean
     private readonly onUnauthorized?: () => void
 
     constructor(host: Host, token?: string, onUnauthorized?: () => void) {
         this.onUnauthorized = onUnauthorized
+        this.refused = host.apiIsRefused ?? false
         this.http = create({
             baseURL: `${host.apiUrl}/api`,
             timeout: TIME_OUT_MS,
@@ -58,6 +60,7 @@ export class Api {
     }
 
     private async request(config: AxiosRequestConfig): Promise<AxiosResponse> {
+        if (this.refused) throw new Refusal(0, 'insecure', 'This app was built without an HTTPS server address.')
         const reply = await this.http.request(config).catch(() => {
             throw unreachable()
         })

@@ -1,4 +1,5 @@
 // Load this file with `import()`, and reach the CSV library through it alone: the web build moves whatever two
 // lazy files share into the first screen's bundle.
+export { EXPORT_FILE_COUNT, exportFiles } from '@advocate-diary/domain/exportFiles'
 export { readListFile, readPastedList } from '@advocate-diary/domain/lists/import/read'
 export { listCsv } from '@advocate-diary/domain/lists/listCsv'

@@ -2,7 +2,7 @@ import { getRandomValues } from 'expo-crypto'
 import { addNetworkStateListener } from 'expo-network'
 import { AppState } from 'react-native'
 import { v4 } from 'uuid'
-import { apiUrl } from '../platform/apiUrl'
+import { apiIsRefused, apiUrl } from '../platform/apiUrl'
 import { tabs } from '../platform/tabs'
 import { textStore } from '../platform/textStore'
 import { tokenStore } from '../platform/tokenStore'
@@ -17,6 +17,7 @@ function defer(work: () => void): void {
 /** This device's one session. */
 export const session = new Session({
     apiUrl,
+    apiIsRefused,
     store: textStore,
     tokens: tokenStore,
     tabs,

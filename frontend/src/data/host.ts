@@ -23,6 +23,8 @@ export interface Tabs {
 /** All that the data layer needs from the device it runs on. */
 export interface Host {
     apiUrl: string
+    /** Whether that address must not be called. */
+    apiIsRefused?: boolean
     store: TextStore
     tokens: TokenStore
     tabs: Tabs

@@ -22,5 +22,6 @@ export async function retryEdit({ queue, host }: Replica, refused: Edit, input: 
         if (id !== one.id) await queue.remove([one.id])
     }
     const { refusal: _, ...edit } = refused
-    await queue.rewrite({ ...edit, input })
+    // The user has now been told of a hearing's new date, and still wants this outcome.
+    await queue.rewrite({ ...edit, input: { ...input, heardOn: undefined } })
 }

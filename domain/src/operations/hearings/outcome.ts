@@ -1,6 +1,6 @@
 import { hasLaterOutcome, isRecorded } from '../../caseRules'
 import type { Case, Hearing } from '../../model'
-import { invalid } from '../../refusal'
+import { invalid, Refusal } from '../../refusal'
 import { cancelShown } from '../cases/closeCase'
 import { checkListLink } from '../integrity'
 import { force, type Reader, update, type Write } from '../operation'
@@ -25,6 +25,7 @@ export interface Outcome {
     nextPurposeId?: string | null
     disposed?: boolean
     /** What the device saw. */
+    heardOn?: string
     heardCourtId?: string
     heardStageId?: string | null
     nextHearingId?: string
@@ -50,6 +51,10 @@ function addsNothing(given: Outcome, hearing: Hearing, matter: Case, rows: Reade
 }
 
 function checkOutcome(given: Outcome, hearing: Hearing, rows: Reader): void {
+    // Recording it now would strike off a date that this device never saw.
+    if (given.heardOn && given.heardOn < hearing.date) {
+        throw new Refusal(409, 'hearing_moved', `This hearing was moved to ${hearing.date} on another device.`)
+    }
     if (given.nextDate && given.nextDate <= hearing.date) {
         throw invalid('nextDate', 'The next date must be after this hearing’s date.')
     }

@@ -15,6 +15,7 @@ export const recordOutcome = defineOperation({
             nextDate: s.orEmpty(s.date).optional(),
             nextPurposeId: s.orEmpty(s.id).optional(),
             disposed: s.z.boolean().optional(),
+            heardOn: s.date.optional(),
             heardCourtId: s.id.optional(),
             heardStageId: s.orEmpty(s.id).optional(),
             nextHearingId: s.id.optional(),

@@ -105,6 +105,18 @@ test('a refused edit can be changed and sent again', async () => {
     expect(scheduledDates(laptop, id)).toEqual(['2027-03-22'])
 })
 
+test('an outcome does not strike off the date that another device moved its hearing to', async () => {
+    const { phone, laptop, hearing, id } = await twoDevices()
+    await laptop.diary.perform(updateHearing, { id: hearing.id, date: '2027-03-15' })
+    await phone.diary.perform(recordOutcome, { id: hearing.id, heardOn: hearing.date, nextDate: '2027-04-01' })
+    await syncAll(laptop, phone)
+    expect(phone.edits[0].refusal.code).toBe('hearing_moved')
+    expect(scheduledDates(phone, id)).toEqual(['2027-03-15'])
+    await phone.diary.retry(phone.edits[0].id)
+    await syncAll(phone, laptop)
+    expect(scheduledDates(laptop, id)).toEqual(['2027-04-01'])
+})
+
 test('recording, undoing and recording again leaves one hearing, on the new date', async () => {
     const { phone, laptop, hearing, id } = await twoDevices()
     const saved = await phone.diary.perform(recordOutcome, { id: hearing.id, nextDate: '2027-03-20' })

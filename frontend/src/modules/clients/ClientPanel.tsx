@@ -31,7 +31,7 @@ export function ClientPanel({ client, searched = '', onSaved, onClose }: Props):
     const { t } = useTranslation()
     const diary = useDiary()
     const editable = useCanEdit()
-    const { save, errors, setErrors, failure, busy } = useSave()
+    const { save, errors, setErrors, busy } = useSave()
     const { values, changes, set } = useTouched(textsOf(client, searched))
     const edit = (name: keyof Texts, text: string | null): void => {
         set(name, text ?? '')
@@ -77,7 +77,7 @@ export function ClientPanel({ client, searched = '', onSaved, onClose }: Props):
         <FormPanel
             title={t(client ? 'clients.client' : 'clients.new')}
             dirty={Object.keys(changes).length > 0}
-            {...{ submit, busy, failure, onClose }}
+            {...{ submit, busy, onClose }}
         >
             <TextField
                 {...field('name')}

@@ -1,4 +1,4 @@
-import { EXPORT_FILE_COUNT, type Exported, exportFiles } from '@advocate-diary/domain/exportFiles'
+import type { Exported } from '@advocate-diary/domain/exportFiles'
 import JSZip from 'jszip'
 import type { Diary } from '@/src/data/diary'
 
@@ -10,6 +10,7 @@ export async function buildExport(diary: Diary, onProgress: (share: number) => v
     await diary.sync()
     onProgress(0.1)
     const data = await diary.api.call<Exported>('GET', '/export', { timeout: DOWNLOAD_MS })
+    const { EXPORT_FILE_COUNT, exportFiles } = await import('@/src/data/csvTools')
     const zip = new JSZip()
     const encoder = new TextEncoder()
     let written = 0

@@ -13,7 +13,7 @@ type Props = { caseId: string; totals: FeeTotals; onClose: () => void }
 export function AgreementPanel({ caseId, totals: { agreement, currency }, onClose }: Props): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
-    const { save, errors, failure, busy } = useSave()
+    const { save, errors, busy } = useSave()
     const amount = useAmount(agreement?.amountMinor, currency)
     const [notes, setNotes] = useState<string>()
     const onPress = async (): Promise<void> => {
@@ -26,7 +26,7 @@ export function AgreementPanel({ caseId, totals: { agreement, currency }, onClos
             title={t('fees.agreed')}
             dirty={amount.touched || notes !== undefined}
             submit={{ label: t('fees.save'), onPress }}
-            {...{ busy, failure, onClose }}
+            {...{ busy, onClose }}
         >
             <TextField
                 label={t('fees.amount')}

@@ -22,7 +22,7 @@ export function PaymentPanel({ caseId, currency, payment, onClose }: Props): Rea
     const { t } = useTranslation()
     const diary = useDiary()
     const today = useToday()
-    const { save, errors, failure, busy } = useSave()
+    const { save, errors, busy } = useSave()
     const amount = useAmount(payment?.amountMinor, currency)
     const { values, changes, set } = useTouched({
         receivedOn: payment?.receivedOn ?? today,
@@ -50,7 +50,7 @@ export function PaymentPanel({ caseId, currency, payment, onClose }: Props): Rea
             title={t('fees.payment')}
             dirty={amount.touched || Object.keys(changes).length > 0}
             submit={{ label: t('fees.save'), onPress }}
-            {...{ busy, failure, onClose }}
+            {...{ busy, onClose }}
         >
             <TextField
                 label={t('fees.amount')}

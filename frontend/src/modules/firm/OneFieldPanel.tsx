@@ -13,18 +13,14 @@ type Props = {
 }
 
 export function OneFieldPanel({ title, action, done, field, onSubmit, onClose }: Props): ReactNode {
-    const { save, errors, failure, busy } = useSave()
+    const { save, errors, busy } = useSave()
     const [typed, setTyped] = useState<string>()
     const text = typed ?? field.value ?? ''
     const onPress = async (): Promise<void> => {
         if (await save(() => onSubmit(text), done)) onClose()
     }
     return (
-        <FormPanel
-            dirty={typed !== undefined}
-            submit={{ label: action, onPress }}
-            {...{ title, busy, failure, onClose }}
-        >
+        <FormPanel dirty={typed !== undefined} submit={{ label: action, onPress }} {...{ title, busy, onClose }}>
             <TextField
                 {...field}
                 value={text}

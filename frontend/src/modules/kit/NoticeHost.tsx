@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfigParams } from 'react-native-toast-message'
@@ -7,11 +7,11 @@ import { ActionButton } from './ActionButton'
 import { AppText } from './AppText'
 import { usePalette } from './appearance'
 import { Icon } from './Icon'
-import type { Notice } from './notify'
+import { dismissNotice, type Notice, showLatest } from './notify'
 
 const icons = { success: 'check-circle', info: 'info-circle', error: 'exclamation-circle' } as const
 
-function NoticeCard({ text1, props: { tone = 'success', action }, hide }: ToastConfigParams<Notice>): ReactNode {
+function NoticeCard({ text1, props: { tone = 'success', action } }: ToastConfigParams<Notice>): ReactNode {
     const palette = usePalette()
     return (
         <View role="alert" style={[styles.card, { backgroundColor: palette.surface, borderColor: palette.border }]}>
@@ -26,7 +26,7 @@ function NoticeCard({ text1, props: { tone = 'success', action }, hide }: ToastC
                     kind="text"
                     label={action.label}
                     onPress={() => {
-                        hide()
+                        dismissNotice()
                         action.onPress()
                     }}
                 />
@@ -42,6 +42,8 @@ const views = {
 
 /** Toasts sit below the header, and every tap but one on their action passes through. */
 export function NoticeHost(): ReactNode {
+    // A panel covers the app's host and so has its own. A notice outlives the panel that showed it.
+    useEffect(() => () => void setTimeout(showLatest), [])
     return <Toast config={views} swipeable={false} topOffset={useSafeAreaInsets().top + size.header} />
 }
 

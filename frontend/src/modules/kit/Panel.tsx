@@ -7,6 +7,7 @@ import { AppText } from './AppText'
 import { usePalette } from './appearance'
 import { askToDiscard } from './ask'
 import { IconButton } from './IconButton'
+import { NoticeHost } from './NoticeHost'
 import { Overlay } from './Overlay'
 import { QuestionHost } from './QuestionHost'
 import { useWide } from './useWide'
@@ -65,6 +66,7 @@ export function Panel({ visible = true, title, subtitle, onClose, dirty, fill, f
                 )}
                 {!!footer && <View style={[styles.footer, { borderColor: palette.hairline }]}>{footer}</View>}
             </View>
+            <NoticeHost />
             <QuestionHost />
         </Overlay>
     )

@@ -4,9 +4,23 @@ import type { Action } from './ActionButton'
 
 export type Notice = { tone?: 'success' | 'info' | 'error'; action?: Action }
 
+let latest: { message: string; notice: Notice; until: number } | undefined
+
+/** Shows the latest notice for the time that it has left. */
+export function showLatest(): void {
+    const visibilityTime = (latest?.until ?? 0) - Date.now()
+    if (latest && visibilityTime > 0)
+        Toast.show({ type: 'notice', text1: latest.message, props: latest.notice, visibilityTime })
+}
+
+export function dismissNotice(): void {
+    latest = undefined
+    Toast.hide()
+}
+
 /** Reports a result at the top of the page. It stays longer when there is something to read or undo. */
 export function notify(message: string, notice: Notice = {}): void {
-    const visibilityTime = notice.action || notice.tone === 'error' ? 7000 : 3000
-    Toast.show({ type: 'notice', text1: message, props: notice, visibilityTime })
+    latest = { message, notice, until: Date.now() + (notice.action || notice.tone === 'error' ? 7000 : 3000) }
+    showLatest()
     AccessibilityInfo.announceForAccessibility(message)
 }

@@ -11,8 +11,6 @@ interface Saver {
     save(work: () => Promise<unknown>, done?: string): Promise<boolean>
     errors: FieldErrors
     setErrors(errors: FieldErrors): void
-    /** Why the last save failed, where no field is at fault. A panel shows it, as it covers the toast. */
-    failure: string | null
     busy: boolean
 }
 
@@ -33,14 +31,12 @@ export function reportDone(done: string, result: unknown): void {
 /** Runs a form's save once at a time, and turns a refusal into errors at its fields. */
 export function useSave(): Saver {
     const [errors, setErrors] = useState<FieldErrors>({})
-    const [failure, setFailure] = useState<string | null>(null)
     const [busy, setBusy] = useState(false)
     const running = useRef(false)
     const save = useCallback(async (work: () => Promise<unknown>, done?: string): Promise<boolean> => {
         if (running.current) return false
         running.current = true
         setBusy(true)
-        setFailure(null)
         try {
             const result = await work()
             setErrors({})
@@ -48,7 +44,6 @@ export function useSave(): Saver {
             return true
         } catch (error) {
             setErrors((error instanceof Refusal && error.fields) || {})
-            if (!(error instanceof Refusal && error.fields)) setFailure(messageOf(error))
             reportFailure(error)
             return false
         } finally {
@@ -56,5 +51,5 @@ export function useSave(): Saver {
             setBusy(false)
         }
     }, [])
-    return { save, errors, setErrors, failure, busy }
+    return { save, errors, setErrors, busy }
 }

@@ -6,7 +6,6 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiary } from '@/src/data/hooks'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
-import { Banner } from '@/src/modules/kit/Banner'
 import { Group } from '@/src/modules/kit/Group'
 import { Panel } from '@/src/modules/kit/Panel'
 import { Pill, PillRow } from '@/src/modules/kit/Pill'
@@ -26,7 +25,7 @@ type Props = { date: string; day: CourtDay[]; courtId: string | undefined; onClo
 export function NotSittingPanel({ date, day, courtId, onClose }: Props): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
-    const { save, errors, setErrors, failure, busy } = useSave()
+    const { save, errors, setErrors, busy } = useSave()
     const [reach, setReach] = useState<(typeof REACHES)[number]>('court')
     const [next, setNext] = useState<{ date: string | null; awaited: boolean }>({ date: null, awaited: false })
     const [problem, setProblem] = useState<string | null>(null)
@@ -52,15 +51,12 @@ export function NotSittingPanel({ date, day, courtId, onClose }: Props): ReactNo
         if (await save(work, t('hearings.adjournedCount', { count: hearings.length }))) onClose()
     }
     const footer = (
-        <>
-            {!!failure && <Banner tone="error" message={failure} />}
-            <ActionButton
-                label={t('hearings.adjournCount', { count: chosen.length })}
-                disabled={chosen.length === 0}
-                busy={busy}
-                onPress={adjourn}
-            />
-        </>
+        <ActionButton
+            label={t('hearings.adjournCount', { count: chosen.length })}
+            disabled={chosen.length === 0}
+            busy={busy}
+            onPress={adjourn}
+        />
     )
     return (
         <Panel

@@ -78,6 +78,7 @@ export function saveOutcome(diary: Diary, view: OutcomeView, draft: OutcomeDraft
         nextDate: draft.nextDate,
         nextPurposeId: draft.nextDate ? draft.purposeId : undefined,
         disposed,
+        heardOn: hearing.date,
         heardCourtId: day.courtId ?? undefined,
         heardStageId: day.stageId,
         nextHearingId: draft.nextDate ? nextHearingIdFor(hearing, draft.nextDate, diary.rows) : undefined,
