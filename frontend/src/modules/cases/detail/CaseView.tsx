@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useDiary, useRows } from '@/src/data/hooks'
 import { FeesSection } from '../../fees/FeesSection'
 import { Page } from '../../kit/Page'
+import { MessageSection } from '../../messages/MessageSection'
 import { useCanEdit } from '../../sync/useCanEdit'
 import { caseById, hearingsInOrder } from '../caseHearings'
 import { MissingCase } from '../MissingCase'
@@ -33,6 +34,7 @@ export function CaseView({ caseId, onDeleted }: { caseId: string; onDeleted: () 
             <OpposingSection matter={matter} />
             <CaseNotes matter={matter} />
             {own && <FeesSection caseId={caseId} />}
+            {own && <MessageSection key={matter.id} matter={matter} />}
             {own && <SharingSection matter={matter} />}
             {own && <CaseActions matter={matter} hearings={hearings} onDeleted={onDeleted} />}
         </Page>

@@ -1,0 +1,111 @@
+import { addressOf, CHANNELS, type Channel, LONGEST_SMS, smsLength } from '@advocate-diary/domain/messages'
+import type { Case, Client, Entity } from '@advocate-diary/domain/model'
+import { Refusal } from '@advocate-diary/domain/refusal'
+import { type ReactNode, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { space } from '@/src/constants/metrics'
+import { useDiary, useRows } from '@/src/data/hooks'
+import { useToday } from '@/src/data/useToday'
+import { ActionButton } from '../kit/ActionButton'
+import { AppText } from '../kit/AppText'
+import { askToDiscard } from '../kit/ask'
+import { Banner } from '../kit/Banner'
+import { Panel } from '../kit/Panel'
+import { Pill } from '../kit/Pill'
+import { Segments } from '../kit/Segments'
+import { TextField } from '../kit/TextField'
+import { useSave } from '../sync/useSave'
+import { reportResult, sendMessage } from './sending'
+import { type Template, templatesFor } from './templates'
+
+type Props = { matter: Case; client: Client; onClose: () => void }
+
+const TOLD_OF: Entity[] = ['hearings', 'listItems', 'members', 'settings', 'feeAgreements', 'feePayments']
+
+export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
+    const { t } = useTranslation()
+    const diary = useDiary()
+    const templates = useRows(TOLD_OF, templatesFor, matter, client.name, useToday())
+    const [channel, setChannel] = useState<Channel>(client.email && !client.phone ? 'email' : 'sms')
+    const [body, setBody] = useState(templates[0]?.text ?? '')
+    const { save, errors, setErrors, failure, busy } = useSave()
+    // Every try of one draft has the same id, so a lost reply never sends twice.
+    const draftId = useRef<string>(undefined)
+    const to = addressOf(client, channel)
+    const edited = !!body.trim() && !templates.some(({ text }) => text === body)
+    const counted = { length: smsLength(body), most: LONGEST_SMS }
+    const tooLong = channel === 'sms' && counted.length > LONGEST_SMS
+    const problem = to ? (failure ?? errors.to ?? errors.clientId ?? errors.caseId) : t(`messages.noAddress.${channel}`)
+
+    const write = (text: string): void => {
+        setBody(text)
+        setErrors({})
+    }
+    const startFrom = async ({ text }: Template): Promise<void> => {
+        if (!edited || (await askToDiscard())) write(text)
+    }
+    const send = async (): Promise<void> => {
+        draftId.current ??= diary.newId()
+        const draft = { id: draftId.current, caseId: matter.id, clientId: client.id, channel, body: body.trim() }
+        const message = await sendMessage(diary, draft)
+        if (message.body !== draft.body || message.channel !== channel) {
+            draftId.current = undefined
+            throw new Refusal(409, 'earlier_try', t('messages.earlierTry'))
+        }
+        onClose()
+        reportResult(message)
+    }
+    return (
+        <Panel
+            title={t('messages.compose')}
+            subtitle={matter.caseNumber}
+            dirty={edited}
+            onClose={onClose}
+            footer={
+                <ActionButton
+                    label={t('messages.send')}
+                    busy={busy}
+                    disabled={!to || !body.trim() || tooLong}
+                    onPress={() => save(send)}
+                />
+            }
+        >
+            <Segments
+                label={t('messages.channel')}
+                choices={CHANNELS.map((id) => ({ id, label: t(`messages.channel.${id}`) }))}
+                value={channel}
+                onChange={setChannel}
+            />
+            {!!to && <AppText tone="secondary">{t('messages.to', { name: client.name, to })}</AppText>}
+            {!!problem && <Banner tone={to ? 'error' : 'warning'} message={problem} />}
+            {templates.length > 0 && (
+                <View style={styles.templates}>
+                    {templates.map((template) => (
+                        <Pill
+                            key={template.id}
+                            label={t(`messages.template.${template.id}`)}
+                            selected={template.text === body}
+                            onPress={() => startFrom(template)}
+                        />
+                    ))}
+                </View>
+            )}
+            <TextField
+                multiline
+                label={t('messages.body')}
+                value={body}
+                editable={!busy}
+                hint={channel === 'sms' ? t('messages.length', counted) : t('messages.replies')}
+                error={tooLong ? t('messages.tooLong', counted) : errors.body}
+                style={styles.body}
+                onChangeText={write}
+            />
+        </Panel>
+    )
+}
+
+const styles = StyleSheet.create({
+    templates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+    body: { minHeight: 168 },
+})

@@ -1,0 +1,89 @@
+import { localDate } from '@advocate-diary/domain/dates/days'
+import { shortDate } from '@advocate-diary/domain/dates/display'
+import type { Case, Message } from '@advocate-diary/domain/model'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import type { Diary } from '@/src/data/diary'
+import { useDiary, useDiaryValue, useRows } from '@/src/data/hooks'
+import { useToday } from '@/src/data/useToday'
+import { ActionButton } from '../kit/ActionButton'
+import { AppText } from '../kit/AppText'
+import { Group } from '../kit/Group'
+import { Row } from '../kit/Row'
+import { useCanEdit } from '../sync/useCanEdit'
+import { useSave } from '../sync/useSave'
+import { MessagePanel } from './MessagePanel'
+import { reportResult, retryMessage, statusOf } from './sending'
+
+const FIRST_ROWS = 6
+
+function latestFirst(diary: Diary, caseId: string): Message[] {
+    return [...diary.rows.partsOf('messages', caseId)].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1))
+}
+
+function MessageRow({ message, disabled }: { message: Message; disabled: boolean }): ReactNode {
+    const { t } = useTranslation()
+    const diary = useDiary()
+    const { save, busy } = useSave()
+    const failed = message.state === 'failed'
+    const lastTried = shortDate(localDate(Date.parse(message.updatedAt)), useToday())
+    const retry = (): Promise<boolean> => save(async () => reportResult(await retryMessage(diary, message)))
+    return (
+        <Row
+            label={message.body}
+            detail={[t(`messages.channel.${message.channel}`), message.to, lastTried].join(' · ')}
+            trailing={
+                failed && (
+                    <ActionButton
+                        kind="text"
+                        label={t('messages.retry')}
+                        busy={busy}
+                        disabled={disabled}
+                        onPress={retry}
+                    />
+                )
+            }
+        >
+            <AppText variant="detail" tone={failed ? 'error' : 'secondary'}>
+                {statusOf(message)}
+            </AppText>
+        </Row>
+    )
+}
+
+/** "Message client" and the case's log. Only the case's owner is shown it. */
+export function MessageSection({ matter }: { matter: Case }): ReactNode {
+    const { t } = useTranslation()
+    const messages = useRows(['messages'], latestFirst, matter.id)
+    const client = useDiaryValue((_, diary) => diary.rows.get('clients', matter.clientId ?? ''))
+    const canEdit = useCanEdit(matter.ownerId)
+    const [composing, setComposing] = useState(false)
+    const [all, setAll] = useState(false)
+    return (
+        <View>
+            <Group heading={t('messages.title')} footnote={client ? undefined : t('messages.noClient')}>
+                <Row
+                    icon="comment-o"
+                    tone="accent"
+                    label={t('messages.compose')}
+                    disabled={!canEdit || !client}
+                    onPress={() => setComposing(true)}
+                />
+                {(all ? messages : messages.slice(0, FIRST_ROWS)).map((message) => (
+                    <MessageRow key={message.id} message={message} disabled={!canEdit} />
+                ))}
+                {messages.length > FIRST_ROWS && (
+                    <Row
+                        tone="accent"
+                        label={all ? t('cases.showFewer') : t('messages.showAll', { count: messages.length })}
+                        onPress={() => setAll(!all)}
+                    />
+                )}
+            </Group>
+            {composing && client && (
+                <MessagePanel matter={matter} client={client} onClose={() => setComposing(false)} />
+            )}
+        </View>
+    )
+}

@@ -1,0 +1,41 @@
+import { isRecorded, isScheduled } from '@advocate-diary/domain/caseRules'
+import { clockTime, longDate } from '@advocate-diary/domain/dates/display'
+import type { Case, Hearing } from '@advocate-diary/domain/model'
+import type { Diary } from '@/src/data/diary'
+import { i18n } from '@/src/locales/i18n'
+import { hearingsInOrder } from '../cases/caseHearings'
+import { labelOf } from '../lists/listItems'
+
+export interface Template {
+    id: 'nextHearing' | 'outcome' | 'fee'
+    text: string
+}
+
+function when({ date, time }: Hearing): string {
+    return time ? i18n.t('messages.text.atTime', { date: longDate(date), time: clockTime(time) }) : longDate(date)
+}
+
+/** A hearing's notes are the advocate's own, so they stay out of what the client is told. */
+function outcomeNews(matter: Case, last: Hearing, next: Hearing | undefined, name: string): string {
+    const happened = i18n.t(`messages.text.${last.state}`, { name, date: longDate(last.date) })
+    if (next) return `${happened} ${i18n.t('messages.text.nextDate', { when: when(next) })}`
+    if (matter.status === 'closed') return happened
+    return `${happened} ${i18n.t(matter.status === 'disposed' ? 'messages.text.disposed' : 'messages.text.awaited')}`
+}
+
+/** The messages for which this case has the facts, ready to send. */
+export function templatesFor(diary: Diary, matter: Case, clientName: string, today: string): Template[] {
+    const hearings = hearingsInOrder(diary, matter.id)
+    const next = hearings.find((hearing) => isScheduled(hearing) && hearing.date >= today)
+    const last = hearings.filter(isRecorded).at(-1)
+    const name = `${matter.caseNumber} (${matter.title})`
+    const court = labelOf(diary.rows, matter.courtId)
+    const news = {
+        nextHearing: next && i18n.t('messages.text.nextHearing', { name, when: when(next), court }),
+        outcome: last && outcomeNews(matter, last, next, name),
+    }
+    const parties = { client: clientName, advocate: diary.member.displayName }
+    return Object.entries(news).flatMap(([id, told]) =>
+        told ? { id: id as Template['id'], text: i18n.t('messages.text.letter', { ...parties, told }) } : [],
+    )
+}
