@@ -31,7 +31,8 @@ function MessageRow({ message, disabled }: { message: Message; disabled: boolean
     const retry = (): Promise<boolean> => save(async () => reportResult(await retryMessage(diary, message)))
     return (
         <Row
-            label={message.body}
+            label={statusOf(message)}
+            tone={failed ? 'error' : 'text'}
             detail={[t(`messages.channel.${message.channel}`), message.to, lastTried].join(' · ')}
             trailing={
                 failed && (
@@ -45,9 +46,7 @@ function MessageRow({ message, disabled }: { message: Message; disabled: boolean
                 )
             }
         >
-            <AppText variant="detail" tone={failed ? 'error' : 'secondary'}>
-                {statusOf(message)}
-            </AppText>
+            <AppText variant="detail">{message.body}</AppText>
         </Row>
     )
 }

@@ -1,9 +1,11 @@
 import { isRecorded, isScheduled } from '@advocate-diary/domain/caseRules'
 import { clockTime, longDate } from '@advocate-diary/domain/dates/display'
 import type { Case, Hearing } from '@advocate-diary/domain/model'
+import { formatMoney } from '@advocate-diary/domain/money'
 import type { Diary } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
 import { hearingsInOrder } from '../cases/caseHearings'
+import { feeTotals } from '../fees/feeTotals'
 import { labelOf } from '../lists/listItems'
 
 export interface Template {
@@ -23,6 +25,12 @@ function outcomeNews(matter: Case, last: Hearing, next: Hearing | undefined, nam
     return `${happened} ${i18n.t(matter.status === 'disposed' ? 'messages.text.disposed' : 'messages.text.awaited')}`
 }
 
+function feeNews(diary: Diary, caseId: string, name: string): string | undefined {
+    const { outstanding, currency } = feeTotals(diary.rows, caseId)
+    if (!diary.settings.feeModule || outstanding <= 0) return undefined
+    return i18n.t('messages.text.fee', { name, amount: formatMoney(outstanding, currency, diary.firm.countryCode) })
+}
+
 /** The messages for which this case has the facts, ready to send. */
 export function templatesFor(diary: Diary, matter: Case, clientName: string, today: string): Template[] {
     const hearings = hearingsInOrder(diary, matter.id)
@@ -33,6 +41,7 @@ export function templatesFor(diary: Diary, matter: Case, clientName: string, tod
     const news = {
         nextHearing: next && i18n.t('messages.text.nextHearing', { name, when: when(next), court }),
         outcome: last && outcomeNews(matter, last, next, name),
+        fee: feeNews(diary, matter.id, name),
     }
     const parties = { client: clientName, advocate: diary.member.displayName }
     return Object.entries(news).flatMap(([id, told]) =>
