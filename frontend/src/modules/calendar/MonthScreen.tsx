@@ -18,6 +18,7 @@ import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { AppText } from '@/src/modules/kit/AppText'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { Page } from '@/src/modules/kit/Page'
+import { ExportListButton } from '@/src/modules/printing/PrintButtons'
 import { LoadingProgress } from '@/src/modules/sync/LoadingProgress'
 import { SyncChip } from '@/src/modules/sync/SyncChip'
 
@@ -78,6 +79,7 @@ export function MonthScreen(): ReactNode {
             fill
             maxWidth={WIDEST}
             title={t('calendar.title')}
+            right={<ExportListButton date={date} />}
             left={
                 <ActionButton
                     kind="text"

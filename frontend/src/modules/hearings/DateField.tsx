@@ -14,6 +14,8 @@ import { IconButton } from '@/src/modules/kit/IconButton'
 import { MonthGrid } from './MonthGrid'
 import { selectOnFocus } from './selectOnFocus'
 
+const HALF_YEAR_DAYS = 183
+
 type Props = {
     label: string
     value: string | null
@@ -25,6 +27,8 @@ type Props = {
     after?: string
     /** A date typed without a year is the latest that is not in the future. */
     past?: boolean
+    /** A date typed without a year is the nearest, in the past or the future. */
+    near?: boolean
     error?: string | null
     onSubmit?: () => void
     inputRef?: Ref<TextInput>
@@ -40,6 +44,7 @@ export function DateField({
     onProblem,
     after,
     past,
+    near,
     error,
     onSubmit,
     inputRef,
@@ -60,7 +65,7 @@ export function DateField({
     useEffect(() => void report(problem), [problem])
 
     const read = (text: string): Typed => {
-        const span = past ? { notAfter: today } : { after: after ?? addDays(today, -1) }
+        const span = past ? { notAfter: today } : { after: after ?? addDays(today, near ? -HALF_YEAR_DAYS : -1) }
         const { date, problem: fault } = readTypedDate(text, { countryCode, ...span })
         if (!date)
             return { text, date: null, problem: fault === 'empty' ? null : t(`hearings.date.${fault}`, { example }) }

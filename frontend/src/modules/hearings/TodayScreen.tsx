@@ -13,6 +13,7 @@ import { IncompleteButton } from '@/src/modules/incomplete/IncompleteButton'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { Page } from '@/src/modules/kit/Page'
 import { ProgressBar } from '@/src/modules/kit/ProgressBar'
+import { ExportListButton, PrintDayButton } from '@/src/modules/printing/PrintButtons'
 import { SyncChip } from '@/src/modules/sync/SyncChip'
 import { useCanEdit } from '@/src/modules/sync/useCanEdit'
 import { CaseBeside } from './day/CaseBeside'
@@ -60,7 +61,12 @@ export function TodayScreen(): ReactNode {
                 maxWidth={WIDEST}
                 title={t(date === today ? 'hearings.title' : 'hearings.dayTitle')}
                 subtitle={total > 0 ? progress : undefined}
-                left={<IncompleteButton />}
+                left={
+                    <>
+                        <IncompleteButton />
+                        <ExportListButton date={date} />
+                    </>
+                }
                 right={
                     <IconButton
                         icon="plus"
@@ -73,6 +79,7 @@ export function TodayScreen(): ReactNode {
                     <>
                         <DayBar date={date} today={today} onChange={goTo}>
                             <SyncChip />
+                            <PrintDayButton date={date} day={day} />
                         </DayBar>
                         <WholeFirmSwitch />
                         <ProgressBar label={progress} value={recorded} total={total} />

@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { space } from '@/src/constants/metrics'
+import { useDiary } from '@/src/data/hooks'
+import { joinFacts } from '@/src/modules/cases/facts'
+import { ActionButton } from '@/src/modules/kit/ActionButton'
+import { AppText } from '@/src/modules/kit/AppText'
+import { notify } from '@/src/modules/kit/notify'
+import { printPage, sharePdf } from '@/src/platform/printer'
+import { shareFile } from '@/src/platform/shareFile'
+import { headingFor } from './headingFor'
+import { hearingsIn, type ListedDay, type Period } from './hearingList'
+import { listPage, type PageHeading } from './listPage'
+
+/** About 200 pages. Laying out many more stalls a phone. */
+const MOST_PRINTED = 5000
+
+type Output = 'print' | 'pdf' | 'csv'
+
+async function send(output: Output, days: ListedDay[], heading: PageHeading): Promise<void> {
+    if (output === 'print') return printPage(listPage(days, heading))
+    if (output === 'pdf') return sharePdf?.(`${heading.title}.pdf`, listPage(days, heading))
+    const { listSheet } = await import('./listSheet')
+    await shareFile(`${heading.title}.csv`, 'text/csv', listSheet(days))
+}
+
+/** What the chosen period holds, and the ways to take it out. */
+export function ListOutputs({ period, days }: { period: Period | null; days: ListedDay[] }): ReactNode {
+    const { t } = useTranslation()
+    const diary = useDiary()
+    const [sending, setSending] = useState<Output | null>(null)
+    const count = hearingsIn(days)
+    const tooLong = count > MOST_PRINTED
+    const summary = (): string => {
+        if (!period) return t('printing.noPeriod')
+        if (count === 0) return t(period.courtId ? 'printing.noneInCourt' : 'printing.none')
+        if (tooLong) return t('printing.tooLong', { count, most: MOST_PRINTED })
+        return joinFacts(t('hearings.count', { count }), t('printing.days', { count: days.length }))
+    }
+    const action = (output: Output) => ({
+        label: t(`printing.${output}`),
+        busy: sending === output,
+        disabled: count === 0 || (tooLong && output !== 'csv'),
+        onPress(): void {
+            if (!period || sending) return
+            setSending(output)
+            send(output, days, headingFor(diary, period))
+                .catch(() => notify(t('printing.failed'), { tone: 'error' }))
+                .finally(() => setSending(null))
+        },
+    })
+    return (
+        <>
+            <AppText role="status" variant="label" centred tone={count === 0 || tooLong ? 'warning' : 'text'}>
+                {summary()}
+            </AppText>
+            <ActionButton {...action('print')} icon="print" />
+            <View style={styles.files}>
+                {sharePdf && <ActionButton {...action('pdf')} kind="plain" style={styles.file} />}
+                <ActionButton {...action('csv')} kind="plain" style={styles.file} />
+            </View>
+        </>
+    )
+}
+
+const styles = StyleSheet.create({ files: { flexDirection: 'row', gap: space.sm }, file: { flex: 1 } })

@@ -1,0 +1,93 @@
+import { addDays, addMonths, isDate } from '@advocate-diary/domain/dates/days'
+import { useLocalSearchParams } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { Diary } from '@/src/data/diary'
+import { useDiaryValue, useRows } from '@/src/data/hooks'
+import { useToday } from '@/src/data/useToday'
+import { ListFilterPanel } from '@/src/modules/cases/list/ListFilterPanel'
+import { DateField } from '@/src/modules/hearings/DateField'
+import { Banner } from '@/src/modules/kit/Banner'
+import { FieldButton } from '@/src/modules/kit/FieldButton'
+import { Page } from '@/src/modules/kit/Page'
+import { Pill, PillRow } from '@/src/modules/kit/Pill'
+import { labelOf } from '@/src/modules/lists/listItems'
+import { LoadingProgress } from '@/src/modules/sync/LoadingProgress'
+import { type ListedDay, listedDays } from './hearingList'
+import { ListOutputs } from './ListOutputs'
+
+const WIDEST = 560
+
+function usualPeriods(today: string): Record<string, { from: string; to: string }> {
+    const first = `${today.slice(0, 7)}-01`
+    return {
+        today: { from: today, to: today },
+        tomorrow: { from: addDays(today, 1), to: addDays(today, 1) },
+        week: { from: today, to: addDays(today, 6) },
+        month: { from: first, to: addDays(addMonths(first, 1), -1) },
+    }
+}
+
+function ownDays(diary: Diary, from: string | null, to: string | null, courtId: string | undefined): ListedDay[] {
+    return from && to ? listedDays(diary.rows, { from, to, courtId }, diary.userId) : []
+}
+
+export function PrintScreen(): ReactNode {
+    const { t } = useTranslation()
+    const today = useToday()
+    const asked = useLocalSearchParams<{ date?: string }>().date
+    const start = typeof asked === 'string' && isDate(asked) ? asked : today
+    const [{ from, to }, setRange] = useState<Record<'from' | 'to', string | null>>({ from: start, to: start })
+    const [courtId, setCourtId] = useState<string>()
+    const [choosing, setChoosing] = useState(false)
+    const court = useDiaryValue((_, diary) => labelOf(diary.rows, courtId))
+    const loading = useDiaryValue((state) => state.loading !== null)
+    const days = useRows(['hearings', 'cases', 'listItems'], ownDays, from, to, courtId)
+    const reversed = !!from && !!to && from > to
+    const period = from && to && !reversed ? { from, to, courtId } : null
+    return (
+        <Page
+            title={t('printing.title')}
+            back="/"
+            maxWidth={WIDEST}
+            footer={<ListOutputs period={period} days={days} />}
+        >
+            {loading && <Banner tone="warning" message={t('printing.loading')} />}
+            <LoadingProgress />
+            <PillRow>
+                {Object.entries(usualPeriods(today)).map(([name, usual]) => (
+                    <Pill
+                        key={name}
+                        label={t(`printing.period.${name}`)}
+                        selected={usual.from === from && usual.to === to}
+                        onPress={() => setRange(usual)}
+                    />
+                ))}
+            </PillRow>
+            <DateField label={t('printing.from')} value={from} near onChange={(date) => setRange({ from: date, to })} />
+            <DateField
+                label={t('printing.to')}
+                value={to}
+                near
+                error={reversed ? t('printing.reversed') : undefined}
+                onChange={(date) => setRange({ from, to: date })}
+            />
+            <FieldButton
+                label={t('printing.column.court')}
+                value={court || t('printing.allCourts')}
+                onPress={() => setChoosing(true)}
+            />
+            {choosing && (
+                <ListFilterPanel
+                    kind="court"
+                    value={courtId}
+                    onChoose={(id) => {
+                        setCourtId(id)
+                        setChoosing(false)
+                    }}
+                    onClose={() => setChoosing(false)}
+                />
+            )}
+        </Page>
+    )
+}

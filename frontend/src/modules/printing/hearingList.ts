@@ -1,0 +1,40 @@
+import { isRecorded } from '@advocate-diary/domain/caseRules'
+import { type CourtDay, type DayEntry, dayList } from '@advocate-diary/domain/dayList'
+import type { DiaryRows } from '@/src/data/tables'
+import { i18n } from '@/src/locales/i18n'
+import { itemOf } from '@/src/modules/lists/listItems'
+
+/** Both ends are included. */
+export interface Period {
+    from: string
+    to: string
+    courtId?: string
+}
+
+export interface ListedDay {
+    date: string
+    courts: CourtDay[]
+}
+
+/** The days of a period that have hearings, in order. A null owner is the whole firm. */
+export function listedDays(rows: DiaryRows, { from, to, courtId }: Period, ownerId: string | null): ListedDay[] {
+    const dates = new Set<string>()
+    for (const { date } of rows.all('hearings')) if (date >= from && date <= to) dates.add(date)
+    const wanted = itemOf(rows, courtId)?.id
+    return [...dates].sort().flatMap((date) => {
+        const courts = dayList(rows, date, ownerId).filter(({ court }) => !courtId || court?.id === wanted)
+        return courts.length > 0 ? [{ date, courts }] : []
+    })
+}
+
+export function hearingsIn(days: readonly ListedDay[]): number {
+    return days.flatMap(({ courts }) => courts).reduce((sum, { entries }) => sum + entries.length, 0)
+}
+
+/** What a recorded hearing that gave no date ended in. */
+export function endingOf({ hearing, matter, nextDate }: DayEntry): string {
+    if (nextDate || !isRecorded(hearing)) return ''
+    return i18n.t(
+        `hearings.${({ open: 'awaited', disposed: 'disposed', closed: 'noNextDate' } as const)[matter.status]}`,
+    )
+}

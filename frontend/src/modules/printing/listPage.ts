@@ -1,0 +1,82 @@
+import { clockTime, longDate, shortDate } from '@advocate-diary/domain/dates/display'
+import type { CourtDay, DayEntry } from '@advocate-diary/domain/dayList'
+import { escapeHtml } from '@advocate-diary/domain/text/html'
+import { i18n } from '@/src/locales/i18n'
+import { joinFacts } from '@/src/modules/cases/facts'
+import { endingOf, hearingsIn, type ListedDay } from './hearingList'
+
+/** Each column's share of the width, in per cent. */
+const COLUMNS = { previous: 9.5, item: 7.5, caseNumber: 15, parties: 29, stage: 13.5, purpose: 13.5, next: 12 }
+
+// Sized so that 25 rows of two lines, under six courts, fit one page.
+const STYLE = `
+@page { size: A4; margin: 10mm 10mm 12mm;
+    @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif } }
+body { margin: 0; color: #000; font: 8.5pt/1.2 system-ui, sans-serif; print-color-adjust: exact }
+table { width: 100%; table-layout: fixed; border-spacing: 0 }
+th, td { padding: 0; text-align: left; overflow-wrap: anywhere }
+.day { margin-bottom: 6mm; break-inside: avoid }
+.day:last-child { margin-bottom: 0 }
+.title { display: flex; justify-content: space-between; align-items: baseline; gap: 6mm; padding-bottom: 1.5mm }
+h1 { margin: 0; font-size: 13pt; white-space: nowrap }
+.title span, .court span { font-weight: 400 }
+.notice { margin: 0 0 1.5mm }
+.columns th { padding: 1mm; border-top: 1pt solid; border-bottom: 1pt solid; font-size: 7.5pt }
+.court th { padding: 0.9mm 1mm; border-bottom: 0.5pt solid #777; background: #eee; font-size: 9pt }
+.hearing { break-inside: avoid }
+.hearing td { height: 7.2mm; padding: 0.4mm 1mm; border: solid #777; border-width: 0 0 0.5pt 0.5pt }
+.hearing td:last-child { border-right-width: 0.5pt }
+.hearing td:nth-child(3) { font-weight: 600 }
+small { display: block; font-size: 7.5pt; white-space: nowrap }`
+
+const WIDTHS = Object.values(COLUMNS).map((width) => `<col style="width:${width}%">`)
+const COLUMN_GROUP = `<colgroup>${WIDTHS.join('')}</colgroup>`
+const ACROSS = `colspan="${WIDTHS.length}"`
+
+export interface PageHeading {
+    /** The document's name, which a browser offers as the PDF's. */
+    title: string
+    /** Whose list it is, at the top of each page. */
+    owner: string
+    /** A warning for each page. */
+    notice?: string
+}
+
+function hearingRow(entry: DayEntry): string {
+    const { hearing, matter, stage, purpose, previousDate, nextDate } = entry
+    const day = (date: string | null): string => (date ? shortDate(date, hearing.date) : '')
+    const time = hearing.time ? `<small>${clockTime(hearing.time)}</small>` : ''
+    const texts = [matter.caseNumber, matter.title, stage?.label, purpose?.label, day(nextDate) || endingOf(entry)]
+    const cells = [
+        day(previousDate),
+        escapeHtml(hearing.itemNumber ?? '') + time,
+        ...texts.map((text) => escapeHtml(text ?? '')),
+    ]
+    return `<tr class="hearing">${cells.map((cell) => `<td>${cell}</td>`).join('')}</tr>`
+}
+
+// A table inside the day's table, so that a court which runs over a page has its name repeated too.
+function courtTable({ court, entries }: CourtDay): string {
+    const name = escapeHtml(court?.label ?? i18n.t('hearings.unknownCourt'))
+    const note = court?.note ? ` <span>· ${escapeHtml(court.note)}</span>` : ''
+    return `<tr><td ${ACROSS}><table>${COLUMN_GROUP}
+<thead><tr class="court"><th ${ACROSS}>${name}${note}</th></tr></thead>
+<tbody>${entries.map(hearingRow).join('\n')}</tbody></table></td></tr>`
+}
+
+function dayTable(day: ListedDay, { owner, notice }: PageHeading): string {
+    const facts = escapeHtml(joinFacts(owner, i18n.t('hearings.count', { count: hearingsIn([day]) })))
+    const warning = notice ? `<p class="notice">${escapeHtml(notice)}</p>` : ''
+    const names = Object.keys(COLUMNS).map((column) => `<th>${i18n.t(`printing.column.${column}`)}</th>`)
+    return `<table class="day">${COLUMN_GROUP}<thead>
+<tr><th ${ACROSS}><div class="title"><h1>${longDate(day.date)}</h1><span>${facts}</span></div>${warning}</th></tr>
+<tr class="columns">${names.join('')}</tr></thead>
+<tbody>${day.courts.map(courtTable).join('\n')}</tbody></table>`
+}
+
+/** A whole A4 document that needs no script, font or network. */
+export function listPage(days: readonly ListedDay[], heading: PageHeading): string {
+    return `<!doctype html><html lang="${i18n.language}"><head><meta charset="utf-8">
+<title>${escapeHtml(heading.title)}</title><style>${STYLE}</style></head>
+<body>${days.map((day) => dayTable(day, heading)).join('\n')}</body></html>`
+}

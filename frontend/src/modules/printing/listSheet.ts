@@ -1,0 +1,28 @@
+import { type CsvCell, writeCsv } from '@advocate-diary/domain/csv/write'
+import type { DayEntry } from '@advocate-diary/domain/dayList'
+import { i18n } from '@/src/locales/i18n'
+import { endingOf, type ListedDay } from './hearingList'
+
+const COLUMNS: Record<string, (entry: DayEntry) => CsvCell> = {
+    date: ({ hearing }) => hearing.date,
+    court: ({ court }) => court?.label,
+    time: ({ hearing }) => hearing.time,
+    item: ({ hearing }) => hearing.itemNumber,
+    caseNumber: ({ matter }) => matter.caseNumber,
+    parties: ({ matter }) => matter.title,
+    stage: ({ stage }) => stage?.label,
+    purpose: ({ purpose }) => purpose?.label,
+    previous: ({ previousDate }) => previousDate,
+    next: (entry) => entry.nextDate ?? endingOf(entry),
+    outcome: ({ hearing }) => hearing.outcome,
+}
+
+/** The list as CSV, one hearing a row, in the printed order. */
+export function listSheet(days: readonly ListedDay[]): string {
+    const entries = days.flatMap(({ courts }) => courts.flatMap((court) => court.entries))
+    const cells = Object.values(COLUMNS)
+    return writeCsv(
+        Object.keys(COLUMNS).map((column) => i18n.t(`printing.column.${column}`)),
+        entries.map((entry) => cells.map((cell) => cell(entry))),
+    )
+}
