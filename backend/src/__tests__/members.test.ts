@@ -95,6 +95,6 @@ test('a payment must be above 0, and one whose reply was lost is stored once', a
     expect((await owner.call('POST', '/fee-payments', { ...payment, amountMinor: 0 })).body.fields).toEqual({
         amountMinor: 'A payment must be more than 0.',
     })
-    for (const _ of [1, 2]) await owner.ok('POST', '/fee-payments', payment, { 'idempotency-key': 'once' })
+    for (let sent = 0; sent < 2; sent++) await owner.ok('POST', '/fee-payments', payment, { 'idempotency-key': 'once' })
     expect((await owner.ok('GET', '/fee-payments')).items).toMatchObject([payment])
 })

@@ -96,7 +96,7 @@ export function force<E extends Entity>(entity: E, id: string, fields: Partial<F
 }
 
 /** Colleagues share the lists. Any other row is its owner's to change. */
-export function mayChange(row: Rows[Entity], actor: Actor): boolean {
+function mayChange(row: Rows[Entity], actor: Actor): boolean {
     return !('ownerId' in row) || row.ownerId === actor.userId
 }
 

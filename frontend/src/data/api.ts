@@ -6,7 +6,7 @@ import type { Host } from './host'
 
 const TIME_OUT_MS = 15_000
 
-export function unreachable(): Refusal {
+function unreachable(): Refusal {
     return new Refusal(0, 'unreachable', 'The server cannot be reached. Check your connection and try again.')
 }
 

@@ -1,9 +1,9 @@
-import type { Notice, Notifier, Permission } from '../modules/reminders/notice'
+import type { Notifier, Permission, TimedNotice } from '../modules/reminders/notice'
 
 const CHECK_EVERY_MS = 10_000
 
-const pending = new Map<string, Notice>()
-let give: ((notice: Notice) => void) | undefined
+const pending = new Map<string, TimedNotice>()
+let give: ((notice: TimedNotice) => void) | undefined
 
 function permission(): Permission {
     if (!('Notification' in window)) return 'denied'
@@ -18,7 +18,7 @@ function giveDue(): void {
     }
 }
 
-function showOutside({ id, title, body, day }: Notice, onOpened: (day: string) => void): void {
+function showOutside({ id, title, body, day }: TimedNotice, onOpened: (day: string) => void): void {
     try {
         // The tag makes one notification of those from several tabs.
         new Notification(title, { body, tag: id }).onclick = () => {

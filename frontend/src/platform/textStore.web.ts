@@ -19,9 +19,9 @@ function open(): Promise<IDBDatabase> {
 }
 
 // idb-keyval's own store leaves durability to the browser, which may answer before the disk has the write.
-const durable: UseStore = async (mode, use) => {
+const durable: UseStore = async (mode, work) => {
     opened ??= open()
-    return use((await opened).transaction(NAME, mode, { durability: 'strict' }).objectStore(NAME))
+    return work((await opened).transaction(NAME, mode, { durability: 'strict' }).objectStore(NAME))
 }
 
 export const textStore: TextStore = {

@@ -18,5 +18,7 @@ export const updateSettings = defineOperation({
             .extend({ updatedAt: s.updatedAt }),
     reads: () => ({ settings: true }),
     apply: ({ updatedAt: _, ...fields }, _rows, actor) => [update('settings', actor.userId, fields)],
+    // Nobody has to pay to stop the e-mails.
+    whenExpired: ({ updatedAt: _, ...fields }) => fields.emailReminder === false && Object.keys(fields).length === 1,
     reply: (_input, rows, actor) => rows.get('settings', actor.userId),
 })

@@ -7,10 +7,11 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
 import type { Diary } from '@/src/data/diary'
-import { useDiary, useRows } from '@/src/data/hooks'
+import { useRows } from '@/src/data/hooks'
 import { useHolidays } from '@/src/data/useHolidays'
 import { useToday } from '@/src/data/useToday'
 import { joinFacts } from '@/src/modules/cases/facts'
+import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { DayHearings } from '@/src/modules/hearings/day/DayHearings'
 import { EmptyDay } from '@/src/modules/hearings/day/EmptyDay'
 import { MonthGrid } from '@/src/modules/hearings/MonthGrid'
@@ -39,7 +40,7 @@ export function MonthScreen(): ReactNode {
     const today = useToday()
     const asked = useLocalSearchParams<{ date?: string }>().date
     const date = typeof asked === 'string' && isDate(asked) ? asked : today
-    const ownerId = useDiary().userId
+    const ownerId = useShownOwner()
     const day = useRows(['hearings', 'cases', 'listItems'], listedDay, date, ownerId)
     const holiday = useHolidays(date)[date]
     const beside = useWindowDimensions().width >= BESIDE_FROM
@@ -79,6 +80,7 @@ export function MonthScreen(): ReactNode {
             fill
             maxWidth={WIDEST}
             title={t('calendar.title')}
+            top={<WholeFirmSwitch />}
             right={<ExportListButton date={date} />}
             left={
                 <ActionButton

@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createContext, type ReactNode, useContext, useEffect, useMemo, useState } from 'react'
 import { Appearance, Platform, useColorScheme } from 'react-native'
 import { type Palette, palettes } from '@/src/constants/palette'
+import { keepDeviceChoice, readDeviceChoice } from '@/src/data/deviceChoices'
 
-export type AppearanceChoice = 'system' | 'light' | 'dark'
+type AppearanceChoice = 'system' | 'light' | 'dark'
 
 type AppearanceValue = {
     choice: AppearanceChoice
@@ -19,11 +19,10 @@ export function AppearanceRoot({ children }: { children: ReactNode }): ReactNode
     const system = useColorScheme() === 'dark' ? 'dark' : 'light'
     const scheme = choice === 'system' ? system : choice
 
-    // A store that fails costs only the remembered choice, so the app carries on.
     useEffect(() => {
-        AsyncStorage.getItem(storageKey)
-            .then((stored) => (stored === 'light' || stored === 'dark') && setChosen(stored))
-            .catch(() => {})
+        void readDeviceChoice(storageKey).then(
+            (stored) => (stored === 'light' || stored === 'dark') && setChosen(stored),
+        )
     }, [])
 
     // The platform's own pickers, keyboards and scroll bars follow the choice too.
@@ -38,7 +37,7 @@ export function AppearanceRoot({ children }: { children: ReactNode }): ReactNode
             scheme,
             setChoice: (next: AppearanceChoice): void => {
                 setChosen(next)
-                AsyncStorage.setItem(storageKey, next).catch(() => {})
+                keepDeviceChoice(storageKey, next)
             },
         }),
         [choice, scheme],

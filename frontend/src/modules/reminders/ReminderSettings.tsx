@@ -38,7 +38,7 @@ export function ReminderSettings(): ReactNode {
                     detail={account.user.email}
                     mark="switch"
                     checked={settings.emailReminder}
-                    disabled={disabled}
+                    disabled={disabled && !settings.emailReminder}
                     onPress={() => change({ emailReminder: !settings.emailReminder })}
                 />
             )}

@@ -1,4 +1,4 @@
-export interface Notice {
+export interface TimedNotice {
     /** Made from the rest, so that a notice whose time or text changes is a different one. */
     id: string
     at: number
@@ -17,8 +17,8 @@ export interface Notifier {
     permission(): Promise<Permission>
     askPermission(): Promise<Permission>
     pendingIds(): Promise<string[]>
-    schedule(notice: Notice): Promise<void>
+    schedule(notice: TimedNotice): Promise<void>
     cancel(id: string): Promise<void>
     /** `onOpened` hears taps. `onDue` hears a notice that the app should show itself. Returns a function that stops. */
-    listen(onOpened: (day: string) => void, onDue: (notice: Notice) => void): () => void
+    listen(onOpened: (day: string) => void, onDue: (notice: TimedNotice) => void): () => void
 }

@@ -3,7 +3,7 @@ import { type Reminded, remindersFor } from '@advocate-diary/domain/reminders'
 import type { Diary } from '@/src/data/diary'
 import { loneTab } from '@/src/data/host'
 import { labelOf } from '../lists/listItems'
-import type { Notice, Notifier } from './notice'
+import type { Notifier, TimedNotice } from './notice'
 
 // iOS keeps 64 and drops the rest without a word.
 const MOST_PENDING = 60
@@ -19,7 +19,7 @@ function ownHearings({ rows, userId }: Diary, today: string): Reminded[] {
 }
 
 /** The nearest reminders that are still to come. Times are read in the device's time zone as it is now. */
-export function wantedNotices(diary: Diary, now: number): Notice[] {
+function wantedNotices(diary: Diary, now: number): TimedNotice[] {
     const { settings } = diary
     return remindersFor(ownHearings(diary, localDate(now)), settings)
         .map(({ givenOn, day, title, body }) => {

@@ -5,7 +5,7 @@ import type { Diary } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
 import { notifier } from '@/src/platform/notifier'
 import { notify } from '../kit/notify'
-import type { Notice } from './notice'
+import type { TimedNotice } from './notice'
 import { askPermission, readPermission } from './permission'
 import { reconcileReminders } from './reconcile'
 
@@ -16,7 +16,7 @@ function openDay(date: string): void {
     router.navigate({ pathname: '/', params: { date } })
 }
 
-function showInApp({ title, body, day }: Notice): void {
+function showInApp({ title, body, day }: TimedNotice): void {
     const action = { label: i18n.t('reminders.open'), onPress: () => openDay(day) }
     notify(i18n.t('reminders.notice', { title, body }), { tone: 'info', action })
 }
