@@ -26,7 +26,7 @@ const SETTINGS = z
     })
     .refine((given) => !given.SMTP_URL || given.MAIL_FROM, { path: ['MAIL_FROM'], error: 'is needed with SMTP_URL' })
 
-export type Config = z.output<typeof SETTINGS> & { database: DbLocation; plansFile: string }
+export type Config = z.output<typeof SETTINGS> & { database: DbLocation & { file: string }; plansFile: string }
 
 export const SETTING_NAMES = Object.keys(SETTINGS.shape)
 

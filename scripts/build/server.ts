@@ -3,10 +3,10 @@ import { build } from 'esbuild'
 export const SERVER_FILE = 'dist/cli.js'
 
 /** One file, so that the installed product needs no package but the native SQLite addon. */
-export async function buildServer(): Promise<void> {
+export async function buildServer(outfile: string = SERVER_FILE): Promise<void> {
     await build({
         entryPoints: ['backend/src/cli.ts'],
-        outfile: SERVER_FILE,
+        outfile,
         bundle: true,
         platform: 'node',
         format: 'esm',

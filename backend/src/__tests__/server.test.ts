@@ -1,18 +1,9 @@
-import { spawn } from 'node:child_process'
-import { once } from 'node:events'
-import { mkdirSync, mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { mkdirSync, statSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
-import { fileURLToPath } from 'node:url'
 import { gzipSync } from 'node:zlib'
 import { describe, expect, onTestFinished, test, vi } from 'vitest'
 import { actingAs, freshDatabase, openBackend, openFirm } from './harness'
-
-function tempFolder() {
-    const folder = mkdtempSync(join(tmpdir(), 'diary-'))
-    onTestFinished(() => rmSync(folder, { recursive: true }))
-    return folder
-}
+import { builtCommand, tempFolder } from './processes'
 
 describe('over HTTP', () => {
     test('the web app is served compressed, and its own paths fall back to the page', async () => {
@@ -72,22 +63,11 @@ describe('over HTTP', () => {
 })
 
 describe('the command', () => {
-    function run(env, ...args) {
-        const cli = fileURLToPath(new URL('../cli.ts', import.meta.url))
-        const child = spawn(process.execPath, ['--import', 'tsx', cli, ...args], {
-            env: { PORT: '0', DATA_DIR: tempFolder(), ...env },
-        })
-        onTestFinished(() => void child.kill())
-        const output = { text: '' }
-        for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output.text += chunk))
-        const ended = once(child, 'close').then(([code]) => ({ code, text: output.text }))
-        const printed = (pattern) => vi.waitUntil(() => pattern.exec(output.text)?.[0], { timeout: 50_000 })
-        return { child, ended, printed }
-    }
+    const run = builtCommand()
 
     test('prints its address and sign-in codes, keeps its data private, and stops cleanly', async () => {
         const DATA_DIR = join(tempFolder(), 'data')
-        const { child, ended, printed } = run({ DATA_DIR })
+        const { printed, stop } = run({ DATA_DIR })
         const url = await printed(/http:\S+/)
         const body = JSON.stringify({ email: 'a@example.com' })
         await fetch(`${url}/api/auth/code`, { method: 'POST', headers: { 'content-type': 'application/json' }, body })
@@ -95,8 +75,7 @@ describe('the command', () => {
         expect([DATA_DIR, join(DATA_DIR, 'diary.sqlite')].map((path) => statSync(path).mode & 0o777)).toEqual([
             0o700, 0o600,
         ])
-        child.kill('SIGTERM')
-        expect((await ended).code).toBe(0)
+        expect((await stop('SIGTERM')).code).toBe(0)
     })
 
     test('a wrong setting, a taken port or an unusable folder gets one line', async () => {

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util'
 import { SUBSCRIPTION_STATES, type SubscriptionState } from '@advocate-diary/domain/model'
-import { openDatabase } from '../db/open'
+import { withDatabase } from '../db/open'
 import type { Db } from '../db/tables'
 import { readPlans } from '../firms/plans'
 import { withLedger } from '../store/ledger'
@@ -52,7 +52,6 @@ export const plan: Command = {
         const names = ['trial', ...readPlans(config.plansFile).map(({ name }) => name)]
         const name = names.find((each) => each.toLowerCase() === values.plan?.toLowerCase())
         if (values.plan && !name) throw new Error(`There is no plan “${values.plan}”. Choose from ${names.join(', ')}.`)
-        const db = await openDatabase(config.database)
-        console.log(await setPlan(db, email.trim().toLowerCase(), state, name).finally(() => db.destroy()))
+        console.log(await withDatabase(config.database, (db) => setPlan(db, email.trim().toLowerCase(), state, name)))
     },
 }

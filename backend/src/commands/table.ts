@@ -1,5 +1,8 @@
+import { backup } from './backup'
 import type { Command } from './command'
+import { copyToPostgres } from './copyToPostgres'
 import { plan } from './plan'
+import { restore } from './restore'
 import { serve } from './serve'
 
-export const COMMANDS: readonly Command[] = [serve, plan]
+export const COMMANDS: readonly Command[] = [serve, plan, backup, restore, copyToPostgres]

@@ -2,6 +2,7 @@ import { closeSync, mkdirSync, openSync } from 'node:fs'
 import { dirname } from 'node:path'
 import Sqlite from 'better-sqlite3'
 import { Kysely, type SqliteDatabase, SqliteDialect } from 'kysely'
+import { InUse } from './inUse'
 import { migrate } from './migrate'
 import type { Db } from './tables'
 
@@ -50,14 +51,34 @@ function fixQueryPlans(sqlite: Sqlite.Database): void {
     sqlite.exec('analyze sqlite_schema')
 }
 
+/** In WAL mode every open connection holds a shared lock on the file, even while it is idle. */
+function keepOthersOut(sqlite: Sqlite.Database): void {
+    try {
+        sqlite.exec('pragma busy_timeout = 0; pragma locking_mode = exclusive; begin exclusive; commit')
+    } catch (error) {
+        if (error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY')) throw new InUse()
+    }
+}
+
+/** Passes a file that is too damaged to lock. */
+export function refuseIfOpen(file: string): void {
+    const sqlite = new Sqlite(file)
+    try {
+        keepOthersOut(sqlite)
+    } finally {
+        sqlite.close()
+    }
+}
+
 /** Opens or makes the file, readable by this user alone. Without a file, the database is in memory. */
-export async function openSqlite(file?: string): Promise<Db> {
+export async function openSqlite(file: string | undefined, alone: boolean): Promise<Db> {
     if (file) {
         mkdirSync(dirname(file), { recursive: true, mode: 0o700 })
         closeSync(openSync(file, 'a', 0o600))
     }
     const sqlite = new Sqlite(file ?? ':memory:')
     try {
+        if (alone) keepOthersOut(sqlite)
         sqlite.pragma('journal_mode = WAL')
         sqlite.pragma('synchronous = FULL')
         const db: Db = new Kysely({ dialect: new SqliteDialect({ database: keepingStatements(sqlite) }) })

@@ -1,4 +1,5 @@
 import { freshDatabase } from '@advocate-diary/backend/__tests__/harness'
+import { forkStandIn } from '@advocate-diary/backend/__tests__/processes'
 import { startStandIn } from '@advocate-diary/backend/standIn'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
@@ -19,8 +20,9 @@ test('three users on five unreliable devices lose nothing and leak nothing', { t
     const run = fc.asyncProperty(fc.noBias(fc.noShrink(fc.integer())), async (seed) => {
         const clock = { time: Date.parse('2027-03-01T04:00:00Z') }
         const options = { ...(await freshDatabase()), now: () => clock.time }
-        // On PostgreSQL, two backends share the database.
-        const servers = [await startStandIn(options), ...(options.databaseUrl ? [await startStandIn(options)] : [])]
+        // On PostgreSQL, two backend processes share the database.
+        const servers = [await startStandIn(options)]
+        if (options.databaseUrl) servers.push(await forkStandIn(servers[0], options))
         try {
             const simulation = new Simulation(servers, clock, randomFrom(seed))
             await simulation.open()

@@ -22,8 +22,8 @@ export function changeRow(server, firm, entity, where, fields) {
 }
 
 /** A generated practice on a backend whose clock the test moves. `device()` signs another device in. */
-export async function openPractice(cases = 30) {
-    const server = await openBackend()
+export async function openPractice(cases = 30, location = {}) {
+    const server = await openBackend(location)
     const { clock } = server
     const { firm, token } = await server.register(EMAIL)
     await seedPractice(server.db, firm, { cases, today: TODAY })
