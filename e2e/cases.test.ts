@@ -348,7 +348,7 @@ test('filters live in the address and follow merges', async () => {
     await expect.poll(listed).toEqual(['O.S. 1', 'O.S. 2'])
     await button(page, 'Clear all filters').click()
     await button(page, 'Purpose: Any').click()
-    await page.getByRole('searchbox').fill('site vis')
+    await page.getByRole('dialog').getByRole('searchbox').fill('site vis')
     await page.keyboard.press('Enter')
     await expect.poll(listed).toEqual(['O.S. 3'])
     expect([...new URL(page.url()).searchParams.keys()]).toEqual(['purposeId'])
