@@ -164,7 +164,7 @@ test('Archive a case’s court, then edit only its notes', async () => {
     await box(page, 'Notes').fill('Bring the deed')
     await button(page, 'Save').click()
     await expect.poll(stored).toMatchObject({ notes: 'Bring the deed', courtId: court.id })
-    expect(patches()).toEqual([{ notes: 'Bring the deed' }])
+    await expect.poll(patches).toEqual([{ notes: 'Bring the deed' }])
 })
 
 test('a change that arrives while the form is open is shown and is not written over', async () => {
@@ -176,7 +176,7 @@ test('a change that arrives while the form is open is shown and is not written o
     await expect.poll(() => box(page, 'Title').inputValue()).toBe('Rao v. Mehta (HUF)')
     await button(page, 'Save').click()
     await expect.poll(stored).toMatchObject({ notes: 'Bring the deed', title: 'Rao v. Mehta (HUF)' })
-    expect(patches()).toEqual([{ notes: 'Bring the deed' }])
+    await expect.poll(patches).toEqual([{ notes: 'Bring the deed' }])
 })
 
 test('The store refuses a write', async () => {

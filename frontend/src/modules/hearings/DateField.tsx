@@ -2,7 +2,7 @@ import { writesMonthFirst } from '@advocate-diary/domain/countries'
 import { addDays } from '@advocate-diary/domain/dates/days'
 import { longDate, shortDate } from '@advocate-diary/domain/dates/display'
 import { readTypedDate } from '@advocate-diary/domain/dates/typed'
-import { type ReactNode, type Ref, useEffect, useEffectEvent, useState } from 'react'
+import { type ReactNode, type Ref, useEffectEvent, useLayoutEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native'
 import { size, space } from '@/src/constants/metrics'
@@ -62,7 +62,8 @@ export function DateField({
 
     const problem = typed?.problem ?? null
     const report = useEffectEvent((message: string | null) => onProblem?.(message))
-    useEffect(() => void report(problem), [problem])
+    // Before the next key, or a quick Enter would meet the problem of half a date.
+    useLayoutEffect(() => void report(problem), [problem])
 
     const read = (text: string): Typed => {
         const span = past ? { notAfter: today } : { after: after ?? addDays(today, near ? -HALF_YEAR_DAYS : -1) }
