@@ -3,6 +3,7 @@ import { isNumberWord, labelKey, wordsOf } from '../text/labelKey'
 import { numberWords } from './caseNumbers'
 
 const SHORTEST_SEARCH = 2
+const FILLER = /no|of/i
 
 /** What a search reads beyond the case's own fields. */
 export interface CaseLinks {
@@ -56,8 +57,10 @@ export function searchPreparer(links: CaseLinks): (matter: Case) => Searchable {
             court?.label,
             court?.code,
         ]
+        // So that `O.S. No` finds its case before a digit has been typed.
+        const spelled = FILLER.test(matter.caseNumber) ? labelKey(matter.caseNumber) : ''
         // Joining gives one flat string, which is far quicker to scan than a chain of pieces.
-        const key = [letters, numbers.join(' '), labelKey(matter.title), ...names.map(keyOf)].join('|')
+        const key = [letters, numbers.join(' '), spelled, labelKey(matter.title), ...names.map(keyOf)].join('|')
         return { matter, key, numbers, letters }
     }
 }
@@ -80,10 +83,12 @@ function soughtIn(query: string): Sought {
     }
 }
 
-/** 0 for this very case number, 1 for its numbers under other letters, 2 for its first number, and 3 for the rest. */
+/** 0 for this very case number, 1 for its numbers under other letters, 2 for them in any order, 3 for the first, else 4. */
 function rankOf({ numbers, letters }: Searchable, sought: Sought): number {
-    if (sought.numbers.length === 0 || !numbers.includes(sought.numbers[0] as string)) return 3
-    if (!sought.numbers.every((number) => numbers.includes(number))) return 2
+    if (sought.numbers.length === 0 || !numbers.includes(sought.numbers[0] as string)) return 4
+    if (!sought.numbers.every((number) => numbers.includes(number))) return 3
+    const start = numbers.indexOf(sought.numbers[0] as string)
+    if (!sought.numbers.every((number, at) => numbers[start + at] === number)) return 2
     return letters === sought.letters ? 0 : 1
 }
 
@@ -104,7 +109,7 @@ export function caseRanker(query: string): (entry: Searchable) => number | undef
 /** The cases that hold every word of the query. Exact numbers come first, and otherwise the order given stands. */
 export function searchCases(entries: readonly Searchable[], query: string): Case[] {
     const rank = caseRanker(query)
-    const [exact, ...others]: [Case[], Case[], Case[], Case[]] = [[], [], [], []]
+    const [exact, ...others]: [Case[], ...Case[][]] = [[], [], [], [], []]
     const ranks = [exact, ...others]
     for (const entry of entries) {
         const found = rank(entry)

@@ -22,6 +22,25 @@ test('a year stored short is found in full, and the same type comes before anoth
     expect(found([{ caseNumber: 'OS 17/2005' }, { caseNumber: 'OS 7/2005' }], '7/05')).toEqual([1, 0])
 })
 
+test('a short year counts wherever it closes a part of the number', () => {
+    const cases = [{ caseNumber: 'IA 5/24 in OS 12/20' }, { caseNumber: 'OS 5/24 (Pune)' }]
+    expect(found(cases, '5/2024')).toEqual([0, 1])
+    expect(found(cases, '12 of 2020')).toEqual([0])
+})
+
+test('a serial number that looks like a year still comes first', () => {
+    const cases = [{ caseNumber: 'OS 2023/2024' }, { caseNumber: 'OS 2024/2023' }, { caseNumber: 'OS 2024/2024' }]
+    expect(found(cases, 'os 2024/2023')).toEqual([1, 0])
+    expect(found(cases, '2024/2024')[0]).toBe(2)
+})
+
+test('a case stays listed through every keystroke of its own number', () => {
+    const caseNumber = 'O.S. No. 123 of 2024'
+    for (let typed = 2; typed <= caseNumber.length; typed++) {
+        expect(found([{ caseNumber }], caseNumber.slice(0, typed)), caseNumber.slice(0, typed)).toEqual([0])
+    }
+})
+
 test('vowel signs count', () => {
     const cases = [{ client: 'राम' }, { client: 'सीमा' }]
     expect(found(cases, 'रामा')).toEqual([])
