@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util'
 import { SUBSCRIPTION_STATES, type SubscriptionState } from '@advocate-diary/domain/model'
+import { entitlementOf } from '@advocate-diary/domain/subscription'
 import { withDatabase } from '../db/open'
 import type { Db } from '../db/tables'
 import { readPlans } from '../firms/plans'
@@ -31,6 +32,13 @@ async function setPlan(db: Db, email: string, subscriptionState: SubscriptionSta
             .where('firmId', '=', firm.id)
             .executeTakeFirst()
         const plan = name ?? (subscriptionState === 'active' ? choice?.chosen : null) ?? firm.plan
+        if (entitlementOf({ ...firm, subscriptionState }, Date.now()).state !== subscriptionState) {
+            throw new Error(`The trial of ${email} ended on ${firm.trialEndsAt}. Use --state active instead.`)
+        }
+        // A choice that has been answered must not replace the plan at a later confirmation.
+        if (subscriptionState === 'active') {
+            await ledger.db.updateTable('planChoices').set({ chosen: null }).where('firmId', '=', firm.id).execute()
+        }
         await ledger.store([revised('firms', firm, { subscriptionState, plan }, Date.now())])
         return `The firm of ${email} is now ${subscriptionState}, on the plan ${plan}.`
     })
