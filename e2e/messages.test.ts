@@ -87,3 +87,13 @@ test('reminders by e-mail are off until they are switched on in Settings', async
     await page.getByRole('switch', { name: 'Remind me by e-mail too' }).click()
     await expect.poll(async () => (await api.get('/settings')).emailReminder).toBe(true)
 })
+
+test('a client is not told that the date is awaited when it was given and has passed', async () => {
+    const seed = async (api, { id: caseId }) => {
+        const [hearing] = (await api.get(`/hearings?caseId=${caseId}`)).items
+        await api.patch(`/hearings/${hearing.id}`, { date: '2027-02-01' })
+        await api.post(`/hearings/${hearing.id}/outcome`, { nextDate: '2027-03-01' })
+    }
+    const { text } = await composing({ seed })
+    expect(await text.inputValue()).toBe('')
+})

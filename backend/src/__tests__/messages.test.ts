@@ -100,3 +100,11 @@ test('a message is queued while it is sent, and fails if its process never repor
     clock.now += 6 * 60_000
     expect([await afterJob(), sendSms.mock.calls.length]).toEqual([['failed'], 1])
 })
+
+test('a login in the gateway’s address is sent as basic authentication', async () => {
+    const gateway = await localGateway('key:p%40ss@')
+    gateway.answer = (reply) =>
+        reply.writeHead(reply.req.headers.authorization === `Basic ${btoa('key:p@ss')}` ? 202 : 401).end()
+    await gateway.sendSms({ to: '+919876543210', text: 'Hello' })
+    expect(gateway.received).toMatchObject([{ to: '+919876543210', text: 'Hello' }])
+})

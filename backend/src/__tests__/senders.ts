@@ -28,7 +28,7 @@ export async function localMailServer() {
 }
 
 /** An HTTP gateway on loopback, which notes each request's query and replies through `answer`. */
-export async function localGateway() {
+export async function localGateway(login = '') {
     const state = { received: [], answer: (reply) => reply.writeHead(202).end('0: Accepted for delivery') }
     const server = createServer((request, reply) => {
         state.received.push(Object.fromEntries(new URL(request.url, 'http://gateway').searchParams))
@@ -37,7 +37,9 @@ export async function localGateway() {
     await once(server, 'listening')
     const close = () => new Promise((resolve) => server.close(resolve).closeAllConnections())
     onTestFinished(close)
-    const sendSms = gatewaySender(`http://127.0.0.1:${server.address().port}/send?key=SECRET&to={to}&text={text}`)
+    const sendSms = gatewaySender(
+        `http://${login}127.0.0.1:${server.address().port}/send?key=SECRET&to={to}&text={text}`,
+    )
     return Object.assign(state, { sendSms, close })
 }
 

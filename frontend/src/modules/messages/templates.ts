@@ -35,7 +35,8 @@ function feeNews(diary: Diary, caseId: string, name: string): string | undefined
 export function templatesFor(diary: Diary, matter: Case, clientName: string, today: string): Template[] {
     const hearings = hearingsInOrder(diary, matter.id)
     const next = hearings.find((hearing) => isScheduled(hearing) && hearing.date >= today)
-    const last = hearings.filter(isRecorded).at(-1)
+    // Where the only date has passed without its outcome, "awaited" would be untrue.
+    const last = !next && hearings.some(isScheduled) ? undefined : hearings.filter(isRecorded).at(-1)
     const name = `${matter.caseNumber} (${matter.title})`
     const court = labelOf(diary.rows, matter.courtId)
     const news = {
