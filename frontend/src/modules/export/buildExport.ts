@@ -8,6 +8,8 @@ const DOWNLOAD_MS = 10 * 60_000
 /** The zip of all the user's data. Progress runs from 0 to 1: a third each to fetch, write and compress. */
 export async function buildExport(diary: Diary, onProgress: (share: number) => void): Promise<Uint8Array> {
     await diary.sync()
+    // Noted before the download, which may miss an edit that is sent while it runs.
+    const unsent = diary.state.get().edits.filter(({ acknowledged }) => !acknowledged)
     onProgress(0.1)
     const data = await diary.api.call<Exported>('GET', '/export', { timeout: DOWNLOAD_MS })
     const { EXPORT_FILE_COUNT, exportFiles } = await import('@/src/data/csvTools')
@@ -19,7 +21,6 @@ export async function buildExport(diary: Diary, onProgress: (share: number) => v
         onProgress((1 + ++written / EXPORT_FILE_COUNT) / 3)
         await new Promise((resolve) => setTimeout(resolve))
     }
-    const unsent = diary.state.get().edits.filter(({ acknowledged }) => !acknowledged)
     if (unsent.length > 0) {
         zip.file(
             'unsent-edits.json',
