@@ -43,6 +43,22 @@ test('acceptance check 7: fees', async () => {
     await page.getByText('Agreed fee', { exact: true }).waitFor({ state: 'detached' })
 })
 
+test('a note on the agreed fee does not send the amount, which another device may have changed', async () => {
+    const { page, api, seeded } = await openDiary({ now: NOW, seed: seedCourtDay })
+    const caseId = seeded.cases[0].id
+    await api.patch('/settings', { feeModule: true })
+    await api.post('/fee-agreements', { caseId, amountMinor: 100_000, currency: 'INR' })
+    await page.goto(`/cases/${caseId}`)
+    await button(page, /^Agreed fee.*₹1,000/).click()
+    await field(page, 'Notes').fill('Half in advance')
+    const sent = page.waitForRequest((request) => request.url().includes('/fee-agreements'))
+    await confirm(page, 'Save')
+    expect((await sent).postDataJSON()).not.toHaveProperty('amountMinor')
+    await expect
+        .poll(() => api.get(`/fee-agreements/${caseId}`))
+        .toMatchObject({ amountMinor: 100_000, notes: 'Half in advance' })
+})
+
 test('acceptance check 8: sharing', async () => {
     const { page, server, seeded } = await openDiary({ now: NOW, seed: seedCourtDay, path: '/settings/firm' })
     await button(page, 'Invite a colleague').click()

@@ -1,4 +1,5 @@
 import { agreeFee } from '@advocate-diary/domain/operations/fees/agreeFee'
+import { updateAgreement } from '@advocate-diary/domain/operations/fees/updateAgreement'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiary } from '@/src/data/hooks'
@@ -16,9 +17,12 @@ export function AgreementPanel({ caseId, totals: { agreement, currency }, onClos
     const { save, errors, busy } = useSave()
     const amount = useAmount(agreement?.amountMinor, currency)
     const [notes, setNotes] = useState<string>()
+    const write = async (): Promise<void> => {
+        // An amount that was not touched is not sent, as another device may have changed it.
+        if (agreement && !amount.touched) await diary.perform(updateAgreement, { id: caseId, notes })
+        else await diary.perform(agreeFee, { caseId, amountMinor: amount.read(), currency, notes })
+    }
     const onPress = async (): Promise<void> => {
-        const write = async (): Promise<void> =>
-            void (await diary.perform(agreeFee, { caseId, amountMinor: amount.read(), currency, notes }))
         if (await save(write, t('fees.saved'))) onClose()
     }
     return (
