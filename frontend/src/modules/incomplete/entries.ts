@@ -1,4 +1,5 @@
 import { type Gap, gapsOf, isRecorded } from '@advocate-diary/domain/caseRules'
+import { localDate } from '@advocate-diary/domain/dates/days'
 import type { Case, Hearing } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
 
@@ -40,7 +41,7 @@ function caseEntry({ rows }: Diary, matter: Case): Entry {
         key: matter.id,
         matter,
         gaps,
-        since: heard.sort().at(-1) ?? matter.filingDate ?? matter.updatedAt.slice(0, 10),
+        since: heard.sort().at(-1) ?? matter.filingDate ?? localDate(Date.parse(matter.updatedAt)),
     }
 }
 
