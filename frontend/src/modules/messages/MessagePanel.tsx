@@ -29,14 +29,14 @@ export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
     const templates = useRows(TOLD_OF, templatesFor, matter, client.name, useToday())
     const [channel, setChannel] = useState<Channel>(client.email && !client.phone ? 'email' : 'sms')
     const [body, setBody] = useState(templates[0]?.text ?? '')
-    const { save, errors, setErrors, failure, busy } = useSave()
+    const { save, errors, setErrors, busy } = useSave()
     // Every try of one draft has the same id, so a lost reply never sends twice.
     const draftId = useRef<string>(undefined)
     const to = addressOf(client, channel)
     const edited = !!body.trim() && !templates.some(({ text }) => text === body)
     const counted = { length: smsLength(body), most: LONGEST_SMS }
     const tooLong = channel === 'sms' && counted.length > LONGEST_SMS
-    const problem = to ? (failure ?? errors.to ?? errors.clientId ?? errors.caseId) : t(`messages.noAddress.${channel}`)
+    const problem = to ? (errors.to ?? errors.clientId ?? errors.caseId) : t(`messages.noAddress.${channel}`)
 
     const write = (text: string): void => {
         setBody(text)
