@@ -8,7 +8,7 @@ const SHARED_INPUTS = ['domain', 'scripts/build', 'package.json', 'package-lock.
 const NOT_INPUT = /\/(__tests__|node_modules|\.[^/]+)$|^frontend\/(test|android|ios|dist)$/
 
 const PARTS = [
-    { name: 'server', source: 'backend', output: SERVER_FILE, build: buildServer },
+    { name: 'server', source: 'backend', output: SERVER_FILE, build: (): Promise<void> => buildServer() },
     { name: 'web app', source: 'frontend', output: WEB_DIR, build: buildWebApp },
 ]
 
