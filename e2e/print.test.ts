@@ -88,6 +88,20 @@ test('a period takes both its ends and one court, and a reversed one is explaine
     ])
 })
 
+test('a list made before the history has arrived says so', async () => {
+    const { server } = await openDiary({ now: NOW, seed: seedCourtDay })
+    const { page, context } = await openDevice(server, { now: NOW })
+    // The first page holds all the current rows.
+    await context.route('**/api/sync?*', (route) =>
+        route.request().url().includes('cursor=') ? route.abort() : route.continue(),
+    )
+    await signIn(page, 'advocate@example.com', server)
+    await button(page, 'Export a hearing list').click()
+    await page.getByText('Until they are in, past days').waitFor()
+    expect((await printed(page)).html).toContain('Made while older hearings were still loading')
+    expect((await exported(page)).name).toBe('hearings-2027-03-10-partial.csv')
+})
+
 test('Today prints in one tap, and 25 two-line rows in six courts fit one A4 page', async () => {
     const seed = async (api) => {
         const { stageId, purposeId, courts } = await seedCourtDay(api)

@@ -1,5 +1,7 @@
 // Load this file with `import()`, and reach the CSV library through it alone: the web build moves whatever two
 // lazy files share into the first screen's bundle.
+
+export { writeCsv } from '@advocate-diary/domain/csv/write'
 export { EXPORT_FILE_COUNT, exportFiles } from '@advocate-diary/domain/exportFiles'
 export { readListFile, readPastedList } from '@advocate-diary/domain/lists/import/read'
 export { listCsv } from '@advocate-diary/domain/lists/listCsv'

@@ -1,7 +1,6 @@
-import { isDate } from '@advocate-diary/domain/dates/days'
 import { longDate } from '@advocate-diary/domain/dates/display'
 import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
-import { router, useLocalSearchParams } from 'expo-router'
+import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -9,12 +8,12 @@ import { corner, space } from '@/src/constants/metrics'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
 import { useHolidays } from '@/src/data/useHolidays'
-import { useToday } from '@/src/data/useToday'
 import { joinFacts } from '@/src/modules/cases/facts'
 import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { DayHearings } from '@/src/modules/hearings/day/DayHearings'
 import { EmptyDay } from '@/src/modules/hearings/day/EmptyDay'
 import { MonthGrid } from '@/src/modules/hearings/MonthGrid'
+import { useAskedDate } from '@/src/modules/hearings/useAskedDate'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { AppText } from '@/src/modules/kit/AppText'
 import { usePalette } from '@/src/modules/kit/appearance'
@@ -37,16 +36,13 @@ function openCase(id: string): void {
 export function MonthScreen(): ReactNode {
     const { t } = useTranslation()
     const palette = usePalette()
-    const today = useToday()
-    const asked = useLocalSearchParams<{ date?: string }>().date
-    const date = typeof asked === 'string' && isDate(asked) ? asked : today
+    const { today, date, goTo } = useAskedDate()
     const ownerId = useShownOwner()
     const day = useRows(['hearings', 'cases', 'listItems'], listedDay, date, ownerId)
     const holiday = useHolidays(date)[date]
     const beside = useWindowDimensions().width >= BESIDE_FROM
     // Today also turns the grid back when only the month has moved.
     const [returns, setReturns] = useState(0)
-    const goTo = (next: string): void => router.setParams({ date: next === today ? undefined : next })
     const goToToday = (): void => {
         setReturns(returns + 1)
         goTo(today)

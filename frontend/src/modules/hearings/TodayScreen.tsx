@@ -1,13 +1,11 @@
 import { isRecorded } from '@advocate-diary/domain/caseRules'
-import { isDate } from '@advocate-diary/domain/dates/days'
 import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
-import { router, useLocalSearchParams } from 'expo-router'
+import { router } from 'expo-router'
 import { type ReactNode, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
-import { useToday } from '@/src/data/useToday'
 import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { IncompleteButton } from '@/src/modules/incomplete/IncompleteButton'
 import { IconButton } from '@/src/modules/kit/IconButton'
@@ -20,6 +18,7 @@ import { CaseBeside } from './day/CaseBeside'
 import { DayBar } from './day/DayBar'
 import { DayHearings } from './day/DayHearings'
 import { EmptyDay } from './day/EmptyDay'
+import { useAskedDate } from './useAskedDate'
 
 const COLUMNS_FROM = 800
 const CASE_BESIDE_FROM = 1100
@@ -31,9 +30,7 @@ function dayOf(diary: Diary, date: string, ownerId: string | null): CourtDay[] {
 
 export function TodayScreen(): ReactNode {
     const { t } = useTranslation()
-    const today = useToday()
-    const asked = useLocalSearchParams<{ date?: string }>().date
-    const date = typeof asked === 'string' && isDate(asked) ? asked : today
+    const { today, date, goTo } = useAskedDate()
     const day = useRows(['hearings', 'cases', 'listItems'], dayOf, date, useShownOwner())
     const canEdit = useCanEdit()
     const { width } = useWindowDimensions()
@@ -41,8 +38,6 @@ export function TodayScreen(): ReactNode {
     const [chosenCaseId, setChosenCaseId] = useState<string | null>(null)
     const openCaseId = roomy ? chosenCaseId : null
 
-    // Today is the absence of a date, so that the list follows midnight.
-    const goTo = (next: string): void => router.setParams({ date: next === today ? undefined : next })
     const openCase = useCallback(
         (id: string): void =>
             roomy ? setChosenCaseId((shown) => (shown === id ? null : id)) : router.push(`/cases/${id}`),

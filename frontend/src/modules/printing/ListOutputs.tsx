@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import { useDiary } from '@/src/data/hooks'
 import { joinFacts } from '@/src/modules/cases/facts'
+import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { AppText } from '@/src/modules/kit/AppText'
 import { notify } from '@/src/modules/kit/notify'
@@ -12,6 +13,7 @@ import { shareFile } from '@/src/platform/shareFile'
 import { headingFor } from './headingFor'
 import { hearingsIn, type ListedDay, type Period } from './hearingList'
 import { listPage, type PageHeading } from './listPage'
+import { listSheet } from './listSheet'
 
 /** About 200 pages. Laying out many more stalls a phone. */
 const MOST_PRINTED = 5000
@@ -21,14 +23,15 @@ type Output = 'print' | 'pdf' | 'csv'
 async function send(output: Output, days: ListedDay[], heading: PageHeading): Promise<void> {
     if (output === 'print') return printPage(listPage(days, heading))
     if (output === 'pdf') return sharePdf?.(`${heading.title}.pdf`, listPage(days, heading))
-    const { listSheet } = await import('./listSheet')
-    await shareFile(`${heading.title}.csv`, 'text/csv', listSheet(days))
+    const { writeCsv } = await import('@/src/data/csvTools')
+    await shareFile(`${heading.title}.csv`, 'text/csv', writeCsv(...listSheet(days)))
 }
 
 /** What the chosen period holds, and the ways to take it out. */
 export function ListOutputs({ period, days }: { period: Period | null; days: ListedDay[] }): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
+    const ownerId = useShownOwner()
     const [sending, setSending] = useState<Output | null>(null)
     const count = hearingsIn(days)
     const tooLong = count > MOST_PRINTED
@@ -45,7 +48,7 @@ export function ListOutputs({ period, days }: { period: Period | null; days: Lis
         onPress(): void {
             if (!period || sending) return
             setSending(output)
-            send(output, days, headingFor(diary, period))
+            send(output, days, headingFor(diary, period, ownerId))
                 .catch(() => notify(t('printing.failed'), { tone: 'error' }))
                 .finally(() => setSending(null))
         },

@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiary } from '@/src/data/hooks'
+import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { notify } from '@/src/modules/kit/notify'
 import { printPage } from '@/src/platform/printer'
@@ -13,8 +14,9 @@ import { listPage } from './listPage'
 export function PrintDayButton({ date, day }: { date: string; day: CourtDay[] }): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
+    const ownerId = useShownOwner()
     const print = (): void => {
-        const html = listPage([{ date, courts: day }], headingFor(diary, { from: date, to: date }))
+        const html = listPage([{ date, courts: day }], headingFor(diary, { from: date, to: date }, ownerId))
         printPage(html).catch(() => notify(t('printing.failed'), { tone: 'error' }))
     }
     return day.length > 0 && <IconButton icon="print" name={t('printing.printDay')} onPress={print} />

@@ -1,12 +1,12 @@
-import { addDays, addMonths, isDate } from '@advocate-diary/domain/dates/days'
-import { useLocalSearchParams } from 'expo-router'
+import { addDays, addMonths } from '@advocate-diary/domain/dates/days'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Diary } from '@/src/data/diary'
 import { useDiaryValue, useRows } from '@/src/data/hooks'
-import { useToday } from '@/src/data/useToday'
 import { ListFilterPanel } from '@/src/modules/cases/list/ListFilterPanel'
+import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { DateField } from '@/src/modules/hearings/DateField'
+import { useAskedDate } from '@/src/modules/hearings/useAskedDate'
 import { Banner } from '@/src/modules/kit/Banner'
 import { FieldButton } from '@/src/modules/kit/FieldButton'
 import { Page } from '@/src/modules/kit/Page'
@@ -28,21 +28,25 @@ function usualPeriods(today: string): Record<string, { from: string; to: string 
     }
 }
 
-function ownDays(diary: Diary, from: string | null, to: string | null, courtId: string | undefined): ListedDay[] {
-    return from && to ? listedDays(diary.rows, { from, to, courtId }, diary.userId) : []
+function daysOf(
+    { rows }: Diary,
+    from: string | null,
+    to: string | null,
+    courtId: string | undefined,
+    ownerId: string | null,
+): ListedDay[] {
+    return from && to ? listedDays(rows, { from, to, courtId }, ownerId) : []
 }
 
 export function PrintScreen(): ReactNode {
     const { t } = useTranslation()
-    const today = useToday()
-    const asked = useLocalSearchParams<{ date?: string }>().date
-    const start = typeof asked === 'string' && isDate(asked) ? asked : today
+    const { today, date: start } = useAskedDate()
     const [{ from, to }, setRange] = useState<Record<'from' | 'to', string | null>>({ from: start, to: start })
     const [courtId, setCourtId] = useState<string>()
     const [choosing, setChoosing] = useState(false)
     const court = useDiaryValue((_, diary) => labelOf(diary.rows, courtId))
     const loading = useDiaryValue((state) => state.loading !== null)
-    const days = useRows(['hearings', 'cases', 'listItems'], ownDays, from, to, courtId)
+    const days = useRows(['hearings', 'cases', 'listItems'], daysOf, from, to, courtId, useShownOwner())
     const reversed = !!from && !!to && from > to
     const period = from && to && !reversed ? { from, to, courtId } : null
     return (
@@ -54,6 +58,7 @@ export function PrintScreen(): ReactNode {
         >
             {loading && <Banner tone="warning" message={t('printing.loading')} />}
             <LoadingProgress />
+            <WholeFirmSwitch />
             <PillRow>
                 {Object.entries(usualPeriods(today)).map(([name, usual]) => (
                     <Pill

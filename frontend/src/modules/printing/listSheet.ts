@@ -1,4 +1,4 @@
-import { type CsvCell, writeCsv } from '@advocate-diary/domain/csv/write'
+import type { CsvCell } from '@advocate-diary/domain/csv/write'
 import type { DayEntry } from '@advocate-diary/domain/dayList'
 import { i18n } from '@/src/locales/i18n'
 import { endingOf, type ListedDay } from './hearingList'
@@ -17,12 +17,12 @@ const COLUMNS: Record<string, (entry: DayEntry) => CsvCell> = {
     outcome: ({ hearing }) => hearing.outcome,
 }
 
-/** The list as CSV, one hearing a row, in the printed order. */
-export function listSheet(days: readonly ListedDay[]): string {
+/** The CSV's header and rows: one hearing a row, in the printed order. */
+export function listSheet(days: readonly ListedDay[]): [string[], CsvCell[][]] {
     const entries = days.flatMap(({ courts }) => courts.flatMap((court) => court.entries))
     const cells = Object.values(COLUMNS)
-    return writeCsv(
+    return [
         Object.keys(COLUMNS).map((column) => i18n.t(`printing.column.${column}`)),
         entries.map((entry) => cells.map((cell) => cell(entry))),
-    )
+    ]
 }
