@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
 
+const IN_BROWSER = { setupFiles: ['e2e/support/setup.ts'], expect: { poll: { timeout: 30_000 } } }
+
 // The time-outs only end a hung test, so they allow for two slow cores.
 export default defineConfig({
     resolve: { alias: { '@/': fileURLToPath(new URL('./frontend/', import.meta.url)) } },
@@ -14,13 +16,13 @@ export default defineConfig({
                 test: {
                     name: 'e2e',
                     include: ['e2e/*.test.ts'],
-                    setupFiles: ['e2e/support/setup.ts'],
-                    expect: { poll: { timeout: 30_000 } },
+                    ...IN_BROWSER,
                     // Each worker runs a browser and a backend too.
                     maxWorkers: '50%',
                     sequence: { groupOrder: 1 },
                 },
             },
+            { extends: true, test: { name: 'package', include: ['e2e/package/*.test.ts'], ...IN_BROWSER } },
         ],
     },
 })

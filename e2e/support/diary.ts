@@ -22,7 +22,7 @@ export async function signIn(page: Page, email: string, server: StandIn): Promis
     await page.getByRole('button', { name: 'Send code', exact: true }).click()
     const code = page.getByRole('textbox', { name: 'Code', exact: true })
     await code.waitFor()
-    await code.fill(server.lastCode(email))
+    await code.fill(await server.lastCode(email))
     await page.getByRole('button', { name: 'Sign in', exact: true }).click()
     await code.waitFor({ state: 'hidden' })
 }

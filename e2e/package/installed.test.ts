@@ -1,0 +1,101 @@
+import { execFile } from 'node:child_process'
+import { randomUUID } from 'node:crypto'
+import { existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { promisify } from 'node:util'
+import { afterAll, beforeAll, expect, test } from 'vitest'
+import { version } from '../../package.json'
+import { filesUnder } from '../../scripts/build/files'
+import { openDevice, storedForOffline } from '../support/browser'
+import { runCommand, serveCommand } from '../support/command'
+import { button, DAY, hearingsOf, NOW, seedCourtDay } from '../support/courtDay'
+import { signIn } from '../support/diary'
+import { apiFor } from '../support/server'
+
+const EMAIL = 'advocate@example.com'
+const folder = mkdtempSync(join(tmpdir(), 'diary-package-'))
+const command = join(folder, 'node_modules/.bin/advocate-diary')
+
+const npm = (args: string[], cwd = '.') => promisify(execFile)('npm', args, { cwd, maxBuffer: 2 ** 26 })
+const newData = () => ({ DATA_DIR: join(folder, randomUUID()) })
+
+async function register(server) {
+    const visitor = apiFor(server, null)
+    await visitor.post('/auth/code', { email: EMAIL })
+    const { token } = await visitor.post('/auth/verify', { email: EMAIL, code: await server.lastCode(EMAIL) })
+    await apiFor(server, token).post('/firms', { name: 'Chambers', countryCode: 'IN' })
+    return token
+}
+
+beforeAll(async () => {
+    await npm(['pack', '--pack-destination', folder])
+    // As the manual has it. Strict, so that a package which needs any other install script fails here.
+    writeFileSync(join(folder, 'package.json'), JSON.stringify({ allowScripts: { 'better-sqlite3': true } }))
+    await npm(['install', '--strict-allow-scripts', '--prefer-offline', `./advocate-diary-${version}.tgz`], folder)
+}, 1_200_000)
+
+afterAll(() => rmSync(folder, { recursive: true }))
+
+test('the package holds the whole build, and brings no build tools', () => {
+    const installed = join(folder, 'node_modules/advocate-diary')
+    expect(filesUnder('dist').filter((file) => !existsSync(join(installed, file)))).toEqual([])
+    expect(readdirSync(join(folder, 'node_modules')).filter((name) => /^@?(expo|react|esbuild)/.test(name))).toEqual([])
+})
+
+test('an advocate signs in with the printed code, and the outcome that they record outlives a restart', async () => {
+    const data = newData()
+    const first = await serveCommand(command, data)
+    const token = await register(first)
+    const { cases } = await seedCourtDay(apiFor(first, token))
+    await first.stop()
+
+    const second = await serveCommand(command, data)
+    const { page } = await openDevice(second, { now: NOW })
+    await signIn(page, EMAIL, second)
+    await page.goto(`/?date=${DAY}`)
+    await button(page, 'Record outcome, OS 1/2027').click()
+    await page.getByRole('textbox', { name: 'Next date', exact: true }).fill('24 Mar 2027')
+    await button(page, 'Save').click()
+    const recorded = [`${DAY} done`, '2027-03-24 scheduled']
+    await expect.poll(() => hearingsOf(apiFor(second, token), cases[0])).toEqual(recorded)
+    await storedForOffline(page)
+
+    // SQLite removes its log only when it is closed properly.
+    expect(await second.stop()).toMatchObject({ status: 0, err: '' })
+    expect(readdirSync(data.DATA_DIR)).toEqual(['diary.sqlite'])
+    expect(await hearingsOf(apiFor(await serveCommand(command, data), token), cases[0])).toEqual(recorded)
+})
+
+test('--help and --version answer', async () => {
+    expect(await runCommand(command, ['--version'])).toEqual({ status: 0, out: `${version}\n`, err: '' })
+    const help = await runCommand(command, ['--help'])
+    expect(help).toMatchObject({ status: 0, err: '' })
+    expect(help.out).toMatch(/^Usage: advocate-diary.*serve.*plan.*DATA_DIR/s)
+})
+
+test('plan changes a subscription while the server runs', async () => {
+    const data = newData()
+    const server = await serveCommand(command, data)
+    const api = apiFor(server, await register(server))
+    expect((await api.get('/entitlement')).state).toBe('trial')
+
+    const result = await runCommand(command, ['plan', EMAIL, '--state', 'expired'], data)
+
+    expect(result).toMatchObject({ status: 0, out: expect.stringContaining('is now expired') })
+    expect((await api.get('/entitlement')).state).toBe('expired')
+})
+
+test('a wrong setting, a taken port and an unwritable data folder each get one line', async () => {
+    const { port } = new URL((await serveCommand(command, newData())).url)
+    const faults = [
+        [{ PORT: 'eighty' }, /^PORT must be a number from 0 to 65535\.\n$/],
+        [{ PORT: port }, /^Port \d+ is in use\. Stop what uses it, or set PORT\.\n$/],
+        // Under a file, because permissions would not stop root.
+        [{ PORT: '0', DATA_DIR: join(folder, 'package.json/data') }, /^Cannot open .*DATA_DIR.*\n$/],
+    ]
+    for (const [settings, line] of faults) {
+        const result = await runCommand(command, [], { ...newData(), ...settings })
+        expect(result).toEqual({ status: 1, out: '', err: expect.stringMatching(line) })
+    }
+})
