@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
-import { existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
+import { existsSync, mkdtempSync, readdirSync, realpathSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
@@ -14,8 +14,9 @@ import { signIn } from '../support/diary'
 import { apiFor } from '../support/server'
 
 const EMAIL = 'advocate@example.com'
-const folder = mkdtempSync(join(tmpdir(), 'diary-package-'))
+const folder = realpathSync(mkdtempSync(join(tmpdir(), 'diary-package-')))
 const command = join(folder, 'node_modules/.bin/advocate-diary')
+const tarball = join(folder, `advocate-diary-${version}.tgz`)
 
 const npm = (args: string[], cwd = '.') => promisify(execFile)('npm', args, { cwd, maxBuffer: 2 ** 26 })
 const newData = () => ({ DATA_DIR: join(folder, randomUUID()) })
@@ -31,8 +32,9 @@ async function register(server) {
 beforeAll(async () => {
     await npm(['pack', '--pack-destination', folder])
     // As the manual has it. Strict, so that a package which needs any other install script fails here.
-    writeFileSync(join(folder, 'package.json'), JSON.stringify({ allowScripts: { 'better-sqlite3': true } }))
-    await npm(['install', '--strict-allow-scripts', '--prefer-offline', `./advocate-diary-${version}.tgz`], folder)
+    const allowScripts = { 'better-sqlite3': true, [`file:${tarball}`]: false }
+    writeFileSync(join(folder, 'package.json'), JSON.stringify({ allowScripts }))
+    await npm(['install', '--strict-allow-scripts', '--prefer-offline', tarball], folder)
 }, 1_200_000)
 
 afterAll(() => rmSync(folder, { recursive: true }))
