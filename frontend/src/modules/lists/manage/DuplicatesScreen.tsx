@@ -18,20 +18,63 @@ import { ItemRow } from './ItemRow'
 import { MergePanel } from './MergePanel'
 import { mostUsedFirst, type UsageById, usageText, useUsage } from './usage'
 
+export function DuplicatesScreen(): ReactNode {
+    return <ForKind Screen={DuplicatesOfKind} />
+}
+
 function groupsOf({ rows }: Diary, kind: ListKind): ListItem[][] {
     return duplicateGroups(rows.listOf(kind))
 }
 
-type GroupProps = { items: ListItem[]; usage: UsageById; onMerge: (ids: string[]) => void }
+function DuplicatesOfKind({ kind }: { kind: ListKind }): ReactNode {
+    const { t } = useTranslation()
+    const groups = useRows(['listItems'], groupsOf, kind)
+    const usage = useUsage(kind)
+    // The ids that the user unticked. They are kept here, as a group that scrolls away is unmounted.
+    const { ticked: leftOut, toggle } = useTicks()
+    const [merging, setMerging] = useState<string[]>()
+    const close = (): void => setMerging(undefined)
+    const summary = (
+        <AppText variant="detail" tone="secondary">
+            {t('lists.groups', { count: groups.length })}
+        </AppText>
+    )
+    return (
+        <Page
+            fill
+            title={t('lists.menu.duplicates')}
+            subtitle={t(`lists.title.${kind}`)}
+            back={`/settings/lists/${kind}`}
+        >
+            <FlatList
+                data={groups}
+                keyExtractor={(group) => `${group[0]?.id}`}
+                initialNumToRender={6}
+                windowSize={7}
+                contentContainerStyle={styles.list}
+                ListHeaderComponent={groups.length > 0 ? summary : null}
+                ListEmptyComponent={<EmptyLine message={t('lists.noDuplicates')} />}
+                renderItem={({ item }) => (
+                    <LikelyGroup items={item} usage={usage} leftOut={leftOut} onToggle={toggle} onMerge={setMerging} />
+                )}
+            />
+            {merging && <MergePanel kind={kind} ids={merging} onClose={close} onMerged={close} />}
+        </Page>
+    )
+}
 
-function LikelyGroup({ items, usage, onMerge }: GroupProps): ReactNode {
+type GroupProps = {
+    items: readonly ListItem[]
+    usage: UsageById
+    leftOut: ReadonlySet<string>
+    onToggle: (id: string) => void
+    onMerge: (ids: string[]) => void
+}
+
+function LikelyGroup({ items, usage, leftOut, onToggle, onMerge }: GroupProps): ReactNode {
     const { t } = useTranslation()
     const canEdit = useCanEdit()
-    const { ticked: leftOut, toggle } = useTicks()
-    const chosen = mostUsedFirst(
-        items.filter(({ id }) => !leftOut.has(id)),
-        usage,
-    )
+    const ticked = mostUsedFirst(items, usage).filter(({ id }) => !leftOut.has(id))
     return (
         <Group>
             {items.map((item) => (
@@ -41,50 +84,19 @@ function LikelyGroup({ items, usage, onMerge }: GroupProps): ReactNode {
                     usage={usageText(usage.get(item.id))}
                     mark="checkbox"
                     checked={!leftOut.has(item.id)}
-                    onPress={toggle}
+                    onPress={onToggle}
                 />
             ))}
             <Row
-                icon="compress"
+                label={t('lists.mergeTicked')}
+                name={t('lists.mergeGroup', { label: (ticked[0] ?? items[0])?.label })}
                 tone="accent"
-                label={t('lists.merge')}
-                name={t('lists.mergeGroup', { label: chosen[0]?.label })}
-                disabled={!canEdit || chosen.length < 2}
-                onPress={() => onMerge(chosen.map(({ id }) => id))}
+                mark="chevron"
+                disabled={!canEdit || ticked.length < 2}
+                onPress={() => onMerge(ticked.map(({ id }) => id))}
             />
         </Group>
     )
-}
-
-function DuplicatesOfKind({ kind }: { kind: ListKind }): ReactNode {
-    const { t } = useTranslation()
-    const groups = useRows(['listItems'], groupsOf, kind)
-    const usage = useUsage(kind)
-    const [merging, setMerging] = useState<string[] | null>(null)
-    const close = (): void => setMerging(null)
-    return (
-        <Page fill title={t('lists.menu.duplicates')} back={`/settings/lists/${kind}`}>
-            <FlatList
-                data={groups}
-                keyExtractor={(items) => items.map(({ id }) => id).join()}
-                renderItem={({ item }) => <LikelyGroup items={item} usage={usage} onMerge={setMerging} />}
-                contentContainerStyle={styles.list}
-                ListHeaderComponent={
-                    groups.length > 0 ? (
-                        <AppText variant="detail" tone="secondary">
-                            {t('lists.groups', { count: groups.length })}
-                        </AppText>
-                    ) : null
-                }
-                ListEmptyComponent={<EmptyLine message={t('lists.noDuplicates')} />}
-            />
-            {merging && <MergePanel kind={kind} ids={merging} onClose={close} onMerged={close} />}
-        </Page>
-    )
-}
-
-export function DuplicatesScreen(): ReactNode {
-    return <ForKind Screen={DuplicatesOfKind} />
 }
 
 const styles = StyleSheet.create({

@@ -37,10 +37,10 @@ export function ItemFields({ item, texts, errors, editable, onChange, onSubmit }
             <View>
                 <View style={styles.pair}>
                     <View style={styles.half}>
-                        <TextField {...field('code')} autoCorrect={false} onSubmitEditing={onSubmit} />
+                        <TextField {...field('group')} onSubmitEditing={onSubmit} />
                     </View>
                     <View style={styles.half}>
-                        <TextField {...field('group')} onSubmitEditing={onSubmit} />
+                        <TextField {...field('code')} autoCorrect={false} onSubmitEditing={onSubmit} />
                     </View>
                 </View>
                 {editable && !item.group && groups.length > 0 && (

@@ -1,5 +1,5 @@
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
-import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useState } from 'react'
+import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
@@ -36,6 +36,11 @@ function ListOfKind({ kind }: { kind: ListKind }): ReactNode {
     const usage = useUsage(kind)
     const { setUp, menu } = useListMenu(kind, { active, archived, open: setPanel, select: () => setSelecting(true) })
 
+    const list = useRef<FlatList<ListItem>>(null)
+    const search = (text: string): void => {
+        setQuery(text)
+        list.current?.scrollToOffset({ offset: 0, animated: false })
+    }
     const edit = useCallback((id: string): void => setPanel({ name: 'edit', id }), [])
     const add = (): void => setPanel({ name: 'add', label: query.trim() })
     const endSelecting = (): void => {
@@ -54,7 +59,7 @@ function ListOfKind({ kind }: { kind: ListKind }): ReactNode {
 
     const top = active.length + archived.length > 0 && (
         <View style={styles.top}>
-            <SearchBox label={t(`lists.search.${kind}`)} value={query} onChangeText={setQuery} />
+            <SearchBox label={t(`lists.search.${kind}`)} value={query} onChangeText={search} />
             {archived.length > 0 && !sought && (
                 <Segments
                     label={t('lists.show')}
@@ -100,13 +105,15 @@ function ListOfKind({ kind }: { kind: ListKind }): ReactNode {
     return (
         <Page fill title={t(`lists.title.${kind}`)} back="/settings" top={top} footer={footer} {...header}>
             <FlatList
-                // Another search starts from the top.
-                key={`${shelf} ${sought}`}
+                ref={list}
+                key={shelf}
+                // Keyed by place, so that a keystroke rewrites the rows on screen and mounts none.
+                keyExtractor={(_, place) => String(place)}
                 testID="list-items"
                 data={shown}
                 renderItem={renderItem}
                 initialNumToRender={16}
-                windowSize={7}
+                windowSize={5}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.list}
                 ListHeaderComponent={shown.length > 0 ? <UsageNote /> : null}

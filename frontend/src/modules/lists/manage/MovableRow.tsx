@@ -2,7 +2,8 @@ import type { ListItem } from '@advocate-diary/domain/model'
 import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useReorderableDrag } from 'react-native-reorderable-list'
-import { size } from '@/src/constants/metrics'
+import { size, space } from '@/src/constants/metrics'
+import { AppText } from '../../kit/AppText'
 import { Icon } from '../../kit/Icon'
 import { Row } from '../../kit/Row'
 
@@ -24,7 +25,13 @@ export const MovableRow = memo(function MovableRow({ item, place, picked, onPick
     )
     return (
         <Row
-            label={`${place}.  ${item.label}`}
+            label={item.label}
+            name={`${place}. ${item.label}`}
+            leading={
+                <AppText variant="detail" tone="secondary" style={styles.place}>
+                    {place}
+                </AppText>
+            }
             mark="tick"
             checked={picked}
             highlighted={picked}
@@ -35,6 +42,7 @@ export const MovableRow = memo(function MovableRow({ item, place, picked, onPick
 })
 
 const styles = StyleSheet.create({
+    place: { minWidth: space.section, marginRight: -space.sm, textAlign: 'right' },
     handle: {
         width: size.target,
         alignSelf: 'stretch',

@@ -1,4 +1,4 @@
-import { listFinder } from '@advocate-diary/domain/lists/find'
+import { type ListFinder, listFinder } from '@advocate-diary/domain/lists/find'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { useMemo, useState } from 'react'
 import type { Diary } from '@/src/data/diary'
@@ -13,8 +13,8 @@ export function shelvesOf({ rows }: Diary, kind: ListKind): Shelves {
     return { active: items.filter((item) => !item.archived), archived: items.filter((item) => item.archived) }
 }
 
-function finderOf({ rows }: Diary, kind: ListKind): ReturnType<typeof listFinder> {
-    return listFinder(rows.listOf(kind), { withArchived: true })
+function finderOf({ rows }: Diary, kind: ListKind, searching: boolean): ListFinder | undefined {
+    return searching ? listFinder(rows.listOf(kind), { withArchived: true }) : undefined
 }
 
 type Shown = Shelves & { shown: ListItem[]; shelf: Shelf; setShelf: (shelf: Shelf) => void }
@@ -24,7 +24,7 @@ export function useShownItems(kind: ListKind, sought: string): Shown {
     const shelves = useRows(['listItems'], shelvesOf, kind)
     const [shelf, setShelf] = useState<Shelf>('active')
     if (shelf === 'archived' && shelves.archived.length === 0) setShelf('active')
-    const find = useRows(['listItems'], finderOf, kind)
-    const found = useMemo(() => (sought ? find(sought) : undefined), [find, sought])
+    const find = useRows(['listItems'], finderOf, kind, sought !== '')
+    const found = useMemo(() => find?.(sought), [find, sought])
     return { ...shelves, shown: found ?? shelves[shelf], shelf, setShelf }
 }
