@@ -1,5 +1,4 @@
 import { type Gap, gapsOf, isRecorded } from '@advocate-diary/domain/caseRules'
-import { localDate } from '@advocate-diary/domain/dates/days'
 import type { Case, Hearing } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
 
@@ -9,7 +8,7 @@ export interface Entry {
     /** A past hearing that needs its outcome. */
     overdue?: Hearing
     gaps: Gap[]
-    /** For a case that awaits a date: the day it was last heard, or else filed or last changed. */
+    /** For a case that awaits a date: the day it was last heard, or else filed, where either is known. */
     since?: string
 }
 
@@ -41,7 +40,7 @@ function caseEntry({ rows }: Diary, matter: Case): Entry {
         key: matter.id,
         matter,
         gaps,
-        since: heard.sort().at(-1) ?? matter.filingDate ?? localDate(Date.parse(matter.updatedAt)),
+        since: heard.sort().at(-1) ?? matter.filingDate ?? undefined,
     }
 }
 
@@ -60,7 +59,7 @@ export function incompleteEntries(diary: Diary, today: string): Record<'overdue'
             overdue: hearing,
             gaps: [],
         })),
-        awaiting: cases.filter(({ since }) => since),
-        missing: cases.filter(({ since }) => !since),
+        awaiting: cases.filter(({ gaps }) => gaps.includes('nextHearing')),
+        missing: cases.filter(({ gaps }) => !gaps.includes('nextHearing')),
     }
 }
