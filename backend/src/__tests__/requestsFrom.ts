@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto'
 // Builds well-formed requests from the OpenAPI document, so that a new route is tried without being listed anywhere.
 
 /** Valid values for the fields whose schema does not say enough. */
-const TEXTS = [
+export const TEXTS = [
     [/^(updatedAt|actionAt)$/, '2027-03-10T06:00:00Z'],
-    [/^(from|to|receivedOn)$|date$/i, '2027-06-01'],
+    [/^(from|to|receivedOn|heardOn)$|date$/i, '2027-06-01'],
     [/email$/i, 'someone@example.com'],
     [/^currency$/, 'INR'],
     [/^country(Code)?$/, 'IN'],
@@ -13,7 +13,7 @@ const TEXTS = [
     [/^code$/, '123456'],
 ]
 
-const isLink = (name) => /^ids?$|Ids?$/.test(name)
+export const isLink = (name) => /^ids?$|Ids?$/.test(name)
 
 /** Each way to fill a schema: one for each member of a union, with `idFor` giving the ids. */
 function valuesOf(schema, name, idFor) {
