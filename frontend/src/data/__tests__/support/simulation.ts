@@ -3,7 +3,7 @@ import { OPERATIONS } from '@advocate-diary/domain/operations/table'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { v4 } from 'uuid'
 import { expect } from 'vitest'
-import { stuckEdits } from '../../editQueue'
+import { isUrgent, stuckEdits } from '../../editQueue'
 import { changeRow } from './practice'
 import { simulatedEdits } from './simulatedActions'
 import { TestDevice } from './testDevice'
@@ -166,7 +166,16 @@ export class Simulation {
     async attend(device) {
         const refused = this.pick(device.edits.filter(({ refusal }) => refusal))
         if (!refused) return
-        if (this.chance(0.4)) return this.attempt(device, () => device.diary.retry(refused.id))
+        if (this.chance(0.4)) {
+            const urgent = device.edits.filter(isUrgent)
+            await this.attempt(device, () => device.diary.retry(refused.id))
+            // A retry queues an urgent edit again under a new key, which then answers for it.
+            for (const { id, input } of urgent) {
+                const queued = device.edits.filter((one) => isUrgent(one) && one.input.id === input.id)
+                if (queued.length > 0 && !queued.some((one) => one.id === id)) this.saved.delete(id)
+            }
+            return
+        }
         this.saved.delete(refused.id)
         await this.attempt(device, () => device.diary.discard(refused.id))
     }
