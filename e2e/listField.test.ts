@@ -3,7 +3,7 @@ import { storedForOffline } from './support/browser'
 import { DAY, NOW } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
 import { chosenIn, find, found, optionsOf, picker, seedList, storedList, suggestedFor } from './support/listField'
-import { button, field, panel, shown, undo } from './support/listScreen'
+import { topButton as button, field, panel, shown, undo } from './support/listScreen'
 import { apiFor } from './support/server'
 
 async function newCase(courts, options = {}) {

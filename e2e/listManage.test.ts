@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest'
 import { openDevice, storedForOffline } from './support/browser'
 import { signIn } from './support/diary'
 import {
-    button,
+    topButton as button,
     field,
     fromMenu,
     labelsOnServer,

@@ -3,7 +3,16 @@ import { expect, test } from 'vitest'
 import { storedForOffline } from './support/browser'
 import { openDiary } from './support/diary'
 import { importFile, optionsOf, picker, seedList, storedList } from './support/listField'
-import { button, field, fromMenu, labelsOnServer, openCourts, panel, shown, undo } from './support/listScreen'
+import {
+    topButton as button,
+    field,
+    fromMenu,
+    labelsOnServer,
+    openCourts,
+    panel,
+    shown,
+    undo,
+} from './support/listScreen'
 
 const control = (page, role, name) => panel(page).getByRole(role, { name })
 const heading = (page, name) => control(page, 'heading', name).waitFor()

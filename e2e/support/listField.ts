@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { byListOrder } from '@advocate-diary/domain/lists/survivor'
 import type { Page } from 'playwright-core'
-import { button, panel } from './listScreen'
+import { topButton as button, panel } from './listScreen'
 
 /** Adds labels, or whole items, to the end of a list, and gives their ids. */
 export async function seedList(api, kind: string, entries: (string | object)[]): Promise<string[]> {

@@ -40,11 +40,11 @@ export async function labelsOnServer(api: ReturnType<typeof apiFor>): Promise<st
         .map(({ label }) => label)
 }
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last()
+export const topButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last()
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true }).last()
 export const panel = (page: Page) => page.getByRole('dialog').last()
 export const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true }).first().waitFor()
-export const undo = (page: Page) => button(page, 'Undo').click()
+export const undo = (page: Page) => topButton(page, 'Undo').click()
 
 const rows = (page: Page) => page.getByTestId('list-items').getByRole('button')
 
@@ -56,6 +56,6 @@ export function rowsOn(page: Page): Promise<(string | null)[]> {
 }
 
 export async function fromMenu(page: Page, name: string): Promise<void> {
-    await button(page, 'More').click()
+    await topButton(page, 'More').click()
     await page.getByRole('menuitem', { name, exact: true }).click()
 }

@@ -75,18 +75,18 @@ function ReorderOfKind({ kind }: { kind: ListKind }): ReactNode {
             />
         </View>
     )
-    const move = (name: string, icon: 'angle-double-up' | 'angle-up' | 'angle-down', to: number) => ({
+    const targets = [
+        { name: 'top', icon: 'angle-double-up', to: 0 },
+        { name: 'up', icon: 'angle-up', to: picked - 1 },
+        { name: 'down', icon: 'angle-down', to: picked + 1 },
+    ] as const
+    const moves = targets.map(({ name, icon, to }) => ({
         label: t(`lists.${name}`),
         name: t(`lists.${name}Name`),
         icon,
         disabled: picked < 0 || to === picked || !items[to],
-        onPress: () => moveTo(to),
-    })
-    const moves = [
-        move('top', 'angle-double-up', 0),
-        move('up', 'angle-up', picked - 1),
-        move('down', 'angle-down', picked + 1),
-    ]
+        onPress: (): void => moveTo(to),
+    }))
     return (
         <Page
             fill

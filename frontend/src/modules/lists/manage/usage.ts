@@ -9,7 +9,7 @@ export type Usage = Record<CaseStatus, number>
 export type UsageById = ReadonlyMap<string, Usage>
 
 /** The cases on each unmerged item, in one pass. The items in `merging` are counted as their first. */
-export function countUsage({ rows }: Pick<Diary, 'rows'>, kind: ListKind, merging: readonly string[] = []): UsageById {
+function countUsage({ rows }: Pick<Diary, 'rows'>, kind: ListKind, merging: readonly string[] = []): UsageById {
     const joined = new Set(merging)
     const usage = new Map<string, Usage>()
     const countedOn = (id: string | null): string | undefined => {
