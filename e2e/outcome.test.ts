@@ -18,10 +18,10 @@ async function record(page, number, quick) {
 
 test('an ordinary outcome takes three taps, and its date is offered for the next case in that court', async () => {
     const { page, api, seeded } = await openDiary({ now: NOW, seed: seedCourtDay })
-    await record(page, 1, /^2 weeks, Wednesday, 24 March 2027/)
+    await record(page, 1, /^2 weeks, Wed 24 Mar/)
     await page.getByText('1 of 4 recorded').waitFor()
     await button(page, 'Correct outcome, OS 1/2027, Done, Wed 24 Mar').waitFor()
-    await record(page, 2, 'Just given, Wednesday, 24 March 2027, 1 hearing')
+    await record(page, 2, 'Just given, Wed 24 Mar, 1 hearing')
     await expect.poll(() => hearingsOf(api, seeded.cases[1])).toEqual([`${DAY} done`, '2027-03-24 scheduled'])
     const heard = await api.get(`/hearings/${seeded.hearings[1].id}`)
     expect(heard).toMatchObject({ courtId: seeded.courts[0], stageId: seeded.stageId })
@@ -105,7 +105,7 @@ test('disposal names the hearings that it cancels, and an earlier outcome offers
     }
     const { page, api, seeded } = await openDiary({ now: NOW, seed })
     await button(page, 'Record outcome, OS 1/2027').click()
-    await button(page, /^Already fixed, Monday, 3 May/).waitFor()
+    await button(page, /^Already fixed, Mon 3 May/).waitFor()
     await page.getByRole('radio', { name: 'Disposed' }).click()
     await page.getByText('Disposing cancels the hearing on Mon 3 May.').waitFor()
     await button(page, 'Save').click()

@@ -73,7 +73,7 @@ test('left open over midnight, the list moves to the new day and keeps what was 
     const { page, api, seeded } = await openDiary({ now: '2027-03-10T23:55:00+05:30', seed })
     await itemField(page, 1).fill('18')
     await page.clock.fastForward('06:00')
-    await button(page, 'Go to a day, Thursday, 11 March 2027').waitFor()
+    await button(page, 'Go to a day, Thu 11 Mar').waitFor()
     await page.getByRole('heading', { name: "Today's Cases" }).waitFor()
     expect(await orderOf(page)).toBe('2')
     await expect.poll(async () => (await api.get(`/hearings/${seeded.hearings[0].id}`)).itemNumber).toBe('18')

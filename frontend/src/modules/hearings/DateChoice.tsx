@@ -1,4 +1,4 @@
-import { longDate, shortDate } from '@advocate-diary/domain/dates/display'
+import { shortDate } from '@advocate-diary/domain/dates/display'
 import type { ComponentProps, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -17,6 +17,7 @@ function QuickTile({ reason, date, load, day, chosen, onChoose }: TileProps): Re
     const { t } = useTranslation()
     const palette = usePalette()
     const why = t(`hearings.quick.${reason}`)
+    const when = shortDate(date, day)
     const busy = t('hearings.count', { count: load })
     const quiet = chosen ? 'text' : 'secondary'
     const ground = chosen
@@ -25,7 +26,7 @@ function QuickTile({ reason, date, load, day, chosen, onChoose }: TileProps): Re
     return (
         <Tappable
             role="button"
-            name={`${why}, ${longDate(date)}, ${busy}`}
+            name={`${why}, ${when}, ${busy}`}
             selected={chosen}
             onPress={() => onChoose(date)}
             style={[styles.tile, ground]}
@@ -34,7 +35,7 @@ function QuickTile({ reason, date, load, day, chosen, onChoose }: TileProps): Re
                 {why}
             </AppText>
             <AppText bold centred>
-                {shortDate(date, day)}
+                {when}
             </AppText>
             <AppText variant="caption" centred tone={quiet}>
                 {busy}

@@ -29,28 +29,39 @@ function DayCell({ date, count, holiday, chosen, today, disabled, onChoose }: Da
     const { t } = useTranslation()
     const palette = usePalette()
     return (
-        <Tappable
-            role="button"
-            name={[longDate(date), t('hearings.count', { count }), holiday].filter(Boolean).join(', ')}
-            selected={chosen}
-            disabled={disabled}
-            onPress={() => onChoose(date)}
-            style={[
-                styles.cell,
-                !!holiday && { backgroundColor: palette.holiday },
-                today && { borderColor: palette.accent },
-                chosen && { backgroundColor: palette.accent },
-            ]}
-        >
-            <AppText centred bold={chosen || today} tone={chosen ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.5}>
-                {Number(date.slice(8))}
-            </AppText>
-            <View style={[styles.count, count > 0 && !chosen && { backgroundColor: palette.strongWash }]}>
-                <AppText variant="caption" centred tone={chosen ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.5}>
-                    {count || ' '}
+        <View aria-disabled={disabled}>
+            <Tappable
+                role="button"
+                name={[longDate(date), t('hearings.count', { count }), holiday].filter(Boolean).join(', ')}
+                selected={chosen}
+                disabled={disabled}
+                onPress={() => onChoose(date)}
+                style={[
+                    styles.cell,
+                    !!holiday && { backgroundColor: palette.holiday },
+                    today && { borderColor: palette.accent },
+                    chosen && { backgroundColor: palette.accent },
+                ]}
+            >
+                <AppText centred bold={chosen || today} tone={chosen ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.5}>
+                    {Number(date.slice(8))}
                 </AppText>
-            </View>
-        </Tappable>
+                <AppText variant="caption" maxFontSizeMultiplier={1.5}>
+                    {' '}
+                </AppText>
+            </Tappable>
+            {/* The count lies over the blank line, outside the button, whose visible label for voice control is the day alone. */}
+            {count > 0 && (
+                <View
+                    aria-hidden
+                    style={[styles.count, !chosen && { backgroundColor: palette.strongWash }, disabled && styles.faint]}
+                >
+                    <AppText variant="caption" centred tone={chosen ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.5}>
+                        {count}
+                    </AppText>
+                </View>
+            )}
+        </View>
     )
 }
 
@@ -131,5 +142,14 @@ const styles = StyleSheet.create({
         borderColor: 'transparent',
         borderRadius: corner.control,
     },
-    count: { minWidth: 22, paddingHorizontal: space.xs, borderRadius: corner.round },
+    faint: { opacity: 0.45 },
+    count: {
+        position: 'absolute',
+        bottom: 3,
+        alignSelf: 'center',
+        pointerEvents: 'none',
+        minWidth: 22,
+        paddingHorizontal: space.xs,
+        borderRadius: corner.round,
+    },
 })

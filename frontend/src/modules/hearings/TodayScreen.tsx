@@ -20,7 +20,7 @@ import { DayHearings } from './day/DayHearings'
 import { EmptyDay } from './day/EmptyDay'
 import { useAskedDate } from './useAskedDate'
 
-const COLUMNS_FROM = 800
+const COLUMNS_FROM = 1000
 const CASE_BESIDE_FROM = 1100
 const WIDEST = 1200
 

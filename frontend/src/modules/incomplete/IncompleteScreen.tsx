@@ -33,6 +33,9 @@ function EntryRow({ entry: { matter, overdue, gaps, since }, today, onRecord }: 
         labelOf(rows, matter.stageId),
         age,
     )
+    const lacks =
+        gaps.length > 0 &&
+        t('incomplete.lacks', { fields: joinFacts(...gaps.map((gap) => t(`incomplete.gap.${gap}`))) })
     const record = overdue && (
         <ActionButton
             kind="text"
@@ -47,15 +50,16 @@ function EntryRow({ entry: { matter, overdue, gaps, since }, today, onRecord }: 
             <Row
                 label={matter.caseNumber}
                 detail={matter.title}
+                name={[matter.caseNumber, matter.title, facts, lacks].filter(Boolean).join(', ')}
                 trailing={record}
                 onPress={() => router.push(`/cases/${matter.id}`)}
             >
                 <AppText variant="detail" tone="secondary">
                     {facts}
                 </AppText>
-                {gaps.length > 0 && (
+                {lacks && (
                     <AppText variant="label" tone="warning">
-                        {t('incomplete.lacks', { fields: joinFacts(...gaps.map((gap) => t(`incomplete.gap.${gap}`))) })}
+                        {lacks}
                     </AppText>
                 )}
             </Row>

@@ -30,7 +30,7 @@ export const CaseRow = memo(function CaseRow({ matter, today, chosen, notSynced,
         <Tappable
             role="button"
             testID="case-row"
-            name={[matter.caseNumber, matter.title, facts, standing, notSynced && t('cases.notSynced')]
+            name={[matter.caseNumber, standing, matter.title, facts, notSynced && t('cases.notSynced')]
                 .filter(Boolean)
                 .join(', ')}
             style={[styles.row, chosen && { backgroundColor: palette.wash }]}

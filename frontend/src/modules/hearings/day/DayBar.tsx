@@ -18,7 +18,7 @@ type Props = { date: string; today: string; onChange: (date: string) => void; ch
 /** The arrows come first, so that they stay under the finger as the date's width changes. */
 export function DayBar({ date, today, onChange, children }: Props): ReactNode {
     const { t } = useTranslation()
-    const wide = useWide()
+    const words = useWide() ? longDate(date) : shortDate(date, today)
     const [picking, setPicking] = useState(false)
     return (
         <View style={styles.bar}>
@@ -30,12 +30,12 @@ export function DayBar({ date, today, onChange, children }: Props): ReactNode {
             <IconButton icon="chevron-right" name={t('hearings.nextDay')} onPress={() => onChange(addDays(date, 1))} />
             <Tappable
                 role="button"
-                name={`${t('hearings.chooseDay')}, ${longDate(date)}`}
+                name={`${t('hearings.chooseDay')}, ${words}`}
                 onPress={() => setPicking(true)}
                 style={styles.date}
             >
                 <AppText variant="heading" aria-live="polite" style={styles.words}>
-                    {wide ? longDate(date) : shortDate(date, today)}
+                    {words}
                 </AppText>
                 <Icon name="angle-down" />
             </Tappable>

@@ -11,7 +11,13 @@ export const ItemRow = memo(function ItemRow({ item, usage, onPress, ...marking 
     const { t } = useTranslation()
     const facts = [item.archived && t('lists.archived'), item.code, item.group, usage].filter(Boolean).join(' · ')
     return (
-        <Row {...marking} label={item.label} detail={facts} onPress={() => onPress(item.id)}>
+        <Row
+            {...marking}
+            label={item.label}
+            detail={facts}
+            name={[item.label, facts, item.note].filter(Boolean).join(', ')}
+            onPress={() => onPress(item.id)}
+        >
             {!!item.note && (
                 <AppText variant="detail" tone="secondary" numberOfLines={2}>
                     {item.note}
