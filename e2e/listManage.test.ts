@@ -29,7 +29,7 @@ describe('8. Edit', () => {
         await field(page, 'Aliases').fill('Kutumb Nyayalaya\n\nकुटुंब न्यायालय ')
         await button(page, 'Save').click()
         await page.getByRole('searchbox').fill('kutumb')
-        await expect.poll(() => rowsOn(page)).toEqual(['Family Court, Pune, FC · Family · 1 open case'])
+        await expect.poll(() => rowsOn(page)).toEqual(['Family Court, Pune, FC · Family · 1 open case, Room 4'])
 
         await row(page, 'Family Court').click()
         await button(page, '1 open case').click()
