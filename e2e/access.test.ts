@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core'
 import { describe, expect, it } from 'vitest'
 import { openDevice } from './support/browser'
 import { signIn } from './support/diary'
-import { button, field } from './support/listScreen'
+import { field, topButton } from './support/listScreen'
 import { startServer } from './support/server'
 import { openPractice, tour } from './support/tour'
 
@@ -41,7 +41,7 @@ describe.each([
         await field(page, 'E-mail').waitFor()
         await expectNoSeriousFault(page, 'Sign in')
         await signIn(page, 'advocate@example.com', server)
-        await button(page, 'Create firm').waitFor()
+        await topButton(page, 'Create firm').waitFor()
         await expectNoSeriousFault(page, 'New firm')
     })
 

@@ -4,7 +4,7 @@ import type { DeviceOptions } from './browser'
 import { DAY, NOW } from './courtDay'
 import { openDiary } from './diary'
 import { seedList } from './listField'
-import { button, fromMenu, row } from './listScreen'
+import { fromMenu, row, topButton } from './listScreen'
 
 /** A generated practice with fees on, a deleted case, a colleague invited, and courts that need tidying. */
 export function openPractice(device: DeviceOptions, cases = 60) {
@@ -49,7 +49,7 @@ export async function tour(page: Page, caseId: string, look: (name: string) => P
         await dialogs.nth(before).waitFor()
         await look(name)
         await inside?.()
-        await button(page, 'Close').click()
+        await topButton(page, 'Close').click()
         await dialogs.nth(before).waitFor({ state: 'detached' })
     }
 
@@ -64,7 +64,7 @@ export async function tour(page: Page, caseId: string, look: (name: string) => P
         () => open('Transfer', tap(/^Transfer open cases/)),
     )
     await fromMenu(page, 'Select')
-    await button(page, 'Select all').click()
+    await topButton(page, 'Select all').click()
     await look('Selected items')
     await open('Merge', tap(/^Merge$/))
     await visit('/settings/lists/court/reorder', 'Sort A–Z')
