@@ -1,7 +1,7 @@
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { reorderList } from '@advocate-diary/domain/operations/lists/reorderList'
 import { sortNaturally } from '@advocate-diary/domain/text/naturalOrder'
-import { type ReactNode, useMemo, useRef, useState } from 'react'
+import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, type FlatList, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -38,7 +38,7 @@ function ReorderOfKind({ kind }: { kind: ListKind }): ReactNode {
     const diary = useDiary()
     const canEdit = useCanEdit()
     const { save, busy } = useSave()
-    const list = useRef<FlatList<ListItem>>(null)
+    const [list, setList] = useState<FlatList<ListItem> | null>(null)
     const { active } = useRows(['listItems'], shelvesOf, kind)
     const [order, setOrder] = useState<string[]>([])
     const [pickedId, setPickedId] = useState<string>()
@@ -52,7 +52,7 @@ function ReorderOfKind({ kind }: { kind: ListKind }): ReactNode {
     const picked = items.findIndex(({ id }) => id === pickedId)
     const moveTo = (index: number): void => {
         arrange(reorderItems(items, picked, index))
-        list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false })
+        list?.scrollToIndex({ index, viewPosition: 0.5, animated: false })
         AccessibilityInfo.announceForAccessibility(t('lists.place', { place: index + 1, total: items.length }))
     }
     const finish = async (): Promise<void> => {
@@ -98,7 +98,7 @@ function ReorderOfKind({ kind }: { kind: ListKind }): ReactNode {
         >
             <GestureHandlerRootView style={styles.fill}>
                 <ReorderableList
-                    ref={list}
+                    ref={setList}
                     data={items}
                     // A row that a button moves is mounted afresh, so that the drag list measures it again.
                     keyExtractor={({ id }, place) => `${place} ${id}`}
@@ -108,7 +108,7 @@ function ReorderOfKind({ kind }: { kind: ListKind }): ReactNode {
                     contentContainerStyle={styles.list}
                     onReorder={({ from, to }) => arrange(reorderItems(items, from, to))}
                     onScrollToIndexFailed={({ index, averageItemLength }) =>
-                        list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
+                        list?.scrollToOffset({ offset: index * averageItemLength, animated: false })
                     }
                     renderItem={({ item, index }) => (
                         <GroupItem first={index === 0} last={index === items.length - 1}>
