@@ -11,7 +11,7 @@ const field = (page, name) => page.getByRole('textbox', { name, exact: true })
 const confirm = (page, name) => button(page.getByRole('dialog').last(), name).click()
 
 async function exportAll(page) {
-    const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export all data').click()])
+    const [download] = await Promise.all([page.waitForEvent('download'), button(page, /^Export all data/).click()])
     const zip = await JSZip.loadAsync(readFileSync(await download.path()))
     return (name) => zip.file(name).async('string')
 }

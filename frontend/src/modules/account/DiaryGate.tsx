@@ -2,7 +2,6 @@ import { Redirect } from 'expo-router'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { size } from '@/src/constants/metrics'
-import { loadShapes } from '@/src/data/diary'
 import { DiaryContext, useDiary, useDiaryValue, useSessionState } from '@/src/data/hooks'
 import { prepareOfflineShell } from '@/src/platform/offlineShell'
 import { EmptyLine } from '../kit/EmptyLine'
@@ -19,10 +18,7 @@ function WhenUsable({ children }: { children: ReactNode }): ReactNode {
     const reachable = useDiaryValue((state) => state.reachable)
     useReminders(diary)
     useEffect(() => {
-        if (!usable) return
-        prepareOfflineShell()
-        // A save needs the input rules, so they come before the other screens' scripts.
-        requestAnimationFrame(() => setTimeout(() => loadShapes().catch(() => undefined)))
+        if (usable) prepareOfflineShell()
     }, [usable])
     if (usable) return children
     const retry = { label: t('sync.tryAgain'), onPress: () => void diary.sync() }

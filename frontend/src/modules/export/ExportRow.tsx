@@ -21,7 +21,6 @@ export function ExportRow(): ReactNode {
     return (
         <Row
             label={t('export.all')}
-            name={t('export.all')}
             detail={t(busy ? 'export.working' : 'export.what')}
             disabled={busy}
             onPress={() => save(exportAll)}

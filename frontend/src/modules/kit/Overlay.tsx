@@ -1,18 +1,34 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useId, useSyncExternalStore } from 'react'
 import { KeyboardAvoidingView, Modal, Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { Watched } from '@/src/data/watched'
 import { usePalette } from './appearance'
 
 type Props = { name: string; onClose: () => void; clear?: boolean; style: StyleProp<ViewStyle>; children: ReactNode }
 
+const stack = new Watched<{ open: string[] }>({ open: [] })
+
+/** Whether a later overlay is open above this one. */
+function useCovered(): boolean {
+    const id = useId()
+    useEffect(() => {
+        stack.patch({ open: [...stack.get().open, id] })
+        return () => stack.patch({ open: stack.get().open.filter((other) => other !== id) })
+    }, [id])
+    return useSyncExternalStore(stack.subscribe, () => stack.get().open.slice(0, -1).includes(id))
+}
+
 /** The layer under panels, dialogs and menus. Escape, Android's back and a tap outside ask it to close. */
 export function Overlay({ name, onClose, clear, style, children }: Props): ReactNode {
     const palette = usePalette()
+    // On the web each is a dialog of its own, and a screen reader must find only the top one.
+    const hidden = useCovered() && Platform.OS === 'web'
     return (
         <Modal
             transparent
             statusBarTranslucent
             navigationBarTranslucent
             aria-label={name}
+            aria-hidden={hidden || undefined}
             // The web's modal takes the keyboard only once its animation has ended.
             animationType={Platform.OS === 'web' || clear ? 'none' : 'fade'}
             supportedOrientations={['portrait', 'landscape']}

@@ -1,8 +1,10 @@
 import { Refusal } from '@advocate-diary/domain/refusal'
-import { useCallback, useRef, useState } from 'react'
-import type { Saved } from '@/src/data/diary'
+import { useCallback, useEffect, useRef, useState } from 'react'
+import { loadShapes, type Saved } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
 import { notify } from '../kit/notify'
+
+const RULES_AFTER_MS = 200
 
 export type FieldErrors = Record<string, string>
 
@@ -33,6 +35,11 @@ export function useSave(): Saver {
     const [errors, setErrors] = useState<FieldErrors>({})
     const [busy, setBusy] = useState(false)
     const running = useRef(false)
+    // A save needs the input rules, so they are fetched once the form has drawn, before the signal can drop.
+    useEffect(() => {
+        const timer = setTimeout(() => loadShapes().catch(() => undefined), RULES_AFTER_MS)
+        return () => clearTimeout(timer)
+    }, [])
     const save = useCallback(async (work: () => Promise<unknown>, done?: string): Promise<boolean> => {
         if (running.current) return false
         running.current = true
