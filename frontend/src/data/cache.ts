@@ -33,6 +33,7 @@ export class Cache {
     /** Whether some of the current rows could not be read. */
     torn = false
     private manifest: Manifest | undefined
+    private swept = false
     private readonly seen = new Set<string>()
     private readonly store: TextStore
     private readonly segments: Segments
@@ -93,6 +94,7 @@ export class Cache {
         this.place = place
         const { manifest } = this
         if (this.behind || !manifest) return this.keepLean()
+        if (!this.swept) await this.sweepAfterCrash(manifest)
         if (!moved && changes.length === 0) return
         await this.guarded(async () => {
             const next = { ...(await this.scrubbed(manifest, changes)), place }
@@ -151,6 +153,12 @@ export class Cache {
         this.behind = false
         for (const key of keys) this.seen.add(key)
         if (sweep) await this.segments.keepOnly(keys)
+    }
+
+    /** A crash just after a manifest was written leaves the old segments, which may hold a case since unshared. */
+    private async sweepAfterCrash({ current, history }: Manifest): Promise<void> {
+        this.swept = true
+        await this.segments.keepOnly([...current, ...history]).catch(() => undefined)
     }
 
     private guarded(write: () => Promise<void>): Promise<void> {

@@ -79,6 +79,15 @@ test.each(['/rows/', '/manifest'])('a cache damaged at %s is rebuilt with the qu
     expect((await read(`/cases/${id}`)).id).toBe(id)
 })
 
+test('rows that a crash left outside the manifest are deleted at the next sync', async () => {
+    const phone = await (await openPractice()).device()
+    const segment = [...phone.store.values.keys()].find((key) => key.includes('/rows/'))
+    phone.store.values.set(`${segment}-old`, 'an unshared case')
+    await phone.start()
+    await syncAll(phone)
+    expect(phone.store.text).not.toContain('an unshared case')
+})
+
 test('many small syncs are packed, so the store does not grow with their number', async () => {
     const phone = await (await openPractice()).device()
     const [{ caseId: id }] = todaysHearings(phone)
