@@ -37,7 +37,10 @@ test('a whole day is recorded from the keyboard, with dates typed in any usual w
     const { page, api, seeded } = await openDiary({ now: NOW, size: 'desktop', seed: seedCourtDay })
     await button(page, 'Record outcome, OS 1/2027').focus()
     const typed = { '14/3': '2027-03-14', '15-04-27': '2027-04-15', '16 Mar': '2027-03-16', '5/1': '2028-01-05' }
-    for (const text of Object.keys(typed)) {
+    for (const [index, text] of Object.keys(typed).entries()) {
+        await button(page, `Record outcome, OS ${index + 1}/2027`)
+            .and(page.locator(':focus'))
+            .waitFor()
         await page.keyboard.press('Enter')
         await field(page, 'Next date').waitFor()
         await page.keyboard.type(text)
