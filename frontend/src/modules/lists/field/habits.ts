@@ -5,7 +5,7 @@ import type { Diary } from '@/src/data/diary'
 import { itemOf } from '../listItems'
 import { oncePerChange } from './prepared'
 
-export const HABIT_ROWS = ['listItems', 'cases', 'hearings'] as const
+const HABIT_ROWS = ['listItems', 'cases', 'hearings'] as const
 
 const MOST_SUGGESTED = 3
 

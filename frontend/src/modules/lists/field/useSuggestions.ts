@@ -3,7 +3,7 @@ import { useState } from 'react'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
 import { itemOf } from '../listItems'
-import { HABIT_ROWS, usualItems } from './habits'
+import { usualItems } from './habits'
 import { LISTS, typeSuggesterOf } from './prepared'
 
 export interface Clues {
@@ -36,6 +36,7 @@ export function useSuggestions(kind: ListKind, value: string | null, clues: Clue
     const [firstValue] = useState(value)
     const asked = !firstValue || !value || followsId !== undefined
     const named = useRows(LISTS, typesNamedBy, kind === 'caseType' ? caseNumber : undefined, firstValue)
-    const usual = useRows(HABIT_ROWS, usualIfAsked, asked ? kind : null, caseTypeId, followsId ?? null)
+    // Read when the field opens. Following every hearing would go through the whole diary again at each save.
+    const usual = useRows(LISTS, usualIfAsked, asked ? kind : null, caseTypeId, followsId ?? null)
     return named.length > 0 ? named : usual
 }
