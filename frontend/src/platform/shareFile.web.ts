@@ -8,3 +8,6 @@ export async function shareFile(name: string, mimeType: string, content: string 
     link.click()
     setTimeout(() => URL.revokeObjectURL(link.href), KEEP_MS)
 }
+
+/** A download is the user's own file, and the app keeps no copy. */
+export function forgetSharedFiles(): void {}

@@ -48,3 +48,22 @@ export class File {
         phone.files.delete(this.uri)
     }
 }
+
+export class Directory {
+    constructor(parent, name) {
+        this.uri = `${parent.uri}/${name}`
+    }
+
+    get contents() {
+        return [...phone.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`))
+    }
+
+    get exists() {
+        return this.contents.length > 0
+    }
+
+    delete() {
+        if (!this.exists) throw new Error(`There is no folder at ${this.uri}`)
+        for (const uri of this.contents) phone.files.delete(uri)
+    }
+}

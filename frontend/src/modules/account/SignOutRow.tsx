@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { session } from '@/src/data/device'
 import { notifier } from '@/src/platform/notifier'
+import { forgetSharedFiles } from '@/src/platform/shareFile'
 import { ask } from '../kit/ask'
 import { Row } from '../kit/Row'
 import { reconcileReminders } from '../reminders/reconcile'
@@ -17,6 +18,7 @@ export function SignOutRow(): ReactNode {
         const choices = [{ id: 'out', label: t('account.signOut'), danger: true }]
         if (!(await ask({ title: t('account.signOutTitle'), message, choices }))) return
         await save(async () => {
+            forgetSharedFiles()
             await session.signOut()
             await reconcileReminders(null, notifier)
         })

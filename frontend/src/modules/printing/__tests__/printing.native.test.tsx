@@ -24,8 +24,8 @@ test('with no signal, the list reaches the printer, and the share sheet as PDF a
     expect(
         phone.shared.map(({ uri, mimeType, content }) => [uri, mimeType, `${content}`.includes('राम v. Rao')]),
     ).toEqual([
-        ['file:///cache/hearings-2027-03-10.pdf', 'application/pdf', true],
-        ['file:///cache/hearings-2027-03-10.csv', 'text/csv', true],
+        ['file:///cache/shared/hearings-2027-03-10.pdf', 'application/pdf', true],
+        ['file:///cache/shared/hearings-2027-03-10.csv', 'text/csv', true],
     ])
     expect(phone.printed).toMatchObject(
         Array(2).fill({ width: 595, height: 842, html: expect.stringContaining('OS 7/2027') }),
