@@ -32,7 +32,7 @@ function routeOf(operation: Operation): Route {
         handle: (given, call) =>
             commitRequest(
                 call,
-                { whenExpired: operation.whenExpired?.(given) },
+                { whenExpired: operation.whenExpired?.(given), whenRemoved: operation.whenRemoved?.(given) },
                 async ({ ledger, scope, actor, repeat }) => {
                     const input = { ...given, updatedAt: stampOf(given.updatedAt, call.request, actor.now) }
                     const loaded = await loadReads(scope, operation.reads(input))

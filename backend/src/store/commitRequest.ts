@@ -34,7 +34,7 @@ async function isRepeat(trx: Db, userId: string, key: string | undefined): Promi
 /** Runs a member's write: locks the firm, checks the cursor, key, membership and plan, and reports the position. */
 export async function commitRequest<T>(
     { services, caller: earlier, request, reply }: MemberCall,
-    { whenExpired = false }: { whenExpired?: boolean },
+    { whenExpired, whenRemoved }: { whenExpired?: boolean; whenRemoved?: boolean },
     work: (commit: Commit) => Promise<T>,
 ): Promise<T> {
     const { userId, firmId, memberId } = earlier
@@ -57,7 +57,7 @@ export async function commitRequest<T>(
         if (cursor) readCursor(cursor, caller)
         // A write that was stored before the plan or the membership ended still succeeds when it is repeated.
         const repeat = await isRepeat(ledger.db, userId, key)
-        if (!repeat && caller.status === 'removed') throw removedFromFirm()
+        if (!repeat && !whenRemoved && caller.status === 'removed') throw removedFromFirm()
         if (!repeat && !whenExpired && entitlementOf(firm, now).state === 'expired') throw planExpired()
         const actor = { userId, firmId, now: new Date(now).toISOString() }
         const result = await work({ ledger, scope: new Scope(ledger.db, caller), actor, repeat })

@@ -75,6 +75,8 @@ export interface Operation<Input extends Stamped = Stamped, Typed = unknown> {
     reply?(input: Input, rows: Reader, actor: Actor): unknown
     /** Whether it still works once the plan has expired. */
     whenExpired?(input: Input): boolean
+    /** Whether it still works for a removed member. */
+    whenRemoved?(input: Input): boolean
 }
 
 export function defineOperation<Input extends Stamped, Typed>(

@@ -1,4 +1,9 @@
-import { defineOperation, update } from '../operation'
+import { defineOperation, type Stamped, update } from '../operation'
+
+/** Nobody has to pay, or be in the firm, to stop the e-mails. */
+function stopsMail({ updatedAt: _, ...fields }: Stamped & { emailReminder?: boolean }): boolean {
+    return fields.emailReminder === false && Object.keys(fields).length === 1
+}
 
 export const updateSettings = defineOperation({
     name: 'updateSettings',
@@ -18,7 +23,7 @@ export const updateSettings = defineOperation({
             .extend({ updatedAt: s.updatedAt }),
     reads: () => ({ settings: true }),
     apply: ({ updatedAt: _, ...fields }, _rows, actor) => [update('settings', actor.userId, fields)],
-    // Nobody has to pay to stop the e-mails.
-    whenExpired: ({ updatedAt: _, ...fields }) => fields.emailReminder === false && Object.keys(fields).length === 1,
+    whenExpired: stopsMail,
+    whenRemoved: stopsMail,
     reply: (_input, rows, actor) => rows.get('settings', actor.userId),
 })
