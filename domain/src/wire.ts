@@ -45,7 +45,7 @@ export interface FeedPage {
     phase: 'current' | 'history' | 'live'
     /** The feed number that `nextCursor` has passed; 0 until the phase is live. */
     position: number
-    /** Rows of this page's phase that are still to come, where the backend counted them. */
+    /** Rows of this page's phase that are still to come. A page of new changes has none, even amid history. */
     remaining?: number
     /** Changes when a backup is restored. */
     epoch: string

@@ -8,12 +8,14 @@ const count = z.int().min(0)
 const FIRST_SYNC = z.object({
     phase: z.enum(['current', 'history']),
     after: count,
-    /** The feed's position when the sync began. Later changes wait for the live phase. */
+    /** The feed's position when the sync began. Rows with later numbers are in neither phase. */
     start: count,
     /** A case is current if it is active until this day or later. */
     cutoff: z.iso.date(),
     /** Rows to come in this phase, once counted. */
     remaining: count.optional(),
+    /** How far the changes since `start` have been sent, between pages of history. */
+    told: count.optional(),
 })
 
 const PLACE = z.discriminatedUnion('phase', [FIRST_SYNC, z.object({ phase: z.literal('live'), after: count })])
@@ -35,7 +37,7 @@ export function readCursor(text: string, caller: Caller): Place {
     const [epoch, scope, place] = unpackCursor(text, CURSOR)
     const sameScope = scope === scopeOf(caller)
     // A cursor ahead of the feed means that an older copy of the database was put back by hand.
-    const ahead = sameScope && (place.phase === 'live' ? place.after : place.start) > caller.position
+    const ahead = sameScope && (place.phase === 'live' ? place.after : (place.told ?? place.start)) > caller.position
     if (epoch !== caller.epoch || ahead) {
         throw new Refusal(410, 'new_epoch', 'The server was restored from a backup, so the diary must be loaded again.')
     }

@@ -66,16 +66,28 @@ async function liveStep(scope: Scope, after: number, position: number, limit: nu
 
 async function firstSyncStep(scope: Scope, given: FirstSync, limit: number): Promise<Step> {
     const place = { ...given, remaining: given.remaining ?? (await countPhase(scope, given)) }
-    const { phase, start, cutoff } = place
+    const { phase, start, cutoff, told = start } = place
     const sources = rowSources(entitiesOf(place), (entity, upTo, count) => phaseRows(scope, entity, place, upTo, count))
     const { changes, last } = await merge(sources, start, limit)
     if (last === undefined) {
         const next: Place =
-            phase === 'current' ? { phase: 'history', after: 0, start, cutoff } : { phase: 'live', after: start }
+            phase === 'current' ? { phase: 'history', after: 0, start, cutoff } : { phase: 'live', after: told }
         return { changes, next, remaining: 0 }
     }
     const remaining = Math.max(1, place.remaining - changes.length)
     return { changes, next: { ...place, after: last, remaining }, remaining }
+}
+
+/** History can take minutes on a weak signal, so a new date or an unsharing goes ahead of it, in a page of its own. */
+async function historyStep(scope: Scope, place: FirstSync, position: number, limit: number): Promise<Step> {
+    const { changes, next } = await liveStep(scope, place.told ?? place.start, position, limit)
+    const caughtUp = { ...place, told: next.after }
+    return changes.length > 0 ? { changes, next: caughtUp } : firstSyncStep(scope, caughtUp, limit)
+}
+
+function stepFrom(scope: Scope, place: Place, position: number, limit: number): Promise<Step> {
+    if (place.phase === 'live') return liveStep(scope, place.after, position, limit)
+    return place.phase === 'history' ? historyStep(scope, place, position, limit) : firstSyncStep(scope, place, limit)
 }
 
 /** One page of the feed. The caller's position was read first, so every change up to it is already committed. */
@@ -94,9 +106,7 @@ export async function feedPage(
               start: position,
               cutoff: new Date(now - RECENT_DAYS * DAY_MS).toISOString().slice(0, 10),
           }
-    const { changes, next, remaining } = await (place.phase === 'live'
-        ? liveStep(scope, place.after, position, limit)
-        : firstSyncStep(scope, place, limit))
+    const { changes, next, remaining } = await stepFrom(scope, place, position, limit)
     return {
         changes,
         nextCursor: writeCursor(next, caller),

@@ -72,6 +72,10 @@ export class Cache {
         )
     }
 
+    get holdsHistory(): boolean {
+        return Boolean(this.manifest?.history.length)
+    }
+
     unreadHistory(): string[] {
         return this.manifest?.history.filter((key) => !this.seen.has(key)) ?? []
     }
@@ -93,11 +97,12 @@ export class Cache {
         this.copy.receive(changes)
         this.place = place
         const { manifest } = this
-        if (this.behind || !manifest) return this.keepLean()
+        const removed = new Set(changes.flatMap((change) => ('row' in change ? [] : change.id)))
+        if (this.behind || !manifest) return this.keepLean(removed)
         if (!this.swept) await this.sweepAfterCrash(manifest)
         if (!moved && changes.length === 0) return
         await this.guarded(async () => {
-            const next = { ...(await this.scrubbed(manifest, changes)), place }
+            const next = { ...(await this.scrubbed(manifest, removed)), place }
             const kept = changes.filter(
                 (change) => 'row' in change && this.copy.tables.get(change.entity, change.row.id),
             )
@@ -106,7 +111,14 @@ export class Cache {
             if (tier === 'current') next.appended += added.length
             const pack = next.appended > PACK_AFTER
             await this.commit(pack ? await this.packed(next) : next, pack || next.generation !== manifest.generation)
-        })
+        }, removed)
+    }
+
+    /** Gives up the stored history, to keep room for today's rows and the edit queue. The next start loads afresh. */
+    async dropHistory(): Promise<void> {
+        const { manifest } = this
+        await this.segments.keepOnly(manifest?.current ?? [])
+        if (manifest && !manifest.lean) await this.commit(this.fresh(manifest.place, manifest.current, true), false)
     }
 
     /** Undefined for a damaged segment, after which the diary is loaded afresh. */
@@ -124,8 +136,7 @@ export class Cache {
     }
 
     /** A removed row must leave the disk as well as the screen. */
-    private async scrubbed(manifest: Manifest, changes: readonly Change[]): Promise<Manifest> {
-        const ids = new Set(changes.flatMap((change) => ('row' in change ? [] : change.id)))
+    private async scrubbed(manifest: Manifest, ids: ReadonlySet<string>): Promise<Manifest> {
         if (ids.size === 0) return manifest
         const current = await this.segments.without(manifest.current, ids)
         const history = await this.segments.without(manifest.history, ids)
@@ -161,21 +172,22 @@ export class Cache {
         await this.segments.keepOnly([...current, ...history]).catch(() => undefined)
     }
 
-    private guarded(write: () => Promise<void>): Promise<void> {
-        return write().catch(() => this.keepLean())
+    private guarded(write: () => Promise<void>, removed?: ReadonlySet<string>): Promise<void> {
+        return write().catch(() => this.keepLean(removed))
     }
 
-    /** Gives up the stored history, to keep room for today's rows and for the edit queue. */
-    private async keepLean(): Promise<void> {
-        const { manifest, place } = this
+    /** After a refused write: stores the current rows alone, or failing that still takes the removed ones off the disk. */
+    private async keepLean(removed?: ReadonlySet<string>): Promise<void> {
+        const { place } = this
         try {
-            await this.segments.keepOnly(manifest?.current ?? [])
-            if (manifest && !manifest.lean) await this.commit(this.fresh(manifest.place, manifest.current, true), false)
+            await this.dropHistory()
             const { current } = splitTiers(this.copy.backendRows(), this.host.now())
             if (place) await this.commit(this.fresh(place, await this.segments.write(current), true), true)
         } catch {
             this.behind = true
-            await this.segments.keepOnly(this.manifest?.current ?? []).catch(() => undefined)
+            const kept = this.manifest?.current ?? []
+            await this.segments.keepOnly(kept).catch(() => undefined)
+            if (removed?.size) await this.segments.strikeOut(kept, removed).catch(() => undefined)
         }
     }
 }

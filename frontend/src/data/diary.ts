@@ -36,8 +36,10 @@ function subjectsOf(rows: readonly SettledRow[], input: Edit['input']): string[]
     return [...new Set(typeof input.id === 'string' ? [...ids, input.id] : ids)]
 }
 
+const NOT_STORED = 'not_stored'
+
 function storeRefused(): never {
-    throw new Refusal(507, 'not_stored', 'This device could not store the change. Free some space and save again.')
+    throw new Refusal(507, NOT_STORED, 'This device could not store the change. Free some space and save again.')
 }
 
 /** One user's diary in one firm: what screens read, and the only way in which they write. */
@@ -117,8 +119,9 @@ export class Diary {
         const { edit, rows } = await this.editQueue(async () => {
             const input = check(typed, clock.stamp(queue.edits))
             const { readOnly } = this
-            if (readOnly === 'removed') throw removedFromFirm()
-            if (readOnly && !operation.whenExpired?.(input as unknown as Input)) throw planExpired()
+            const given = input as unknown as Input
+            if (readOnly === 'removed' && !operation.whenRemoved?.(given)) throw removedFromFirm()
+            if (readOnly && !operation.whenExpired?.(given)) throw planExpired()
             const settled = copy.preview({ name: operation.name, input })
             const order = Math.max(clock.now(), (queue.edits.at(-1)?.order ?? 0) + 1)
             const made = { id: host.newId(), order, name: operation.name, input, subjects: subjectsOf(settled, input) }
@@ -156,7 +159,12 @@ export class Diary {
     }
 
     private async editQueue<T>(work: () => Promise<T>): Promise<T> {
-        const result = await this.replica.holding('queue', work)
+        const attempt = (): Promise<T> => this.replica.holding('queue', work)
+        // History can be fetched again and an edit cannot, so a full store gives up the history first.
+        const result = await attempt().catch(async (error: unknown) => {
+            if ((error as Refusal).code === NOT_STORED && (await this.replica.makeRoom())) return attempt()
+            throw error
+        })
         this.replica.host.tabs.tell()
         this.replica.host.defer(() => void this.sync())
         return result

@@ -61,7 +61,7 @@ export async function loadAfresh(replica: Replica, api: Api): Promise<void> {
 /** Follows the feed to its end. `between` runs after each stored batch of history, so that edits need not wait. */
 export async function pull(replica: Replica, api: Api, from: Place, between: () => Promise<void>): Promise<void> {
     const count = progressMeter(replica)
-    let { phase } = from
+
     let unstored: FeedPage[] = []
     const store = async (tier: 'current' | 'history'): Promise<void> => {
         const last = unstored.at(-1)
@@ -71,14 +71,14 @@ export async function pull(replica: Replica, api: Api, from: Place, between: () 
     }
     try {
         for await (const page of pagesFrom(api, from.nextCursor, () => !replica.open)) {
-            const tier = phase === 'history' ? 'history' : 'current'
-            phase = page.phase
-            unstored.push(page)
+            const tier = page.remaining === undefined ? 'current' : 'history'
             if (tier === 'history') count(page)
-            if (phase === 'history' && unstored.length < HISTORY_PAGES) continue
+            else await store('history')
+            unstored.push(page)
+            if (tier === 'history' && page.phase === 'history' && unstored.length < HISTORY_PAGES) continue
             if (!page.hasMore) await replica.clock.hear(page.serverTime)
             await store(tier)
-            if (phase === 'history') await between()
+            if (page.phase === 'history') await between()
         }
     } finally {
         // What arrived before the connection dropped is kept, or a weak signal would never finish the history.

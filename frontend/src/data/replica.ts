@@ -98,6 +98,17 @@ export class Replica {
         })
     }
 
+    /** Frees the room that history takes, once it is in memory. False if there was none to free. */
+    async makeRoom(): Promise<boolean> {
+        await this.readHistory()
+        return this.holding('cache', async () => {
+            await this.cache.readCurrent()
+            if (!this.cache.holdsHistory) return false
+            await this.cache.dropHistory().catch(() => undefined)
+            return true
+        })
+    }
+
     publish(fields: Partial<DiaryState> = {}): void {
         const { cache, copy, queue } = this
         copy.show(queue.edits)

@@ -4,7 +4,7 @@ import type { TextStore } from './host'
 const PREFIX = 'rows/'
 const ROWS_PER_SEGMENT = 1_000
 
-/** Batches of rows, each written once under a new key. */
+/** Batches of rows, each written under a new key. */
 export class Segments {
     private readonly store: TextStore
     private readonly newId: () => string
@@ -36,16 +36,32 @@ export class Segments {
     async without(keys: readonly string[], ids: ReadonlySet<string>): Promise<string[]> {
         const kept: string[] = []
         for (const key of keys) {
-            const rows = await this.read(key)
-            const rest = rows.filter(({ row }) => !ids.has(row.id) && !('caseId' in row && ids.has(row.caseId)))
-            kept.push(...(rest.length === rows.length ? [key] : await this.write(rest)))
+            const rest = await this.restOf(key, ids)
+            kept.push(...(rest ? await this.write(rest) : [key]))
         }
         return kept
+    }
+
+    /** As `without`, for a store with no room for a second copy. A crash midway costs the segment, and so a fresh load. */
+    async strikeOut(keys: readonly string[], ids: ReadonlySet<string>): Promise<void> {
+        for (const key of keys) {
+            const rest = await this.restOf(key, ids)
+            if (!rest) continue
+            await this.store.remove([key])
+            await this.store.set(key, JSON.stringify(rest))
+        }
     }
 
     /** Deletes every other segment, those that a crash left behind too. */
     async keepOnly(keys: readonly string[]): Promise<void> {
         const wanted = new Set(keys)
         await this.store.remove((await this.store.keys(PREFIX)).filter((key) => !wanted.has(key)))
+    }
+
+    /** Undefined where the segment holds nothing of these ids. */
+    private async restOf(key: string, ids: ReadonlySet<string>): Promise<RowChange[] | undefined> {
+        const rows = await this.read(key)
+        const rest = rows.filter(({ row }) => !ids.has(row.id) && !('caseId' in row && ids.has(row.caseId)))
+        return rest.length < rows.length ? rest : undefined
     }
 }
