@@ -67,7 +67,14 @@ const compiledQueries = new WeakMap<Db, CompiledQuery>()
 async function findSession(db: Db, tokenHash: string): Promise<SessionRecord | undefined> {
     const query = compiledQueries.get(db) ?? SESSION_QUERY.compile(db)
     compiledQueries.set(db, query)
-    return (await db.executeQuery<SessionRecord>({ ...query, parameters: [tokenHash] })).rows[0]
+    return (
+        await db.executeQuery<SessionRecord>({
+            sql: query.sql,
+            query: query.query,
+            queryId: query.queryId,
+            parameters: [tokenHash],
+        })
+    ).rows[0]
 }
 
 export async function sessionOf({ db, now }: Services, authorization: string | undefined): Promise<Session> {
@@ -75,9 +82,10 @@ export async function sessionOf({ db, now }: Services, authorization: string | u
     const found = await findSession(db, tokenHash)
     const time = now()
     if (!found || found.usedAt < time - LAPSE_MS) throw new Refusal(401, 'signed_out', 'Sign in to continue.')
-    const { email, usedAt, memberId, ...rest } = found
+    const { userId, email, usedAt, memberId, firmId, status, memberSeq, position, epoch } = found
     // Noted once a day, so that reading does not write.
     if (usedAt < time - DAY_MS)
         await db.updateTable('tokens').set({ usedAt: time }).where('hash', '=', tokenHash).execute()
-    return { user: { id: found.userId, email }, tokenHash, caller: memberId ? { ...rest, memberId } : null }
+    const caller = memberId ? { userId, firmId, memberId, status, memberSeq, position, epoch } : null
+    return { user: { id: userId, email }, tokenHash, caller }
 }

@@ -1,32 +1,15 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs'
 import { dirname } from 'node:path'
 import Sqlite from 'better-sqlite3'
-import { Kysely, type SqliteDatabase, SqliteDialect } from 'kysely'
+import { Kysely, SqliteDialect } from 'kysely'
 import { InUse } from './inUse'
 import { migrate } from './migrate'
+import { keepingStatements } from './sqliteStatements'
 import type { Db } from './tables'
-
-const MOST_STATEMENTS = 500
 
 const TYPICAL_ROWS = 1_000_000
 /** How many rows share a value of an index's column in a large practice. Other columns narrow to a handful. */
-const TYPICAL_MATCHES: Record<string, number> = { firmId: 500_000, ownerId: 200_000, kind: 1_000 }
-
-function keepingStatements(sqlite: Sqlite.Database): SqliteDatabase {
-    const statements = new Map<string, Sqlite.Statement>()
-    return {
-        close: () => sqlite.close(),
-        get inTransaction(): boolean {
-            return sqlite.inTransaction
-        },
-        prepare(text: string): Sqlite.Statement {
-            if (statements.size > MOST_STATEMENTS) statements.clear()
-            const statement = statements.get(text) ?? sqlite.prepare(text)
-            statements.set(text, statement)
-            return statement
-        },
-    } as SqliteDatabase
-}
+const TYPICAL_MATCHES: Record<string, number> = { firmId: 500_000, ownerId: 200_000, status: 100_000, kind: 1_000 }
 
 /**
  * Without statistics SQLite takes a firm to hold ten rows, and scans it where it should look up ids. Fixed figures

@@ -49,7 +49,6 @@ async function merge(sources: Source[], upTo: number, limit: number): Promise<{ 
 }
 
 async function liveStep(scope: Scope, after: number, position: number, limit: number): Promise<Step> {
-    if (after === position) return { changes: [], next: { phase: 'live', after } }
     const query = (upTo: number, count: number): Query => ({
         where: [between(after, upTo)],
         orderBy: ['seq'],
@@ -80,12 +79,18 @@ async function firstSyncStep(scope: Scope, given: FirstSync, limit: number): Pro
 
 /** History can take minutes on a weak signal, so a new date or an unsharing goes ahead of it, in a page of its own. */
 async function historyStep(scope: Scope, place: FirstSync, position: number, limit: number): Promise<Step> {
-    const { changes, next } = await liveStep(scope, place.told ?? place.start, position, limit)
+    const { changes, next } = await stepFrom(
+        scope,
+        { phase: 'live', after: place.told ?? place.start },
+        position,
+        limit,
+    )
     const caughtUp = { ...place, told: next.after }
     return changes.length > 0 ? { changes, next: caughtUp } : firstSyncStep(scope, caughtUp, limit)
 }
 
-function stepFrom(scope: Scope, place: Place, position: number, limit: number): Promise<Step> {
+function stepFrom(scope: Scope, place: Place, position: number, limit: number): Step | Promise<Step> {
+    if (place.phase === 'live' && place.after === position) return { changes: [], next: place }
     if (place.phase === 'live') return liveStep(scope, place.after, position, limit)
     return place.phase === 'history' ? historyStep(scope, place, position, limit) : firstSyncStep(scope, place, limit)
 }
@@ -109,7 +114,7 @@ export async function feedPage(
     const { changes, next, remaining } = await stepFrom(scope, place, position, limit)
     return {
         changes,
-        nextCursor: writeCursor(next, caller),
+        nextCursor: cursor && next === place ? cursor : writeCursor(next, caller),
         hasMore: next.phase !== 'live' || next.after < position,
         phase: next.phase,
         position: next.phase === 'live' ? next.after : 0,
