@@ -1,4 +1,5 @@
 import type { Case, Hearing } from './model'
+import type { Reader } from './operations/operation'
 
 /** A finished case stays among those loaded first for this long after its last hearing. */
 export const RECENT_DAYS = 30
@@ -40,4 +41,9 @@ export function hasLaterOutcome(hearing: Hearing, hearings: readonly Hearing[]):
 /** Whether colleagues see this case. */
 export function isShared(matter: Pick<Case, 'visibility' | 'deletedAt'>): boolean {
     return matter.visibility === 'firm' && matter.deletedAt === null
+}
+
+/** The client's own row on the user's case, or the card on a colleague's. */
+export function clientOf(rows: Pick<Reader, 'get'>, matter: Case): Case['clientCard'] {
+    return matter.clientCard ?? (matter.clientId ? rows.get('clients', matter.clientId) : undefined)
 }

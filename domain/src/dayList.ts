@@ -1,5 +1,5 @@
 import { isRecorded } from './caseRules'
-import { byListOrder, survivorOf } from './lists/survivor'
+import { byListOrder, itemOf } from './lists/survivor'
 import type { Case, Hearing, ListItem } from './model'
 import type { Reader } from './operations/operation'
 import { plainText } from './text/labelKey'
@@ -42,17 +42,15 @@ function previousDateOf(hearing: Hearing, rows: DayRows): string | null {
 }
 
 export function dayEntry(rows: DayRows, hearing: Hearing, matter: Case): DayEntry {
-    const item = (id: string | null): ListItem | undefined =>
-        id ? survivorOf(id, (each) => rows.get('listItems', each)) : undefined
     // A later transfer or change of stage must not rewrite a day that is already recorded.
     const day = isRecorded(hearing) ? hearing : matter
     const next = hearing.nextHearingId ? rows.get('hearings', hearing.nextHearingId) : undefined
     return {
         hearing,
         matter,
-        court: item(day.courtId ?? matter.courtId),
-        stage: item(day.stageId),
-        purpose: item(hearing.purposeId),
+        court: itemOf(rows, day.courtId ?? matter.courtId),
+        stage: itemOf(rows, day.stageId),
+        purpose: itemOf(rows, hearing.purposeId),
         previousDate: previousDateOf(hearing, rows),
         nextDate: next && next.state !== 'cancelled' ? next.date : null,
     }

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { sql } from 'kysely'
 import { first } from './migrations/first'
+import { second } from './migrations/second'
 import type { Db } from './tables'
 
-/** A database's version is how many of these it has had. Each is SQL that both databases accept. */
-const MIGRATIONS: readonly (readonly string[])[] = [first]
+/** SQL that both databases accept, or work that SQL cannot do. */
+type Step = string | ((trx: Db) => Promise<void>)
+
+/** A database's version is how many of these it has had. */
+const MIGRATIONS: readonly (readonly Step[])[] = [first, second]
 
 /** Brings the database up to date in one transaction. `lock` keeps out other processes that start at the same time. */
 export async function migrate(db: Db, lock?: string): Promise<void> {
@@ -16,7 +20,9 @@ export async function migrate(db: Db, lock?: string): Promise<void> {
         if (version > MIGRATIONS.length) throw new Error('it was written by a newer version of Advocate Diary')
         if (version === MIGRATIONS.length) return
         if (!found) await trx.insertInto('installation').values({ version, epoch: randomUUID() }).execute()
-        for (const statement of MIGRATIONS.slice(version).flat()) await sql.raw(statement).execute(trx)
+        for (const step of MIGRATIONS.slice(version).flat()) {
+            await (typeof step === 'string' ? sql.raw(step).execute(trx) : step(trx))
+        }
         await trx.updateTable('installation').set({ version: MIGRATIONS.length }).execute()
     })
 }

@@ -1,6 +1,6 @@
 import { addDays, dateIn } from '@advocate-diary/domain/dates/days'
 import { longDate } from '@advocate-diary/domain/dates/display'
-import { survivorOf } from '@advocate-diary/domain/lists/survivor'
+import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import { writtenAt } from '@advocate-diary/domain/operations/operation'
 import { type Reminder, remindersFor } from '@advocate-diary/domain/reminders'
 import { sql } from 'kysely'
@@ -56,7 +56,7 @@ async function remindersOn(db: Db, user: Subscriber, today: string): Promise<Rem
     await rows.load(scope, 'cases', 'id', caseIds)
     const reminded = hearings.flatMap(({ date, caseId }) => {
         const matter = rows.get('cases', caseId)
-        const court = matter && survivorOf(matter.courtId, (id) => rows.get('listItems', id))
+        const court = matter && itemOf(rows, matter.courtId)
         return matter ? { date, caseNumber: matter.caseNumber, court: court?.label ?? '' } : []
     })
     return remindersFor(reminded, { dayBefore: user.dayBefore === 1 }).filter(({ givenOn }) => givenOn === today)

@@ -4,17 +4,29 @@ import type { SettledRow } from '@advocate-diary/domain/operations/settle'
 import { unknownId } from '@advocate-diary/domain/refusal'
 import { type RawBuilder, sql } from 'kysely'
 import { COLUMN_NAMES, ENTITIES, perEntity, toRecord } from '../db/columns'
+import { SEARCH_KEYS } from '../db/searchKeys'
 import { type Audience, batchesOf, type Db } from '../db/tables'
 
 // Settings go by their user's id, and a fee agreement by its case's.
 const OWN_IDS: readonly Entity[] = ENTITIES.filter((entity) => entity !== 'settings' && entity !== 'feeAgreements')
 
+const WRITTEN = perEntity((entity) => [
+    ...COLUMN_NAMES[entity],
+    'stamps',
+    ...(SEARCH_KEYS[entity] ? ['searchKey'] : []),
+])
+
 const OVERWRITE = perEntity((entity) => {
     // A user has one settings row in each firm that they have been in.
     const key = entity === 'settings' ? '"firmId", id' : 'id'
-    const columns = [...COLUMN_NAMES[entity], 'stamps'].filter((name) => name !== 'id' && name !== 'firmId')
+    const columns = WRITTEN[entity].filter((name) => name !== 'id' && name !== 'firmId')
     return sql.raw(`(${key}) do update set ${columns.map((name) => `"${name}" = excluded."${name}"`).join(', ')}`)
 })
+
+function valuesOf({ entity, row, stamps }: SettledRow): unknown[] {
+    const keyOf = SEARCH_KEYS[entity]
+    return [...Object.values(toRecord(entity, row)), JSON.stringify(stamps), ...(keyOf ? [keyOf(row)] : [])]
+}
 
 /** The only way to change a firm's rows: it holds the firm's lock, and numbers each change for the feed. */
 export class Ledger {
@@ -103,12 +115,9 @@ export class Ledger {
     ): Promise<number> {
         let stored = 0
         for (const batch of batchesOf(rows)) {
-            const columns = sql.raw(COLUMN_NAMES[entity].map((name) => `"${name}"`).join(', '))
-            const values = batch.map(
-                ({ row, stamps }) =>
-                    sql`(${sql.join([...Object.values(toRecord(entity, row)), JSON.stringify(stamps)])})`,
-            )
-            const result = await sql`insert into ${sql.id(entity)} (${columns}, stamps) values ${sql.join(values)}
+            const columns = sql.raw(WRITTEN[entity].map((name) => `"${name}"`).join(', '))
+            const values = batch.map((each) => sql`(${sql.join(valuesOf(each))})`)
+            const result = await sql`insert into ${sql.id(entity)} (${columns}) values ${sql.join(values)}
                 on conflict ${onConflict}`.execute(this.db)
             stored += Number(result.numAffectedRows)
         }

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits'
-import { survivorOf } from '../lists/survivor'
+import { itemOf } from '../lists/survivor'
 import { CASE_LIST_FIELDS, type Case, type Hearing, type ListItem, type ListKind } from '../model'
 import { invalid, unknownId } from '../refusal'
 import { labelKey } from '../text/labelKey'
@@ -38,7 +38,7 @@ function checkHearing(draft: Draft, before: Hearing | undefined, row: Hearing, m
 
 function checkMerge(draft: Draft, row: ListItem): void {
     checkListLink(draft, row.kind, row.mergedIntoId, 'mergedIntoId')
-    if (survivorOf(row.id, (id) => draft.get('listItems', id))?.mergedIntoId) {
+    if (itemOf(draft, row.id)?.mergedIntoId) {
         throw invalid('mergedIntoId', 'These two have since been merged the other way.')
     }
 }

@@ -36,6 +36,11 @@ export function byCaseOrder(a: Case, b: Case): number {
     return a.id < b.id ? -1 : 1
 }
 
+/** A court's part of its cases' keys. */
+export function courtKey(court: ListItem | undefined, keyOf: (text: string) => string = labelKey): string {
+    return `${keyOf(court?.label ?? '')}|${keyOf(court?.code ?? '')}`
+}
+
 /** Prepares cases for searching. Names recur, so each one's key is worked out once. */
 export function searchPreparer(links: CaseLinks): (matter: Case) => Searchable {
     const keys = new Map<string, string>()
@@ -49,18 +54,12 @@ export function searchPreparer(links: CaseLinks): (matter: Case) => Searchable {
         const words = numberWords(matter.caseNumber)
         const numbers = words.filter(isNumberWord)
         const letters = words.filter((word) => !isNumberWord(word)).join('')
-        const court = links.court(matter.courtId)
-        const names = [
-            matter.opposingParty,
-            links.clientName(matter),
-            matter.opposingLawyerName,
-            court?.label,
-            court?.code,
-        ]
+        const names = [matter.opposingParty, links.clientName(matter), matter.opposingLawyerName].map(keyOf)
+        const court = courtKey(links.court(matter.courtId), keyOf)
         // So that `O.S. No` finds its case before a digit has been typed.
         const spelled = FILLER.test(matter.caseNumber) ? labelKey(matter.caseNumber) : ''
         // Joining gives one flat string, which is far quicker to scan than a chain of pieces.
-        const key = [letters, numbers.join(' '), spelled, labelKey(matter.title), ...names.map(keyOf)].join('|')
+        const key = [letters, numbers.join(' '), spelled, labelKey(matter.title), ...names, court].join('|')
         return { matter, key, numbers, letters }
     }
 }
@@ -90,6 +89,11 @@ function rankOf({ numbers, letters }: Searchable, sought: Sought): number {
     const start = numbers.indexOf(sought.numbers[0] as string)
     if (!sought.numbers.every((number, at) => numbers[start + at] === number)) return 2
     return letters === sought.letters ? 0 : 1
+}
+
+/** The pieces of text that a case's key must all hold. They have only letters and digits. */
+export function termsSought(query: string): string[] {
+    return soughtIn(query).terms
 }
 
 export function isSearch(query: string): boolean {

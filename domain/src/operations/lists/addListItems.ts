@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits'
-import { survivorOf } from '../../lists/survivor'
+import { itemOf } from '../../lists/survivor'
 import type { ListDraft, ListItem, ListKind } from '../../model'
 import { unknownId } from '../../refusal'
 import { labelKey } from '../../text/labelKey'
@@ -14,7 +14,7 @@ function holdersOf(items: readonly ListItem[], rows: Reader): Map<string, Holder
     for (const item of items) {
         const key = labelKey(item.label)
         if (item.mergedIntoId && holders.has(key)) continue
-        holders.set(key, survivorOf(item.id, (id) => rows.get('listItems', id)) ?? item)
+        holders.set(key, itemOf(rows, item.id) ?? item)
     }
     return holders
 }

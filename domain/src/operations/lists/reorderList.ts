@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits'
-import { byListOrder, survivorOf } from '../../lists/survivor'
+import { byListOrder, itemOf } from '../../lists/survivor'
 import { checkListLink } from '../integrity'
 import { defineOperation, update } from '../operation'
 
@@ -15,7 +15,7 @@ export const reorderList = defineOperation({
         // An item merged in the meantime gives its place to its survivor, unless that has a place of its own.
         const named = new Set(ids)
         const placed = ids.flatMap((id) => {
-            const survivor = survivorOf(id, (each) => rows.get('listItems', each))
+            const survivor = itemOf(rows, id)
             return survivor && !named.has(survivor.id) ? [survivor.id, id] : id
         })
         const all = [...rows.listOf(kind)].sort(byListOrder).map(({ id }) => id)

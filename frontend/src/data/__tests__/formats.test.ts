@@ -30,9 +30,13 @@ function expectShown({ diary }) {
     }
 }
 
-test('a database of format 1 opens whole', async () => {
+test('a database of format 1 opens whole, and can be searched', async () => {
     const server = await openDatabase()
     expect((await server.call(stored().get('token'), 'GET', '/export')).body).toMatchObject(exported)
+    const matter = exported.cases.find(({ clientId, deletedAt }) => clientId && !deletedAt)
+    const q = `${matter.caseNumber} ${exported.clients.find(({ id }) => id === matter.clientId).name}`
+    const { body } = await server.call(stored().get('token'), 'GET', `/cases?${new URLSearchParams({ q })}`)
+    expect(body.items[0].id).toBe(matter.id)
 })
 
 test('a device’s copy and queue of format 1 open whole, and the queue is sent', async () => {

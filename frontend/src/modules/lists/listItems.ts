@@ -1,11 +1,6 @@
-import { byListOrder, survivorOf } from '@advocate-diary/domain/lists/survivor'
+import { byListOrder, itemOf } from '@advocate-diary/domain/lists/survivor'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import type { DiaryRows } from '@/src/data/tables'
-
-/** The item that a stored id stands for, once merges are followed. */
-export function itemOf(rows: DiaryRows, id: string | null | undefined): ListItem | undefined {
-    return id ? survivorOf(id, (each) => rows.get('listItems', each)) : undefined
-}
 
 export function labelOf(rows: DiaryRows, id: string | null | undefined): string {
     return itemOf(rows, id)?.label ?? ''

@@ -1,8 +1,8 @@
 import { isRecorded } from '@advocate-diary/domain/caseRules'
 import { type CourtDay, type DayEntry, dayList } from '@advocate-diary/domain/dayList'
+import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import type { DiaryRows } from '@/src/data/tables'
 import { i18n } from '@/src/locales/i18n'
-import { itemOf } from '@/src/modules/lists/listItems'
 
 /** Both ends are included. */
 export interface Period {

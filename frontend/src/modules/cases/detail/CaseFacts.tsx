@@ -1,4 +1,5 @@
 import { shortDate } from '@advocate-diary/domain/dates/display'
+import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import type { Case } from '@advocate-diary/domain/model'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,7 +7,6 @@ import { useDiaryValue } from '@/src/data/hooks'
 import { AppText } from '../../kit/AppText'
 import { Group } from '../../kit/Group'
 import { Row } from '../../kit/Row'
-import { itemOf } from '../../lists/listItems'
 import { useLabel } from '../useLabel'
 
 export function CaseFacts({ matter }: { matter: Case }): ReactNode {

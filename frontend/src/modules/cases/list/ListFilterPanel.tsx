@@ -1,4 +1,5 @@
 import { type ListFinder, listFinder } from '@advocate-diary/domain/lists/find'
+import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import type { ListKind } from '@advocate-diary/domain/model'
 import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -7,7 +8,6 @@ import { useDiaryValue, useRows } from '@/src/data/hooks'
 import { ActionButton } from '../../kit/ActionButton'
 import { Panel } from '../../kit/Panel'
 import { SearchedChoices } from '../../kit/SearchedChoices'
-import { itemOf } from '../../lists/listItems'
 import { joinFacts } from '../facts'
 
 type Props = {

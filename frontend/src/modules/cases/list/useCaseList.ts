@@ -1,3 +1,5 @@
+import { clientOf } from '@advocate-diary/domain/caseRules'
+import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import { CASE_STATUSES, type Case } from '@advocate-diary/domain/model'
 import {
     byCaseOrder,
@@ -10,7 +12,6 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router'
 import { useMemo } from 'react'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
-import { itemOf } from '../../lists/listItems'
 import { type CaseFilters, casesMatching } from '../caseFilters'
 
 function listedCases(diary: Diary, filters: CaseFilters): Case[] {
@@ -20,7 +21,7 @@ function listedCases(diary: Diary, filters: CaseFilters): Case[] {
 /** Prepared once for each change of the rows, and only when there is searching to do. */
 function searchable({ rows }: Diary, cases: Case[] | null): Searchable[] {
     const prepare = searchPreparer({
-        clientName: ({ clientId, clientCard }) => clientCard?.name ?? rows.get('clients', clientId ?? '')?.name,
+        clientName: (matter) => clientOf(rows, matter)?.name,
         court: (id) => itemOf(rows, id),
     })
     return cases?.map(prepare) ?? []

@@ -1,8 +1,8 @@
 import { isRecorded } from '@advocate-diary/domain/caseRules'
 import { suggestNext } from '@advocate-diary/domain/lists/suggestions'
+import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import { CASE_LIST_FIELDS, type Case, type ListItem, type ListKind } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
-import { itemOf } from '../listItems'
 import { oncePerChange } from './prepared'
 
 const HABIT_ROWS = ['listItems', 'cases', 'hearings'] as const

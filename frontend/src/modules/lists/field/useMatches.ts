@@ -1,10 +1,10 @@
+import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { labelKey } from '@advocate-diary/domain/text/labelKey'
 import { useMemo, useSyncExternalStore } from 'react'
 import type { Diary } from '@/src/data/diary'
 import { useDiary, useRows } from '@/src/data/hooks'
 import { recentChoicesOf } from '@/src/data/recentChoices'
-import { itemOf } from '../listItems'
 import { finderOf, LISTS, offeredItems } from './prepared'
 
 function stillOffered({ rows }: Diary, ids: readonly string[] = []): ListItem[] {

@@ -1,8 +1,8 @@
+import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { useState } from 'react'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
-import { itemOf } from '../listItems'
 import { usualItems } from './habits'
 import { LISTS, typeSuggesterOf } from './prepared'
 

@@ -1,3 +1,4 @@
+import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import type { Case, ListItem } from '@advocate-diary/domain/model'
 import { transferCases } from '@advocate-diary/domain/operations/cases/transferCases'
 import { sortNaturally } from '@advocate-diary/domain/text/naturalOrder'
@@ -17,7 +18,6 @@ import { Row } from '../../kit/Row'
 import { useTicks } from '../../kit/useTicks'
 import { useSave } from '../../sync/useSave'
 import { ListField } from '../field/ListField'
-import { itemOf } from '../listItems'
 
 function ownOpenCases(diary: Diary, courtId: string): Case[] {
     return sortNaturally(

@@ -1,9 +1,9 @@
+import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import { CASE_STATUSES, type CaseStatus, type ListItem, type ListKind } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
 import { i18n } from '@/src/locales/i18n'
 import { listIdsOn } from '../../cases/caseFilters'
-import { itemOf } from '../listItems'
 
 export type Usage = Record<CaseStatus, number>
 export type UsageById = ReadonlyMap<string, Usage>
