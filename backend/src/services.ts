@@ -21,6 +21,3 @@ export interface Services {
     /** Writes a line to the server's terminal. Never give it a token, a query string or a case's content. */
     log(line: string): void
 }
-
-export const MINUTE_MS = 60 * 1000
-export const DAY_MS = 24 * 60 * MINUTE_MS

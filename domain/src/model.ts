@@ -169,6 +169,9 @@ export interface Rows {
 export type Entity = keyof Rows
 export type AnyRow = Rows[Entity]
 
+/** The rows that hang on a case, and go with it. */
+export const CASE_PARTS = ['hearings', 'feeAgreements', 'feePayments', 'messages'] as const
+
 /** What an operation may set: all but what `settle` and the backend fill in. */
 export type Fields<E extends Entity> = Omit<Rows[E], keyof Owned | 'incomplete' | 'activeUntil' | 'clientCard'>
 

@@ -1,5 +1,7 @@
 import { addDays } from './dates/days'
-import type { Settings } from './model'
+import { itemOf } from './lists/survivor'
+import type { Hearing, Settings } from './model'
+import type { Reader } from './operations/operation'
 
 /** A scheduled hearing, with no party's name: a reminder shows on a locked screen. */
 export interface Reminded {
@@ -15,6 +17,15 @@ export interface Reminder {
     givenOn: string
     title: string
     body: string
+}
+
+/** What a reminder may say of these hearings. Those of deleted cases are left out. */
+export function remindedOf(hearings: readonly Hearing[], rows: Pick<Reader, 'get'>): Reminded[] {
+    return hearings.flatMap(({ date, caseId }) => {
+        const matter = rows.get('cases', caseId)
+        if (!matter || matter.deletedAt) return []
+        return { date, caseNumber: matter.caseNumber, court: itemOf(rows, matter.courtId)?.label ?? '' }
+    })
 }
 
 function summary(hearings: readonly Reminded[]): string {

@@ -14,6 +14,13 @@ export interface Account {
     canSendMail: boolean
 }
 
+export interface NewFirm {
+    name: string
+    countryCode: string
+    displayName?: string | null
+    timeZone?: string | null
+}
+
 export interface Entitlement {
     plan: string
     state: SubscriptionState

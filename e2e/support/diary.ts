@@ -1,5 +1,5 @@
-import type { NewFirm } from '@advocate-diary/backend/firms/createFirm'
 import type { Registered, StandIn } from '@advocate-diary/backend/standIn'
+import type { NewFirm } from '@advocate-diary/domain/wire'
 import type { Page } from 'playwright-core'
 import { type DeviceOptions, openDevice } from './browser'
 import { apiFor, startServer } from './server'

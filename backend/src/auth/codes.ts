@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto'
+import { DAY_MS } from '@advocate-diary/domain/dates/days'
 import { invalid, Refusal } from '@advocate-diary/domain/refusal'
-import { DAY_MS, type Services } from '../services'
+import type { Services } from '../services'
 import { hashOf } from './secrets'
 
 const CODE_MINUTES = 10

@@ -1,9 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto'
+import { DAY_MS } from '@advocate-diary/domain/dates/days'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import type { User } from '@advocate-diary/domain/wire'
 import { type CompiledQuery, sql } from 'kysely'
 import type { Db } from '../db/tables'
-import { DAY_MS, type Services } from '../services'
+import type { Services } from '../services'
 import type { Viewer } from '../store/visibility'
 import { hashOf } from './secrets'
 

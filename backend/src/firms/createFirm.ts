@@ -8,17 +8,11 @@ import { create, type Write } from '@advocate-diary/domain/operations/operation'
 import { type SettledRow, settleWrites } from '@advocate-diary/domain/operations/settle'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { TRIAL_DAYS } from '@advocate-diary/domain/subscription'
-import type { User } from '@advocate-diary/domain/wire'
+import type { NewFirm, User } from '@advocate-diary/domain/wire'
+import type { Db } from '../db/tables'
 import type { Services } from '../services'
 import { withLedger } from '../store/ledger'
 import { LoadedRows } from '../store/loadedRows'
-
-export interface NewFirm {
-    name: string
-    countryCode: string
-    displayName?: string | null
-    timeZone?: string | null
-}
 
 function newRows(writes: readonly Write[], user: User, firmId: string, now: string): SettledRow[] {
     return settleWrites(writes, now, new LoadedRows(), { userId: user.id, firmId, now }).rows
@@ -41,6 +35,11 @@ export function membershipRows(
         status: 'active',
     })
     return newRows([member, create('settings', user.id, DEFAULT_SETTINGS)], user, firmId, now)
+}
+
+/** Makes the user's other requests wait for this transaction, so that two at once end in one firm. */
+export async function lockUser(trx: Db, { id, email }: User): Promise<void> {
+    await trx.updateTable('users').set({ email }).where('id', '=', id).execute()
 }
 
 /** Courts are left out: each advocate appears in a few of thousands. */
@@ -70,8 +69,7 @@ export function createFirm({ db, now }: Services, user: User, given: NewFirm): P
         createdAt,
     }
     return withLedger(db, firm.id, async (ledger) => {
-        // Locks the user, so that two requests at once make one firm.
-        await ledger.db.updateTable('users').set({ email: user.email }).where('id', '=', user.id).execute()
+        await lockUser(ledger.db, user)
         const active = ledger.db
             .selectFrom('members')
             .select('id')

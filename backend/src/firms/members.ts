@@ -11,7 +11,7 @@ import { Ledger } from '../store/ledger'
 import { LoadedRows } from '../store/loadedRows'
 import { revised } from '../store/revised'
 import type { Scope } from '../store/scope'
-import { membershipRows } from './createFirm'
+import { lockUser, membershipRows } from './createFirm'
 
 const MOST_INVITATIONS = 50
 
@@ -93,8 +93,7 @@ async function leave(ledger: Ledger, { id, role }: Pick<Member, 'id' | 'role'>, 
 }
 
 async function join(trx: Db, user: User, invitationId: string, now: number): Promise<Member> {
-    // Locks the user, so that two requests at once join one firm.
-    await trx.updateTable('users').set({ email: user.email }).where('id', '=', user.id).execute()
+    await lockUser(trx, user)
     const places = await trx.selectFrom('members').selectAll().where('email', '=', user.email).execute()
     const invitation = places.find(({ id, status }) => id === invitationId && status === 'invited')
     if (!invitation) throw notFound()

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '@advocate-diary/domain/dates/days'
 import { sql } from 'kysely'
 import { toRow } from '../db/columns'
 import { failed, recordResult } from '../messages/records'
-import { MINUTE_MS, type Services } from '../services'
+import type { Services } from '../services'
 
 /** Far longer than any sender is waited for. */
 const PATIENCE_MS = 5 * MINUTE_MS

@@ -1,14 +1,13 @@
-import { addDays, dateIn } from '@advocate-diary/domain/dates/days'
+import { addDays, DAY_MS, dateIn, MINUTE_MS } from '@advocate-diary/domain/dates/days'
 import { longDate } from '@advocate-diary/domain/dates/display'
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import { writtenAt } from '@advocate-diary/domain/operations/operation'
-import { type Reminder, remindersFor } from '@advocate-diary/domain/reminders'
+import { type Reminder, remindedOf, remindersFor } from '@advocate-diary/domain/reminders'
 import { sql } from 'kysely'
 import type { Db } from '../db/tables'
 import type { SendMail } from '../mail'
-import { DAY_MS, MINUTE_MS, type Services } from '../services'
+import type { Services } from '../services'
 import { loadReads } from '../store/loadedRows'
-import { Scope, undeleted } from '../store/scope'
+import { Scope } from '../store/scope'
 import { ownedBy, type Viewer } from '../store/visibility'
 
 /** A process that took a mail and has not reported on it for this long has died. */
@@ -49,16 +48,12 @@ async function subscribers(db: Db): Promise<Subscriber[]> {
 async function remindersOn(db: Db, user: Subscriber, today: string): Promise<Reminder[]> {
     const scope = new Scope(db, user)
     const soon = sql`r.date in (${today}, ${addDays(today, 1)}) and r.state = 'scheduled'`
-    const hearings = await scope.select('hearings', { where: [ownedBy(user, 'r'), soon, ...undeleted('hearings')] })
+    const hearings = await scope.select('hearings', { where: [ownedBy(user, 'r'), soon] })
     if (hearings.length === 0) return []
     const rows = await loadReads(scope, { lists: ['court'] })
     const caseIds = hearings.map(({ caseId }) => caseId)
     await rows.load(scope, 'cases', 'id', caseIds)
-    const reminded = hearings.flatMap(({ date, caseId }) => {
-        const matter = rows.get('cases', caseId)
-        const court = matter && itemOf(rows, matter.courtId)
-        return matter ? { date, caseNumber: matter.caseNumber, court: court?.label ?? '' } : []
-    })
+    const reminded = remindedOf(hearings, rows)
     return remindersFor(reminded, { dayBefore: user.dayBefore === 1 }).filter(({ givenOn }) => givenOn === today)
 }
 

@@ -1,10 +1,9 @@
 import { KEPT_DELETED_DAYS } from '@advocate-diary/domain/caseRules'
-import { ENTITIES, hasColumn } from '../db/columns'
+import { DAY_MS } from '@advocate-diary/domain/dates/days'
+import { CASE_PARTS } from '@advocate-diary/domain/model'
 import { batchesOf } from '../db/tables'
-import { DAY_MS, type Services } from '../services'
+import type { Services } from '../services'
 import { withLedger } from '../store/ledger'
-
-const CASE_PARTS = ENTITIES.filter((entity) => hasColumn(entity, 'caseId'))
 
 /** Erases the cases that can no longer be restored, with all that hangs on them. */
 export async function purgeCases({ db, now }: Services): Promise<void> {

@@ -1,5 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises'
-import { MINUTE_MS, type Services } from '../services'
+import { MINUTE_MS } from '@advocate-diary/domain/dates/days'
+import type { Services } from '../services'
 import { failInterrupted } from './failInterrupted'
 import { mailReminders } from './mailReminders'
 import { purgeCases } from './purgeCases'

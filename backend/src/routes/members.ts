@@ -11,7 +11,7 @@ function inviteRoute(path: string): Route {
         path,
         summary: 'Invite a colleague by e-mail. For the firm’s owner',
         access: 'member',
-        input: z.object({ email: shapes.filled(254).toLowerCase().pipe(shapes.email) }),
+        input: z.object({ email: shapes.userEmail }),
         output: rowShape('members'),
         config: { rateLimit: { max: 60, timeWindow: '1 minute' } },
         async handle({ email }, call) {

@@ -4,7 +4,7 @@ import { redeemCode, sendCode } from '../auth/codes'
 import { issueToken, revokeToken } from '../auth/tokens'
 import { defineRoute } from '../http/route'
 
-const email = shapes.filled(254).toLowerCase().pipe(shapes.email)
+const email = shapes.userEmail
 const code = shapes.filled(40).regex(/^\d{6}$/, 'Give the six digits of the code.')
 
 export const signInRoutes = [

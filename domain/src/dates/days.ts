@@ -1,6 +1,7 @@
 // Calendar arithmetic on `YYYY-MM-DD` text. It runs in UTC, where every day has the same length.
 
-const DAY_MS = 86_400_000
+export const MINUTE_MS = 60_000
+export const DAY_MS = 24 * 60 * MINUTE_MS
 const DATE = /^[1-9]\d{3}-\d\d-\d\d$/
 const zoneFormats = new Map<string, Intl.DateTimeFormat>()
 

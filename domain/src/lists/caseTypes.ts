@@ -1,7 +1,7 @@
 import type { ListItem } from '../model'
 import { isNumberWord, labelKey } from '../text/labelKey'
 import { termsOf } from '../text/terms'
-import { type Choice, choicesOf, otherNames, ownNames } from './choices'
+import { choicesOf, type ListChoice, otherNames, ownNames } from './choices'
 
 const LONGEST_NAME = 12
 
@@ -20,7 +20,7 @@ function keysIn(caseNumber: string): string[] {
 export function caseTypeSuggester(items: readonly ListItem[]): (caseNumber: string) => ListItem[] {
     const choices = choicesOf(items).filter(({ item }) => !item.archived)
     const types = new Map<string, Set<ListItem>>()
-    for (const namesOf of [({ item }: Choice) => ownNames(item), otherNames]) {
+    for (const namesOf of [({ item }: ListChoice) => ownNames(item), otherNames]) {
         for (const choice of choices) {
             for (const key of namesOf(choice).map(labelKey))
                 types.set(key, (types.get(key) ?? new Set()).add(choice.item))

@@ -1,17 +1,22 @@
 import type { ListItem } from '../model'
 import { byListOrder, survivorOf } from './survivor'
 
-export interface Choice {
+export interface ListChoice {
     item: ListItem
     /** The items that were merged into it, whose names still lead to it. */
     merged: ListItem[]
 }
 
 /** A list's unmerged items, archived ones too, in list order. */
-export function choicesOf(items: readonly ListItem[]): Choice[] {
+export function standingItems(items: readonly ListItem[]): ListItem[] {
+    return items.filter((item) => !item.mergedIntoId).sort(byListOrder)
+}
+
+/** The standing items, each with those merged into it. */
+export function choicesOf(items: readonly ListItem[]): ListChoice[] {
     const byId = new Map(items.map((item) => [item.id, item]))
-    const standing = items.filter((item) => !item.mergedIntoId).sort(byListOrder)
-    const choices = new Map(standing.map((item): [string, Choice] => [item.id, { item, merged: [] }]))
+    const standing = standingItems(items)
+    const choices = new Map(standing.map((item): [string, ListChoice] => [item.id, { item, merged: [] }]))
     for (const item of items) {
         const survivor = item.mergedIntoId && survivorOf(item.id, (id) => byId.get(id))
         if (survivor) choices.get(survivor.id)?.merged.push(item)
@@ -21,7 +26,7 @@ export function choicesOf(items: readonly ListItem[]): Choice[] {
 
 /** What a picker offers: the unmerged items that are not archived, in list order. */
 export function activeItems(items: readonly ListItem[]): ListItem[] {
-    return items.filter((item) => !item.mergedIntoId && !item.archived).sort(byListOrder)
+    return standingItems(items).filter((item) => !item.archived)
 }
 
 export function ownNames({ label, code }: ListItem): string[] {
@@ -29,6 +34,6 @@ export function ownNames({ label, code }: ListItem): string[] {
 }
 
 /** Aliases, and all that the merged items were called. */
-export function otherNames({ item, merged }: Choice): string[] {
+export function otherNames({ item, merged }: ListChoice): string[] {
     return [...item.aliases, ...merged.flatMap((old) => [...ownNames(old), ...old.aliases])]
 }

@@ -1,7 +1,7 @@
 import type { ListItem } from '../model'
 import { labelKey } from '../text/labelKey'
 import { numberIn, type Term, termsOf } from '../text/terms'
-import { type Choice, choicesOf, otherNames, ownNames } from './choices'
+import { choicesOf, type ListChoice, otherNames, ownNames } from './choices'
 
 /** The matches, best first. A blank query gives every item. `recentIds` starts with the latest choice. */
 export type ListFinder = (query: string, recentIds?: readonly string[]) => ListItem[]
@@ -30,7 +30,7 @@ function keysOf(names: string[]): string {
     return `|${names.map(labelKey).join('|')}|`
 }
 
-function entryOf(choice: Choice): Entry {
+function entryOf(choice: ListChoice): Entry {
     const own = ownNames(choice.item)
     const others = otherNames(choice)
     const words = new Set<string>()

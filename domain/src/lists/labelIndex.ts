@@ -1,6 +1,6 @@
 import type { ListItem } from '../model'
 import { labelKey } from '../text/labelKey'
-import { type Choice, otherNames, ownNames } from './choices'
+import { type ListChoice, otherNames, ownNames } from './choices'
 import { MOST_SLIPS, type Outline, outlineOf, slipsBetween } from './likeness'
 
 function file<T>(shelves: Map<string, T[]>, key: string, value: T): void {
@@ -16,7 +16,7 @@ export class LabelIndex {
     /** Shelved by numbers and length, so labels with different numbers are never compared. */
     private readonly outlines = new Map<string, { outline: Outline; item: ListItem }[]>()
 
-    add(choice: Choice): void {
+    add(choice: ListChoice): void {
         const { item, merged } = choice
         this.holders.set(labelKey(item.label), item)
         for (const key of merged.map((old) => labelKey(old.label))) {

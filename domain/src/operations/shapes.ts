@@ -112,6 +112,8 @@ export const shapes = {
     instant,
     phone,
     email,
+    /** A user's address, which matches whatever its case. */
+    userEmail: filled(254).toLowerCase().pipe(email),
     notes,
     /** An edit's stamp. Left out, it means now. */
     updatedAt: instant.default(() => new Date().toISOString()),
@@ -124,11 +126,18 @@ export const shapes = {
 
 export type Shapes = typeof shapes
 
-/** The clean value, or a 422 that gives each faulty field its first message. */
+/** Each faulty field with its first message. */
+// fallow-ignore-next-line unused-export -- forms reach it through a lazy import
+export function faultsIn(error: z.ZodError | undefined): Record<string, string> {
+    const fields: Record<string, string> = {}
+    for (const issue of error?.issues.slice(0, 50) ?? []) fields[issue.path.join('.') || 'body'] ??= issue.message
+    return fields
+}
+
+/** The clean value, or a 422 that names the faulty fields. */
 export function parseOrRefuse<T>(shape: z.ZodType<T>, value: unknown): T {
     const result = shape.safeParse(value)
     if (result.success) return result.data
-    const fields: Record<string, string> = {}
-    for (const issue of result.error.issues.slice(0, 50)) fields[issue.path.join('.') || 'body'] ??= issue.message
+    const fields = faultsIn(result.error)
     throw new Refusal(422, 'invalid', Object.values(fields)[0] ?? REQUIRED, fields)
 }

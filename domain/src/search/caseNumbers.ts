@@ -1,4 +1,4 @@
-import { isNumberWord, labelKey, wordsOf } from '../text/labelKey'
+import { isNumberWord, labelKey, withoutZeros, wordsOf } from '../text/labelKey'
 
 /** A two-digit year below this is in the 2000s. */
 const FIRST_YEAR_OF_1900S = 50
@@ -13,7 +13,7 @@ export function numberWords(caseNumber: string): string[] {
         // A year closes the whole number, or one part of it, as in `IA 5/24 in OS 12/20`.
         const closes = after ? !!before && isNumberWord(before) && !isNumberWord(after) : numbers > 1
         if (closes && word.length === 2) return `${Number(word) < FIRST_YEAR_OF_1900S ? 20 : 19}${word}`
-        return word.startsWith('0') ? word.replace(/^0+(?=\d)/, '') : word
+        return withoutZeros(word)
     })
 }
 

@@ -1,5 +1,5 @@
 import type { Case, ListItem } from '../model'
-import { isNumberWord, labelKey, wordsOf } from '../text/labelKey'
+import { isNumberWord, labelKey, withoutZeros, wordsOf } from '../text/labelKey'
 import { numberWords } from './caseNumbers'
 
 const SHORTEST_SEARCH = 2
@@ -70,7 +70,7 @@ function soughtIn(query: string): Sought {
         const words = wordsOf(piece).filter((word) => !numbered || (word !== 'no' && word !== 'of'))
         // Letters that only punctuation parts are one word, as in `W.P.(C)`.
         return words
-            .map((word) => (isNumberWord(word) ? ` ${word.replace(/^0+(?=\d)/, '')} ` : word))
+            .map((word) => (isNumberWord(word) ? ` ${withoutZeros(word)} ` : word))
             .join('')
             .split(' ')
     })

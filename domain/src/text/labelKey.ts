@@ -41,6 +41,11 @@ export function isNumberWord(word: string): boolean {
     return word.charCodeAt(0) <= 57
 }
 
+/** For a number word: `007` gives 7, and `0` stays. */
+export function withoutZeros(word: string): string {
+    return word.startsWith('0') ? word.replace(/^0+(?=\d)/, '') : word
+}
+
 /** Equal for two spellings of the same label, and empty for text with no letter or digit. */
 export function labelKey(text: string): string {
     let key = ''

@@ -1,4 +1,4 @@
-import { isNumberWord, plainText, wordsOf } from './labelKey'
+import { isNumberWord, plainText, withoutZeros, wordsOf } from './labelKey'
 
 export interface Term {
     word: string
@@ -33,7 +33,7 @@ function addWords(terms: Term[], text: string): void {
     for (const word of wordsOf(text)) {
         const before = terms.at(-1)?.number
         if (before && (word === 'th' || word === ordinalEnding(before))) continue
-        terms.push({ word, number: isNumberWord(word) ? word.replace(/^0+(?=\d)/, '') : (ROMAN.get(word) ?? null) })
+        terms.push({ word, number: isNumberWord(word) ? withoutZeros(word) : (ROMAN.get(word) ?? null) })
     }
 }
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@advocate-diary/domain/dates/days'
 import type { Operation, Stamped } from '@advocate-diary/domain/operations/operation'
 import { OPERATIONS } from '@advocate-diary/domain/operations/table'
 import type { Refusal } from '@advocate-diary/domain/refusal'
@@ -19,7 +20,7 @@ export interface Edit {
 const WAITING = 'queue/'
 const SENT = 'sent/'
 const REVISION = 'revision'
-const KEEP_SENT_MS = 35 * 86_400_000
+const KEEP_SENT_MS = 35 * DAY_MS
 const BY_NAME = new Map(OPERATIONS.map((operation) => [operation.name, operation]))
 
 export function operationOf({ name }: Pick<Edit, 'name'>): Operation {
@@ -35,6 +36,11 @@ export function isUrgent(edit: Edit): boolean {
 
 export function overlaps(edit: Edit, subjects: ReadonlySet<string>): boolean {
     return edit.subjects.some((subject) => subjects.has(subject))
+}
+
+/** The edits that the backend does not have yet. */
+export function unsentOf(edits: readonly Edit[] = []): Edit[] {
+    return edits.filter(({ acknowledged }) => !acknowledged)
 }
 
 /** The edits that wait behind a refused one, and the refused ones themselves. */

@@ -1,10 +1,11 @@
 import type { AnyRow, Entity } from '@advocate-diary/domain/model'
+import { CASE_PARTS } from '@advocate-diary/domain/model'
 import type { Actor } from '@advocate-diary/domain/operations/operation'
 import { type SettledRow, settle } from '@advocate-diary/domain/operations/settle'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import type { Change, RowChange } from '@advocate-diary/domain/wire'
 import { type Edit, operationOf } from './editQueue'
-import { CASE_PARTS, ENTITIES, Tables } from './tables'
+import { ENTITIES, Tables } from './tables'
 
 interface Covered {
     entity: Entity

@@ -1,4 +1,4 @@
-import type { Account, User } from '@advocate-diary/domain/wire'
+import type { Account, NewFirm, User } from '@advocate-diary/domain/wire'
 import { Api } from './api'
 import { Diary } from './diary'
 import { type Host, readJson } from './host'
@@ -12,13 +12,6 @@ export interface SessionState {
     account: Account | null
     /** Null until the account has a firm. */
     diary: Diary | null
-}
-
-export interface NewFirm {
-    name: string
-    countryCode: string
-    displayName?: string
-    timeZone?: string
 }
 
 const ACCOUNT = 'account'

@@ -1,4 +1,4 @@
-import type { AnyRow, Case, Entity, Hearing, ListItem, ListKind, Rows } from '@advocate-diary/domain/model'
+import type { AnyRow, CASE_PARTS, Case, Entity, Hearing, ListItem, ListKind, Rows } from '@advocate-diary/domain/model'
 import type { Reader } from '@advocate-diary/domain/operations/operation'
 
 const NONE: readonly never[] = []
@@ -62,7 +62,6 @@ const GROUPED = {
 } as const satisfies Record<Entity, readonly string[]>
 
 export const ENTITIES = Object.keys(GROUPED) as Entity[]
-export const CASE_PARTS = ['hearings', 'feeAgreements', 'feePayments', 'messages'] as const
 
 interface Table {
     rows: Map<string, AnyRow>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { session } from '@/src/data/device'
+import { unsentOf } from '@/src/data/editQueue'
 import { notifier } from '@/src/platform/notifier'
 import { forgetSharedFiles } from '@/src/platform/shareFile'
-import { ask } from '../kit/ask'
+import { agreesTo } from '../kit/ask'
 import { Row } from '../kit/Row'
 import { reconcileReminders } from '../reminders/reconcile'
 import { useSave } from '../sync/useSave'
@@ -12,11 +13,9 @@ export function SignOutRow(): ReactNode {
     const { t } = useTranslation()
     const { save } = useSave()
     const signOut = async (): Promise<void> => {
-        const edits = session.state.get().diary?.state.get().edits ?? []
-        const count = edits.filter(({ acknowledged }) => !acknowledged).length
+        const count = unsentOf(session.state.get().diary?.state.get().edits).length
         const message = count > 0 ? t('account.signOutWaiting', { count }) : t('account.signOutMessage')
-        const choices = [{ id: 'out', label: t('account.signOut'), danger: true }]
-        if (!(await ask({ title: t('account.signOutTitle'), message, choices }))) return
+        if (!(await agreesTo(t('account.signOut'), { title: t('account.signOutTitle'), message }))) return
         await save(async () => {
             forgetSharedFiles()
             await session.signOut()

@@ -1,14 +1,10 @@
 import { longDate } from '@advocate-diary/domain/dates/display'
-import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
-import type { Diary } from '@/src/data/diary'
-import { useRows } from '@/src/data/hooks'
 import { useHolidays } from '@/src/data/useHolidays'
-import { joinFacts } from '@/src/modules/cases/facts'
 import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { DayHearings } from '@/src/modules/hearings/day/DayHearings'
 import { EmptyDay } from '@/src/modules/hearings/day/EmptyDay'
@@ -21,13 +17,11 @@ import { Page } from '@/src/modules/kit/Page'
 import { ExportListButton } from '@/src/modules/printing/PrintButtons'
 import { LoadingProgress } from '@/src/modules/sync/LoadingProgress'
 import { SyncChip } from '@/src/modules/sync/SyncChip'
+import { useDay } from '../hearings/day/useDay'
+import { joinFacts } from '../kit/facts'
 
 const BESIDE_FROM = 900
 const WIDEST = 1200
-
-function listedDay({ rows }: Diary, date: string, ownerId: string | null): CourtDay[] {
-    return dayList(rows, date, ownerId)
-}
 
 function openCase(id: string): void {
     router.push(`/cases/${id}`)
@@ -38,7 +32,7 @@ export function MonthScreen(): ReactNode {
     const palette = usePalette()
     const { today, date, goTo } = useAskedDate()
     const ownerId = useShownOwner()
-    const day = useRows(['hearings', 'cases', 'listItems'], listedDay, date, ownerId)
+    const day = useDay(date)
     const holiday = useHolidays(date)[date]
     const beside = useWindowDimensions().width >= BESIDE_FROM
     // Today also turns the grid back when only the month has moved.

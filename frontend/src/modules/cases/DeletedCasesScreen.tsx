@@ -9,12 +9,12 @@ import type { Diary } from '@/src/data/diary'
 import { useDiary, useRows } from '@/src/data/hooks'
 import { ActionButton } from '../kit/ActionButton'
 import { EmptyLine } from '../kit/EmptyLine'
+import { joinFacts } from '../kit/facts'
 import { GroupList } from '../kit/GroupList'
 import { Page } from '../kit/Page'
 import { Row } from '../kit/Row'
 import { useCanEdit } from '../sync/useCanEdit'
 import { useSave } from '../sync/useSave'
-import { joinFacts } from './facts'
 
 type Deleted = Case & { deletedAt: string }
 

@@ -6,13 +6,14 @@ import type { ComponentProps, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiary } from '@/src/data/hooks'
 import { ActionButton } from '../kit/ActionButton'
-import { ask } from '../kit/ask'
+import { agreesTo } from '../kit/ask'
 import { FormPanel } from '../kit/FormPanel'
 import { TextField } from '../kit/TextField'
 import { useTouched } from '../kit/useTouched'
+import { checkFields } from '../sync/checkFields'
 import { useCanEdit } from '../sync/useCanEdit'
 import { useSave } from '../sync/useSave'
-import { checkFields, checkPhone } from './checkFields'
+import { checkPhone } from './checkPhone'
 import { PhoneField } from './PhoneField'
 
 type Texts = Record<'name' | 'phone' | 'email' | 'address' | 'notes', string>
@@ -60,15 +61,8 @@ export function ClientPanel({ client, searched = '', onSaved, onClose }: Props):
         save(async () => {
             const cases = diary.rows.casesOfClient(id)
             if (cases.length > 0) throw stillLinked(cases)
-            const choices = [{ id: 'delete', label: t('clients.delete'), danger: true }]
-            if (
-                !(await ask({
-                    title: t('clients.deleteTitle', { name }),
-                    message: t('clients.deleteMessage'),
-                    choices,
-                }))
-            )
-                return
+            const question = { title: t('clients.deleteTitle', { name }), message: t('clients.deleteMessage') }
+            if (!(await agreesTo(t('clients.delete'), question))) return
             await diary.perform(deleteClient, { id })
             onClose()
         })

@@ -1,6 +1,7 @@
 import type { Exported } from '@advocate-diary/domain/exportFiles'
 import JSZip from 'jszip'
 import type { Diary } from '@/src/data/diary'
+import { unsentOf } from '@/src/data/editQueue'
 
 // The time-out covers the whole download, and years of cases are tens of megabytes.
 const DOWNLOAD_MS = 10 * 60_000
@@ -9,7 +10,7 @@ const DOWNLOAD_MS = 10 * 60_000
 export async function buildExport(diary: Diary, onProgress: (share: number) => void): Promise<Uint8Array> {
     await diary.sync()
     // Noted before the download, which may miss an edit that is sent while it runs.
-    const unsent = diary.state.get().edits.filter(({ acknowledged }) => !acknowledged)
+    const unsent = unsentOf(diary.state.get().edits)
     onProgress(0.1)
     const data = await diary.api.call<Exported>('GET', '/export', { timeout: DOWNLOAD_MS })
     const { EXPORT_FILE_COUNT, exportFiles } = await import('@/src/data/csvTools')

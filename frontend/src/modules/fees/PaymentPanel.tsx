@@ -9,7 +9,7 @@ import { useDiary } from '@/src/data/hooks'
 import { useToday } from '@/src/data/useToday'
 import { DateField } from '../hearings/DateField'
 import { ActionButton } from '../kit/ActionButton'
-import { ask } from '../kit/ask'
+import { agreesTo } from '../kit/ask'
 import { FormPanel } from '../kit/FormPanel'
 import { TextField } from '../kit/TextField'
 import { useTouched } from '../kit/useTouched'
@@ -41,8 +41,10 @@ export function PaymentPanel({ caseId, currency, payment, onClose }: Props): Rea
         if (await save(write, t('fees.saved'))) onClose()
     }
     const remove = async (id: string): Promise<void> => {
-        const choices = [{ id: 'delete', label: t('fees.delete'), danger: true }]
-        const agreed = await ask({ title: t('fees.deleteTitle'), message: t('fees.deleteMessage'), choices })
+        const agreed = await agreesTo(t('fees.delete'), {
+            title: t('fees.deleteTitle'),
+            message: t('fees.deleteMessage'),
+        })
         if (agreed && (await save(() => diary.perform(deletePayment, { id })))) onClose()
     }
     return (

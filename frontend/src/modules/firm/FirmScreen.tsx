@@ -3,37 +3,49 @@ import { renameMember } from '@advocate-diary/domain/operations/members/renameMe
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiary, useRows } from '@/src/data/hooks'
-import { joinFacts } from '../cases/facts'
 import { ActionButton } from '../kit/ActionButton'
-import { ask } from '../kit/ask'
+import { agreesTo } from '../kit/ask'
+import { joinFacts } from '../kit/facts'
 import { Group } from '../kit/Group'
+import { OneFieldPanel } from '../kit/OneFieldPanel'
 import { Page } from '../kit/Page'
 import { Row } from '../kit/Row'
 import { useCanEdit } from '../sync/useCanEdit'
 import { useSave } from '../sync/useSave'
 import { Invitations } from './Invitations'
 import { membersOf } from './members'
-import { OneFieldPanel } from './OneFieldPanel'
 
 export function FirmScreen(): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
     const canEdit = useCanEdit()
-    const { save, busy } = useSave()
+    const { save, errors, setErrors, busy } = useSave()
     const members = useRows(['members'], membersOf)
     const [open, setOpen] = useState<'invite' | 'name' | null>(null)
     const { firm, member: self } = diary
     const owner = self.role === 'owner' && self.status === 'active'
-    const close = (): void => setOpen(null)
+    const close = (): void => {
+        setOpen(null)
+        setErrors({})
+    }
     const online = async (method: string, path: string, data?: object): Promise<void> => {
         await diary.api.call(method, path, { data })
         await diary.sync()
     }
     const remove = async ({ id, displayName: name, status }: Member): Promise<void> => {
-        const choices = [{ id: 'remove', label: t('firm.remove'), danger: true }]
-        const question = { title: t('firm.removeTitle', { name }), message: t(`firm.removeMessage.${status}`), choices }
-        if (await ask(question)) await save(() => online('DELETE', `/members/${id}`), t('firm.removed', { name }))
+        const question = { title: t('firm.removeTitle', { name }), message: t(`firm.removeMessage.${status}`) }
+        if (!(await agreesTo(t('firm.remove'), question))) return
+        await save(() => online('DELETE', `/members/${id}`), t('firm.removed', { name }))
     }
+    const invite = async (email: string): Promise<void> => {
+        if (await save(() => online('POST', '/invitations', { email }), t('firm.invitationMade'))) close()
+    }
+
+    const rename = async (displayName: string): Promise<void> => {
+        const write = async (): Promise<void> => void (await diary.perform(renameMember, { id: self.id, displayName }))
+        if (await save(write, t('firm.saved'))) close()
+    }
+
     const row = (member: Member): ReactNode => {
         const { id, displayName, email, role, status } = member
         const removable = owner && role !== 'owner' && status !== 'removed'
@@ -86,14 +98,15 @@ export function FirmScreen(): ReactNode {
                 <OneFieldPanel
                     title={t('firm.invite')}
                     action={t('firm.sendInvitation')}
-                    done={t('firm.invitationMade')}
+                    busy={busy}
                     field={{
                         label: t('account.email'),
                         hint: t('firm.inviteHint'),
+                        error: errors.email,
                         inputMode: 'email',
                         autoCapitalize: 'none',
                     }}
-                    onSubmit={(email) => online('POST', '/invitations', { email })}
+                    onSubmit={invite}
                     onClose={close}
                 />
             )}
@@ -101,11 +114,14 @@ export function FirmScreen(): ReactNode {
                 <OneFieldPanel
                     title={t('firm.yourName')}
                     action={t('firm.save')}
-                    done={t('firm.saved')}
-                    field={{ label: t('firm.yourName'), value: self.displayName, autoCapitalize: 'words' }}
-                    onSubmit={async (displayName) =>
-                        void (await diary.perform(renameMember, { id: self.id, displayName }))
-                    }
+                    busy={busy}
+                    field={{
+                        label: t('firm.yourName'),
+                        value: self.displayName,
+                        error: errors.displayName,
+                        autoCapitalize: 'words',
+                    }}
+                    onSubmit={rename}
                     onClose={close}
                 />
             )}

@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { session } from '@/src/data/device'
+import { unsentOf } from '@/src/data/editQueue'
 import { useSessionState } from '@/src/data/hooks'
 import { ask } from '../kit/ask'
 import { Banner } from '../kit/Banner'
@@ -14,7 +15,7 @@ export function Invitations(): ReactNode {
     const { save, busy } = useSave()
     const join = async (id: string, firm: string): Promise<void> => {
         await diary?.sync()
-        const waiting = diary?.state.get().edits.some(({ acknowledged }) => !acknowledged)
+        const waiting = unsentOf(diary?.state.get().edits).length > 0
         const message = t(waiting ? 'firm.joinWaiting' : account?.firm ? 'firm.joinLeaving' : 'firm.joinMessage')
         if (
             !(await ask({

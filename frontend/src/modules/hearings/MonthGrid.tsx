@@ -13,6 +13,7 @@ import { AppText } from '@/src/modules/kit/AppText'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { Tappable } from '@/src/modules/kit/Tappable'
+import { spokenFacts } from '../kit/facts'
 import { type MonthDay, monthWeeks } from './monthWeeks'
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0]
@@ -32,7 +33,7 @@ function DayCell({ date, count, holiday, chosen, today, disabled, onChoose }: Da
         <View aria-disabled={disabled}>
             <Tappable
                 role="button"
-                name={[longDate(date), t('hearings.count', { count }), holiday].filter(Boolean).join(', ')}
+                name={spokenFacts(longDate(date), t('hearings.count', { count }), holiday)}
                 selected={chosen}
                 disabled={disabled}
                 onPress={() => onChoose(date)}

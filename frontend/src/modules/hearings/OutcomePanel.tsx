@@ -6,12 +6,11 @@ import { Platform, StyleSheet, type TextInput } from 'react-native'
 import { size } from '@/src/constants/metrics'
 import { useRows } from '@/src/data/hooks'
 import { useToday } from '@/src/data/useToday'
-import { joinFacts } from '@/src/modules/cases/facts'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
-import { Banner } from '@/src/modules/kit/Banner'
 import { Panel } from '@/src/modules/kit/Panel'
 import { TextField } from '@/src/modules/kit/TextField'
 import { useCanEdit } from '@/src/modules/sync/useCanEdit'
+import { joinFacts } from '../kit/facts'
 import { type OutcomeView, outcomeViewOf } from './outcome/outcomeDraft'
 import { ResultFields } from './outcome/ResultFields'
 import { useOutcomeForm } from './outcome/useOutcomeForm'
@@ -40,15 +39,7 @@ function OutcomeEditor({ view, onClose }: { view: OutcomeView; onClose: () => vo
             dirty={form.dirty}
             onClose={onClose}
             footer={
-                <>
-                    {!!form.failure && <Banner tone="error" message={form.failure} />}
-                    <ActionButton
-                        label={t('hearings.save')}
-                        disabled={disabled}
-                        busy={form.busy}
-                        onPress={form.submit}
-                    />
-                </>
+                <ActionButton label={t('hearings.save')} disabled={disabled} busy={form.busy} onPress={form.submit} />
             }
         >
             {!notesOnly && <ResultFields view={view} form={form} dateRef={dateRef} />}

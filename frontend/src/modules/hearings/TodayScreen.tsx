@@ -1,12 +1,9 @@
 import { isRecorded } from '@advocate-diary/domain/caseRules'
-import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
 import { router } from 'expo-router'
 import { type ReactNode, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
-import type { Diary } from '@/src/data/diary'
-import { useRows } from '@/src/data/hooks'
-import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
+import { WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { IncompleteButton } from '@/src/modules/incomplete/IncompleteButton'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { Page } from '@/src/modules/kit/Page'
@@ -18,20 +15,17 @@ import { CaseBeside } from './day/CaseBeside'
 import { DayBar } from './day/DayBar'
 import { DayHearings } from './day/DayHearings'
 import { EmptyDay } from './day/EmptyDay'
+import { useDay } from './day/useDay'
 import { useAskedDate } from './useAskedDate'
 
 const COLUMNS_FROM = 1000
 const CASE_BESIDE_FROM = 1100
 const WIDEST = 1200
 
-function dayOf(diary: Diary, date: string, ownerId: string | null): CourtDay[] {
-    return dayList(diary.rows, date, ownerId)
-}
-
 export function TodayScreen(): ReactNode {
     const { t } = useTranslation()
     const { today, date, goTo } = useAskedDate()
-    const day = useRows(['hearings', 'cases', 'listItems'], dayOf, date, useShownOwner())
+    const day = useDay(date)
     const canEdit = useCanEdit()
     const { width } = useWindowDimensions()
     const roomy = width >= CASE_BESIDE_FROM

@@ -7,11 +7,11 @@ import { SectionList, StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import { useDiary, useRows } from '@/src/data/hooks'
 import { useToday } from '@/src/data/useToday'
-import { joinFacts } from '../cases/facts'
 import { OutcomePanel } from '../hearings/OutcomePanel'
 import { ActionButton } from '../kit/ActionButton'
 import { AppText } from '../kit/AppText'
 import { EmptyLine } from '../kit/EmptyLine'
+import { joinFacts, spokenFacts } from '../kit/facts'
 import { GroupHeading, GroupItem } from '../kit/Group'
 import { Page } from '../kit/Page'
 import { Row } from '../kit/Row'
@@ -50,7 +50,7 @@ function EntryRow({ entry: { matter, overdue, gaps, since }, today, onRecord }: 
             <Row
                 label={matter.caseNumber}
                 detail={matter.title}
-                name={[matter.caseNumber, matter.title, facts, lacks].filter(Boolean).join(', ')}
+                name={spokenFacts(matter.caseNumber, matter.title, facts, lacks)}
                 trailing={record}
                 onPress={() => router.push(`/cases/${matter.id}`)}
             >

@@ -4,6 +4,7 @@ import { size, space } from '@/src/constants/metrics'
 import type { Tone } from '@/src/constants/palette'
 import { AppText } from './AppText'
 import { usePalette } from './appearance'
+import { spokenFacts } from './facts'
 import { Icon, type IconName } from './Icon'
 import { type Mark, RowMark } from './RowMark'
 import { Tappable } from './Tappable'
@@ -69,7 +70,7 @@ export function Row({ onPress, disabled, highlighted, name, leading, trailing, .
             {onPress ? (
                 <Tappable
                     role={role}
-                    name={name ?? [content.label, content.detail, content.value].filter(Boolean).join(', ')}
+                    name={name ?? spokenFacts(content.label, content.detail, content.value)}
                     checked={role === 'button' ? undefined : !!content.checked}
                     onPress={onPress}
                     disabled={disabled}

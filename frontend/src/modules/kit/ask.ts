@@ -1,3 +1,4 @@
+import { Watched } from '@/src/data/watched'
 import { i18n } from '@/src/locales/i18n'
 
 export type Question<Id extends string = string> = {
@@ -10,53 +11,45 @@ export type Question<Id extends string = string> = {
 
 type OpenQuestion = Question & { answer: (id: string | null) => void }
 
-let open: OpenQuestion | null = null
-let hosts: string[] = []
-const listeners = new Set<() => void>()
-
-function announce(): void {
-    for (const listener of listeners) listener()
-}
+const state = new Watched<{ open: OpenQuestion | null; hosts: string[] }>({ open: null, hosts: [] })
 
 /** Resolves to the chosen id, or to null when the user cancels. */
 export function ask<const Id extends string>(question: Question<Id>): Promise<Id | null> {
-    open?.answer(null)
+    state.get().open?.answer(null)
     return new Promise((resolve) => {
-        open = {
-            ...question,
-            answer: (id: string | null): void => {
-                open = null
-                announce()
-                resolve(id as Id | null)
-            },
+        const answer = (id: string | null): void => {
+            state.patch({ open: null })
+            resolve(id as Id | null)
         }
-        announce()
+        state.patch({ open: { ...question, answer } })
     })
+}
+
+/** Asks before something is lost. `action` names the red button, and the result is whether it was pressed. */
+export async function agreesTo(action: string, question: Omit<Question, 'choices'>): Promise<boolean> {
+    return (await ask({ ...question, choices: [{ id: 'yes', label: action, danger: true }] })) !== null
 }
 
 /** Resolves to true when the user agrees to lose what they typed. */
-export async function askToDiscard(): Promise<boolean> {
-    const answer = await ask({
+export function askToDiscard(): Promise<boolean> {
+    return agreesTo(i18n.t('kit.discard'), {
         title: i18n.t('kit.discardTitle'),
         message: i18n.t('kit.discardMessage'),
-        choices: [{ id: 'discard', label: i18n.t('kit.discard'), danger: true }],
         cancelLabel: i18n.t('kit.keepEditing'),
     })
-    return answer !== null
 }
 
 export function addQuestionHost(host: string, listener: () => void): () => void {
-    hosts = [...hosts, host]
-    listeners.add(listener)
-    announce()
+    const stop = state.subscribe(listener)
+    state.patch({ hosts: [...state.get().hosts, host] })
     return () => {
-        hosts = hosts.filter((other) => other !== host)
-        listeners.delete(listener)
-        announce()
+        stop()
+        state.patch({ hosts: state.get().hosts.filter((other) => other !== host) })
     }
 }
 
 /** Only the newest host shows the question: iOS presents a modal only from the one on top. */
 export function questionFor(host: string): OpenQuestion | null {
+    const { open, hosts } = state.get()
     return hosts.at(-1) === host ? open : null
 }

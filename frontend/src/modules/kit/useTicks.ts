@@ -6,14 +6,14 @@ interface Ticks {
     tickOnly(ids: readonly string[]): void
 }
 
+export function toggled(ticked: ReadonlySet<string>, id: string): Set<string> {
+    const next = new Set(ticked)
+    if (!next.delete(id)) next.add(id)
+    return next
+}
+
 export function useTicks(initial: readonly string[] = []): Ticks {
     const [ticked, setTicked] = useState(() => new Set(initial))
-    const toggle = useCallback((id: string): void => {
-        setTicked((earlier) => {
-            const next = new Set(earlier)
-            if (!next.delete(id)) next.add(id)
-            return next
-        })
-    }, [])
+    const toggle = useCallback((id: string): void => setTicked((earlier) => toggled(earlier, id)), [])
     return { ticked, toggle, tickOnly: (ids) => setTicked(new Set(ids)) }
 }

@@ -1,4 +1,5 @@
-import { byListOrder, itemOf } from '@advocate-diary/domain/lists/survivor'
+import { standingItems } from '@advocate-diary/domain/lists/choices'
+import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import type { DiaryRows } from '@/src/data/tables'
 
@@ -14,8 +15,5 @@ export function shortLabelOf(rows: DiaryRows, id: string | null | undefined): st
 
 /** A list's unmerged items in order, archived ones included. */
 export function itemsOf(rows: DiaryRows, kind: ListKind): ListItem[] {
-    return rows
-        .listOf(kind)
-        .filter((item) => !item.mergedIntoId)
-        .sort(byListOrder)
+    return standingItems(rows.listOf(kind))
 }

@@ -9,6 +9,7 @@ import { useDiary, useDiaryValue, useRows } from '@/src/data/hooks'
 import { useToday } from '@/src/data/useToday'
 import { ActionButton } from '../kit/ActionButton'
 import { AppText } from '../kit/AppText'
+import { joinFacts } from '../kit/facts'
 import { Group } from '../kit/Group'
 import { Row } from '../kit/Row'
 import { useCanEdit } from '../sync/useCanEdit'
@@ -33,7 +34,7 @@ function MessageRow({ message, disabled }: { message: Message; disabled: boolean
         <Row
             label={statusOf(message)}
             tone={failed ? 'error' : 'text'}
-            detail={[t(`messages.channel.${message.channel}`), message.to, lastTried].join(' · ')}
+            detail={joinFacts(t(`messages.channel.${message.channel}`), message.to, lastTried)}
             trailing={
                 failed && (
                     <ActionButton

@@ -2,7 +2,7 @@ import { addressOf } from '@advocate-diary/domain/messages'
 import type { Message } from '@advocate-diary/domain/model'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import type { Diary } from '@/src/data/diary'
-import { overlaps } from '@/src/data/editQueue'
+import { overlaps, unsentOf } from '@/src/data/editQueue'
 import { i18n } from '@/src/locales/i18n'
 import { notify } from '../kit/notify'
 
@@ -14,7 +14,7 @@ async function syncFirst(diary: Diary, { caseId, clientId }: Outgoing): Promise<
     const { reachable, edits } = diary.state.get()
     if (!reachable) throw new Refusal(0, 'unreachable', i18n.t('messages.offline'))
     const subjects = new Set([caseId, clientId])
-    if (edits.some((edit) => !edit.acknowledged && overlaps(edit, subjects))) {
+    if (unsentOf(edits).some((edit) => overlaps(edit, subjects))) {
         throw new Refusal(409, 'not_synced', i18n.t('messages.notSynced'))
     }
 }

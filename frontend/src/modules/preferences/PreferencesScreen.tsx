@@ -1,3 +1,4 @@
+import { activeItems } from '@advocate-diary/domain/lists/choices'
 import { LIST_KINDS } from '@advocate-diary/domain/model'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -12,7 +13,6 @@ import { Group } from '../kit/Group'
 import { Page } from '../kit/Page'
 import { Row } from '../kit/Row'
 import { Segments } from '../kit/Segments'
-import { itemsOf } from '../lists/listItems'
 import { ReminderBanner } from '../reminders/ReminderBanner'
 import { ReminderSettings } from '../reminders/ReminderSettings'
 import { PracticeSettings } from './PracticeSettings'
@@ -20,7 +20,7 @@ import { PracticeSettings } from './PracticeSettings'
 const LOOKS = ['system', 'light', 'dark'] as const
 
 function listSizes({ rows }: Diary): number[] {
-    return LIST_KINDS.map((kind) => itemsOf(rows, kind).filter(({ archived }) => !archived).length)
+    return LIST_KINDS.map((kind) => activeItems(rows.listOf(kind)).length)
 }
 
 export function PreferencesScreen(): ReactNode {

@@ -1,7 +1,7 @@
 import type { Diary } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
-import { joinFacts } from '@/src/modules/cases/facts'
 import { labelOf } from '@/src/modules/lists/listItems'
+import { joinFacts } from '../kit/facts'
 import type { Period } from './hearingList'
 import type { PageHeading } from './listPage'
 

@@ -1,8 +1,6 @@
-import { isRecorded } from '@advocate-diary/domain/caseRules'
-import { type CourtDay, type DayEntry, dayList } from '@advocate-diary/domain/dayList'
+import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
 import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import type { DiaryRows } from '@/src/data/tables'
-import { i18n } from '@/src/locales/i18n'
 
 /** Both ends are included. */
 export interface Period {
@@ -29,12 +27,4 @@ export function listedDays(rows: DiaryRows, { from, to, courtId }: Period, owner
 
 export function hearingsIn(days: readonly ListedDay[]): number {
     return days.flatMap(({ courts }) => courts).reduce((sum, { entries }) => sum + entries.length, 0)
-}
-
-/** What a recorded hearing that gave no date ended in. */
-export function endingOf({ hearing, matter, nextDate }: DayEntry): string {
-    if (nextDate || !isRecorded(hearing)) return ''
-    return i18n.t(
-        `hearings.${({ open: 'awaited', disposed: 'disposed', closed: 'noNextDate' } as const)[matter.status]}`,
-    )
 }

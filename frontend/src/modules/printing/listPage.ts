@@ -2,8 +2,9 @@ import { clockTime, longDate, shortDate } from '@advocate-diary/domain/dates/dis
 import type { CourtDay, DayEntry } from '@advocate-diary/domain/dayList'
 import { escapeHtml } from '@advocate-diary/domain/text/html'
 import { i18n } from '@/src/locales/i18n'
-import { joinFacts } from '@/src/modules/cases/facts'
-import { endingOf, hearingsIn, type ListedDay } from './hearingList'
+import { endingOf } from '../hearings/endingOf'
+import { joinFacts } from '../kit/facts'
+import { hearingsIn, type ListedDay } from './hearingList'
 
 /** Each column's share of the width, in per cent. */
 const COLUMNS = { previous: 9.5, item: 7.5, caseNumber: 15, parties: 29, stage: 13.5, purpose: 13.5, next: 12 }

@@ -1,7 +1,8 @@
 import type { CsvCell } from '@advocate-diary/domain/csv/write'
 import type { DayEntry } from '@advocate-diary/domain/dayList'
 import { i18n } from '@/src/locales/i18n'
-import { endingOf, type ListedDay } from './hearingList'
+import { endingOf } from '../hearings/endingOf'
+import type { ListedDay } from './hearingList'
 
 const COLUMNS: Record<string, (entry: DayEntry) => CsvCell> = {
     date: ({ hearing }) => hearing.date,

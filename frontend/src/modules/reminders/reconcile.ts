@@ -1,8 +1,7 @@
 import { localDate } from '@advocate-diary/domain/dates/days'
-import { type Reminded, remindersFor } from '@advocate-diary/domain/reminders'
+import { type Reminded, remindedOf, remindersFor } from '@advocate-diary/domain/reminders'
 import type { Diary } from '@/src/data/diary'
 import { loneTab } from '@/src/data/host'
-import { labelOf } from '../lists/listItems'
 import type { Notifier, TimedNotice } from './notice'
 
 // iOS keeps 64 and drops the rest without a word.
@@ -11,11 +10,8 @@ const MOST_PENDING = 60
 const turns = loneTab()
 
 function ownHearings({ rows, userId }: Diary, today: string): Reminded[] {
-    return rows.scheduledHearings().flatMap(({ date, caseId, ownerId }) => {
-        const matter = rows.get('cases', caseId)
-        if (date < today || ownerId !== userId || !matter || matter.deletedAt) return []
-        return { date, caseNumber: matter.caseNumber, court: labelOf(rows, matter.courtId) }
-    })
+    const coming = rows.scheduledHearings().filter(({ date, ownerId }) => date >= today && ownerId === userId)
+    return remindedOf(coming, rows)
 }
 
 /** The nearest reminders that are still to come. Times are read in the device's time zone as it is now. */

@@ -8,7 +8,7 @@ import { space } from '@/src/constants/metrics'
 import { type Edit, stuckEdits } from '@/src/data/editQueue'
 import { useDiary, useDiaryValue } from '@/src/data/hooks'
 import { ActionButton } from '../kit/ActionButton'
-import { ask } from '../kit/ask'
+import { agreesTo } from '../kit/ask'
 import { EmptyLine } from '../kit/EmptyLine'
 import { Group } from '../kit/Group'
 import { Page } from '../kit/Page'
@@ -36,8 +36,7 @@ function StuckEdit({ edit }: { edit: Edit }): ReactNode {
         return kind === 'text' || kind === 'money' ? value : labelOf(diary.rows, value)
     }
     const discard = async (): Promise<void> => {
-        const choices = [{ id: 'discard', label: t('sync.discard'), danger: true }]
-        if (await ask({ title: t('sync.discardTitle'), message: t('sync.discardMessage'), choices })) {
+        if (await agreesTo(t('sync.discard'), { title: t('sync.discardTitle'), message: t('sync.discardMessage') })) {
             await save(() => diary.discard(edit.id))
         }
     }

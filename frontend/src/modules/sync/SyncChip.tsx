@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
+import { unsentOf } from '@/src/data/editQueue'
 import { useDiary, useDiaryValue } from '@/src/data/hooks'
 import { Pill } from '../kit/Pill'
 import { Spinner } from '../kit/Spinner'
@@ -10,7 +11,7 @@ import { Spinner } from '../kit/Spinner'
 export function SyncChip(): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
-    const count = useDiaryValue(({ edits }) => edits.filter(({ acknowledged }) => !acknowledged).length)
+    const count = useDiaryValue(({ edits }) => unsentOf(edits).length)
     const syncing = useDiaryValue((state) => count > 0 && state.syncing)
     if (count === 0) return null
     return (

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Saved } from '@/src/data/diary'
 import { useDiary } from '@/src/data/hooks'
-import { ask } from '../../kit/ask'
+import { agreesTo, ask } from '../../kit/ask'
 import { Group } from '../../kit/Group'
 import { Row } from '../../kit/Row'
 import { useCanEdit } from '../../sync/useCanEdit'
@@ -63,16 +63,15 @@ export function CaseActions({ matter, hearings, onDeleted }: Props): ReactNode {
         await save(() => diary.perform(reopenCase, { id, restoreHearingIds }), t('cases.now.open'))
     }
     const remove = async (): Promise<void> => {
-        const answer = await ask({
+        const agreed = await agreesTo(t('cases.deleteConfirm'), {
             title: t('cases.deleteTitle', { number }),
             message: t('cases.deleteMessage', { title: matter.title }),
-            choices: [{ id: 'delete', label: t('cases.deleteConfirm'), danger: true }],
         })
         const work = async (): Promise<Saved> => {
             await diary.perform(deleteCase, { id })
             return { undo: async () => void (await diary.perform(restoreCase, { id })) }
         }
-        if (answer && (await save(work, t('cases.deleted', { number })))) onDeleted()
+        if (agreed && (await save(work, t('cases.deleted', { number })))) onDeleted()
     }
     return (
         <Group>

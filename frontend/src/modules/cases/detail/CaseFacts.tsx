@@ -7,7 +7,7 @@ import { useDiaryValue } from '@/src/data/hooks'
 import { AppText } from '../../kit/AppText'
 import { Group } from '../../kit/Group'
 import { Row } from '../../kit/Row'
-import { useLabel } from '../useLabel'
+import { useLabel } from '../../lists/useLabel'
 
 export function CaseFacts({ matter }: { matter: Case }): ReactNode {
     const { t } = useTranslation()

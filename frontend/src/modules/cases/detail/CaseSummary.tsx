@@ -9,10 +9,10 @@ import { useDiary, useDiaryValue } from '@/src/data/hooks'
 import { useToday } from '@/src/data/useToday'
 import { AppText } from '../../kit/AppText'
 import { Banner } from '../../kit/Banner'
+import { joinFacts } from '../../kit/facts'
 import { SyncChip } from '../../sync/SyncChip'
 import { useNotSynced } from '../../sync/useNotSynced'
 import { nextHearingAmong } from '../caseHearings'
-import { joinFacts } from '../facts'
 
 type Props = { matter: Case; hearings: readonly Hearing[] }
 

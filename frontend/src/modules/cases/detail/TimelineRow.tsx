@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next'
 import { useToday } from '@/src/data/useToday'
 import { ActionButton } from '../../kit/ActionButton'
 import { AppText } from '../../kit/AppText'
+import { joinFacts } from '../../kit/facts'
 import { Row } from '../../kit/Row'
-import { joinFacts } from '../facts'
-import { useLabel } from '../useLabel'
+import { useLabel } from '../../lists/useLabel'
 
 type Props = { matter: Case; hearing: Hearing; editable: boolean; onEdit: () => void; onRecord: () => void }
 

@@ -5,7 +5,7 @@ import { createHearing } from '@advocate-diary/domain/operations/hearings/create
 import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
 import type { Diary, Saved } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
-import { ask } from '../../kit/ask'
+import { agreesTo, ask } from '../../kit/ask'
 import { movedTo } from '../caseHearings'
 
 type HearingValues = Pick<Hearing, 'time' | 'itemNumber' | 'purposeId'> & { date: string | null }
@@ -48,11 +48,10 @@ export async function addOrMoveHearing(
 }
 
 export async function cancelAfterAsking(diary: Diary, { id, date }: Hearing): Promise<Agreed> {
-    const answer = await ask({
+    const agreed = await agreesTo(i18n.t('cases.cancelHearing'), {
         title: i18n.t('cases.cancelTitle', { date: shortDate(date) }),
         message: i18n.t('cases.cancelMessage'),
-        choices: [{ id: 'cancel', label: i18n.t('cases.cancelHearing'), danger: true }],
         cancelLabel: i18n.t('cases.keepHearing'),
     })
-    return answer ? () => diary.perform(cancelHearing, { id }) : undefined
+    return agreed ? () => diary.perform(cancelHearing, { id }) : undefined
 }

@@ -7,11 +7,11 @@ import { space } from '@/src/constants/metrics'
 import { useDiary, useDiaryValue } from '@/src/data/hooks'
 import { AppText } from '../../kit/AppText'
 import { usePalette } from '../../kit/appearance'
+import { joinFacts, spokenFacts } from '../../kit/facts'
 import { Tappable } from '../../kit/Tappable'
 import { shortLabelOf } from '../../lists/listItems'
+import { useLabel } from '../../lists/useLabel'
 import { hearingsInOrder, nextHearingAmong } from '../caseHearings'
-import { joinFacts } from '../facts'
-import { useLabel } from '../useLabel'
 
 type Props = { matter: Case; today: string; chosen: boolean; notSynced: boolean; onOpen: (id: string) => void }
 
@@ -30,9 +30,7 @@ export const CaseRow = memo(function CaseRow({ matter, today, chosen, notSynced,
         <Tappable
             role="button"
             testID="case-row"
-            name={[matter.caseNumber, standing, matter.title, facts, notSynced && t('cases.notSynced')]
-                .filter(Boolean)
-                .join(', ')}
+            name={spokenFacts(matter.caseNumber, standing, matter.title, facts, notSynced && t('cases.notSynced'))}
             style={[styles.row, chosen && { backgroundColor: palette.wash }]}
             onPress={() => onOpen(matter.id)}
         >

@@ -6,10 +6,10 @@ import { useDiary, useRows } from '@/src/data/hooks'
 import { colleaguesOf } from '../../firm/members'
 import { Pill, PillRow } from '../../kit/Pill'
 import { useWide } from '../../kit/useWide'
+import { ListFilterPanel } from '../../lists/field/ListFilterPanel'
+import { useLabel } from '../../lists/useLabel'
 import { type CaseFilters, COLLEAGUES, LIST_FILTERS } from '../caseFilters'
-import { useLabel } from '../useLabel'
 import { ChoicePill, FilterPill } from './ChoicePill'
-import { ListFilterPanel } from './ListFilterPanel'
 
 export function clearFilters(): void {
     router.setParams(

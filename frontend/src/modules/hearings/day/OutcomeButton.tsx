@@ -9,6 +9,8 @@ import { AppText } from '@/src/modules/kit/AppText'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { Icon } from '@/src/modules/kit/Icon'
 import { Tappable } from '@/src/modules/kit/Tappable'
+import { spokenFacts } from '../../kit/facts'
+import { endingOf } from '../endingOf'
 
 export const OUTCOME_WIDTH = 88
 
@@ -36,9 +38,8 @@ export function OutcomeButton({ hearing, matter, nextDate, wide, ...button }: Pr
     }
     const state = t(`hearings.${hearing.state}`)
     const awaited = !nextDate && matter.status === 'open'
-    const ending = awaited ? 'awaited' : matter.status === 'disposed' ? 'disposed' : 'noNextDate'
-    const next = nextDate ? shortDate(nextDate, hearing.date) : t(`hearings.${ending}`)
-    const name = [t('hearings.correct'), matter.caseNumber, state, next].join(', ')
+    const next = nextDate ? shortDate(nextDate, hearing.date) : endingOf({ hearing, matter, nextDate })
+    const name = spokenFacts(t('hearings.correct'), matter.caseNumber, state, next)
     return (
         <Tappable {...button} role="button" name={name} style={shape}>
             <View style={styles.state}>

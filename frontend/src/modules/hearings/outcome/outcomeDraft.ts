@@ -5,6 +5,7 @@ import { derivedHearingId, nextHearingIdFor } from '@advocate-diary/domain/opera
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
 import type { Diary, Saved } from '@/src/data/diary'
+import { hearingsInOrder } from '../../cases/caseHearings'
 
 export type Ending = 'awaited' | 'disposed'
 
@@ -34,7 +35,7 @@ export function outcomeViewOf(diary: Diary, hearingId: string): OutcomeView | un
     const matter = hearing && diary.rows.get('cases', hearing.caseId)
     if (!hearing || !matter) return undefined
     const entry = dayEntry(diary.rows, hearing, matter)
-    const hearings = [...diary.rows.hearingsOf(matter.id)].sort((a, b) => (a.date < b.date ? -1 : 1))
+    const hearings = hearingsInOrder(diary, matter.id)
     const next = entry.nextDate ? hearings.find(({ id }) => id === hearing.nextHearingId) : undefined
     const ending = matter.status === 'disposed' ? 'disposed' : 'awaited'
     return {

@@ -2,14 +2,13 @@ import { isRecorded } from '@advocate-diary/domain/caseRules'
 import { shortDate } from '@advocate-diary/domain/dates/display'
 import { derivedHearingId } from '@advocate-diary/domain/operations/hearings/nextHearing'
 import { removeOutcome } from '@advocate-diary/domain/operations/hearings/removeOutcome'
-import { Refusal } from '@advocate-diary/domain/refusal'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Saved } from '@/src/data/diary'
 import { useDiary } from '@/src/data/hooks'
-import { ask } from '@/src/modules/kit/ask'
 import { useLeaveGuard } from '@/src/modules/kit/useLeaveGuard'
 import { useSave } from '@/src/modules/sync/useSave'
+import { agreesTo } from '../../kit/ask'
 import { changedParts, type OutcomeDraft, type OutcomeView, saveOutcome } from './outcomeDraft'
 
 export interface OutcomeForm {
@@ -17,8 +16,7 @@ export interface OutcomeForm {
     dirty: boolean
     busy: boolean
     errors: Record<string, string>
-    /** Why the last save failed, where no field is at fault. */
-    failure: string | null
+
     change(parts: Partial<OutcomeDraft>): void
     setDateProblem(message: string | null): void
     submit(): Promise<void>
@@ -32,7 +30,7 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
     const { save, errors, setErrors, busy } = useSave()
     const [changes, setChanges] = useState<Partial<OutcomeDraft>>({})
     const [dateProblem, setDateProblem] = useState<string | null>(null)
-    const [failure, setFailure] = useState<string | null>(null)
+
     const { hearing, matter, start } = view
     const draft = { ...start, ...changes }
     const changed = changedParts(draft, start)
@@ -47,19 +45,11 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
     }
 
     const saveAndClose = async (work: () => Promise<Saved>, done: string): Promise<void> => {
-        setFailure(null)
-        // The panel covers the toast that reports a failure, so it is repeated inside.
-        const noteFailure = (error: unknown): never => {
-            const refusal = error instanceof Refusal ? error : null
-            if (!refusal?.fields) setFailure(refusal?.message ?? t('sync.failed'))
-            throw error
-        }
-        if (await save(() => work().catch(noteFailure), done)) onClose()
+        if (await save(work, done)) onClose()
     }
 
     return {
         draft,
-        failure,
         dirty: changed.length > 0,
         busy,
         errors,
@@ -77,15 +67,15 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
         },
         async remove(): Promise<void> {
             const cancels = hearing.nextHearingId === derivedHearingId(hearing.id) && view.nextDate
-            const answer = await ask({
+            const agreed = await agreesTo(t('hearings.remove'), {
                 title: t('hearings.removeTitle'),
                 message: cancels
                     ? t('hearings.removeMessageNext', { date: shortDate(cancels, hearing.date) })
                     : t('hearings.removeMessage'),
-                choices: [{ id: 'remove', label: t('hearings.remove'), danger: true }],
             })
-            if (answer)
-                await saveAndClose(() => diary.perform(removeOutcome, { id: hearing.id }), t('hearings.removed'))
+            if (!agreed) return
+
+            await saveAndClose(() => diary.perform(removeOutcome, { id: hearing.id }), t('hearings.removed'))
         },
     }
 }

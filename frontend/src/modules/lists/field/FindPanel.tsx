@@ -6,6 +6,7 @@ import { space } from '@/src/constants/metrics'
 import { useRows } from '@/src/data/hooks'
 import { AppText } from '../../kit/AppText'
 import { EmptyLine } from '../../kit/EmptyLine'
+import { joinFacts } from '../../kit/facts'
 import { Panel } from '../../kit/Panel'
 import { Row } from '../../kit/Row'
 import { SearchBox } from '../../kit/SearchBox'
@@ -96,7 +97,7 @@ export function FindPanel({ kind, onChoose, onClose, excludeIds, group = null }:
                     <FindRow
                         key={place}
                         label={item.label}
-                        detail={[item.code, item.note].filter(Boolean).join(' · ')}
+                        detail={joinFacts(item.code, item.note)}
                         value={recent.includes(item) ? t('listField.recent') : null}
                         highlighted={place === active}
                         onPress={() => onChoose(item.id)}

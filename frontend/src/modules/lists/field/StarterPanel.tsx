@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { useDiaryValue, useRows } from '@/src/data/hooks'
 import { EmptyLine } from '../../kit/EmptyLine'
+import { joinFacts } from '../../kit/facts'
 import { Panel } from '../../kit/Panel'
 import { Row } from '../../kit/Row'
 import { Spinner } from '../../kit/Spinner'
@@ -53,7 +54,7 @@ export function StarterPanel({ kind, onClose }: { kind: ListKind; onClose: () =>
                         key={draft.label}
                         mark="checkbox"
                         label={draft.label}
-                        detail={[draft.code, standingOf(found)].filter(Boolean).join(' · ')}
+                        detail={joinFacts(draft.code, standingOf(found))}
                         checked={listed || ticked}
                         disabled={listed}
                         onPress={() => setTicks({ ...ticks, [draft.label]: !ticked })}

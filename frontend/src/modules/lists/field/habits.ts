@@ -3,6 +3,7 @@ import { suggestNext } from '@advocate-diary/domain/lists/suggestions'
 import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import { CASE_LIST_FIELDS, type Case, type ListItem, type ListKind } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
+import { hearingsInOrder } from '../../cases/caseHearings'
 import { oncePerChange } from './prepared'
 
 const HABIT_ROWS = ['listItems', 'cases', 'hearings'] as const
@@ -23,11 +24,8 @@ function mostUsed(diary: Diary, kind: 'court' | 'caseType'): ListItem[] {
     return ranked.slice(0, MOST_SUGGESTED).map(([item]) => item)
 }
 
-function historyOf({ rows }: Diary, matter: Case, kind: 'stage' | 'purpose'): (string | null)[] {
-    const hearings = rows
-        .hearingsOf(matter.id)
-        .filter(({ state }) => state !== 'cancelled')
-        .sort((a, b) => (a.date < b.date ? -1 : 1))
+function historyOf(diary: Diary, matter: Case, kind: 'stage' | 'purpose'): (string | null)[] {
+    const hearings = hearingsInOrder(diary, matter.id).filter(({ state }) => state !== 'cancelled')
     if (kind === 'purpose') return hearings.map(({ purposeId }) => purposeId)
     return [...hearings.filter(isRecorded).map(({ stageId }) => stageId), matter.stageId]
 }

@@ -34,6 +34,11 @@ export const offeredItems = oncePerChange(LISTS, ({ rows }, kind: ListKind, grou
 
 export const finderOf = oncePerChange(LISTS, ({ rows }, kind: ListKind) => listFinder(rows.listOf(kind)))
 
+/** Archived items stay on their cases, so filters and the list's own screen find them too. */
+export const wholeFinderOf = oncePerChange(LISTS, ({ rows }, kind: ListKind) =>
+    listFinder(rows.listOf(kind), { withArchived: true }),
+)
+
 export const judgeOf = oncePerChange(LISTS, ({ rows }, kind: ListKind) => additionJudge(rows.listOf(kind)))
 
 export const typeSuggesterOf = oncePerChange(LISTS, ({ rows }) => caseTypeSuggester(rows.listOf('caseType')))

@@ -2,9 +2,9 @@ import type { ListKind } from '@advocate-diary/domain/model'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { loadShapes } from '@/src/data/diary'
+import { OneFieldPanel } from '../../kit/OneFieldPanel'
 import { useSave } from '../../sync/useSave'
 import { useAddLabel } from '../field/useAddLabel'
-import { LabelPanel } from './LabelPanel'
 
 type Props = { kind: ListKind; typed: string; onClose: () => void }
 
@@ -19,11 +19,10 @@ export function AddItemPanel({ kind, typed, onClose }: Props): ReactNode {
         if (await addLabel(label)) onClose()
     }
     return (
-        <LabelPanel
+        <OneFieldPanel
             title={t(`lists.new.${kind}`)}
             action={t('lists.add')}
-            initial={typed}
-            error={errors.label}
+            field={{ label: t('lists.label'), value: typed, error: errors.label }}
             busy={busy}
             onSubmit={(label) => void save(() => add(label))}
             onClose={onClose}

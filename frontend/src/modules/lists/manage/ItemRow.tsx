@@ -2,6 +2,7 @@ import type { ListItem } from '@advocate-diary/domain/model'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../../kit/AppText'
+import { joinFacts, spokenFacts } from '../../kit/facts'
 import { Row } from '../../kit/Row'
 import type { Mark } from '../../kit/RowMark'
 
@@ -9,13 +10,13 @@ type Props = { item: ListItem; usage: string; mark: Mark; checked?: boolean; onP
 
 export const ItemRow = memo(function ItemRow({ item, usage, onPress, ...marking }: Props): ReactNode {
     const { t } = useTranslation()
-    const facts = [item.archived && t('lists.archived'), item.code, item.group, usage].filter(Boolean).join(' · ')
+    const facts = joinFacts(item.archived && t('lists.archived'), item.code, item.group, usage)
     return (
         <Row
             {...marking}
             label={item.label}
             detail={facts}
-            name={[item.label, facts, item.note].filter(Boolean).join(', ')}
+            name={spokenFacts(item.label, facts, item.note)}
             onPress={() => onPress(item.id)}
         >
             {!!item.note && (

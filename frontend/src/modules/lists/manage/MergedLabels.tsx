@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next'
 import type { Diary } from '@/src/data/diary'
 import { useDiary, useRows } from '@/src/data/hooks'
 import { ActionButton } from '../../kit/ActionButton'
+import { OneFieldPanel } from '../../kit/OneFieldPanel'
 import { Row } from '../../kit/Row'
 import { useCanEdit } from '../../sync/useCanEdit'
 import { useSave } from '../../sync/useSave'
 import { holderOf, type ItemPartProps } from './itemForm'
-import { LabelPanel } from './LabelPanel'
 import { PanelRows } from './PanelRows'
 
 /** The items that were merged into this one. A repeated label whose adding was undone is left out. */
@@ -60,12 +60,15 @@ export function MergedLabels({ item, mayLeave, onDone }: ItemPartProps): ReactNo
                 ))}
             </PanelRows>
             {renaming && (
-                <LabelPanel
+                <OneFieldPanel
                     title={t('lists.newLabel')}
                     action={t('lists.unmerge')}
-                    initial={renaming.label}
-                    hint={t('lists.newLabelHint', { label: renaming.label })}
-                    error={errors.label}
+                    field={{
+                        label: t('lists.label'),
+                        value: renaming.label,
+                        hint: t('lists.newLabelHint', { label: renaming.label }),
+                        error: errors.label,
+                    }}
                     busy={busy}
                     onSubmit={(label) => unmerge(renaming, label)}
                     onClose={() => setRenaming(undefined)}

@@ -1,8 +1,9 @@
-import { type ListFinder, listFinder } from '@advocate-diary/domain/lists/find'
+import type { ListFinder } from '@advocate-diary/domain/lists/find'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { useMemo, useState } from 'react'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
+import { wholeFinderOf } from '../field/prepared'
 import { itemsOf } from '../listItems'
 
 type Shelf = 'active' | 'archived'
@@ -13,8 +14,8 @@ export function shelvesOf({ rows }: Diary, kind: ListKind): Shelves {
     return { active: items.filter((item) => !item.archived), archived: items.filter((item) => item.archived) }
 }
 
-function finderOf({ rows }: Diary, kind: ListKind, searching: boolean): ListFinder | undefined {
-    return searching ? listFinder(rows.listOf(kind), { withArchived: true }) : undefined
+function finderOf(diary: Diary, kind: ListKind, searching: boolean): ListFinder | undefined {
+    return searching ? wholeFinderOf(diary, kind) : undefined
 }
 
 type Shown = Shelves & { shown: ListItem[]; shelf: Shelf; setShelf: (shelf: Shelf) => void }

@@ -2,7 +2,9 @@ import type { ImportPreview } from '@advocate-diary/domain/lists/import/preview'
 import type { ImportDraft } from '@advocate-diary/domain/lists/import/read'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { joinFacts } from '../../kit/facts'
 import { Row } from '../../kit/Row'
+import { toggled } from '../../kit/useTicks'
 import { type ImportChoices, restorableIn } from './importChoices'
 import { PreviewSection } from './PreviewSection'
 
@@ -15,11 +17,7 @@ export function PreviewSections({ preview, choices, onChange }: Props): ReactNod
     const allTicked = similar.every(({ draft }) => choices.similar.has(draft.label))
     const tickAll = (): void =>
         onChange({ ...choices, similar: new Set(allTicked ? [] : similar.map(({ draft }) => draft.label)) })
-    const tick = (label: string): void => {
-        const ticked = new Set(choices.similar)
-        if (!ticked.delete(label)) ticked.add(label)
-        onChange({ ...choices, similar: ticked })
-    }
+    const tick = (label: string): void => onChange({ ...choices, similar: toggled(choices.similar, label) })
     return (
         <>
             <PreviewSection
@@ -29,7 +27,7 @@ export function PreviewSections({ preview, choices, onChange }: Props): ReactNod
                     <Row
                         key={label}
                         label={label}
-                        detail={[code, note, archived && t('listField.archived')].filter(Boolean).join(' · ')}
+                        detail={joinFacts(code, note, archived && t('listField.archived'))}
                     />
                 )}
             />

@@ -1,5 +1,5 @@
 import { useDiaryValue } from '@/src/data/hooks'
-import { labelOf } from '../lists/listItems'
+import { labelOf } from './listItems'
 
 /** A list item's label as it is now, through renames and merges. */
 export function useLabel(id: string | null | undefined): string {

@@ -1,14 +1,13 @@
-import { type ListFinder, listFinder } from '@advocate-diary/domain/lists/find'
 import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import type { ListKind } from '@advocate-diary/domain/model'
 import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { Diary } from '@/src/data/diary'
 import { useDiaryValue, useRows } from '@/src/data/hooks'
 import { ActionButton } from '../../kit/ActionButton'
+import { joinFacts } from '../../kit/facts'
 import { Panel } from '../../kit/Panel'
 import { SearchedChoices } from '../../kit/SearchedChoices'
-import { joinFacts } from '../facts'
+import { LISTS, wholeFinderOf } from './prepared'
 
 type Props = {
     kind: ListKind
@@ -17,14 +16,9 @@ type Props = {
     onClose: () => void
 }
 
-// Archived items stay on their cases, so they can be filtered by.
-function finderFor(diary: Diary, kind: ListKind): ListFinder {
-    return listFinder(diary.rows.listOf(kind), { withArchived: true })
-}
-
 export function ListFilterPanel({ kind, value, onChoose, onClose }: Props): ReactNode {
     const { t } = useTranslation()
-    const find = useRows(['listItems'], finderFor, kind)
+    const find = useRows(LISTS, wholeFinderOf, kind)
     const chosenId = useDiaryValue((_, diary) => itemOf(diary.rows, value)?.id)
     const [text, setText] = useState('')
     const items = useMemo(() => find(text), [find, text])

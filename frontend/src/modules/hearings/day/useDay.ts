@@ -1,0 +1,13 @@
+import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
+import type { Diary } from '@/src/data/diary'
+import { useRows } from '@/src/data/hooks'
+import { useShownOwner } from '../../firm/WholeFirm'
+
+function dayOf({ rows }: Diary, date: string, ownerId: string | null): CourtDay[] {
+    return dayList(rows, date, ownerId)
+}
+
+/** A day's list: the user's own, or the whole firm's if that is switched on. */
+export function useDay(date: string): CourtDay[] {
+    return useRows(['hearings', 'cases', 'listItems'], dayOf, date, useShownOwner())
+}
