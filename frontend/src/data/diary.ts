@@ -53,6 +53,7 @@ export class Diary {
     private readonly membership: Membership
     private readonly replica: Replica
     private readonly loop: SyncLoop
+    private judged: { firm: Firm; heard: number; entitlement: Entitlement } | undefined
 
     constructor(host: Host, api: Api, membership: Membership, refreshAccount: () => Promise<void>) {
         this.userId = membership.userId
@@ -79,7 +80,13 @@ export class Diary {
 
     /** As of the last sync, so that neither a wrong clock nor a day without signal stops anyone recording. */
     get entitlement(): Entitlement {
-        return entitlementOf(this.firm, this.replica.clock.heard)
+        const { firm } = this
+        const { heard } = this.replica.clock
+        // Every row on screen asks at every change, and finding the date in a time zone is slow.
+        if (this.judged?.firm !== firm || this.judged.heard !== heard) {
+            this.judged = { firm, heard, entitlement: entitlementOf(firm, heard) }
+        }
+        return this.judged.entitlement
     }
 
     /** Why nothing can be edited, if so. */

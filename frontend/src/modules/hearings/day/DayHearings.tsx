@@ -2,7 +2,7 @@ import { isRecorded } from '@advocate-diary/domain/caseRules'
 import type { CourtDay } from '@advocate-diary/domain/dayList'
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, SectionList, StyleSheet, View } from 'react-native'
+import { Platform, SectionList, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { size, space } from '@/src/constants/metrics'
 import { useDiary } from '@/src/data/hooks'
 import { AppText } from '@/src/modules/kit/AppText'
@@ -18,8 +18,10 @@ import { HearingRow } from './HearingRow'
 import { NotSittingPanel } from './NotSittingPanel'
 import { useDayKeys } from './useDayKeys'
 
+/** No row is lower than this, so a window's height tells how many fill it. */
+const LOWEST_ROW = 56
 /** A usual day in full, with its headings. */
-const FIRST_ROWS = 40
+const WHOLE_DAY = 50
 
 function CourtHeading({ court, entries, onNotSitting }: CourtDay & { onNotSitting: () => void }): ReactNode {
     const { userId } = useDiary()
@@ -67,6 +69,7 @@ type Props = {
 
 /** A day's hearings under their courts, and the outcome that is being recorded. */
 export function DayHearings({ date, day, wide, header, empty, openCaseId, onOpen }: Props): ReactNode {
+    const { height } = useWindowDimensions()
     const notSynced = useNotSynced()
     const { courts, keys } = useDayKeys(day)
     const sections = useMemo(
@@ -89,7 +92,9 @@ export function DayHearings({ date, day, wide, header, empty, openCaseId, onOpen
                 key={header ? undefined : date}
                 sections={sections}
                 keyExtractor={({ hearing }) => hearing.id}
-                initialNumToRender={FIRST_ROWS}
+                // One screenful is drawn at once, and the rest of the day just after.
+                initialNumToRender={Math.ceil(height / LOWEST_ROW)}
+                maxToRenderPerBatch={WHOLE_DAY}
                 stickySectionHeadersEnabled
                 removeClippedSubviews={false}
                 keyboardShouldPersistTaps="handled"
