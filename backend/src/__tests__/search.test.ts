@@ -30,6 +30,15 @@ test('the API finds the cases that the app finds, in the same order', async () =
         hits += Math.sign(expected.length)
     }
     expect(hits).toBeGreaterThan(60)
+
+    const paged = []
+    for (let cursor = ''; cursor !== null; ) {
+        const page = await owner.ok('GET', `/cases?q=20${cursor && `&cursor=${cursor}`}`)
+        paged.push(...page.items)
+        cursor = page.nextCursor
+    }
+    expect(paged.length).toBeGreaterThan(60)
+    expect(paged).toEqual(searchCases(entries, '20'))
 })
 
 test('a search follows an edited title, a renamed client and a merged court, for colleagues too', async () => {

@@ -17,6 +17,11 @@ import type { Scope } from '../store/scope'
 import { oneOf } from '../store/scope'
 import type { Condition } from '../store/visibility'
 
+interface Found {
+    matter: Case
+    rank: number
+}
+
 // More would add little, and each may name every court.
 const MOST_TERMS = 3
 
@@ -35,10 +40,9 @@ export async function searchPage(
     { q, cursor, limit }: { q: string; cursor?: string; limit: number },
 ): Promise<{ items: Case[]; nextCursor: string | null }> {
     const start = cursor ? unpackCursor(cursor, z.int().min(0)) : 0
-    const links = await loadReads(scope, { lists: ['court'] })
-    const court = (id: string): ListItem | undefined => itemOf(links, id)
-    const prepare = searchPreparer({ clientName: (matter) => clientOf(links, matter)?.name, court })
-    const courts = links.listOf('court').map(({ id }) => ({ id, key: courtKey(court(id)) }))
+    const lists = await loadReads(scope, { lists: ['court'] })
+    const court = (id: string): ListItem | undefined => itemOf(lists, id)
+    const courts = lists.listOf('court').map(({ id }) => ({ id, key: courtKey(court(id)) }))
     const narrowed = termsSought(q)
         .slice(0, MOST_TERMS)
         .map((term) =>
@@ -48,24 +52,22 @@ export async function searchPage(
             ),
         )
     const rankOf = caseRanker(q)
-    // A case that is edited meanwhile is read twice, and counts once.
-    const found = new Map<string, { matter: Case; rank: number }>()
+    const end = start + limit
+    // Only the best are kept, with one more to tell whether a page follows.
+    let best: Found[] = []
     for await (const cases of inBatches(scope, 'cases', [...where, ...narrowed])) {
-        await links.load(
-            scope,
-            'clients',
-            'id',
-            cases.map(({ clientId }) => clientId),
-        )
+        const links = await loadReads(scope, { clients: cases.map(({ clientId }) => clientId) })
+        const prepare = searchPreparer({ clientName: (matter) => clientOf(links, matter)?.name, court })
+        // A case that is edited meanwhile is read twice, and counts once.
+        const found = new Map(best.map((one) => [one.matter.id, one]))
         for (const matter of cases) {
             const rank = rankOf(prepare(matter))
             if (rank !== undefined) found.set(matter.id, { matter, rank })
         }
+        best = [...found.values()].sort((a, b) => a.rank - b.rank || byCaseOrder(a.matter, b.matter)).slice(0, end + 1)
     }
-    const ordered = [...found.values()].sort((a, b) => a.rank - b.rank || byCaseOrder(a.matter, b.matter))
-    const end = start + limit
     return {
-        items: ordered.slice(start, end).map(({ matter }) => matter),
-        nextCursor: end < ordered.length ? packCursor(end) : null,
+        items: best.slice(start, end).map(({ matter }) => matter),
+        nextCursor: end < best.length ? packCursor(end) : null,
     }
 }
