@@ -47,6 +47,7 @@ function DuplicatesOfKind({ kind }: { kind: ListKind }): ReactNode {
             back={`/settings/lists/${kind}`}
         >
             <FlatList
+                testID="likely-groups"
                 data={groups}
                 keyExtractor={(group) => `${group[0]?.id}`}
                 initialNumToRender={6}
