@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto'
 import { join } from 'node:path'
 import { setTimeout } from 'node:timers/promises'
+import { addDays, dateIn } from '@advocate-diary/domain/dates/days'
 import { sql } from 'kysely'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { withDatabase } from '../db/open'
-import { actingAs, freshDatabase, openFirm } from './harness'
+import { actingAs, DAY, freshDatabase, openFirm } from './harness'
 import { builtCommand, overHttp, tempFolder } from './processes'
+import { localGateway, localMailServer } from './senders'
 
 const start = builtCommand()
 
@@ -101,4 +103,54 @@ test('two processes share the limits on codes and on tries, under requests at th
     expect(codes.map(({ status }) => status).sort()).toEqual([...Array(5).fill(200), ...Array(15).fill(429)])
     const tries = await burst('/auth/verify', { email: 'a@example.com', code: '000000' })
     expect(tries.filter(({ body }) => body.code !== 'code_spent')).toHaveLength(5)
+})
+
+/** A firm for real processes, which keep real time. It is noon in its zone, and its own calls are made a day ago. */
+async function firmAtNoon() {
+    const DATA_DIR = tempFolder()
+    const location = { file: join(DATA_DIR, 'diary.sqlite'), ...(await freshDatabase()) }
+    const firm = await openFirm({ ...location, now: () => Date.now() - DAY })
+    const hoursBehind = new Date().getUTCHours() - 12
+    const timeZone = `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`
+    await firm.backend.db.updateTable('firms').set({ timeZone }).execute()
+    return { ...firm, today: dateIn(timeZone, Date.now()), env: { DATA_DIR, DATABASE_URL: location.databaseUrl } }
+}
+
+test('two processes share a firm’s 200 messages a day, under sends at the same moment', async () => {
+    const gateway = await localGateway()
+    const { env, owner, colleague, addCase } = await firmAtNoon()
+    const senders = []
+    for (const user of [owner, colleague]) {
+        const client = await user.add('/clients', { name: 'Sita', phone: '+919876543210' })
+        const { id: caseId } = await addCase(user, { clientId: client.id })
+        const message = { caseId, clientId: client.id, channel: 'sms', to: client.phone, body: 'Hello' }
+        const server = overHttp(await start({ ...env, SMS_GATEWAY_URL: gateway.url }).printed(/http:\S+/))
+        senders.push(() => server.call(user.token, 'POST', '/messages', message))
+    }
+    // Bursts of 22 cross the limit in the middle of one.
+    const replies = []
+    while (replies.length < 220)
+        replies.push(...(await Promise.all(Array.from({ length: 22 }, (_, n) => senders[n % 2]()))))
+    expect(replies.map(({ body }) => body.state ?? body.code).sort()).toEqual([
+        ...Array(20).fill('daily_limit'),
+        ...Array(200).fill('sent'),
+    ])
+    expect(gateway.received).toHaveLength(200)
+})
+
+test('a restarted process does not mail a reminder again', async () => {
+    const smtp = await localMailServer()
+    const { env, owner, addCase, today } = await firmAtNoon()
+    const mailedByOneRun = async (date, reminderTime) => {
+        await addCase(owner, { nextHearing: { id: randomUUID(), date } })
+        await owner.ok('PATCH', '/settings', { emailReminder: true, reminderTime })
+        const server = start({ ...env, SMTP_URL: smtp.url, MAIL_FROM: 'diary@example.com' })
+        await vi.waitUntil(() => smtp.received.length, 50_000)
+        // A clean stop waits for all the mail of the user in hand.
+        expect((await server.stop('SIGTERM')).code).toBe(0)
+        return smtp.received.splice(0).map(({ data }) => /^Subject: ([^:]*)/m.exec(data)[1])
+    }
+    expect(await mailedByOneRun(today, '08:00')).toEqual(['In court today'])
+    // A new time makes the second process go through the day again, and a new hearing shows that it has.
+    expect(await mailedByOneRun(addDays(today, 1), '09:00')).toEqual(['In court tomorrow'])
 })

@@ -23,8 +23,8 @@ export async function localMailServer() {
     const listener = server.listen(0, '127.0.0.1')
     await once(listener, 'listening')
     onTestFinished(() => new Promise((resolve) => server.close(resolve)))
-    const sendMail = smtpSender(`smtp://127.0.0.1:${listener.address().port}`, 'diary@example.com')
-    return Object.assign(state, { sendMail })
+    const url = `smtp://127.0.0.1:${listener.address().port}`
+    return Object.assign(state, { url, sendMail: smtpSender(url, 'diary@example.com') })
 }
 
 /** An HTTP gateway on loopback, which notes each request's query and replies through `answer`. */
@@ -37,10 +37,8 @@ export async function localGateway(login = '') {
     await once(server, 'listening')
     const close = () => new Promise((resolve) => server.close(resolve).closeAllConnections())
     onTestFinished(close)
-    const sendSms = gatewaySender(
-        `http://${login}127.0.0.1:${server.address().port}/send?key=SECRET&to={to}&text={text}`,
-    )
-    return Object.assign(state, { sendSms, close })
+    const url = `http://${login}127.0.0.1:${server.address().port}/send?key=SECRET&to={to}&text={text}`
+    return Object.assign(state, { url, sendSms: gatewaySender(url), close })
 }
 
 /** A firm, and a second backend on its database and clock. */

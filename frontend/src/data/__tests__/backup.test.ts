@@ -122,3 +122,29 @@ test.runIf(process.env.TEST_DATABASE_URL)('devices carry on after a copy to Post
     await syncAll(phone, laptop)
     expect([scheduledDates(laptop, caseId), [...statuses]]).toEqual([['2027-06-01'], [200]])
 })
+
+test.runIf(process.env.TEST_DATABASE_URL).each([
+    ['SQLite', 'PostgreSQL'],
+    ['PostgreSQL', 'SQLite'],
+])('a backup of %s is restored into %s, and a device puts back what it wrote since', async (from, to) => {
+    const database = async (kind) => (kind === 'SQLite' ? { databaseUrl: undefined } : freshDatabase())
+    const { server, clock, device, location, run, restart, file } = await install(await database(from))
+    const phone = await device()
+    expect((await run('backup', file)).code).toBe(0)
+    const backedUp = await contentsOf(location)
+    clock.now += HOUR
+    const added = await addCase(phone)
+    await syncAll(phone)
+    await server.close()
+
+    const DATA_DIR = tempFolder()
+    const target = { file: join(DATA_DIR, 'diary.sqlite'), ...(await database(to)) }
+    expect((await start({ DATA_DIR, DATABASE_URL: target.databaseUrl }, 'restore', file).ended).code).toBe(0)
+    expect(await contentsOf(target)).toEqual({ ...backedUp, tokens: [], installation: [expect.any(String)] })
+
+    const restarted = await restart([phone], target)
+    await phone.start()
+    await phone.signIn(EMAIL)
+    const { rows } = (await device(EMAIL, { server: restarted })).diary
+    expect([rows.all('cases').length, rows.get('cases', added).title]).toEqual([61, 'A v B'])
+})
