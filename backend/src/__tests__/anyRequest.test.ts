@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { create } from '@advocate-diary/domain/operations/operation'
 import fc from 'fast-check'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { issueToken } from '../auth/tokens'
@@ -24,9 +25,13 @@ async function addRows({ owner, addCase }) {
     const { id: caseId } = await addCase(owner, { title: MARKER, clientId: client, nextHearing })
     await owner.ok('POST', '/fee-agreements', { caseId, amountMinor: 1, currency: 'INR' })
     const payment = (await owner.add('/fee-payments', { caseId, amountMinor: 1, receivedOn: '2027-03-01' })).id
+    const message = randomUUID()
+    const mail = { caseId, clientId: client, channel: 'email', to: 'someone@example.com', body: MARKER }
+    const failure = { state: 'failed', error: 'Refused', providerId: null, createdAt: '2027-03-01T00:00:00.000Z' }
+    await owner.write([create('messages', message, { ...mail, ...failure })])
     const member = (await owner.ok('GET', '/me')).member.id
     const ids = { caseType, stage, purpose, 'court|list|into': court, client, hearing: nextHearing.id, payment, member }
-    const named = Object.entries({ ...ids, 'case|agreement': caseId })
+    const named = Object.entries({ ...ids, message, 'case|agreement': caseId })
     const any = fc.oneof(fc.uuid({ version: 4 }), fc.constantFrom(...named.map(([, id]) => id)))
     return (name) => {
         const meant = named.find(([words]) => new RegExp(words, 'i').test(name))?.[1]
@@ -37,20 +42,55 @@ async function addRows({ owner, addCase }) {
 const newcomer = ({ backend, clock }) =>
     issueToken({ db: backend.db, now: () => clock.now }, `${randomUUID()}@example.com`)
 
+/** Stored directly, as the generated requests may have used up the rate limit on inviting. */
+async function invitationTo({ owner }, email) {
+    const id = randomUUID()
+    await owner.write([
+        create('members', id, { userId: null, email, displayName: email, role: 'member', status: 'invited' }),
+    ])
+    return id
+}
+
+async function planLink({ owner }) {
+    return { given: { token: (await owner.ok('POST', '/plan-link')).url.split('/').at(-1), plan: 'Yearly' } }
+}
+
+/** For routes that refuse any usual row: the values that their fields are `given`, and a `caller` but the owner. */
+const NEEDS = {
+    'post /auth/verify': async ({ backend }) => {
+        const email = 'new@example.com'
+        await backend.call(null, 'POST', '/auth/code', { email })
+        return { given: { email, code: backend.lastCode(email) } }
+    },
+    'post /invitations/{id}/accept': async (firm) => {
+        const caller = await newcomer(firm)
+        return { caller, given: { id: await invitationTo(firm, caller.user.email) } }
+    },
+    'delete /members/{id}': async ({ colleague }) => ({ given: { id: (await colleague.ok('GET', '/me')).member.id } }),
+    'delete /clients/{id}': async ({ owner }) => ({
+        given: { id: (await owner.add('/clients', { name: MARKER })).id },
+    }),
+    'get /plan-page/{token}': planLink,
+    'post /plan-page/{token}/{plan}': planLink,
+}
+
+// Only a user without a firm can make one, and signing out ends the token.
+const FOR_NEWCOMERS = ['post /firms', 'post /auth/sign-out']
+
 /** Sends `runs` generated requests to every route, and gives each with its status. */
-async function callEveryRoute(firm, { valid, runs, rows = () => addRows(firm) }) {
+async function callEveryRoute(firm, { valid, runs, rows = () => addRows(firm), needs = NEEDS }) {
     const { paths } = await firm.owner.ok('GET', '/openapi.json')
     const calls = []
     for (const [template, methods] of Object.entries(paths)) {
-        if (template === '/auth/sign-out') continue
         for (const [method, route] of Object.entries(methods)) {
-            const requests = arbitraryRequest(template, route, { valid, marker: MARKER, idFor: await rows() })
+            const name = `${method} ${template}`
+            const { given, caller = firm.owner } = (await needs[name]?.(firm)) ?? {}
+            const requests = arbitraryRequest(template, route, { valid, given, marker: MARKER, idFor: await rows() })
             const numRuns = route.parameters?.length || route.requestBody ? runs : 1
             for (const { url, body, headers } of fc.sample(requests, { seed: calls.length, numRuns })) {
-                // Only a user without a firm can make one.
-                const { token } = template === '/firms' ? await newcomer(firm) : firm.owner
+                const { token } = FOR_NEWCOMERS.includes(name) ? await newcomer(firm) : caller
                 const { status } = await firm.backend.call(token, method.toUpperCase(), url, body, headers)
-                calls.push({ status, request: `${method} ${url} ${body}`.slice(0, 600) })
+                calls.push({ name, status, request: `${method} ${url} ${body}`.slice(0, 600) })
             }
         }
     }
@@ -65,6 +105,14 @@ test.each([true, false])('no generated request gets a 5xx (valid: %s)', { timeou
     // Requests that were all turned away at the door would prove little.
     const writes = calls.filter(({ request }) => !request.startsWith('get'))
     expect(writes.filter(({ status }) => status === 200).length).toBeGreaterThan(writes.length / (valid ? 4 : 20))
+    if (valid) {
+        const { paths } = await firm.owner.ok('GET', '/openapi.json')
+        const routes = Object.entries(paths).flatMap(([path, methods]) =>
+            Object.keys(methods).map((method) => `${method} ${path}`),
+        )
+        const served = new Set(calls.filter(({ status }) => status < 300).map(({ name }) => name))
+        expect(routes.filter((name) => !served.has(name))).toEqual([])
+    }
     await firm.owner.sync()
     expect(logged()).not.toMatch(new RegExp(`${MARKER}|${firm.owner.token}`))
 })
@@ -82,7 +130,7 @@ test('when the database fails and quotes what it was given, the log holds no tok
         throw new Error(`Refused:\n${MARKER} ${query.parameters}`)
     })
     onTestFinished(() => failing.mockRestore())
-    await callEveryRoute(firm, { valid: true, runs: 3, rows: () => idFor })
+    await callEveryRoute(firm, { valid: true, runs: 3, rows: () => idFor, needs: {} })
     await firm.owner.call('GET', `/cases?q=${MARKER}`)
     for (const route of ['GET /api/cases', 'POST /api/hearings/:id/outcome', 'GET /api/plan-page/:token'])
         expect(logged()).toContain(`${route} failed`)
@@ -100,6 +148,16 @@ test('each limit takes its last value, and refuses the next with the limit’s n
     ]) {
         expect((await post(path, { ...fields, [name]: 'र'.repeat(limit) })).status).toBe(200)
         const { status, body } = await post(path, { ...fields, [name]: 'र'.repeat(limit + 1) })
+        expect([status, body.fields?.[name]]).toEqual([422, expect.stringContaining(limit.toLocaleString('en'))])
+    }
+    const { id } = await owner.add('/cases', matter)
+    for (const [path, fields, name, value, limit] of [
+        ['/list-items', { kind: 'stage', label: 'Aliased' }, 'aliases', (_, n) => `Alias ${n}`, 50],
+        ['/cases/transfer', { courtId: court.id }, 'caseIds', () => id, 10_000],
+    ]) {
+        const send = (length) => post(path, { ...fields, [name]: Array.from({ length }, value) })
+        expect((await send(limit)).status).toBe(200)
+        const { status, body } = await send(limit + 1)
         expect([status, body.fields?.[name]]).toEqual([422, expect.stringContaining(limit.toLocaleString('en'))])
     }
     const courts = (length) => Array.from({ length }, (_, n) => ({ id: randomUUID(), label: `Court ${n}` }))

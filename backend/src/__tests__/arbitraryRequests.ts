@@ -4,6 +4,8 @@ import { isLink, TEXTS } from './requestsFrom'
 
 const ODD_TEXT = fc.oneof(
     fc.string({ unit: 'binary' }),
+    // These pass a check for blank text, so they get as far as the database unless they are refused by name.
+    { arbitrary: fc.constantFrom('a\0b', 'a\ud800b'), weight: 2 },
     fc.constantFrom('', ' ', '\0', '\ud800', '%', "'; --", '__proto__', 'constructor', 'राम', 'x'.repeat(20_001)),
     fc.constantFrom('0000-01-01', '9999-12-31', '2027-02-30', '0000-01-01T00:00:00+23:59', '9999-12-31T23:59:59-23:59'),
     fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.constantFrom(['\0', '\0'], ['court', 2 ** 52, 'a'])).map(packCursor),
@@ -16,6 +18,7 @@ const ODD = fc.oneof(
 const rarely = (odd, usual, weight) => fc.oneof({ arbitrary: usual, weight }, odd)
 
 function fitting(schema, name, world) {
+    if (world.given?.[name]) return fc.constant(world.given[name])
     const options = schema.oneOf ?? schema.anyOf
     if (options) return fc.oneof(...options.map((option) => fitting(option, name, world)))
     if ('const' in schema || schema.enum) return fc.constantFrom(...(schema.enum ?? [schema.const]))

@@ -56,23 +56,29 @@ describe('a first sync', () => {
         const firm = await openFirm()
         const open = []
         for (let n = 0; n < 6; n++) open.push(await addMatter(firm, firm.owner))
+        // Nothing but hearings follows the first page, so no other rows can fill a page that came short.
+        const later = []
+        for (const { id } of open) later.push(await firm.owner.add('/hearings', { caseId: id, date: '2027-06-01' }))
         const { id: caseId } = await addMatter(firm, firm.colleague, { closed: true })
         await firm.colleague.write(
             Array.from({ length: 3000 }, () => newHearing(randomUUID(), { caseId, date: '2020-01-01' })),
             { cases: [caseId] },
         )
-        const { seq } = await firm.owner.ok('GET', `/clients/${open[0].clientId}`)
-        const first = await firm.owner.ok('GET', `/sync?limit=${seq - 2}`)
+        // Of the numbers before these, only that of the colleague's settings is not sent.
+        const first = await firm.owner.ok('GET', `/sync?limit=${later[0].seq - 2}`)
         const select = Scope.prototype.select
         const spy = vi.spyOn(Scope.prototype, 'select').mockImplementation(async function (entity, query) {
             if (entity !== 'hearings') return select.call(this, entity, query)
             spy.mockRestore()
-            await firm.owner.ok('PATCH', `/hearings/${open[0].hearingId}`, { itemNumber: '7' })
+            await firm.owner.ok('PATCH', `/hearings/${later[0].id}`, { itemNumber: '7' })
             return this.select(entity, query)
         })
         const { changes } = await firm.owner.sync(first.nextCursor, 2)
         const hearings = idsOf([...first.changes, ...changes], 'hearings')
-        expect(hearings).toEqual([...open.slice(1), open[0]].map(({ hearingId }) => hearingId))
+        expect(hearings).toEqual([
+            ...open.map(({ hearingId }) => hearingId),
+            ...[...later.slice(1), later[0]].map(({ id }) => id),
+        ])
     })
 
     test('misses nothing, whatever is edited, shared or deleted between its pages', async () => {

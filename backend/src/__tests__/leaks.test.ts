@@ -3,7 +3,8 @@ import { create } from '@advocate-diary/domain/operations/operation'
 import { expect, test } from 'vitest'
 import { issueToken } from '../auth/tokens'
 import { ENTITIES, hasColumn } from '../db/columns'
-import { actingAs, openFirm } from './harness'
+import { purgeCases } from '../jobs/purgeCases'
+import { actingAs, DAY, openFirm } from './harness'
 import { requestsFrom } from './requestsFrom'
 
 const MARKER = 'CONFIDENTIAL'
@@ -101,6 +102,8 @@ test('a shared case shows its hearings and client’s card, but not its fees, me
     const [caseId, clientId, , , paymentId, messageId] = await addSecrets(firm, firm.colleague)
     await firm.colleague.ok('PATCH', `/cases/${caseId}`, { visibility: 'firm' })
     expect((await firm.owner.ok('GET', `/hearings?caseId=${caseId}`)).items).toHaveLength(2)
+    const { clientCard } = await firm.owner.ok('GET', `/cases/${caseId}`)
+    expect(clientCard).toEqual({ name: MARKER, phone: null, email: null })
     const hidden = { clients: clientId, 'fee-agreements': caseId, 'fee-payments': paymentId, messages: messageId }
     for (const [path, id] of Object.entries(hidden)) {
         await firm.colleague.ok('GET', `/${path}/${id}`)
@@ -109,4 +112,104 @@ test('a shared case shows its hearings and client’s card, but not its fees, me
     }
     const entities = new Set((await firm.owner.sync()).changes.map(({ entity }) => entity))
     expect([...entities].sort()).toEqual(['cases', 'firms', 'hearings', 'listItems', 'members', 'settings'])
+})
+
+/** The names of those ids that any reading route gives the user, but for the routes in `except`. */
+async function shownTo(user, ids, except = []) {
+    const document = await user.ok('GET', '/openapi.json')
+    const reads = Object.values(ids)
+        .flatMap((id) => requestsFrom(document, id))
+        .filter(({ method, route }) => method === 'get' && !except.includes(route))
+    let seen = except.includes('get /sync') ? '' : JSON.stringify(await user.sync())
+    for (const url of new Set(reads.map(({ url }) => url))) seen += JSON.stringify((await user.call('GET', url)).body)
+    return Object.keys(ids).filter((name) => seen.includes(ids[name]))
+}
+
+/** A case with a hearing and a court of its own. Gives their ids, named after `name`. */
+async function addMatter(user, name, visibility) {
+    const court = await user.add('/list-items', { kind: 'court', label: `Court of ${name}` })
+    const nextHearing = { id: randomUUID(), date: '2027-03-11' }
+    const { id } = await user.add('/cases', {
+        caseNumber: '1',
+        title: name,
+        courtId: court.id,
+        visibility,
+        nextHearing,
+    })
+    return { [name]: id, [`${name} hearing`]: nextHearing.id, [`${name} court`]: court.id }
+}
+
+const memberId = async (user) => (await user.ok('GET', '/me')).member.id
+
+/** Another firm, with a case that is shared there. */
+async function addRival({ backend }) {
+    const rival = actingAs(backend, await backend.register('rival@example.com'))
+    const [item] = (await rival.ok('GET', '/list-items')).items
+    const ids = { 'rival firm': rival.firm.id, 'rival member': await memberId(rival), 'rival item': item.id }
+    return { rival, ids: { ...ids, ...(await addMatter(rival, 'rival', 'firm')) } }
+}
+
+test('a member is shown the firm’s lists and the cases that are shared now, and nothing of another firm', async () => {
+    const firm = await openFirm()
+    const { owner, colleague } = firm
+    const ids = (await addRival(firm)).ids
+    Object.assign(ids, await addMatter(colleague, 'shared', 'firm'))
+    Object.assign(ids, await addMatter(colleague, 'private', 'private'))
+    Object.assign(ids, await addMatter(colleague, 'deleted', 'firm'))
+    await colleague.ok('DELETE', `/cases/${ids.deleted}`)
+    expect(await shownTo(owner, ids)).toEqual([
+        'shared',
+        'shared hearing',
+        'shared court',
+        'private court',
+        'deleted court',
+    ])
+})
+
+test('a removed member is shown their own cases, and no shared case, colleague or later list item', async () => {
+    const firm = await openFirm()
+    const { owner, colleague } = firm
+    const ids = { ...(await addRival(firm)).ids, ...(await addMatter(colleague, 'own', 'firm')) }
+    await firm.remove(colleague)
+    Object.assign(ids, await addMatter(owner, 'shared', 'firm'), { owner: await memberId(owner) })
+    expect(await shownTo(colleague, ids)).toEqual(['own', 'own hearing', 'own court'])
+})
+
+test('what a user owned in an earlier firm reaches their new firm only in their export', async () => {
+    const firm = await openFirm()
+    const secrets = { ...(await addSecrets(firm, firm.colleague)) }
+    await firm.remove(firm.colleague)
+    await firm.colleague.ok('POST', '/firms', { name: 'Own chambers', countryCode: 'IN' })
+    expect(await shownTo(firm.colleague, secrets, ['get /export'])).toEqual([])
+    expect(await shownTo(firm.colleague, secrets)).toEqual(Object.keys(secrets))
+})
+
+test('a deleted case is shown to its owner only in the feed and the export', async () => {
+    const { owner } = await openFirm()
+    const ids = await addMatter(owner, 'deleted', 'private')
+    await owner.ok('DELETE', `/cases/${ids.deleted}`)
+    expect(await shownTo(owner, ids, ['get /sync', 'get /export'])).toEqual(['deleted court'])
+    expect(await shownTo(owner, ids)).toEqual(Object.keys(ids))
+})
+
+test('the id of an unshared case goes to colleagues alone, and that of a purged one to its owner alone', async () => {
+    const firm = await openFirm()
+    const { backend, clock, owner, colleague } = firm
+    const { rival } = await addRival(firm)
+    const removed = actingAs(backend, await backend.addColleague('gone@example.com', owner.firm))
+    await firm.remove(removed)
+    const users = [owner, colleague, removed, rival]
+    const cursors = await Promise.all(users.map(async (user) => (await user.sync()).cursor))
+    // The other firm's feed must pass the same numbers, or they alone would keep these ids out of it.
+    const items = Array.from({ length: 50 }, (_, n) => ({ id: randomUUID(), label: `Court ${n}` }))
+    await rival.ok('POST', '/list-items/batch', { kind: 'court', items })
+
+    const { unshared } = await addMatter(colleague, 'unshared', 'firm')
+    const { purged } = await addMatter(colleague, 'purged', 'private')
+    await colleague.ok('PATCH', `/cases/${unshared}`, { visibility: 'private' })
+    await colleague.ok('DELETE', `/cases/${purged}`)
+    clock.now += 31 * DAY
+    await purgeCases(backend.services)
+    const feeds = await Promise.all(users.map((user, at) => user.sync(cursors[at])))
+    expect(feeds.map(({ changes }) => changes.flatMap(({ id }) => id ?? []))).toEqual([[unshared], [purged], [], []])
 })

@@ -24,13 +24,18 @@ test('an invited address is mailed, and joins only by accepting', async () => {
 
 test('an owner may accept only while they have no cases or colleagues', async () => {
     const { backend, owner } = await openFirm()
-    const [idle, busy] = await Promise.all(
-        ['idle', 'busy'].map(async (name) => actingAs(backend, await backend.register(`${name}@example.com`))),
+    const [idle, busy, senior] = await Promise.all(
+        ['idle', 'busy', 'senior'].map(async (name) =>
+            actingAs(backend, await backend.register(`${name}@example.com`)),
+        ),
     )
     const court = await busy.add('/list-items', { kind: 'court', label: 'Court' })
     await busy.add('/cases', { caseNumber: '1', title: 'A', courtId: court.id })
-    for (const { user } of [idle, busy]) await owner.ok('POST', '/members', { email: user.email })
-    expect([(await accept(idle)).status, (await accept(busy)).status]).toEqual([200, 409])
+    await backend.addColleague('junior@example.com', senior.firm)
+    for (const { user } of [idle, busy, senior]) await owner.ok('POST', '/members', { email: user.email })
+    expect([(await accept(idle)).status, (await accept(busy)).status, (await accept(senior)).status]).toEqual([
+        200, 409, 409,
+    ])
     expect((await idle.ok('GET', '/me')).firm.id).toBe(owner.firm.id)
 })
 
@@ -65,6 +70,7 @@ test('the plan page records a choice, changes no entitlement, and lapses', async
     expect((await colleague.call('POST', '/plan-link')).status).toBe(403)
     const { url } = await owner.ok('POST', '/plan-link')
     expect((await backend.app.inject({ method: 'POST', url: `${url}/Yearly` })).body).toContain('You chose Yearly')
+    expect((await backend.app.inject(url)).body).toContain('You chose Yearly')
     expect((await owner.ok('GET', '/entitlement')).state).toBe('trial')
     clock.now += 16 * 60_000
     expect((await backend.app.inject(url)).statusCode).toBe(404)

@@ -66,7 +66,13 @@ test('a request repeated after a lost reply sends once, by id or by key', async 
 test('only the owner may send, only to the case’s client, within 480 characters and while the plan lasts', async () => {
     const { send, backend, theirs, clock } = await messaging()
     const wrong = [{ to: '+919876500000' }, theirs.usual, { clientId: theirs.usual.clientId }, { body: ' ' }]
-    for (const fields of wrong) expect((await send(fields)).status).toBe(422)
+    const replies = await Promise.all(wrong.map((fields) => send(fields)))
+    expect(replies.map(({ status, body }) => `${status} ${Object.keys(body.fields ?? {})}`)).toEqual([
+        '422 to',
+        '422 caseId',
+        '422 clientId',
+        '422 body',
+    ])
     expect((await send({ body: 'x'.repeat(481) })).status).toBe(429)
     expect((await send({ body: '🙏'.repeat(480) })).body.state).toBe('sent')
     clock.now += 32 * DAY

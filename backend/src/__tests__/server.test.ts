@@ -20,6 +20,12 @@ describe('over HTTP', () => {
             const page = await fetch(url + path)
             expect([await page.text(), page.headers.get('cache-control')]).toEqual(['page', 'no-cache'])
             expect(page.headers.get('content-security-policy')).toContain("script-src 'self';")
+            expect(Object.fromEntries(page.headers)).toMatchObject({
+                'cross-origin-resource-policy': 'same-origin',
+                'referrer-policy': 'no-referrer',
+                'x-content-type-options': 'nosniff',
+                'x-frame-options': 'DENY',
+            })
         }
         const code = await fetch(url + script)
         expect([await code.text(), code.headers.get('content-encoding')]).toEqual(['code', 'gzip'])
@@ -48,7 +54,8 @@ describe('over HTTP', () => {
         onTestFinished(() => log.mockRestore())
         const { backend, owner } = await openFirm()
         await backend.db.schema.dropTable('clients').execute()
-        expect((await owner.call('GET', '/clients?q=sita')).body.code).toBe('server_fault')
+        const { status, body } = await owner.call('GET', '/clients?q=sita')
+        expect([status, body]).toEqual([500, { code: 'server_fault', message: expect.not.stringContaining('clients') }])
         expect(log.mock.calls.join()).toContain('GET /api/clients failed')
         expect(log.mock.calls.join()).not.toMatch(new RegExp(`sita|${owner.token}`))
     })
