@@ -24,6 +24,18 @@ test('an outcome whose reply is lost is applied once', async () => {
     expect(scheduledDates(laptop, id)).toEqual(['2027-03-20'])
 })
 
+test('an outcome whose reply is lost is not applied again after another device has corrected it', async () => {
+    const { phone, laptop, clock, hearing, id } = await twoDevices()
+    await phone.diary.perform(recordOutcome, { id: hearing.id, nextDate: '2027-03-20' })
+    phone.fault = () => 'lose reply'
+    await syncAll(phone, laptop)
+    clock.now += HOUR
+    await laptop.diary.perform(recordOutcome, { id: hearing.id, nextDate: '2027-03-25' })
+    phone.fault = () => undefined
+    await syncAll(laptop, phone)
+    expect([phone.edits, scheduledDates(phone, id)]).toEqual([[], ['2027-03-25']])
+})
+
 test('an edit made at 10:00 and uploaded at 12:00 reaches a laptop that synced at 11:00', async () => {
     const { phone, laptop, clock, id } = await twoDevices()
     await phone.diary.perform(updateCase, { id, notes: 'From the corridor' })
@@ -60,7 +72,8 @@ test('after a 401, queued outcomes are sent for the same user and hidden from an
     await server.addColleague('colleague@example.com', firm)
     for (const { id } of todaysHearings(phone)) await phone.diary.perform(recordOutcome, { id, nextDate: '2027-06-01' })
     await server.db.deleteFrom('tokens').execute()
-    await syncAll(phone)
+    // While another tab holds the session, the diary stays open and could store the 401 as a refusal.
+    await phone.tabs.exclusively('session', () => syncAll(phone))
     await expect.poll(() => phone.session.state.get().account).toBeNull()
 
     phone.requests.length = 0

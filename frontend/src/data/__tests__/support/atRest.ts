@@ -1,3 +1,4 @@
+import { issueToken } from '@advocate-diary/backend/auth/tokens'
 import { ENTITIES, toRow } from '@advocate-diary/backend/db/columns'
 import { derivedFields } from '@advocate-diary/domain/caseRules'
 import { derivedHearingId } from '@advocate-diary/domain/operations/hearings/nextHearing'
@@ -79,6 +80,18 @@ function expectSoundRows(stored) {
     expect(new Set(labels).size).toBe(labels.length)
 }
 
+/** However late a copy of a request arrives, it succeeds and changes nothing. */
+async function expectAppliedOnce({ server, firm, users, applied }, stored) {
+    const tokens = new Map()
+    for (const { user } of users) tokens.set(user.id, (await issueToken(server.services, user.email)).token)
+    for (const [key, { request, user }] of applied) {
+        const authorization = `Bearer ${tokens.get(user.id)}`
+        const headers = { authorization, 'content-type': 'application/json', 'idempotency-key': key }
+        expect((await server.app.inject({ ...request, headers })).statusCode, request.url).toBe(200)
+    }
+    expect(await storedRows(server.db, firm.id)).toEqual(stored)
+}
+
 /** What must hold once every device has synced. */
 export async function expectSoundAtRest(simulation) {
     const stored = await storedRows(simulation.server.db, simulation.firm.id)
@@ -88,4 +101,5 @@ export async function expectSoundAtRest(simulation) {
     const { needingAttention, applied } = simulation
     expect([...simulation.saved].filter((id) => applied.has(id) === needingAttention.has(id))).toEqual([])
     for (const matter of stored.cases) expect(matter.notes).toBe(simulation.notes.get(matter.id)?.text ?? '')
+    await expectAppliedOnce(simulation, stored)
 }

@@ -19,7 +19,8 @@ export class Simulation {
     saved = new Set()
     /** For each case, the notes that must stand: those with the latest stamp, ties going to the later arrival. */
     notes = new Map()
-    applied = new Set()
+    /** For each key that the backend has applied, the request and its user. */
+    applied = new Map()
     operations = 0
     marks = 0
     faults = []
@@ -53,16 +54,16 @@ export class Simulation {
                 newId: this.newId,
             })
             device.user = this.users[user].user
-            device.onReply = (request, reply) => this.witness(request, reply)
+            device.onReply = (request, reply) => this.witness(request, reply, device.user)
             this.devices.push(await device.signIn(device.user.email))
         }
     }
 
-    witness(request, reply) {
+    witness(request, reply, user) {
         if (reply.statusCode >= 500) this.faults.push(`${request.method} ${request.url}: ${reply.statusCode}`)
         const key = request.headers['idempotency-key']
         if (!key || reply.statusCode >= 300 || this.applied.has(key)) return
-        this.applied.add(key)
+        this.applied.set(key, { request, user })
         const body = JSON.parse(request.payload ?? '{}')
         const stamp = Math.min(Date.parse(body.updatedAt), this.clock.time)
         const id = request.url.split(/[/?]/)[3]
