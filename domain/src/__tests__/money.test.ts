@@ -34,7 +34,7 @@ test('an amount reads back as it is shown, and no text gives a broken number', (
     const property = fc.property(
         fc.integer({ min: 0, max: 1e13 }),
         country,
-        fc.string(),
+        fc.oneof(fc.string(), fc.string({ unit: fc.constantFrom(...'0123456789९.,'), maxLength: 50, size: 'max' })),
         (amountMinor, code, noise) => {
             expect(read(formatMoney(amountMinor, currencyOf(code), code, 'decimal'), code)).toEqual({ amountMinor })
             expect(Number.isSafeInteger(read(noise, code).amountMinor ?? 0)).toBe(true)

@@ -78,6 +78,24 @@ test('a date that is shown reads back', () => {
     )
 })
 
+test('any text gives a real day or a problem, and a real time or none', () => {
+    const number = fc.oneof(fc.nat(32), fc.constantFrom(2, 29, 30, 31, 60, 2027), fc.nat(9_999)).map(String)
+    const word = fc.oneof(
+        { arbitrary: number, weight: 6 },
+        fc.constantFrom('Feb', 'April', 'Mon', 'pm', '३१'),
+        fc.string({ unit: 'binary' }),
+    )
+    const text = fc
+        .tuple(fc.array(word, { maxLength: 4 }), fc.constantFrom(...'/-.: '))
+        .map(([words, mark]) => words.join(mark))
+    const property = fc.property(text, fc.constantFrom('IN', 'US'), (typed, countryCode) => {
+        const { date, problem } = readTypedDate(typed, { ...india, countryCode })
+        expect(date ? isDate(date) : Boolean(problem)).toBe(true)
+        expect(readTypedTime(typed) ?? '00:00').toMatch(/^([01]\d|2[0-3]):[0-5]\d$/)
+    })
+    fc.assert(property, { seed: 3, numRuns: 3_000 })
+})
+
 test.each([
     ['10:30', '10:30'],
     ['2.30 pm', '14:30'],

@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
+import { Refusal } from '../../refusal'
 import { labelKey } from '../../text/labelKey'
 import { previewImport } from '../import/preview'
 import { readListFile, readPastedList, WHOLE_LINE } from '../import/read'
@@ -32,6 +33,10 @@ describe('pasted lines', () => {
         'ADJ - Pune\nADJ - Nashik',
         'Civil Judge - Pune\nFamily Court - Pune',
     ])('stay whole in %j', (text) => expect(labelsOf(readPastedList(text).drafts)).toEqual(text.split('\n')))
+
+    test('are refused past 2 MB', () => {
+        expect(() => readPastedList('a'.repeat(2 * 1024 * 1024 + 1))).toThrow(/over 2 MB/)
+    })
 
     test('may be cells of a spreadsheet', () => {
         expect(pairs(readPastedList('1\tOS\tOriginal Suit\n2\t\tCaveat'))).toEqual([
@@ -84,6 +89,7 @@ describe('a file', () => {
         [Buffer.from('Court', 'utf16le'), /not UTF-8/],
         [Buffer.alloc(2 * 1024 * 1024 + 1, 'a'), /over 2 MB/],
         [Buffer.from(`Label,Note\nA,"two\nlines"\n${'b'.repeat(201)},`), /Line 4: keep the label to 200/],
+        [Buffer.from(`Label,Aliases\nA,${'b;'.repeat(51)}`), /Line 2: keep to 50 aliases/],
         [Buffer.from('Label,Code\nA,B\n"Open,C\nD,E'), /Line 3 has a quotation mark/],
         [Buffer.from('Label,Code\nCivil Judge, Pune,CJ'), /Line 2 has more cells/],
         [Buffer.from(Array.from({ length: 5001 }, (_, at) => `Court ${at}`).join('\n')), /Line 5001 is past the 5,000/],
@@ -109,6 +115,32 @@ test('an exported list imports back unchanged', () => {
         }),
         { seed: 5, numRuns: 300 },
     )
+})
+
+test.each([
+    ['pasted', readPastedList],
+    ['in a file', readFile],
+])('any text %s gives distinct labels that a list can hold, or a refusal', (_how, read) => {
+    const piece = fc.constantFrom(...'\n\n\n\r\t,;"aA1ह-', ' - ', 'OS', 'Label', 'Code', 'x'.repeat(150))
+    const text = fc.string({
+        unit: fc.oneof({ arbitrary: piece, weight: 9 }, fc.string({ unit: 'binary' })),
+        maxLength: 30,
+        size: 'max',
+    })
+    const labelsIn = (given) => {
+        try {
+            return labelsOf(read(given).drafts)
+        } catch (error) {
+            if (error instanceof Refusal) return []
+            throw error
+        }
+    }
+    const property = fc.property(text, (given) => {
+        const labels = labelsIn(given)
+        expect(labels.filter((label) => !labelKey(label) || label.length > 200 || label.includes('\n'))).toEqual([])
+        expect(new Set(labels.map(labelKey)).size).toBe(labels.length)
+    })
+    fc.assert(property, { seed: 5, numRuns: 2_000 })
 })
 
 test('a preview sorts drafts and reports its progress', () => {

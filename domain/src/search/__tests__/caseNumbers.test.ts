@@ -1,3 +1,4 @@
+import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { numberKey } from '../caseNumbers'
 
@@ -7,4 +8,24 @@ test.each(['os 123 of 2024', 'O.S. No. 0123/2024', 'OS–१२३–2024'])('%s
 
 test.each(['O.S. 1123/2024', 'O.S. 12/32024', 'A.S. 123/2024'])('%s is another number', (typed) => {
     expect(numberKey(typed)).not.toBe(numberKey('O.S. 123/2024'))
+})
+
+test('a number has one key however it is written, and any text has a key', () => {
+    const mark = fc.constantFrom('/', '-', ' ', ' of ', ' – ')
+    const zeros = fc.constantFrom('', '0', '00')
+    const [serial, year] = [fc.integer({ min: 1, max: 99_999 }), fc.integer({ min: 1950, max: 2049 })]
+    const property = fc.property(
+        serial,
+        year,
+        mark,
+        zeros,
+        fc.string({ unit: 'binary' }),
+        (n, year, mark, zeros, noise) => {
+            const key = numberKey(`OS ${n}/${year}`)
+            expect(numberKey(`O.S. No. ${zeros}${n}${mark}${String(year).slice(2)}`)).toBe(key)
+            expect(numberKey(`OS ${n + 1}/${year}`)).not.toBe(key)
+            expect(numberKey(noise)).toMatch(/^[\p{L}\p{M}\d ]*$/u)
+        },
+    )
+    fc.assert(property, { seed: 4, numRuns: 1_000 })
 })
