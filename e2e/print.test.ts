@@ -4,22 +4,9 @@ import { expect, test } from 'vitest'
 import { openDevice, storedForOffline } from './support/browser'
 import { button, DAY, NOW, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
+import { printed } from './support/printing'
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true })
-
-/** Taps a print button, and gives the document whose `print` was called. */
-async function printed(page, name = 'Print or save as PDF') {
-    await page.evaluate(() => {
-        window.printedHtml = undefined
-        const watch = ({ target }) => {
-            if (target.srcdoc) target.contentWindow.print = () => Object.assign(window, { printedHtml: target.srcdoc })
-        }
-        document.addEventListener('load', watch, true)
-    })
-    await button(page, name).click()
-    await expect.poll(() => page.evaluate(() => window.printedHtml)).toBeTruthy()
-    return { html: await page.evaluate(() => window.printedHtml), frame: page.locator('iframe').last().contentFrame() }
-}
 
 async function exported(page) {
     const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()])
