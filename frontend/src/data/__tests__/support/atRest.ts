@@ -13,7 +13,7 @@ async function storedRows(db, firmId) {
             .selectAll()
             .where(entity === 'firms' ? 'id' : 'firmId', '=', firmId)
             .execute()
-        stored[entity] = records.map(({ stamps: _, ...record }) => toRow(entity, record))
+        stored[entity] = records.map(({ stamps: _stamps, searchKey: _key, ...record }) => toRow(entity, record))
     }
     return stored
 }
