@@ -94,7 +94,7 @@ test('one form makes a complete case, with a new client and a next date', async 
     await box(page, 'Opposing lawyer’s phone').fill('+91 98765-43211')
     await box(page, 'Filing date').fill('5/12')
     await button(page, 'Save').click()
-    await button(page, 'Call +919876543210').waitFor()
+    await button(page, 'Call +91 98765 43210').waitFor()
     await expect
         .poll(() => caseNumbered('O.S. 2/2026'))
         .toMatchObject({
@@ -298,7 +298,7 @@ test('a colleague reads a shared case and its client’s card, and cannot change
     await page.getByRole('switch', { name: 'Share with the firm' }).click()
     await expect.poll(stored).toMatchObject({ visibility: 'firm' })
     await other.reload()
-    await button(other, 'Call +919876543210').waitFor()
+    await button(other, 'Call +91 98765 43210').waitFor()
     await text(other, 'It is read-only').waitFor()
     expect(await other.getByRole('button', { name: /Edit|Add hearing|Close case|Delete|24 Mar/ }).count()).toBe(0)
     expect(await other.getByText('4 Hill Road').count()).toBe(0)

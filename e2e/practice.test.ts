@@ -143,7 +143,7 @@ test('clients are added, edited and deleted, but not while a case is linked', as
     await field(page, 'Name').fill('Asha Rao')
     await field(page, 'Phone').fill('098765 43210')
     await confirm(page, 'Add client')
-    await button(page, 'Asha Rao, +919876543210').click()
+    await button(page, 'Asha Rao, +91 98765 43210').click()
     await field(page, 'Address').fill('Pune')
     await confirm(page, 'Save')
     await expect

@@ -59,7 +59,7 @@ async function enterCases(page, look) {
             await button(page, `Client, ${party}`).waitFor()
             await field(page, 'Opposing lawyer').fill('Adv. Joshi')
         }
-        if (n === 2) await look('case-form')
+        if (n === 2) await shown(page, '+91 98765 43212').then(() => look('case-form'))
         await button(page, n < 25 ? 'Save and add another' : 'Save').click()
         if (n < 25) await expect.poll(() => field(page, 'Case number').inputValue()).toBe('')
         if (n === 2) await look('next-case')
@@ -70,6 +70,8 @@ async function enterCases(page, look) {
 
 /** Eight go to tomorrow, one is disposed of, one awaits its date, and the rest take a quick date. */
 async function recordOutcomes(page, look) {
+    const barEnd = async () => (await page.getByRole('progressbar').boundingBox()).y
+    const before = await barEnd()
     for (let n = 1; n <= 25; n++) {
         await button(page, `Record outcome, R.C.S. ${n}/2026`).click()
         if (n % 3 === 0) await field(page, 'Next date').fill('11/3')
@@ -80,6 +82,7 @@ async function recordOutcomes(page, look) {
         await shown(page, `${n} of 25`)
         if (n === 5) await look('midday')
     }
+    expect(await barEnd(), 'the pending chip leaves the list where it was').toBe(before)
 }
 
 test.each([
@@ -124,6 +127,8 @@ test.each([
     await button(page, /^Incomplete/).click()
     await shown(page, 'R.C.S. 2/2026')
     await look('incomplete')
+    await page.reload()
+    await page.getByRole('tab', { name: 'Today', selected: true }).waitFor()
     await server.call(null, 'POST', '/auth/code', { email: EMAIL })
     const { body } = await server.call(null, 'POST', '/auth/verify', { email: EMAIL, code: server.lastCode(EMAIL) })
     const { items } = await apiFor(server, body.token).get('/hearings?limit=100')

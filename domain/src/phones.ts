@@ -8,3 +8,8 @@ export function readTypedPhone(text: string, countryCode: string): string | null
     const phone = parsePhoneNumberFromString(typed, { defaultCountry, extract: false })
     return phone?.isValid() && !phone.ext ? phone.number : null
 }
+
+/** A stored number in its country's groups, as +91 98765 43210. Other text stays as it is. */
+export function spacedPhone(stored: string): string {
+    return parsePhoneNumberFromString(stored, { extract: false })?.formatInternational() ?? stored
+}

@@ -7,7 +7,7 @@ function naturalKey(text: string): string {
         .join(' ')
 }
 
-function compareText(a: string, b: string): number {
+export function compareText(a: string, b: string): number {
     return a < b ? -1 : Number(a > b)
 }
 

@@ -5,12 +5,14 @@ import { useDiaryValue } from '@/src/data/hooks'
 import { FieldButton } from '../kit/FieldButton'
 import { IconButton } from '../kit/IconButton'
 import { FindClientPanel } from './FindClientPanel'
+import { useSpacedPhone } from './useSpacedPhone'
 
 type Props = { value: string | null; onChange: (id: string | null) => void; error?: string; disabled?: boolean }
 
 /** Finds one of the user's clients, or adds one, without leaving the form. */
 export function ClientField({ value, onChange, error, disabled }: Props): ReactNode {
     const { t } = useTranslation()
+    const spaced = useSpacedPhone()
     const client = useDiaryValue((_, diary) => (value ? diary.rows.get('clients', value) : undefined))
     const [finding, setFinding] = useState(false)
     const choose = (id: string): void => {
@@ -25,7 +27,7 @@ export function ClientField({ value, onChange, error, disabled }: Props): ReactN
             <FieldButton
                 label={t('clients.client')}
                 value={client?.name}
-                hint={client?.phone ?? client?.email ?? undefined}
+                hint={spaced(client?.phone) ?? client?.email ?? undefined}
                 placeholder={t('clients.findOrAdd')}
                 icon="search"
                 error={error}

@@ -12,9 +12,11 @@ import { SearchBox } from '../kit/SearchBox'
 import { useCanEdit } from '../sync/useCanEdit'
 import { ClientPanel } from './ClientPanel'
 import { findableClients, findClients } from './findClients'
+import { useSpacedPhone } from './useSpacedPhone'
 
 export function ClientsScreen(): ReactNode {
     const { t } = useTranslation()
+    const spaced = useSpacedPhone()
     const { rows } = useDiary()
     const disabled = !useCanEdit()
     const clients = useRows(['clients'], findableClients)
@@ -26,7 +28,7 @@ export function ClientsScreen(): ReactNode {
     const add = (): void => setOpen('')
     const close = (): void => setOpen(null)
     const row = ({ id, name, phone, email }: Client): ReactNode => (
-        <Row label={name} detail={joinFacts(phone, email)} mark="chevron" onPress={() => setOpen(id)} />
+        <Row label={name} detail={joinFacts(spaced(phone), email)} mark="chevron" onPress={() => setOpen(id)} />
     )
     const none = searched ? t('clients.noMatch', { text: searched }) : t('clients.none')
     return (

@@ -6,11 +6,13 @@ import { Panel } from '../kit/Panel'
 import { SearchedChoices } from '../kit/SearchedChoices'
 import { ClientPanel } from './ClientPanel'
 import { findableClients, findClients } from './findClients'
+import { useSpacedPhone } from './useSpacedPhone'
 
 type Props = { value: string | null; onChoose: (id: string) => void; onClose: () => void }
 
 export function FindClientPanel({ value, onChoose, onClose }: Props): ReactNode {
     const { t } = useTranslation()
+    const spaced = useSpacedPhone()
     const clients = useRows(['clients'], findableClients)
     const [text, setText] = useState('')
     const [adding, setAdding] = useState(false)
@@ -36,7 +38,7 @@ export function FindClientPanel({ value, onChoose, onClose }: Props): ReactNode 
                 text={text}
                 onChangeText={setText}
                 items={found}
-                describe={({ name, phone, email }) => ({ label: name, detail: phone ?? email })}
+                describe={({ name, phone, email }) => ({ label: name, detail: spaced(phone) ?? email })}
                 value={value}
                 empty={searched ? t('clients.noMatch', { text: searched }) : t('clients.none')}
                 onChoose={onChoose}

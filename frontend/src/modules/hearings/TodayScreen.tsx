@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import { type ReactNode, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
+import { size } from '@/src/constants/metrics'
 import { WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { IncompleteButton } from '@/src/modules/incomplete/IncompleteButton'
 import { IconButton } from '@/src/modules/kit/IconButton'
@@ -57,21 +58,23 @@ export function TodayScreen(): ReactNode {
                     </>
                 }
                 right={
-                    <IconButton
-                        icon="plus"
-                        name={t('hearings.newCase')}
-                        disabled={!canEdit}
-                        onPress={() => router.push('/cases/new')}
-                    />
+                    <>
+                        <PrintDayButton date={date} day={day} />
+                        <IconButton
+                            icon="plus"
+                            name={t('hearings.newCase')}
+                            disabled={!canEdit}
+                            onPress={() => router.push('/cases/new')}
+                        />
+                    </>
                 }
                 top={
                     <>
                         <DayBar date={date} today={today} onChange={goTo}>
-                            <SyncChip />
-                            <PrintDayButton date={date} day={day} />
+                            <SyncChip narrow={width < size.tablet} />
                         </DayBar>
                         <WholeFirmSwitch />
-                        <ProgressBar label={progress} value={recorded} total={total} />
+                        {total > 0 && <ProgressBar label={progress} value={recorded} total={total} />}
                     </>
                 }
             >

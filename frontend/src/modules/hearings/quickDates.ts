@@ -1,4 +1,4 @@
-import { addDays, addMonths } from '@advocate-diary/domain/dates/days'
+import { addDays, addMonths, weekdayOf } from '@advocate-diary/domain/dates/days'
 import { dayList, hearingsListedOn } from '@advocate-diary/domain/dayList'
 import type { Diary } from '@/src/data/diary'
 
@@ -19,6 +19,10 @@ function givenDates(diary: Diary, day: string, courtId: string | undefined): str
         .flatMap(({ nextDate }) => (nextDate && nextDate > day ? [nextDate] : []))
 }
 
+function offSunday(date: string): string {
+    return weekdayOf(date) === 0 ? addDays(date, 1) : date
+}
+
 /** The likely next dates after `day` in a court. `fixed` is one that the case already has. */
 export function quickDates(
     diary: Diary,
@@ -37,7 +41,7 @@ export function quickDates(
         periods: [
             quick('week', addDays(day, 7)),
             quick('fortnight', addDays(day, 14)),
-            quick('month', addMonths(day, 1)),
+            quick('month', offSunday(addMonths(day, 1))),
         ],
     }
 }

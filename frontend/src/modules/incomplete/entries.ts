@@ -1,5 +1,6 @@
 import { type Gap, gapsOf, isRecorded } from '@advocate-diary/domain/caseRules'
 import type { Case, Hearing } from '@advocate-diary/domain/model'
+import { compareText, sortNaturally } from '@advocate-diary/domain/text/naturalOrder'
 import type { Diary } from '@/src/data/diary'
 
 export interface Entry {
@@ -47,11 +48,11 @@ function caseEntry({ rows }: Diary, matter: Case): Entry {
 /** The user's own entries: overdue hearings, cases awaiting a date, and the rest. The first two are oldest first. */
 export function incompleteEntries(diary: Diary, today: string): Record<'overdue' | 'awaiting' | 'missing', Entry[]> {
     const overdue = overdueHearings(diary, today).sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1))
-    const cases = incompleteCases(diary).map((matter) => caseEntry(diary, matter))
     // Open cases first, by number and not by last change, so that a row stays put while its fields are mended one by one.
-    const place = ({ since, matter }: Entry): string =>
-        `${since ?? matter.status !== 'open'} ${matter.caseNumber} ${matter.id}`
-    cases.sort((a, b) => (place(a) < place(b) ? -1 : 1))
+    const place = ({ since, matter }: Entry): string => `${since ?? matter.status !== 'open'}`
+    const cases = sortNaturally(incompleteCases(diary), ({ caseNumber }) => caseNumber)
+        .map((matter) => caseEntry(diary, matter))
+        .sort((a, b) => compareText(place(a), place(b)))
     return {
         overdue: overdue.map((hearing) => ({
             key: hearing.id,

@@ -1,11 +1,13 @@
 import { Picker } from '@react-native-picker/picker'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, View } from 'react-native'
+import { Platform, StyleSheet, type TextStyle, View } from 'react-native'
+import { space } from '@/src/constants/metrics'
 import { ActionButton } from './ActionButton'
 import { usePalette } from './appearance'
 import { Field, type FieldProps, useInputLook } from './Field'
 import { FieldButton } from './FieldButton'
+import { Icon } from './Icon'
 import { Panel } from './Panel'
 import type { Choice } from './Segments'
 
@@ -44,7 +46,11 @@ export function ChoicePicker<Id extends string>({
             }}
             dropdownIconColor={palette.secondary}
             itemStyle={{ color: palette.text }}
-            style={Platform.OS === 'web' ? [look, { backgroundColor: palette.surface }] : { color: palette.text }}
+            style={
+                Platform.OS === 'web'
+                    ? [look, inBrowser, { backgroundColor: palette.surface }]
+                    : { color: palette.text }
+            }
         >
             {items.map((choice) => (
                 <Picker.Item key={choice.id} value={choice.id} label={choice.label} />
@@ -54,7 +60,14 @@ export function ChoicePicker<Id extends string>({
     if (Platform.OS !== 'ios') {
         return (
             <Field {...field}>
-                <View style={Platform.OS === 'android' && [look, { paddingHorizontal: 0 }]}>{picker}</View>
+                <View style={Platform.OS === 'android' && [look, { paddingHorizontal: 0 }]}>
+                    {picker}
+                    {Platform.OS === 'web' && (
+                        <View style={styles.arrow}>
+                            <Icon name="angle-down" />
+                        </View>
+                    )}
+                </View>
             </Field>
         )
     }
@@ -79,3 +92,17 @@ export function ChoicePicker<Id extends string>({
         </View>
     )
 }
+
+// The browser's own arrow touches the border, and a long label runs under it.
+const inBrowser = { appearance: 'none', textOverflow: 'ellipsis', paddingRight: space.xl } as TextStyle
+
+const styles = StyleSheet.create({
+    arrow: {
+        position: 'absolute',
+        top: 0,
+        right: space.md,
+        bottom: 0,
+        justifyContent: 'center',
+        pointerEvents: 'none',
+    },
+})

@@ -10,7 +10,7 @@ import { Icon } from '@/src/modules/kit/Icon'
 import { Tappable } from '@/src/modules/kit/Tappable'
 import { useWide } from '@/src/modules/kit/useWide'
 
-/** A link to a screen that all tabs share opens in the group that sorts first, which is Cases. */
+/** A link to a case, which every tab can show, opens in the group that sorts first, which is Cases. */
 export const tabs = [
     { group: '(day)', home: '/', label: 'shell.today', icon: 'gavel' },
     { group: '(month)', home: '/calendar', label: 'shell.calendar', icon: 'calendar' },

@@ -10,7 +10,6 @@ import { useToday } from '@/src/data/useToday'
 import { AppText } from '../../kit/AppText'
 import { Banner } from '../../kit/Banner'
 import { joinFacts } from '../../kit/facts'
-import { SyncChip } from '../../sync/SyncChip'
 import { useNotSynced } from '../../sync/useNotSynced'
 import { nextHearingAmong } from '../caseHearings'
 
@@ -60,7 +59,6 @@ export function CaseSummary({ matter, hearings }: Props): ReactNode {
             )}
             {!own && <Banner message={t('cases.colleagues', { name: owner || t('cases.aColleague') })} />}
             {notSynced && <Banner tone="warning" message={t('cases.notSyncedNote')} />}
-            <SyncChip />
         </View>
     )
 }

@@ -5,6 +5,7 @@ import { useDiary, useRows } from '@/src/data/hooks'
 import { FeesSection } from '../../fees/FeesSection'
 import { Page } from '../../kit/Page'
 import { MessageSection } from '../../messages/MessageSection'
+import { SyncChip } from '../../sync/SyncChip'
 import { useCanEdit } from '../../sync/useCanEdit'
 import { caseById, hearingsInOrder } from '../caseHearings'
 import { MissingCase } from '../MissingCase'
@@ -26,7 +27,7 @@ export function CaseView({ caseId, onDeleted }: { caseId: string; onDeleted: () 
     const own = matter.ownerId === userId
     const edit = { label: t('cases.edit'), disabled: !canEdit, onPress: () => router.push(`/cases/${caseId}/edit`) }
     return (
-        <Page title={matter.caseNumber} back="/cases" action={own ? edit : undefined}>
+        <Page title={matter.caseNumber} back="/cases" right={<SyncChip narrow />} action={own ? edit : undefined}>
             <CaseSummary matter={matter} hearings={hearings} />
             <CaseFacts matter={matter} />
             <Timeline matter={matter} hearings={hearings} />

@@ -3,17 +3,19 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
 import { useDiaryValue } from '@/src/data/hooks'
+import { useSpacedPhone } from '../../clients/useSpacedPhone'
 import { Group } from '../../kit/Group'
 import { notify } from '../../kit/notify'
 import { Row } from '../../kit/Row'
 
 function CallRow({ phone }: { phone: string }): ReactNode {
     const { t } = useTranslation()
+    const shown = useSpacedPhone()(phone) ?? phone
     const call = (): Promise<unknown> =>
         Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
             notify(t('cases.cannotCall'), { tone: 'error' }),
         )
-    return <Row icon="phone" tone="accent" label={phone} name={t('cases.call', { phone })} onPress={call} />
+    return <Row icon="phone" tone="accent" label={shown} name={t('cases.call', { phone: shown })} onPress={call} />
 }
 
 export function ClientSection({ matter }: { matter: Case }): ReactNode {

@@ -63,7 +63,14 @@ export function AllCasesScreen(): ReactNode {
             title={t('cases.allCases')}
             subtitle={joinFacts(t('cases.count', { count: cases.length }), loading && t('cases.stillLoading'))}
             left={
-                <IconButton icon="address-book-o" name={t('clients.title')} onPress={() => router.push('/clients')} />
+                <>
+                    <IconButton
+                        icon="address-book-o"
+                        name={t('clients.title')}
+                        onPress={() => router.push('/clients')}
+                    />
+                    <SyncChip narrow />
+                </>
             }
             right={<IconButton icon="plus" name={t('cases.newCase')} disabled={!canEdit} onPress={addCase} />}
             menu={[
@@ -79,7 +86,7 @@ export function AllCasesScreen(): ReactNode {
                         onFocus={() => setTyping(true)}
                         onBlur={() => setTyping(false)}
                     />
-                    <SyncChip />
+
                     <FilterPills filters={filters} />
                 </>
             }

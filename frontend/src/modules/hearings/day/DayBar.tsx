@@ -64,7 +64,7 @@ export function DayBar({ date, today, onChange, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+    bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginHorizontal: -space.md },
     date: {
         flexShrink: 1,
         flexDirection: 'row',
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
         borderRadius: corner.control,
     },
     words: { flexShrink: 1 },
-    end: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
+    end: { marginLeft: 'auto', marginRight: space.sm, flexDirection: 'row', alignItems: 'center' },
 })

@@ -41,7 +41,11 @@ function CourtHeading({ court, entries, onNotSitting }: CourtDay & { onNotSittin
                     </AppText>
                 )}
             </View>
-            <AppText variant="label" tone={recorded === entries.length ? 'accent' : 'secondary'}>
+            <AppText
+                variant="label"
+                tone={recorded === entries.length ? 'accent' : 'secondary'}
+                style={!adjournable && styles.end}
+            >
                 {t('hearings.courtProgress', { recorded, total: entries.length })}
             </AppText>
             {adjournable && (
@@ -150,5 +154,6 @@ const styles = StyleSheet.create({
         paddingLeft: space.sm,
     },
     courtName: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+    end: { paddingRight: space.sm },
     foot: { paddingVertical: space.section },
 })

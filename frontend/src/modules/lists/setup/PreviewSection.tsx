@@ -20,7 +20,9 @@ const MORE_ROWS = 50
 /** The first rows of a preview, and more on request, so that thousands of lines draw as quickly as ten. */
 export function PreviewSection<T>({ heading, entries, rowOf, control, firstRows = 5 }: Props<T>): ReactNode {
     const { t } = useTranslation()
-    const [limit, setLimit] = useState(firstRows)
+    const [asked, setLimit] = useState(firstRows)
+    // "Show more" takes a row itself, so it never stands for just one.
+    const limit = entries.length === asked + 1 ? entries.length : asked
     if (entries.length === 0) return null
     return (
         <View style={styles.section}>
