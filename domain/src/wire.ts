@@ -50,7 +50,7 @@ export interface FeedPage {
     hasMore: boolean
     /** The phase that `nextCursor` reads: a first sync runs through all three. */
     phase: 'current' | 'history' | 'live'
-    /** The feed number that `nextCursor` has passed; 0 until the phase is live. */
+    /** The feed number that `nextCursor` has passed. A first sync gives 0, until it sends changes made since it began. */
     position: number
     /** Rows of this page's phase that are still to come. A page of new changes has none, even amid history. */
     remaining?: number

@@ -16,6 +16,8 @@ const FIRST_SYNC = z.object({
     remaining: count.optional(),
     /** How far the changes since `start` have been sent, between pages of history. */
     told: count.optional(),
+    /** The last page was of such changes, so this one is history's. */
+    yielded: z.boolean().optional(),
 })
 
 const PLACE = z.discriminatedUnion('phase', [FIRST_SYNC, z.object({ phase: z.literal('live'), after: count })])

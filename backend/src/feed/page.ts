@@ -77,8 +77,9 @@ async function firstSyncStep(scope: Scope, given: FirstSync, limit: number): Pro
     return { changes, next: { ...place, after: last, remaining }, remaining }
 }
 
-/** History can take minutes on a weak signal, so a new date or an unsharing goes ahead of it, in a page of its own. */
+/** History can take minutes on a weak signal, so new dates and unsharings take turns with it, in pages of their own. */
 async function historyStep(scope: Scope, place: FirstSync, position: number, limit: number): Promise<Step> {
+    if (place.yielded) return firstSyncStep(scope, { ...place, yielded: undefined }, limit)
     const { changes, next } = await stepFrom(
         scope,
         { phase: 'live', after: place.told ?? place.start },
@@ -86,13 +87,20 @@ async function historyStep(scope: Scope, place: FirstSync, position: number, lim
         limit,
     )
     const caughtUp = { ...place, told: next.after }
-    return changes.length > 0 ? { changes, next: caughtUp } : firstSyncStep(scope, caughtUp, limit)
+    return changes.length > 0
+        ? { changes, next: { ...caughtUp, yielded: true } }
+        : firstSyncStep(scope, caughtUp, limit)
 }
 
 function stepFrom(scope: Scope, place: Place, position: number, limit: number): Step | Promise<Step> {
     if (place.phase === 'live' && place.after === position) return { changes: [], next: place }
     if (place.phase === 'live') return liveStep(scope, place.after, position, limit)
     return place.phase === 'history' ? historyStep(scope, place, position, limit) : firstSyncStep(scope, place, limit)
+}
+
+function positionOf(place: Place): number {
+    if (place.phase === 'live') return place.after
+    return place.told && place.told > place.start ? place.told : 0
 }
 
 /** One page of the feed. The caller's position was read first, so every change up to it is already committed. */
@@ -117,7 +125,7 @@ export async function feedPage(
         nextCursor: cursor && next === place ? cursor : writeCursor(next, caller),
         hasMore: next.phase !== 'live' || next.after < position,
         phase: next.phase,
-        position: next.phase === 'live' ? next.after : 0,
+        position: positionOf(next),
         remaining,
         epoch,
         serverTime: new Date(now).toISOString(),

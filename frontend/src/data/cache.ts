@@ -1,8 +1,8 @@
-import type { Change, FeedPage } from '@advocate-diary/domain/wire'
+import type { Change, FeedPage, RowChange } from '@advocate-diary/domain/wire'
 import { type Host, readJson, type TextStore } from './host'
 import type { LocalCopy } from './localCopy'
 import { Segments } from './segments'
-import { splitTiers } from './tiers'
+import { editedHistory, splitTiers, type Tiers } from './tiers'
 
 /** How far into the feed a set of rows reaches. */
 export type Place = Pick<FeedPage, 'nextCursor' | 'phase' | 'position' | 'epoch'>
@@ -60,10 +60,13 @@ export class Cache {
         const stored = await readJson<Manifest>(this.store, MANIFEST)
         if (!stored?.place || !Array.isArray(stored.current) || !Array.isArray(stored.history)) return
         if (JSON.stringify(stored) === JSON.stringify(this.manifest)) return
-        const afresh = stored.generation !== this.manifest?.generation
+        // A lean copy has no history, so it cannot take the place of the one in memory. It only adds its newer rows.
+        const kept = stored.lean ? this.place : undefined
+        const afresh = !kept && stored.generation !== this.manifest?.generation
         if (afresh) this.seen.clear()
-        if (afresh || this.place) this.place = stored.lean && afresh ? undefined : stored.place
+        if (!kept && (afresh || this.place)) this.place = stored.lean ? undefined : stored.place
         this.manifest = stored
+        if (kept && stored.place.position <= kept.position) return
         const batches = await Promise.all(stored.current.map((key) => this.readOnce(key)))
         this.torn = batches.includes(undefined) || (this.torn && !afresh)
         this.copy.receive(
@@ -93,25 +96,35 @@ export class Cache {
     }
 
     async append(changes: readonly Change[], place: Place, tier: 'current' | 'history'): Promise<void> {
-        const moved = place.nextCursor !== this.place?.nextCursor
+        const from = this.place?.nextCursor
         this.copy.receive(changes)
         this.place = place
         const { manifest } = this
-        const removed = new Set(changes.flatMap((change) => ('row' in change ? [] : change.id)))
-        if (this.behind || !manifest) return this.keepLean(removed)
+        if (this.behind || !manifest) return this.keepLean()
         if (!this.swept) await this.sweepAfterCrash(manifest)
-        if (!moved && changes.length === 0) return
+        const stored = manifest.place.nextCursor
+        if (stored === place.nextCursor && (stored !== from || changes.length === 0)) return
+        // Tabs that share a lean store each follow the feed, so these changes may not carry on from what it holds.
+        if (stored !== from) return this.keepLean()
         await this.guarded(async () => {
-            const next = { ...(await this.scrubbed(manifest, removed)), place }
-            const kept = changes.filter(
-                (change) => 'row' in change && this.copy.tables.get(change.entity, change.row.id),
+            const rows = changes.filter(
+                (change): change is RowChange =>
+                    'row' in change && !!this.copy.tables.get(change.entity, change.row.id),
             )
-            const added = tier === 'history' && next.lean ? [] : await this.segments.write(kept)
-            next[tier] = [...next[tier], ...added]
-            if (tier === 'current') next.appended += added.length
+            // A first sync sends the hearings of a case that changed meanwhile with the history, active or not.
+            const tiers =
+                tier === 'history' ? splitTiers(rows, this.copy, this.host.now()) : { current: rows, history: [] }
+            const next = await this.extended({ ...(await this.scrubbed(manifest, changes)), place }, tiers)
             const pack = next.appended > PACK_AFTER
             await this.commit(pack ? await this.packed(next) : next, pack || next.generation !== manifest.generation)
-        }, removed)
+        })
+    }
+
+    /** A lean store has no history, so an old case is added to it when the user edits that case. */
+    async keepEdited(): Promise<void> {
+        const current = editedHistory(this.copy, this.host.now())
+        if (!this.manifest?.lean || current.length === 0) return
+        await this.commit(await this.extended(this.manifest, { current, history: [] }), false)
     }
 
     /** Gives up the stored history, to keep room for today's rows and the edit queue. The next start loads afresh. */
@@ -135,8 +148,19 @@ export class Cache {
         return { format: 1, generation: this.host.newId(), place, current, history: [], appended: 0, lean }
     }
 
+    private async extended(manifest: Manifest, { current, history }: Tiers): Promise<Manifest> {
+        const added = await this.segments.write(current)
+        return {
+            ...manifest,
+            current: [...manifest.current, ...added],
+            history: [...manifest.history, ...(manifest.lean ? [] : await this.segments.write(history))],
+            appended: manifest.appended + added.length,
+        }
+    }
+
     /** A removed row must leave the disk as well as the screen. */
-    private async scrubbed(manifest: Manifest, ids: ReadonlySet<string>): Promise<Manifest> {
+    private async scrubbed(manifest: Manifest, changes: readonly Change[]): Promise<Manifest> {
+        const ids = new Set(changes.flatMap((change) => ('row' in change ? [] : change.id)))
         if (ids.size === 0) return manifest
         const current = await this.segments.without(manifest.current, ids)
         const history = await this.segments.without(manifest.history, ids)
@@ -147,7 +171,7 @@ export class Cache {
     private async packed(manifest: Manifest): Promise<Manifest> {
         const logged = (await Promise.all(manifest.current.map((key) => this.segments.read(key)))).flat()
         const ids = new Set(logged.map(({ row }) => row.id))
-        const { current, history } = splitTiers(this.copy.backendRows(), this.host.now())
+        const { current, history } = splitTiers(this.copy.backendRows(), this.copy, this.host.now())
         const aged = manifest.lean ? [] : await this.segments.write(history.filter(({ row }) => ids.has(row.id)))
         return {
             ...manifest,
@@ -161,7 +185,7 @@ export class Cache {
         await this.store.set(MANIFEST, JSON.stringify(manifest))
         const keys = [...manifest.current, ...manifest.history]
         this.manifest = manifest
-        this.behind = false
+        if (manifest.place === this.place) this.behind = false
         for (const key of keys) this.seen.add(key)
         if (sweep) await this.segments.keepOnly(keys)
     }
@@ -172,22 +196,22 @@ export class Cache {
         await this.segments.keepOnly([...current, ...history]).catch(() => undefined)
     }
 
-    private guarded(write: () => Promise<void>, removed?: ReadonlySet<string>): Promise<void> {
-        return write().catch(() => this.keepLean(removed))
+    private guarded(write: () => Promise<void>): Promise<void> {
+        return write().catch(() => this.keepLean())
     }
 
-    /** After a refused write: stores the current rows alone, or failing that still takes the removed ones off the disk. */
-    private async keepLean(removed?: ReadonlySet<string>): Promise<void> {
+    /** After a refused write: stores the current rows alone, or failing that still takes unshared ones off the disk. */
+    private async keepLean(): Promise<void> {
         const { place } = this
         try {
             await this.dropHistory()
-            const { current } = splitTiers(this.copy.backendRows(), this.host.now())
+            const { current } = splitTiers(this.copy.backendRows(), this.copy, this.host.now())
             if (place) await this.commit(this.fresh(place, await this.segments.write(current), true), true)
         } catch {
             this.behind = true
             const kept = this.manifest?.current ?? []
             await this.segments.keepOnly(kept).catch(() => undefined)
-            if (removed?.size) await this.segments.strikeOut(kept, removed).catch(() => undefined)
+            await this.segments.strikeOut(kept, (change) => this.copy.isWithdrawn(change)).catch(() => undefined)
         }
     }
 }

@@ -172,6 +172,7 @@ export class Diary {
             if ((error as Refusal).code === NOT_STORED && (await this.replica.makeRoom())) return attempt()
             throw error
         })
+        await this.replica.keepEdited()
         this.replica.host.tabs.tell()
         this.replica.host.defer(() => void this.sync())
         return result

@@ -1,5 +1,5 @@
 import type { AnyRow, Entity } from '@advocate-diary/domain/model'
-import { CASE_PARTS } from '@advocate-diary/domain/model'
+import { CASE_PARTS, type Rows } from '@advocate-diary/domain/model'
 import type { Actor } from '@advocate-diary/domain/operations/operation'
 import { type SettledRow, settle } from '@advocate-diary/domain/operations/settle'
 import { Refusal } from '@advocate-diary/domain/refusal'
@@ -56,15 +56,30 @@ export class LocalCopy {
         this.edits = edits
     }
 
+    /** The cases that the edits touch, and other rows by their own ids. */
+    get editedIds(): string[] {
+        return this.edits.flatMap(({ subjects }) => subjects)
+    }
+
+    /** The row without the edits. */
+    backendRow<E extends Entity>(entity: E, id: string): Rows[E] | undefined {
+        const covered = this.covered.size > 0 ? this.covered.get(`${entity}/${id}`) : undefined
+        return covered ? (covered.row as Rows[E] | undefined) : this.tables.get(entity, id)
+    }
+
     /** The backend's rows alone, as the cache stores them. */
     backendRows(): RowChange[] {
         return ENTITIES.flatMap((entity) =>
-            this.tables.all(entity).flatMap((shown) => {
-                const covered = this.covered.size > 0 ? this.covered.get(`${entity}/${shown.id}`) : undefined
-                const row = covered ? covered.row : shown
+            this.tables.all(entity).flatMap(({ id }) => {
+                const row = this.backendRow(entity, id)
                 return row ? ({ entity, row } as RowChange) : []
             }),
         )
+    }
+
+    /** Whether this is a colleague's row that is no longer here. */
+    isWithdrawn({ entity, row }: RowChange): boolean {
+        return 'ownerId' in row && row.ownerId !== this.owner.userId && !this.tables.get(entity, row.id)
     }
 
     private cover(edits: readonly Edit[]): void {

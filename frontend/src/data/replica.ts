@@ -109,6 +109,15 @@ export class Replica {
         })
     }
 
+    /** Never rejects, as the edits themselves are already stored. */
+    async keepEdited(): Promise<void> {
+        if (!this.cache.isLean) return
+        await this.holding('cache', async () => {
+            await this.cache.readCurrent()
+            await this.cache.keepEdited()
+        }).catch(() => undefined)
+    }
+
     publish(fields: Partial<DiaryState> = {}): void {
         const { cache, copy, queue } = this
         copy.show(queue.edits)

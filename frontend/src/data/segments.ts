@@ -34,21 +34,20 @@ export class Segments {
 
     /** These segments, with new ones in place of those that held a removed row or a part of a removed case. */
     async without(keys: readonly string[], ids: ReadonlySet<string>): Promise<string[]> {
+        const isGone = ({ row }: RowChange): boolean => ids.has(row.id) || ('caseId' in row && ids.has(row.caseId))
         const kept: string[] = []
         for (const key of keys) {
-            const rest = await this.restOf(key, ids)
+            const rest = await this.restOf(key, isGone)
             kept.push(...(rest ? await this.write(rest) : [key]))
         }
         return kept
     }
 
-    /** As `without`, for a store with no room for a second copy. A crash midway costs the segment, and so a fresh load. */
-    async strikeOut(keys: readonly string[], ids: ReadonlySet<string>): Promise<void> {
+    /** Takes rows out where they lie, for a store with no room for a second copy. */
+    async strikeOut(keys: readonly string[], isGone: (change: RowChange) => boolean): Promise<void> {
         for (const key of keys) {
-            const rest = await this.restOf(key, ids)
-            if (!rest) continue
-            await this.store.remove([key])
-            await this.store.set(key, JSON.stringify(rest))
+            const rest = await this.restOf(key, isGone)
+            if (rest) await this.store.set(key, JSON.stringify(rest))
         }
     }
 
@@ -58,10 +57,10 @@ export class Segments {
         await this.store.remove((await this.store.keys(PREFIX)).filter((key) => !wanted.has(key)))
     }
 
-    /** Undefined where the segment holds nothing of these ids. */
-    private async restOf(key: string, ids: ReadonlySet<string>): Promise<RowChange[] | undefined> {
+    /** Undefined where nothing of the segment has gone. */
+    private async restOf(key: string, isGone: (change: RowChange) => boolean): Promise<RowChange[] | undefined> {
         const rows = await this.read(key)
-        const rest = rows.filter(({ row }) => !ids.has(row.id) && !('caseId' in row && ids.has(row.caseId)))
+        const rest = rows.filter((change) => !isGone(change))
         return rest.length < rows.length ? rest : undefined
     }
 }

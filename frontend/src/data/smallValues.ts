@@ -22,8 +22,11 @@ export function inSmallValues(store: TextStore): TextStore {
             return (await Promise.all(value.split('\n').map((part) => store.get(part)))).join('')
         },
         async set(key, value) {
-            if (value.length <= PART_LENGTH) return store.set(key, value)
             const old = await partsOf([key])
+            if (value.length <= PART_LENGTH) {
+                await store.set(key, value)
+                return store.remove(old)
+            }
             const parts: string[] = []
             for (let start = 0, number = 0; start < value.length; number++) {
                 const part = `${PARTS}${key}#${number}`

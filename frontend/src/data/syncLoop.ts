@@ -59,16 +59,19 @@ export class SyncLoop {
                 failure = error
             })
         await send()
-        await pull(replica, api, place, send)
-        const stored = replica.cache.storedPlace
-        if (stored) {
-            await replica.holding('queue', () =>
-                replica.queue.retire(stored.position, stored.epoch, replica.clock.now()),
-            )
-        }
+        await pull(replica, api, place, () => this.retire().then(send))
+        await this.retire()
         const after = replica.state.get()
         if (after.version !== before.version || after.edits !== before.edits) replica.host.tabs.tell()
         if (failure) throw failure
+    }
+
+    /** Lets go of the edits that the stored rows now show. */
+    private async retire(): Promise<void> {
+        const { replica } = this
+        const stored = replica.cache.storedPlace
+        if (!stored) return
+        await replica.holding('queue', () => replica.queue.retire(stored.position, stored.epoch, replica.clock.now()))
     }
 
     /** A 410 says that the cursor no longer fits: a backup was restored, or the user's place in the firm changed. */

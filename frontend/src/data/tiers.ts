@@ -1,20 +1,38 @@
 import { RECENT_DAYS } from '@advocate-diary/domain/caseRules'
 import { addDays, localDate } from '@advocate-diary/domain/dates/days'
+import type { AnyRow } from '@advocate-diary/domain/model'
 import type { RowChange } from '@advocate-diary/domain/wire'
+import type { LocalCopy } from './localCopy'
 
-/** Splits rows into those that a start needs first and the history that can follow. */
-export function splitTiers(rows: readonly RowChange[], now: number): { current: RowChange[]; history: RowChange[] } {
-    const cutoff = addDays(localDate(now), -RECENT_DAYS)
-    const needed = new Set<string | null>()
-    for (const { entity, row } of rows) {
-        if (entity === 'cases' && row.activeUntil >= cutoff) needed.add(row.id).add(row.clientId)
+export type Tiers = Record<'current' | 'history', RowChange[]>
+
+function cutoffAt(now: number): string {
+    return addDays(localDate(now), -RECENT_DAYS)
+}
+
+function rootOf(row: AnyRow): string {
+    return 'caseId' in row ? row.caseId : row.id
+}
+
+/** Splits rows into the history and those that a start needs first: of active cases, and of cases with edits waiting. */
+export function splitTiers(rows: readonly RowChange[], copy: LocalCopy, now: number): Tiers {
+    const cutoff = cutoffAt(now)
+    const needed = new Set<string | null>(copy.editedIds)
+    for (const { id, clientId, activeUntil } of copy.tables.all('cases')) {
+        if (activeUntil >= cutoff) needed.add(id).add(clientId)
     }
-    const tiers = { current: [] as RowChange[], history: [] as RowChange[] }
+    const tiers: Tiers = { current: [], history: [] }
     for (const change of rows) {
         const { entity, row } = change
         const tiered = entity === 'cases' || entity === 'clients' || 'caseId' in row
-        const current = !tiered || needed.has('caseId' in row ? row.caseId : row.id)
-        tiers[current ? 'current' : 'history'].push(change)
+        tiers[!tiered || needed.has(rootOf(row)) ? 'current' : 'history'].push(change)
     }
     return tiers
+}
+
+/** The backend's rows of the finished cases that have edits waiting. Without them those edits could not be shown. */
+export function editedHistory(copy: LocalCopy, now: number): RowChange[] {
+    const cutoff = cutoffAt(now)
+    const old = new Set(copy.editedIds.filter((id) => (copy.backendRow('cases', id)?.activeUntil ?? cutoff) < cutoff))
+    return old.size > 0 ? copy.backendRows().filter(({ row }) => old.has(rootOf(row))) : []
 }

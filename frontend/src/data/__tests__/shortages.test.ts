@@ -1,10 +1,22 @@
 import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
+import { createHearing } from '@advocate-diary/domain/operations/hearings/createHearing'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { updateSettings } from '@advocate-diary/domain/operations/settings/updateSettings'
 import { expect, test } from 'vitest'
-import { changeRow, EMAIL, openPractice, scheduledDates, syncAll, todaysHearings } from './support/practice'
+import { changeRow, EMAIL, HOUR, openPractice, scheduledDates, syncAll, todaysHearings } from './support/practice'
+import { TestDevice } from './support/testDevice'
 
 const COLLEAGUE = 'colleague@example.com'
+
+function beforeEachPage(device, work) {
+    const carry = device.carry.bind(device)
+    let page = 0
+    device.carry = async (config, life) => {
+        if (config.url === '/sync') await work(++page)
+        return carry(config, life)
+    }
+    return device
+}
 
 test('a full store gives up its history before it refuses an outcome', async () => {
     const { device } = await openPractice(700)
@@ -27,27 +39,98 @@ test('a full store gives up its history before it refuses an outcome', async () 
     expect(phone.diary.rows.all('cases')).toHaveLength(700)
 })
 
-test('an unshared case leaves a store that has no room left', async () => {
+test('a date given to an old case on a full store still shows after a restart offline', async () => {
+    const phone = await (await openPractice(700)).device()
+    const old = phone.diary.rows
+        .all('cases')
+        .filter(({ activeUntil }) => activeUntil < '2026-12-01')
+        .slice(0, 2)
+    phone.online = false
+    phone.store.capacity = phone.store.size
+    for (const { id } of old)
+        await phone.diary.perform(createHearing, { id: phone.diary.newId(), caseId: id, date: '2027-03-11' })
+    await phone.start()
+    expect(old.map(({ id }) => scheduledDates(phone, id))).toEqual([['2027-03-11'], ['2027-03-11']])
+})
+
+test('a case that was edited during the first sync is among the rows that a start reads first', async () => {
+    const { server, clock, device } = await openPractice(700)
+    const laptop = await device()
+    const [{ caseId: id }] = todaysHearings(laptop).sort((a, b) => b.seq - a.seq)
+    await laptop.diary.perform(updateCase, { id, notes: 'Meanwhile' })
+    const phone = new TestDevice(server, { now: () => clock.now })
+    await beforeEachPage(phone, (page) => page === 2 && syncAll(laptop)).signIn(EMAIL)
+    await phone.start()
+    expect(todaysHearings(phone)).toHaveLength(25)
+})
+
+test('history arrives while another device edits between every two pages', async () => {
+    const { server, clock, device } = await openPractice(700)
+    const laptop = await device()
+    const [{ caseId: id }] = todaysHearings(laptop)
+    const phone = new TestDevice(server, { now: () => clock.now })
+    await beforeEachPage(phone, async (page) => {
+        if (page > 20) throw new Error('Network Error')
+        await laptop.diary.perform(updateCase, { id, notes: `Page ${page}` })
+        await syncAll(laptop)
+    }).signIn(EMAIL)
+    expect(phone.diary.state.get().loading).toBeNull()
+    expect(phone.diary.rows.all('hearings')).toHaveLength(7_000)
+})
+
+test('two tabs on a full store keep their history, see each other’s edits, and do not load afresh', async () => {
+    const { server, clock, device } = await openPractice(2_000)
+    const first = await device()
+    const second = await Object.assign(new TestDevice(server, { now: () => clock.now }), {
+        store: first.store,
+        tabs: first.tabs,
+    }).start()
+    await syncAll(second)
+    first.store.capacity = first.store.size
+    first.requests.length = second.requests.length = 0
+    const hearings = todaysHearings(first).slice(0, 4)
+    for (const [at, { id, caseId }] of hearings.entries()) {
+        const [tab, other] = at % 2 ? [second, first] : [first, second]
+        await tab.diary.perform(recordOutcome, { id, nextDate: '2027-06-01' })
+        await syncAll(tab)
+        await other.diary.catchUp()
+        expect(scheduledDates(other, caseId)).toEqual(['2027-06-01'])
+    }
+    await syncAll(first, second)
+    expect([first, second].map(({ diary }) => diary.rows.all('hearings').length)).toEqual([20_004, 20_004])
+    expect(first.requests.length + second.requests.length).toBe(10)
+    first.online = false
+    await first.start()
+    expect(hearings.flatMap(({ caseId }) => scheduledDates(first, caseId))).toEqual(Array(4).fill('2027-06-01'))
+})
+
+/** Today's 25 cases, shared with a colleague whose device has them. */
+async function sharedDay() {
     const { server, firm, device } = await openPractice()
     await server.addColleague(COLLEAGUE, firm)
     const owner = await device()
     const ids = todaysHearings(owner).map(({ caseId }) => caseId)
     for (const id of ids) await owner.diary.perform(updateCase, { id, visibility: 'firm' })
     await syncAll(owner)
-    const colleague = await device(COLLEAGUE)
-    for (const id of ids.slice(0, 2)) {
-        colleague.store.capacity = colleague.store.size
+    return { owner, ids, colleague: await device(COLLEAGUE) }
+}
+
+test('an unshared case leaves a store that has no room left, whether the app was open or closed', async () => {
+    const { owner, ids, colleague } = await sharedDay()
+    for (const id of ids.slice(0, 3)) {
+        colleague.store.capacity = Math.floor(colleague.store.size * 0.9)
+        if (id === ids[2]) await colleague.start()
         await owner.diary.perform(updateCase, { id, visibility: 'private' })
         await syncAll(owner, colleague)
         expect(colleague.store.text).not.toContain(id)
     }
     colleague.online = false
     await colleague.start()
-    expect(todaysHearings(colleague)).toHaveLength(23)
+    expect(todaysHearings(colleague)).toHaveLength(22)
 })
 
 test('a new date and an unsharing reach a device that is still loading its history', async () => {
-    const { server, firm, device } = await openPractice(1_000)
+    const { server, firm, clock, device } = await openPractice(1_000)
     const laptop = await device()
     const colleague = await server.addColleague(COLLEAGUE, firm)
     const theirs = { id: laptop.diary.newId(), caseNumber: 'CC 9', title: 'Theirs', visibility: 'firm' }
@@ -60,12 +143,16 @@ test('a new date and an unsharing reach a device that is still loading its histo
     expect(phone.store.text).toContain(theirs.id)
 
     const [{ id, caseId }] = todaysHearings(laptop)
+    await phone.diary.perform(recordOutcome, { id, nextDate: '2027-07-01' })
+    await syncAll(phone, laptop)
+    clock.now += HOUR
     await laptop.diary.perform(recordOutcome, { id, nextDate: '2027-06-01' })
     await syncAll(laptop)
     await server.call(colleague.token, 'PATCH', `/cases/${theirs.id}`, { visibility: 'private' })
     pages = 2
     await syncAll(phone)
     expect(phone.store.text).not.toContain(theirs.id)
+    expect(phone.edits).toEqual([])
     await phone.start()
     expect(phone.diary.state.get().loading).toBe('history')
     expect(scheduledDates(phone, caseId)).toEqual(['2027-06-01'])

@@ -13,7 +13,7 @@ const DAY = 24 * 60 * MINUTE
 // Three users on five devices. The first owns the firm, and the last may be removed from it.
 const USERS_OF_DEVICES = [0, 0, 1, 1, 2]
 
-/** Users on devices with bad networks, wrong clocks and sudden restarts, driven by one stream of random numbers. */
+/** Users on devices with bad networks, wrong clocks, full stores and sudden restarts, driven by one stream of random numbers. */
 export class Simulation {
     /** The key of each edit whose save the user saw succeed, until the user discards it. */
     saved = new Set()
@@ -92,7 +92,9 @@ export class Simulation {
         else if (roll < 850) await this.syncBadly(device)
         else if (roll < 885) device.online = !device.online
         else if (roll < 905) await device.start()
-        else if (roll < 930) device.store.writesLeft = this.random(8)
+        else if (roll < 925) device.store.writesLeft = this.random(8)
+        else if (roll < 930)
+            device.store.capacity = device.store.size + this.pick([0, 3_000, 30_000, Number.POSITIVE_INFINITY])
         else if (roll < 940) device.skew = this.pick([0, 0, -60 * MINUTE, 365 * DAY])
         else if (roll < 965) await this.attend(device)
         else if (roll < 990) await this.attempt(device, () => device.lastSaved?.undo())
@@ -113,6 +115,7 @@ export class Simulation {
         const { online } = device
         this.clock.time += DAY
         device.online = true
+        device.store.capacity = Number.POSITIVE_INFINITY
         await device.start()
         await device.signIn(device.user.email)
         device.online = online
@@ -187,6 +190,7 @@ export class Simulation {
         for (let round = 0; round < 3; round++) {
             for (const device of this.devices) {
                 device.online = true
+                device.store.capacity = Number.POSITIVE_INFINITY
                 await device.start()
                 if (!device.diary) await this.signInAgain(device)
                 await device.diary.sync()
