@@ -177,7 +177,7 @@ describe('10. Usage', () => {
 })
 
 describe('11. Merge', () => {
-    it('previews, keeps the merged label finding the survivor, and unmerges under a new label', async () => {
+    it('previews, keeps the merged label finding the keeper, and unmerges under a new label', async () => {
         const { page, api } = await openCourts(['Sessions Court', 'Satra Nyayalaya'], [{ court: 0 }, { court: 1 }])
         await row(page, 'Satra Nyayalaya').click()
         await button(page, 'Merge with another').click()

@@ -1,5 +1,5 @@
 import { isRecorded } from './caseRules'
-import { byListOrder, itemOf } from './lists/survivor'
+import { byListOrder, itemOf } from './lists/keeper'
 import type { Case, Hearing, ListItem } from './model'
 import type { Reader } from './operations/operation'
 import { plainText } from './text/labelKey'

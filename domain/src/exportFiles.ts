@@ -1,5 +1,5 @@
 import { type CsvCell, writeCsv } from './csv/write'
-import { survivorOf } from './lists/survivor'
+import { keeperOf } from './lists/keeper'
 import type { AnyRow, Entity, Rows } from './model'
 
 export type Exported = { [E in Entity]: Rows[E][] }
@@ -28,7 +28,7 @@ function byId<Row extends AnyRow>(rows: readonly Row[]): Map<string, Row> {
 /** For each field that holds an id: the column that goes beside it, and how to fill it. */
 function labelColumns(data: Exported): Partial<Record<string, [string, Labeller]>> {
     const [items, cases, clients] = [byId(data.listItems), byId(data.cases), byId(data.clients)]
-    const label: Labeller = (id) => survivorOf(id, (each) => items.get(each))?.label
+    const label: Labeller = (id) => keeperOf(id, (each) => items.get(each))?.label
     return {
         courtId: ['court', label],
         caseTypeId: ['caseType', label],

@@ -1,5 +1,5 @@
 import { addDays } from './dates/days'
-import { itemOf } from './lists/survivor'
+import { itemOf } from './lists/keeper'
 import type { Hearing, Settings } from './model'
 import type { Reader } from './operations/operation'
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { byListOrder } from '@advocate-diary/domain/lists/survivor'
+import { byListOrder } from '@advocate-diary/domain/lists/keeper'
 import type { Page } from 'playwright-core'
 import { topButton as button, panel } from './listScreen'
 

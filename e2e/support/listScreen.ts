@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { byListOrder } from '@advocate-diary/domain/lists/survivor'
+import { byListOrder } from '@advocate-diary/domain/lists/keeper'
 import type { ListItem } from '@advocate-diary/domain/model'
 import type { Page } from 'playwright-core'
 import type { DeviceOptions } from './browser'

@@ -160,9 +160,9 @@ describe('sharing', () => {
         const own = await addMatter(firm, colleague, { visibility: 'firm' })
         const { cursor } = await colleague.sync()
         await firm.remove(colleague)
-        const survivor = await owner.add('/list-items', { kind: 'court', label: 'City Civil Court' })
+        const keeper = await owner.add('/list-items', { kind: 'court', label: 'City Civil Court' })
         const unused = await owner.add('/list-items', { kind: 'court', label: 'Tribunal' })
-        await owner.ok('PATCH', `/list-items/${court.id}`, { mergedIntoId: survivor.id })
+        await owner.ok('PATCH', `/list-items/${court.id}`, { mergedIntoId: keeper.id })
         expect(await colleague.call('GET', `/sync?cursor=${cursor}`)).toMatchObject({
             status: 410,
             body: { code: 'scope_changed' },
@@ -170,7 +170,7 @@ describe('sharing', () => {
         const { changes } = await colleague.sync()
         expect([idsOf(changes, 'cases'), idsOf(changes, 'hearings')]).toEqual([[own.id], [own.hearingId]])
         expect(idsOf(changes, 'members')).toHaveLength(1)
-        expect([court, survivor, unused].map(({ id }) => idsOf(changes, 'listItems').includes(id))).toEqual([
+        expect([court, keeper, unused].map(({ id }) => idsOf(changes, 'listItems').includes(id))).toEqual([
             true,
             true,
             false,

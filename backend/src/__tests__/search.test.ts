@@ -1,5 +1,5 @@
 import { clientOf } from '@advocate-diary/domain/caseRules'
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
+import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import { byCaseOrder, searchCases, searchPreparer } from '@advocate-diary/domain/search/caseSearch'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'

@@ -1,5 +1,5 @@
 import { clientOf } from '@advocate-diary/domain/caseRules'
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
+import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import type { Case, ListItem } from '@advocate-diary/domain/model'
 import {
     byCaseOrder,

@@ -1,5 +1,5 @@
 import { LIMITS } from '@advocate-diary/domain/limits'
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
+import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import { type AnyRow, CASE_LIST_FIELDS, type Entity } from '@advocate-diary/domain/model'
 import { shapes } from '@advocate-diary/domain/operations/shapes'
 import { notFound } from '@advocate-diary/domain/refusal'
@@ -51,8 +51,8 @@ const COLLECTIONS: readonly Collection[] = [
 /** A merge rewrites no case, so filtering by an item takes in all that were merged with it. */
 async function mergedWith(scope: Scope, itemId: string): Promise<string[]> {
     const rows = await loadReads(scope, { listsOf: [itemId] })
-    const survivor = (of: string): string | undefined => itemOf(rows, of)?.id
-    return [itemId, ...rows.all('listItems').flatMap((item) => (survivor(item.id) === survivor(itemId) ? item.id : []))]
+    const keeper = (of: string): string | undefined => itemOf(rows, of)?.id
+    return [itemId, ...rows.all('listItems').flatMap((item) => (keeper(item.id) === keeper(itemId) ? item.id : []))]
 }
 
 async function filterCondition(scope: Scope, name: string, value: string): Promise<Condition> {

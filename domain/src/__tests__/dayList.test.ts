@@ -48,7 +48,7 @@ describe('the day list', () => {
         expect(shown()).toEqual([['high', 'morning', 'afternoon', '2', '2A', '09', '10', '१२', 'blank']])
     })
 
-    it('puts the hearings of a merged court under the survivor', () => {
+    it('puts the hearings of a merged court under the keeper', () => {
         const { item, listed, shown } = diary()
         item('old', 0, 'older')
         item('older', 0, 'district')

@@ -1,5 +1,5 @@
 import type { ListItem } from '../model'
-import { byListOrder, survivorOf } from './survivor'
+import { byListOrder, keeperOf } from './keeper'
 
 export interface ListChoice {
     item: ListItem
@@ -18,8 +18,8 @@ export function choicesOf(items: readonly ListItem[]): ListChoice[] {
     const standing = standingItems(items)
     const choices = new Map(standing.map((item): [string, ListChoice] => [item.id, { item, merged: [] }]))
     for (const item of items) {
-        const survivor = item.mergedIntoId && survivorOf(item.id, (id) => byId.get(id))
-        if (survivor) choices.get(survivor.id)?.merged.push(item)
+        const keeper = item.mergedIntoId && keeperOf(item.id, (id) => byId.get(id))
+        if (keeper) choices.get(keeper.id)?.merged.push(item)
     }
     return [...choices.values()]
 }

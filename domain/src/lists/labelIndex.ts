@@ -27,7 +27,7 @@ export class LabelIndex {
         file(this.outlines, `${outline.numbers}|${outline.letters.length}`, { outline, item })
     }
 
-    /** The item with the same label, or the survivor of a merged item that had it. */
+    /** The item with the same label, or the keeper of a merged item that had it. */
     holderOf(label: string): ListItem | undefined {
         return this.holders.get(labelKey(label))
     }

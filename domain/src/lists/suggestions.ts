@@ -1,7 +1,7 @@
 import type { ListItem } from '../model'
 import { labelKey } from '../text/labelKey'
 import { activeItems } from './choices'
-import { survivorOf } from './survivor'
+import { keeperOf } from './keeper'
 
 export interface NextQuestion {
     /** The whole list of stages, or of purposes. */
@@ -31,8 +31,7 @@ export function rankByGroup(items: readonly ListItem[], group: string | null): L
 /** Up to three active items, never the current one: what most often followed it, and then what follows in the list. */
 export function suggestNext({ items, histories, currentId, group = null }: NextQuestion): ListItem[] {
     const byId = new Map(items.map((item) => [item.id, item]))
-    const standing = (id: string | null): ListItem | undefined =>
-        id ? survivorOf(id, (to) => byId.get(to)) : undefined
+    const standing = (id: string | null): ListItem | undefined => (id ? keeperOf(id, (to) => byId.get(to)) : undefined)
     const current = standing(currentId)
     const counts = new Map<ListItem, number>()
     for (const history of histories) {

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits'
-import { itemOf } from '../lists/survivor'
+import { itemOf } from '../lists/keeper'
 import { CASE_LIST_FIELDS, type Case, type Hearing, type ListItem, type ListKind } from '../model'
 import { invalid, unknownId } from '../refusal'
 import { labelKey } from '../text/labelKey'

@@ -40,7 +40,7 @@ describe('Find', () => {
         expect(listFinder(starter(kind))(query)[0].label).toBe(label),
     )
 
-    test('merged labels lead to the survivor, and archived items are left out', () => {
+    test('merged labels lead to the keeper, and archived items are left out', () => {
         expect(labelsOf(find('fort'))).toEqual(['ADJ 41'])
         expect(find('rent')).toEqual([])
         expect(labelsOf(listFinder(courts, { withArchived: true })('rent'))).toEqual(['Rent Court'])

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits'
-import { itemOf } from '../../lists/survivor'
+import { itemOf } from '../../lists/keeper'
 import type { ListDraft, ListItem, ListKind } from '../../model'
 import { unknownId } from '../../refusal'
 import { labelKey } from '../../text/labelKey'
@@ -8,7 +8,7 @@ import { create, defineOperation, force, type Reader, type Write } from '../oper
 type Addition = ListDraft & { id: string; order?: number; archived?: boolean }
 type Holder = Pick<ListItem, 'id' | 'archived'>
 
-/** Who answers to each label: its item, or the survivor of an item that was merged. */
+/** Who answers to each label: its item, or the keeper of an item that was merged. */
 function holdersOf(items: readonly ListItem[], rows: Reader): Map<string, Holder> {
     const holders = new Map<string, Holder>()
     for (const item of items) {

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits'
-import { itemOf } from '../../lists/survivor'
+import { itemOf } from '../../lists/keeper'
 import type { ListItem } from '../../model'
 import { checkListLink } from '../integrity'
 import { defineOperation, named, type Reader, update, type Write } from '../operation'
@@ -17,11 +17,9 @@ export function mergeWrites(item: ListItem, intoId: string, rows: Reader): Write
         passed.add(id)
     }
     const merge = update('listItems', item.id, { mergedIntoId: intoId, mergedOnAdd: false })
-    const survivor = itemOf(rows, intoId)
+    const keeper = itemOf(rows, intoId)
     // An item in use must not leave the pickers by being merged into an archived one.
-    return survivor?.archived && !item.archived
-        ? [merge, update('listItems', survivor.id, { archived: false })]
-        : [merge]
+    return keeper?.archived && !item.archived ? [merge, update('listItems', keeper.id, { archived: false })] : [merge]
 }
 
 export const mergeListItems = defineOperation({

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits'
-import { byListOrder, itemOf } from '../../lists/survivor'
+import { byListOrder, itemOf } from '../../lists/keeper'
 import { checkListLink } from '../integrity'
 import { defineOperation, update } from '../operation'
 
@@ -12,11 +12,11 @@ export const reorderList = defineOperation({
     reads: ({ kind }) => ({ lists: [kind] }),
     apply({ kind, ids }, rows) {
         for (const id of ids) checkListLink(rows, kind, id, 'ids')
-        // An item merged in the meantime gives its place to its survivor, unless that has a place of its own.
+        // An item merged in the meantime gives its place to its keeper, unless that has a place of its own.
         const named = new Set(ids)
         const placed = ids.flatMap((id) => {
-            const survivor = itemOf(rows, id)
-            return survivor && !named.has(survivor.id) ? [survivor.id, id] : id
+            const keeper = itemOf(rows, id)
+            return keeper && !named.has(keeper.id) ? [keeper.id, id] : id
         })
         const all = [...rows.listOf(kind)].sort(byListOrder).map(({ id }) => id)
         // Every item is stamped, so of two reorders at once the later wins whole.

@@ -1,4 +1,4 @@
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
+import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import { CASE_LIST_FIELDS, type Case, type CaseStatus, type ListKind } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
 import type { DiaryRows } from '@/src/data/tables'
@@ -15,8 +15,8 @@ export type CaseFilters = { status?: CaseStatus; ownerId?: string } & Partial<
 
 /** Every id that stands for the same item as this one, once merges are followed. */
 function idsLike(rows: DiaryRows, kind: ListKind, id: string): Set<string | null> {
-    const survivor = itemOf(rows, id)
-    const alike = rows.listOf(kind).filter((item) => itemOf(rows, item.id) === survivor)
+    const keeper = itemOf(rows, id)
+    const alike = rows.listOf(kind).filter((item) => itemOf(rows, item.id) === keeper)
     return new Set(alike.map((item) => item.id))
 }
 

@@ -1,5 +1,5 @@
 import { standingItems } from '@advocate-diary/domain/lists/choices'
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
+import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import type { DiaryRows } from '@/src/data/tables'
 

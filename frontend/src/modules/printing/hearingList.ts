@@ -1,5 +1,5 @@
 import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
+import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import type { DiaryRows } from '@/src/data/tables'
 
 /** Both ends are included. */

@@ -16,7 +16,7 @@ describe('labels', () => {
         store.run(archiveListItems, { ids: [A] }, 1)
         store.run(addListItem, { id: NEW, kind: 'court', label: 'A.D.J. II' }, 2)
         expect(store.labels()).toEqual(['ADJ-II', 'ADJ-III'])
-        expect(store.survivor(NEW)?.id).toBe(A)
+        expect(store.keeper(NEW)?.id).toBe(A)
     })
 
     it('frees a repeated label that is corrected, but not a merge that the user made', () => {
@@ -28,7 +28,7 @@ describe('labels', () => {
         expect(store.labels()).toEqual(['ADJ 1', 'ADJ 11'])
     })
 
-    it('refuses a rename onto another item, and lets a survivor take a merged label', () => {
+    it('refuses a rename onto another item, and lets a keeper take a merged label', () => {
         const store = new ListStore(['Family Crt', 'Family Court'])
         expect(() => store.run(updateListItem, { id: A, label: 'family court' }, 1)).toThrow(taken)
         store.run(updateListItem, { id: B, mergedIntoId: A }, 2)
@@ -58,7 +58,7 @@ describe('merges', () => {
         expect(merge).toThrow(expect.objectContaining({ status: 422 }))
     })
 
-    it('keeps an item in the pickers when another device has archived its survivor', () => {
+    it('keeps an item in the pickers when another device has archived its keeper', () => {
         const store = new ListStore(['High Court', 'HC'])
         store.run(archiveListItems, { ids: [A] }, 1)
         store.run(mergeListItems, { ids: [B], mergedIntoId: A }, 2)

@@ -35,13 +35,13 @@ function attempt(store: ListStore, [operation, input]: readonly [unknown, object
 }
 
 describe('any edits, arriving in any order', () => {
-    it('leave labels unique, no item lost and every id with a survivor', () => {
+    it('leave labels unique, no item lost and every id with a keeper', () => {
         const property = fc.property(fc.array(fc.tuple(anEdit, fc.integer({ min: 1, max: 50 }))), (edits) => {
             const store = new ListStore(LABELS)
             for (const [edit, second] of edits) attempt(store, edit, second)
             const keys = store.unmerged().map(({ label }) => labelKey(label))
             expect(new Set(keys).size).toBe(keys.length)
-            for (const id of [...IDS, ...store.items.keys()]) expect(store.survivor(id)?.mergedIntoId).toBeNull()
+            for (const id of [...IDS, ...store.items.keys()]) expect(store.keeper(id)?.mergedIntoId).toBeNull()
         })
         fc.assert(property, SEEDED)
     })
@@ -50,7 +50,7 @@ describe('any edits, arriving in any order', () => {
         const property = fc.property(fc.array(anEdit), anEdit, (earlier, edit) => {
             const store = new ListStore(LABELS)
             for (const [at, each] of earlier.entries()) attempt(store, each, at + 1)
-            const view = () => [store.labels(), IDS.map((id) => store.survivor(id)?.id)]
+            const view = () => [store.labels(), IDS.map((id) => store.keeper(id)?.id)]
             const before = view()
             const settled = attempt(store, edit, 100)
             if (settled) store.undo(settled, 101)
@@ -91,12 +91,12 @@ describe('two devices offline', () => {
             store.run(addListItem, { id: idOf(0), kind: 'court', label: parts.join(' ') }, 5)
             store.run(addListItem, { id: idOf(1), kind: 'court', label: parts.join(gap).toUpperCase() }, second)
             expect(store.labels()).toEqual([parts.join(' ')])
-            expect(store.survivor(idOf(1))?.id).toBe(idOf(0))
+            expect(store.keeper(idOf(1))?.id).toBe(idOf(0))
         })
         fc.assert(property, SEEDED)
     })
 
-    it('that merge in opposite directions end with one survivor', () => {
+    it('that merge in opposite directions end with one keeper', () => {
         const property = fc.property(anOrder, fc.integer({ min: 2, max: 6 }), fc.nat(9), (order, size, second) => {
             const store = new ListStore(LABELS)
             const ring = order.slice(0, size)
@@ -104,7 +104,7 @@ describe('two devices offline', () => {
                 const mergedIntoId = ring[(at + 1) % size] as string
                 store.run(mergeListItems, { ids: [id], mergedIntoId }, at % 2 ? second : 5)
             }
-            expect(new Set(ring.map((id) => store.survivor(id)?.id))).toEqual(new Set([ring.at(-1)]))
+            expect(new Set(ring.map((id) => store.keeper(id)?.id))).toEqual(new Set([ring.at(-1)]))
             expect(store.labels()).toHaveLength(LABELS.length - size + 1)
         })
         fc.assert(property, SEEDED)

@@ -1,4 +1,4 @@
-import { byListOrder, survivorOf } from '../../../lists/survivor'
+import { byListOrder, keeperOf } from '../../../lists/keeper'
 import type { ListItem, ListKind } from '../../../model'
 import type { Operation, Reader, Stamped, Stamps } from '../../operation'
 import { type SettledRow, settle } from '../../settle'
@@ -41,8 +41,8 @@ export class ListStore implements Reader {
         this.run(undo, { steps: undoStepsOf(settled), actionAt: new Date(0).toISOString() }, second)
     }
 
-    survivor(id: string): ListItem | undefined {
-        return survivorOf(id, (each) => this.items.get(each))
+    keeper(id: string): ListItem | undefined {
+        return keeperOf(id, (each) => this.items.get(each))
     }
 
     unmerged(): ListItem[] {

@@ -1,5 +1,5 @@
 import { shortDate } from '@advocate-diary/domain/dates/display'
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
+import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import type { Case } from '@advocate-diary/domain/model'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'

@@ -1,6 +1,6 @@
 import { isRecorded } from '@advocate-diary/domain/caseRules'
+import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import { suggestNext } from '@advocate-diary/domain/lists/suggestions'
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
 import { CASE_LIST_FIELDS, type Case, type ListItem, type ListKind } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
 import { hearingsInOrder } from '../../cases/caseHearings'

@@ -1,4 +1,4 @@
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
+import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { useState } from 'react'
 import type { Diary } from '@/src/data/diary'

@@ -1,4 +1,4 @@
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
+import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import type { ListItem } from '@advocate-diary/domain/model'
 import { updateListItem } from '@advocate-diary/domain/operations/lists/updateListItem'
 import { type ReactNode, useState } from 'react'

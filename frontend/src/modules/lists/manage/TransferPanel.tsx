@@ -1,4 +1,4 @@
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
+import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import type { Case, ListItem } from '@advocate-diary/domain/model'
 import { transferCases } from '@advocate-diary/domain/operations/cases/transferCases'
 import { sortNaturally } from '@advocate-diary/domain/text/naturalOrder'

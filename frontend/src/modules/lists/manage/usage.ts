@@ -1,4 +1,4 @@
-import { itemOf } from '@advocate-diary/domain/lists/survivor'
+import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import { CASE_STATUSES, type CaseStatus, type ListItem, type ListKind } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
@@ -13,8 +13,8 @@ function countUsage({ rows }: Pick<Diary, 'rows'>, kind: ListKind, merging: read
     const joined = new Set(merging)
     const usage = new Map<string, Usage>()
     const countedOn = (id: string | null): string | undefined => {
-        const survivor = itemOf(rows, id)?.id
-        return survivor && joined.has(survivor) ? merging[0] : survivor
+        const keeper = itemOf(rows, id)?.id
+        return keeper && joined.has(keeper) ? merging[0] : keeper
     }
     for (const matter of rows.all('cases')) {
         if (matter.deletedAt) continue
@@ -40,7 +40,7 @@ export function usageText(usage: Usage | undefined): string {
         .join(', ')
 }
 
-/** The likeliest survivor of a merge comes first: not archived, on the most cases, then as given. */
+/** The likeliest keeper of a merge comes first: not archived, on the most cases, then as given. */
 export function mostUsedFirst(items: readonly ListItem[], usage: UsageById): ListItem[] {
     const total = ({ id }: ListItem): number => Object.values(usage.get(id) ?? {}).reduce((sum, n) => sum + n, 0)
     return [...items].sort((a, b) => Number(a.archived) - Number(b.archived) || total(b) - total(a))

@@ -2,7 +2,7 @@ import type { ListItem } from '../model'
 import type { Reader } from '../operations/operation'
 
 /** The item that stands for `id` once merges are followed. */
-export function survivorOf(id: string, find: (id: string) => ListItem | undefined): ListItem | undefined {
+export function keeperOf(id: string, find: (id: string) => ListItem | undefined): ListItem | undefined {
     let item = find(id)
     // A device midway through a sync can hold two items that point at each other.
     const passed = new Set<string>()
@@ -17,7 +17,7 @@ export function survivorOf(id: string, find: (id: string) => ListItem | undefine
 
 /** The item that a stored id stands for. */
 export function itemOf(rows: Pick<Reader, 'get'>, id: string | null | undefined): ListItem | undefined {
-    return id ? survivorOf(id, (each) => rows.get('listItems', each)) : undefined
+    return id ? keeperOf(id, (each) => rows.get('listItems', each)) : undefined
 }
 
 /** List order. The id breaks ties, so that every device agrees. */
