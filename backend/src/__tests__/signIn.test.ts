@@ -121,3 +121,14 @@ describe('firms', () => {
         expect([count(replies, 200), count(replies, 409)]).toEqual([1, 1])
     })
 })
+
+test('requests that arrive together each get their own user, and a dead token none', async () => {
+    const backend = await openBackend()
+    const accounts = []
+    for (const name of ['a', 'b', 'c']) accounts.push(await backend.register(`${name}@example.com`))
+    const tokens = Array.from({ length: 100 }, (_, at) => accounts[at % 4]?.token ?? 'dead')
+    const replies = await Promise.all(tokens.map((token) => backend.call(token, 'GET', '/me')))
+    expect(replies.map(({ status, body }) => body.firm?.id ?? status)).toEqual(
+        tokens.map((_, at) => accounts[at % 4]?.firm.id ?? 401),
+    )
+})

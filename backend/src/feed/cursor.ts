@@ -1,6 +1,6 @@
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { z } from 'zod'
-import type { Caller } from '../auth/tokens'
+import type { Caller } from '../auth/findSession'
 import { packCursor, unpackCursor } from '../http/opaque'
 
 const count = z.int().min(0)

@@ -1,0 +1,41 @@
+import DataLoader from 'dataloader'
+import { sql } from 'kysely'
+import type { Db } from '../db/tables'
+import type { Viewer } from '../store/visibility'
+
+/** A member of a firm, and where that firm's feed stood when the request came. */
+export interface Caller extends Viewer {
+    epoch: string
+    position: number
+}
+
+type SessionRecord = Omit<Caller, 'memberId'> & { hash: string; memberId: string | null; email: string; usedAt: number }
+
+const MOST_AT_ONCE = 64
+
+async function findSessions(db: Db, hashes: readonly string[]): Promise<(SessionRecord | undefined)[]> {
+    const { rows } = await sql<SessionRecord>`
+        select t.hash, t."userId", t."usedAt", u.email, m.id as "memberId", m."firmId", m.status, m.seq as "memberSeq",
+            f.position, (select epoch from installation) as epoch
+        from tokens t
+        join users u on u.id = t."userId"
+        left join members m on m."userId" = t."userId" and m.status <> 'invited'
+        left join feeds f on f."firmId" = m."firmId"
+        where t.hash in (${sql.join(hashes)})
+        order by m.status, m."updatedAt" desc`.execute(db)
+    // A user's firm is the one in which they are active, or else the one that removed them last.
+    return hashes.map((hash) => rows.find((row) => row.hash === hash))
+}
+
+const loaders = new WeakMap<Db, DataLoader<string, SessionRecord | undefined>>()
+
+/** A sync with nothing new costs only this query, so requests that arrive together share it. Nothing is cached. */
+export function findSession(db: Db, tokenHash: string): Promise<SessionRecord | undefined> {
+    let loader = loaders.get(db)
+    if (!loader) {
+        const options = { cache: false, maxBatchSize: MOST_AT_ONCE, batchScheduleFn: setImmediate }
+        loader = new DataLoader((hashes) => findSessions(db, hashes), options)
+        loaders.set(db, loader)
+    }
+    return loader.load(tokenHash)
+}
