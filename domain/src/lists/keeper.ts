@@ -4,6 +4,7 @@ import type { Reader } from '../operations/operation'
 /** The item that stands for `id` once merges are followed. */
 export function keeperOf(id: string, find: (id: string) => ListItem | undefined): ListItem | undefined {
     let item = find(id)
+    if (!item?.mergedIntoId) return item
     // A device midway through a sync can hold two items that point at each other.
     const passed = new Set<string>()
     while (item?.mergedIntoId && !passed.has(item.id)) {

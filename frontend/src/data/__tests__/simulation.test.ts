@@ -6,7 +6,7 @@ import { expect, test } from 'vitest'
 import { expectSoundAtRest } from './support/atRest'
 import { Simulation } from './support/simulation'
 
-// The full-size run is `SIMULATION_RUNS=600 npx vitest run simulation`.
+// The full-size run is `SIMULATION_RUNS=700 npx vitest run simulation`.
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 3)
 const STEPS = 500
 

@@ -23,7 +23,7 @@ function idsLike(rows: DiaryRows, kind: ListKind, id: string): Set<string | null
 /** A case's stored ids in one list. Its purposes are those of its hearings that are not cancelled. */
 export function listIdsOn(rows: DiaryRows, matter: Case, kind: ListKind): (string | null)[] {
     if (kind !== 'purpose') return [matter[CASE_LIST_FIELDS[kind]]]
-    return rows.hearingsOf(matter.id).flatMap((one) => (one.state === 'cancelled' ? [] : one.purposeId))
+    return rows.hearingsOf(matter.id).map((one) => (one.state === 'cancelled' ? null : one.purposeId))
 }
 
 function listTest(rows: DiaryRows, kind: ListKind, id: string): (matter: Case) => boolean {

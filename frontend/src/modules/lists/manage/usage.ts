@@ -12,13 +12,14 @@ export type UsageById = ReadonlyMap<string, Usage>
 function countUsage({ rows }: Pick<Diary, 'rows'>, kind: ListKind, merging: readonly string[] = []): UsageById {
     const joined = new Set(merging)
     const usage = new Map<string, Usage>()
-    const countedOn = (id: string | null): string | undefined => {
+    const countedOn = new Map<string | null, string | undefined>()
+    for (const { id } of rows.listOf(kind)) {
         const keeper = itemOf(rows, id)?.id
-        return keeper && joined.has(keeper) ? merging[0] : keeper
+        countedOn.set(id, keeper && joined.has(keeper) ? merging[0] : keeper)
     }
     for (const matter of rows.all('cases')) {
         if (matter.deletedAt) continue
-        for (const id of new Set(listIdsOn(rows, matter, kind).map(countedOn))) {
+        for (const id of new Set(listIdsOn(rows, matter, kind).map((stored) => countedOn.get(stored)))) {
             if (!id) continue
             const counts = usage.get(id) ?? { open: 0, disposed: 0, closed: 0 }
             counts[matter.status]++
