@@ -1,9 +1,11 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
+import { useContext } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiary, useRows } from '@/src/data/hooks'
 import { FeesSection } from '../../fees/FeesSection'
 import { Page } from '../../kit/Page'
+import { BesideList } from '../../kit/TwoPane'
 import { MessageSection } from '../../messages/MessageSection'
 import { SyncChip } from '../../sync/SyncChip'
 import { useCanEdit } from '../../sync/useCanEdit'
@@ -20,6 +22,7 @@ import { Timeline } from './Timeline'
 export function CaseView({ caseId, onDeleted }: { caseId: string; onDeleted: () => void }): ReactNode {
     const { t } = useTranslation()
     const { userId } = useDiary()
+    const besideList = useContext(BesideList)
     const matter = useRows(['cases'], caseById, caseId)
     const hearings = useRows(['hearings'], hearingsInOrder, caseId)
     const canEdit = useCanEdit(matter?.ownerId)
@@ -27,7 +30,12 @@ export function CaseView({ caseId, onDeleted }: { caseId: string; onDeleted: () 
     const own = matter.ownerId === userId
     const edit = { label: t('cases.edit'), disabled: !canEdit, onPress: () => router.push(`/cases/${caseId}/edit`) }
     return (
-        <Page title={matter.caseNumber} back="/cases" right={<SyncChip narrow />} action={own ? edit : undefined}>
+        <Page
+            title={matter.caseNumber}
+            back="/cases"
+            right={!besideList && <SyncChip narrow />}
+            action={own ? edit : undefined}
+        >
             <CaseSummary matter={matter} hearings={hearings} />
             <CaseFacts matter={matter} />
             <Timeline matter={matter} hearings={hearings} />
