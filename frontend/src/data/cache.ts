@@ -2,7 +2,7 @@ import type { Change, FeedPage, RowChange } from '@advocate-diary/domain/wire'
 import { type Host, readJson, type TextStore } from './host'
 import type { LocalCopy } from './localCopy'
 import { Segments } from './segments'
-import { editedHistory, splitTiers, type Tiers } from './tiers'
+import { editedRows, splitTiers, type Tiers } from './tiers'
 
 /** How far into the feed a set of rows reaches. */
 export type Place = Pick<FeedPage, 'nextCursor' | 'phase' | 'position' | 'epoch'>
@@ -120,11 +120,12 @@ export class Cache {
         })
     }
 
-    /** A lean store has no history, so an old case is added to it when the user edits that case. */
+    /** A lean store has no history, so an old case or client is added to it when an edit needs that row. */
     async keepEdited(): Promise<void> {
-        const current = editedHistory(this.copy, this.host.now())
-        if (!this.manifest?.lean || current.length === 0) return
-        await this.commit(await this.extended(this.manifest, { current, history: [] }), false)
+        const { manifest } = this
+        if (!manifest?.lean) return
+        const current = await this.segments.lacking(manifest.current, editedRows(this.copy))
+        if (current.length > 0) await this.commit(await this.extended(manifest, { current, history: [] }), false)
     }
 
     /** Gives up the stored history, to keep room for today's rows and the edit queue. The next start loads afresh. */

@@ -1,5 +1,4 @@
-import type { AnyRow, Entity } from '@advocate-diary/domain/model'
-import { CASE_PARTS, type Rows } from '@advocate-diary/domain/model'
+import { type AnyRow, CASE_PARTS, type Entity, type Rows } from '@advocate-diary/domain/model'
 import type { Actor } from '@advocate-diary/domain/operations/operation'
 import { type SettledRow, settle } from '@advocate-diary/domain/operations/settle'
 import { Refusal } from '@advocate-diary/domain/refusal'
@@ -56,9 +55,10 @@ export class LocalCopy {
         this.edits = edits
     }
 
-    /** The cases that the edits touch, and other rows by their own ids. */
-    get editedIds(): string[] {
-        return this.edits.flatMap(({ subjects }) => subjects)
+    /** The cases that the edits touch, with their clients, and other rows by their own ids. */
+    get editedIds(): Set<unknown> {
+        const withClient = (id: string): unknown[] => [id, this.backendRow('cases', id)?.clientId]
+        return new Set(this.edits.flatMap(({ subjects, input }) => [...subjects.flatMap(withClient), input.clientId]))
     }
 
     /** The row without the edits. */

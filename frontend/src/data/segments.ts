@@ -4,6 +4,10 @@ import type { TextStore } from './host'
 const PREFIX = 'rows/'
 const ROWS_PER_SEGMENT = 1_000
 
+function versionOf({ entity, row }: RowChange): string {
+    return `${entity}/${row.id}/${row.seq}`
+}
+
 /** Batches of rows, each written under a new key. */
 export class Segments {
     private readonly store: TextStore
@@ -30,6 +34,16 @@ export class Segments {
             keys.push(key)
         }
         return keys
+    }
+
+    /** Those of the rows that these segments do not hold in the same version. */
+    async lacking(keys: readonly string[], rows: readonly RowChange[]): Promise<RowChange[]> {
+        const sought = new Map(rows.map((change) => [versionOf(change), change]))
+        for (const key of keys) {
+            if (sought.size === 0) break
+            for (const change of await this.read(key)) sought.delete(versionOf(change))
+        }
+        return [...sought.values()]
     }
 
     /** These segments, with new ones in place of those that held a removed row or a part of a removed case. */

@@ -6,18 +6,14 @@ import type { LocalCopy } from './localCopy'
 
 export type Tiers = Record<'current' | 'history', RowChange[]>
 
-function cutoffAt(now: number): string {
-    return addDays(localDate(now), -RECENT_DAYS)
-}
-
 function rootOf(row: AnyRow): string {
     return 'caseId' in row ? row.caseId : row.id
 }
 
 /** Splits rows into the history and those that a start needs first: of active cases, and of cases with edits waiting. */
 export function splitTiers(rows: readonly RowChange[], copy: LocalCopy, now: number): Tiers {
-    const cutoff = cutoffAt(now)
-    const needed = new Set<string | null>(copy.editedIds)
+    const cutoff = addDays(localDate(now), -RECENT_DAYS)
+    const needed = copy.editedIds
     for (const { id, clientId, activeUntil } of copy.tables.all('cases')) {
         if (activeUntil >= cutoff) needed.add(id).add(clientId)
     }
@@ -30,9 +26,8 @@ export function splitTiers(rows: readonly RowChange[], copy: LocalCopy, now: num
     return tiers
 }
 
-/** The backend's rows of the finished cases that have edits waiting. Without them those edits could not be shown. */
-export function editedHistory(copy: LocalCopy, now: number): RowChange[] {
-    const cutoff = cutoffAt(now)
-    const old = new Set(copy.editedIds.filter((id) => (copy.backendRow('cases', id)?.activeUntil ?? cutoff) < cutoff))
-    return old.size > 0 ? copy.backendRows().filter(({ row }) => old.has(rootOf(row))) : []
+/** The backend's rows without which the waiting edits could not be shown. */
+export function editedRows(copy: LocalCopy): RowChange[] {
+    const { editedIds } = copy
+    return copy.backendRows().filter(({ row }) => editedIds.has(rootOf(row)))
 }

@@ -1,9 +1,19 @@
 import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
+import { createClient } from '@advocate-diary/domain/operations/clients/createClient'
 import { createHearing } from '@advocate-diary/domain/operations/hearings/createHearing'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { updateSettings } from '@advocate-diary/domain/operations/settings/updateSettings'
 import { expect, test } from 'vitest'
-import { changeRow, EMAIL, HOUR, openPractice, scheduledDates, syncAll, todaysHearings } from './support/practice'
+import {
+    addCase,
+    changeRow,
+    EMAIL,
+    HOUR,
+    openPractice,
+    scheduledDates,
+    syncAll,
+    todaysHearings,
+} from './support/practice'
 import { TestDevice } from './support/testDevice'
 
 const COLLEAGUE = 'colleague@example.com'
@@ -16,6 +26,14 @@ function beforeEachPage(device, work) {
         return carry(config, life)
     }
     return device
+}
+
+function oldCases({ diary }) {
+    return diary.rows.all('cases').filter(({ activeUntil }) => activeUntil < '2026-12-01')
+}
+
+function giveDate({ diary }, caseId) {
+    return diary.perform(createHearing, { id: diary.newId(), caseId, date: '2027-03-11' })
 }
 
 test('a full store gives up its history before it refuses an outcome', async () => {
@@ -41,16 +59,36 @@ test('a full store gives up its history before it refuses an outcome', async () 
 
 test('a date given to an old case on a full store still shows after a restart offline', async () => {
     const phone = await (await openPractice(700)).device()
-    const old = phone.diary.rows
-        .all('cases')
-        .filter(({ activeUntil }) => activeUntil < '2026-12-01')
-        .slice(0, 2)
+    const old = oldCases(phone).slice(0, 2)
     phone.online = false
     phone.store.capacity = phone.store.size
-    for (const { id } of old)
-        await phone.diary.perform(createHearing, { id: phone.diary.newId(), caseId: id, date: '2027-03-11' })
+    for (const { id } of old) await giveDate(phone, id)
     await phone.start()
     expect(old.map(({ id }) => scheduledDates(phone, id))).toEqual([['2027-03-11'], ['2027-03-11']])
+})
+
+test('a new case for a former client on a full store still shows after a restart offline', async () => {
+    const { device } = await openPractice(700)
+    const laptop = await device()
+    const clientId = laptop.diary.newId()
+    await laptop.diary.perform(createClient, { id: clientId, name: 'Sita' })
+    await syncAll(laptop)
+    const phone = await device()
+    phone.online = false
+    phone.store.capacity = phone.store.size
+    const id = await addCase(phone, { clientId, nextHearing: { id: phone.diary.newId(), date: '2027-03-11' } })
+    await phone.start()
+    expect(scheduledDates(phone, id)).toEqual(['2027-03-11'])
+})
+
+test('a full store takes an edited old case once, however many edits follow', async () => {
+    const phone = await (await openPractice(700)).device()
+    const [old] = oldCases(phone)
+    phone.online = false
+    phone.store.capacity = phone.store.size
+    await giveDate(phone, old.id)
+    for (const { id } of todaysHearings(phone)) await phone.diary.perform(recordOutcome, { id, nextDate: '2027-06-01' })
+    expect(phone.store.text.split(JSON.stringify(old)).length - 1).toBe(1)
 })
 
 test('a case that was edited during the first sync is among the rows that a start reads first', async () => {
