@@ -60,6 +60,8 @@ export class Cache {
         const stored = await readJson<Manifest>(this.store, MANIFEST)
         if (!stored?.place || !Array.isArray(stored.current) || !Array.isArray(stored.history)) return
         if (JSON.stringify(stored) === JSON.stringify(this.manifest)) return
+        // History that was dropped before this tab read it can only be fetched again.
+        if (stored.lean && this.unreadHistory().length > 0) this.place = undefined
         // A lean copy has no history, so it cannot take the place of the one in memory. It only adds its newer rows.
         const kept = stored.lean ? this.place : undefined
         const afresh = !kept && stored.generation !== this.manifest?.generation
@@ -96,6 +98,8 @@ export class Cache {
     }
 
     async append(changes: readonly Change[], place: Place, tier: 'current' | 'history'): Promise<void> {
+        // Another tab may have made room while these changes were on their way.
+        if ((await readJson<Manifest>(this.store, MANIFEST))?.lean) await this.readCurrent()
         const from = this.place?.nextCursor
         this.copy.receive(changes)
         this.place = place

@@ -3,7 +3,6 @@ import { recordOutcome } from '@advocate-diary/domain/operations/hearings/record
 import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
 import { expect, test } from 'vitest'
 import { EMAIL, HOUR, openPractice, scheduledDates, syncAll, todaysHearings } from './support/practice'
-import { TestDevice } from './support/testDevice'
 
 /** The phone's outcome is refused, as the laptop has recorded a later one. `meanwhile` runs before either syncs. */
 async function refusedOutcome(meanwhile = async (_saved) => undefined) {
@@ -105,9 +104,8 @@ test('a sync without signal does not read the waiting edits again', async () => 
 })
 
 test('another tab sees a retry, and sends what was changed', async () => {
-    const { server, clock, phone, id, retry } = await refusedOutcome()
-    const shared = { store: phone.store, tabs: phone.tabs }
-    const tab = await Object.assign(new TestDevice(server, { now: () => clock.now }), shared).start()
+    const { phone, id, retry } = await refusedOutcome()
+    const tab = await phone.openTab()
     await retry()
     await syncAll(tab)
     expect(tab.edits).toEqual([])

@@ -117,12 +117,8 @@ test('history arrives while another device edits between every two pages', async
 })
 
 test('two tabs on a full store keep their history, see each other’s edits, and do not load afresh', async () => {
-    const { server, clock, device } = await openPractice(2_000)
-    const first = await device()
-    const second = await Object.assign(new TestDevice(server, { now: () => clock.now }), {
-        store: first.store,
-        tabs: first.tabs,
-    }).start()
+    const first = await (await openPractice(2_000)).device()
+    const second = await first.openTab()
     await syncAll(second)
     first.store.capacity = first.store.size
     first.requests.length = second.requests.length = 0
@@ -140,6 +136,31 @@ test('two tabs on a full store keep their history, see each other’s edits, and
     first.online = false
     await first.start()
     expect(hearings.flatMap(({ caseId }) => scheduledDates(first, caseId))).toEqual(Array(4).fill('2027-06-01'))
+})
+
+test('a tab fetches the history that another tab dropped before it was read', async () => {
+    const first = await (await openPractice(700)).device()
+    const second = await first.openTab()
+    first.store.capacity = first.store.size
+    await addCase(first)
+    await syncAll(second)
+    expect([second.diary.state.get().loading, second.diary.rows.all('cases').length]).toEqual([null, 701])
+})
+
+test('a sync under way in one tab keeps the old case that another tab gave a date on a full store', async () => {
+    const first = await (await openPractice(700)).device()
+    const second = await first.openTab()
+    await syncAll(second)
+    const [{ id }] = oldCases(second)
+    await addCase(first)
+    beforeEachPage(first, () => {
+        second.store.capacity = second.store.size
+        return giveDate(second, id)
+    })
+    await syncAll(first)
+    await second.start()
+    await second.diary.catchUp()
+    expect(scheduledDates(second, id)).toEqual(['2027-03-11'])
 })
 
 /** Today's 25 cases, shared with a colleague whose device has them. */

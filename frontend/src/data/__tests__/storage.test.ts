@@ -3,7 +3,7 @@ import { addListItems } from '@advocate-diary/domain/operations/lists/addListIte
 import { expect, test } from 'vitest'
 import { inSmallValues } from '../smallValues'
 import { addCase, EMAIL, openPractice, syncAll, todaysHearings } from './support/practice'
-import { TestDevice, TestStore } from './support/testDevice'
+import { TestStore } from './support/testDevice'
 
 async function restartOffline(device) {
     device.online = false
@@ -102,13 +102,15 @@ test('many small syncs are packed, so the store does not grow with their number'
 })
 
 test('two tabs that share a store and edit offline lose nothing', async () => {
-    const { server, clock, device, read } = await openPractice()
+    const { device, read } = await openPractice()
     const first = await device()
-    const second = await Object.assign(new TestDevice(server, { now: () => clock.now }), {
-        store: first.store,
-        tabs: first.tabs,
-    }).start()
+    first.online = false
+    const second = await first.openTab()
     const ids = await Promise.all([addCase(first), addCase(second), addCase(first)])
+    await syncAll(first, second)
+    await second.start()
+    expect(second.edits.map(({ input }) => input.id).sort()).toEqual([...ids].sort())
+    first.online = second.online = true
     await Promise.all([first.diary.sync(), second.diary.sync()])
     for (const id of ids) {
         expect((await read(`/cases/${id}`)).id).toBe(id)

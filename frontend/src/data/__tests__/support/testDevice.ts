@@ -96,6 +96,12 @@ export class TestDevice {
         return this
     }
 
+    /** Another tab of the same browser. */
+    openTab() {
+        const { server, now, store, tabs, online } = this
+        return Object.assign(new TestDevice(server, { now }), { store, tabs, online }).start()
+    }
+
     async signIn(email) {
         if (!this.session) await this.start()
         await this.session.requestCode(email)
