@@ -210,13 +210,24 @@ export class Cache {
         const { place } = this
         try {
             await this.dropHistory()
+            if (!place) return
             const { current } = splitTiers(this.copy.backendRows(), this.copy, this.host.now())
-            if (place) await this.commit(this.fresh(place, await this.segments.write(current), true), true)
+            const keys = await this.segments.write(current).catch(() => undefined)
+            await (keys ? this.commit(this.fresh(place, keys, true), true) : this.mendInPlace(current, place))
         } catch {
             this.behind = true
             const kept = this.manifest?.current ?? []
             await this.segments.keepOnly(kept).catch(() => undefined)
             await this.segments.strikeOut(kept, (change) => this.copy.isWithdrawn(change)).catch(() => undefined)
         }
+    }
+
+    /** For a store with no room for a second copy of the current rows: adds what it lacks, and takes out the rest. */
+    private async mendInPlace(rows: readonly RowChange[], place: Place): Promise<void> {
+        const kept = this.manifest?.current ?? []
+        await this.segments.keepOnly(kept)
+        const added = await this.segments.write(await this.segments.lacking(kept, rows))
+        await this.commit(this.fresh(place, [...kept, ...added], true), false)
+        await this.segments.narrowTo(kept, rows)
     }
 }

@@ -65,6 +65,12 @@ export class Segments {
         }
     }
 
+    /** Takes out, where they lie, all rows but these versions. */
+    async narrowTo(keys: readonly string[], rows: readonly RowChange[]): Promise<void> {
+        const wanted = new Set(rows.map(versionOf))
+        await this.strikeOut(keys, (change) => !wanted.has(versionOf(change)))
+    }
+
     /** Deletes every other segment, those that a crash left behind too. */
     async keepOnly(keys: readonly string[]): Promise<void> {
         const wanted = new Set(keys)

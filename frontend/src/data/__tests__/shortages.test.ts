@@ -2,6 +2,7 @@ import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
 import { createClient } from '@advocate-diary/domain/operations/clients/createClient'
 import { createHearing } from '@advocate-diary/domain/operations/hearings/createHearing'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
+import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
 import { updateSettings } from '@advocate-diary/domain/operations/settings/updateSettings'
 import { expect, test } from 'vitest'
 import {
@@ -89,6 +90,23 @@ test('a full store takes an edited old case once, however many edits follow', as
     await giveDate(phone, old.id)
     for (const { id } of todaysHearings(phone)) await phone.diary.perform(recordOutcome, { id, nextDate: '2027-06-01' })
     expect(phone.store.text.split(JSON.stringify(old)).length - 1).toBe(1)
+})
+
+test('a store with no room for a second copy of the live cases still takes another device’s later date', async () => {
+    const { device, clock } = await openPractice(700)
+    const [phone, laptop] = [await device(), await device()]
+    const [{ id, caseId }] = todaysHearings(phone)
+    phone.store.capacity = phone.store.size
+    await phone.diary.perform(updateHearing, { id, date: '2027-03-15' })
+    await phone.start()
+    await syncAll(phone, laptop)
+    clock.now += HOUR
+    await laptop.diary.perform(updateHearing, { id, date: '2027-03-12' })
+    await syncAll(laptop, phone)
+    expect([scheduledDates(phone, caseId), phone.edits]).toEqual([['2027-03-12'], []])
+    phone.online = false
+    await phone.start()
+    expect([scheduledDates(phone, caseId), todaysHearings(phone).length]).toEqual([['2027-03-12'], 24])
 })
 
 test('a case that was edited during the first sync is among the rows that a start reads first', async () => {
