@@ -1,5 +1,6 @@
 import { Refusal } from '@advocate-diary/domain/refusal'
 import type { Api } from './api'
+import type { Place } from './cache'
 import { loadAfresh, pull } from './pull'
 import { push } from './push'
 import type { Replica } from './replica'
@@ -43,27 +44,43 @@ export class SyncLoop {
     }
 
     private async round(): Promise<void> {
-        const { replica, api } = this
+        const { replica } = this
         if (!replica.open) return
         await replica.readCurrent()
         await replica.readHistory()
+        const { place, storedPlace } = replica.cache
+        // A fresh load drops old cases until its history arrives, so a date given to one goes to the backend first.
+        if (!place && storedPlace) await this.send(storedPlace)
+        await this.exchange()
+    }
+
+    private async exchange(): Promise<void> {
+        const { replica, api } = this
+        if (!replica.open) return
         const before = replica.state.get()
         if (!replica.cache.place) await loadAfresh(replica, api)
         const { place } = replica.cache
         if (!place) return
-        let failure: unknown
-        const send = (): Promise<void> =>
-            push(replica, api, place).catch((error: unknown) => {
-                // A backend that cannot take an edit may still have news.
-                if (!(error instanceof Refusal) || error.status < 429) throw error
-                failure = error
-            })
-        await send()
-        await pull(replica, api, place, () => this.retire().then(send))
+        let failure = await this.send(place)
+        await pull(replica, api, place, async () => {
+            await this.retire()
+            failure = (await this.send(place)) ?? failure
+        })
         await this.retire()
         const after = replica.state.get()
         if (after.version !== before.version || after.edits !== before.edits) replica.host.tabs.tell()
         if (failure) throw failure
+    }
+
+    /** A backend that cannot take an edit may still have news, so its failure is returned and not thrown. */
+    private async send(place: Place): Promise<Refusal | undefined> {
+        try {
+            await push(this.replica, this.api, place)
+            return undefined
+        } catch (error) {
+            if (!(error instanceof Refusal) || error.status < 429) throw error
+            return error
+        }
     }
 
     /** Lets go of the edits that the stored rows now show. */
@@ -88,6 +105,6 @@ export class SyncLoop {
         if (error.code === 'new_epoch') await replica.holding('queue', () => replica.queue.requeueEarlierEpochs())
         await this.refreshAccount()
         replica.cache.place = undefined
-        await this.round()
+        await this.exchange()
     }
 }

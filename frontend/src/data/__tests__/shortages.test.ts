@@ -68,6 +68,20 @@ test('a date given to an old case on a full store still shows after a restart of
     expect(old.map(({ id }) => scheduledDates(phone, id))).toEqual([['2027-03-11'], ['2027-03-11']])
 })
 
+test('a date given to an old case on a full store outlasts a signal too weak to send it', async () => {
+    const phone = await (await openPractice(700)).device()
+    const [{ id }] = oldCases(phone)
+    phone.store.capacity = phone.store.size
+    await giveDate(phone, id)
+    await phone.start()
+    phone.fault = ({ url }) => (url === '/sync' ? undefined : 'lose request')
+    await syncAll(phone)
+    expect(scheduledDates(phone, id)).toEqual(['2027-03-11'])
+    phone.fault = () => undefined
+    await syncAll(phone)
+    expect([scheduledDates(phone, id), phone.edits]).toEqual([['2027-03-11'], []])
+})
+
 test('a new case for a former client on a full store still shows after a restart offline', async () => {
     const { device } = await openPractice(700)
     const laptop = await device()
