@@ -73,6 +73,14 @@ test('50 kills during writes lose nothing acknowledged, and half apply nothing',
     await Promise.all([killRepeatedly(25), killRepeatedly(25)])
 })
 
+// A killed process leaves its writes in the system's cache, so the kills cannot show this.
+test('SQLite waits for the disk before it acknowledges a write', async () => {
+    const file = join(tempFolder(), 'diary.sqlite')
+    const { rows } = await withDatabase({ file }, (db) => sql`pragma synchronous`.execute(db))
+    const FULL = 2
+    expect(rows).toEqual([{ synchronous: FULL }])
+})
+
 test('a full disk fails a write whole, says so in the log, and leaves the diary readable', async () => {
     const log = vi.spyOn(console, 'error').mockImplementation(() => {})
     onTestFinished(() => log.mockRestore())

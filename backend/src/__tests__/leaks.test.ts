@@ -5,7 +5,7 @@ import { issueToken } from '../auth/tokens'
 import { ENTITIES, hasColumn } from '../db/columns'
 import { purgeCases } from '../jobs/purgeCases'
 import { actingAs, DAY, openFirm } from './harness'
-import { requestsFrom } from './requestsFrom'
+import { requestsFrom, searchesFrom } from './requestsFrom'
 
 const MARKER = 'CONFIDENTIAL'
 
@@ -84,6 +84,7 @@ test.each(Object.keys(CALLERS))('no route shows or changes a private case for %s
     // These two change who the caller is, so they go last.
     const lateness = ({ route }) => ['post /firms', 'post /auth/sign-out'].indexOf(route)
     const requests = [...secrets, firm.colleague.user.id].flatMap((id) => requestsFrom(document, id, usual))
+    requests.push(...searchesFrom(document, MARKER))
     const seen = [caller.firm ? JSON.stringify(await caller.sync()) : '']
     for (const { route, open, method, url, body } of requests.sort((a, b) => lateness(a) - lateness(b))) {
         const reply = await caller.call(method.toUpperCase(), url, body)

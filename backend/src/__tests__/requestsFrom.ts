@@ -40,6 +40,20 @@ function objectsOf({ properties = {}, required = [] }, idFor) {
     return [base, ...variants]
 }
 
+/** Requests to every route that has filters, with `word` in each filter in turn. */
+export function searchesFrom(document, word) {
+    return Object.entries(document.paths).flatMap(([path, { get }]) =>
+        (get?.parameters ?? [])
+            .filter((each) => each.in === 'query')
+            .map(({ name }) => ({
+                route: `get ${path}`,
+                open: get.security.length === 0,
+                method: 'get',
+                url: `${path}?${name}=${word}`,
+            })),
+    )
+}
+
 /** Requests to every route with `probe` in each id field in turn. Other id fields hold `usual` ones, or new ones. */
 export function requestsFrom(document, probe, usual = {}) {
     const requests = []

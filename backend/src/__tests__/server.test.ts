@@ -2,6 +2,7 @@ import { mkdirSync, statSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 import { gzipSync } from 'node:zlib'
 import { describe, expect, onTestFinished, test, vi } from 'vitest'
+import { buildApp } from '../app'
 import { actingAs, freshDatabase, openBackend, openFirm } from './harness'
 import { builtCommand, tempFolder } from './processes'
 
@@ -19,7 +20,16 @@ describe('over HTTP', () => {
         for (const path of ['/', '/cases/1?q=a.b']) {
             const page = await fetch(url + path)
             expect([await page.text(), page.headers.get('cache-control')]).toEqual(['page', 'no-cache'])
-            expect(page.headers.get('content-security-policy')).toContain("script-src 'self';")
+            expect(page.headers.get('content-security-policy').split('; ')).toEqual(
+                expect.arrayContaining([
+                    "default-src 'self'",
+                    "script-src 'self'",
+                    "object-src 'none'",
+                    "base-uri 'none'",
+                    "form-action 'self'",
+                    "frame-ancestors 'none'",
+                ]),
+            )
             expect(Object.fromEntries(page.headers)).toMatchObject({
                 'cross-origin-resource-policy': 'same-origin',
                 'referrer-policy': 'no-referrer',
@@ -35,6 +45,17 @@ describe('over HTTP', () => {
             const { status, headers } = await fetch(url + path)
             expect([status, headers.get('cache-control')]).toEqual([404, 'no-store'])
         }
+    })
+
+    test('browsers are held to HTTPS only where the public address has it', async () => {
+        const { services } = await openBackend()
+        const headerAt = async (publicUrl) => {
+            const app = await buildApp({ ...services, publicUrl })
+            onTestFinished(() => app.close())
+            return (await app.inject('/api/health')).headers['strict-transport-security']
+        }
+        expect(await headerAt('https://diary.test')).toBe('max-age=31536000')
+        expect(await headerAt('http://diary.test')).toBeUndefined()
     })
 
     test('a malformed or oversized body gets a clear refusal, and a large reply is compressed', async () => {
