@@ -1,12 +1,21 @@
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { freshDatabase, openBackend } from '@advocate-diary/backend/__tests__/harness'
+import { DAY, freshDatabase, openBackend } from '@advocate-diary/backend/__tests__/harness'
 import { builtCommand, tempFolder } from '@advocate-diary/backend/__tests__/processes'
 import { tablesOf } from '@advocate-diary/backend/backup/copyTables'
 import { withDatabase } from '@advocate-diary/backend/db/open'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { expect, test } from 'vitest'
-import { addCase, EMAIL, HOUR, openPractice, scheduledDates, syncAll, todaysHearings } from './support/practice'
+import {
+    addCase,
+    changeRow,
+    EMAIL,
+    HOUR,
+    openPractice,
+    scheduledDates,
+    syncAll,
+    todaysHearings,
+} from './support/practice'
 
 const start = builtCommand()
 const refusal = (words) => ({ code: 1, text: expect.stringContaining(words) })
@@ -36,7 +45,8 @@ async function contentsOf(location) {
 }
 
 test('after a restore, devices sign in again and put back what they wrote since the backup', async () => {
-    const { server, clock, device, location, run, restart, file } = await install()
+    const { server, firm, clock, device, location, run, restart, file } = await install()
+    await changeRow(server, firm, 'firms', { id: firm.id }, { subscriptionState: 'active' })
     const [phone, laptop] = [await device(), await device()]
     const [first, second] = todaysHearings(phone)
     await phone.diary.perform(recordOutcome, { id: first.id, nextDate: '2027-06-01' })
@@ -49,6 +59,10 @@ test('after a restore, devices sign in again and put back what they wrote since 
     await phone.diary.perform(recordOutcome, { id: second.id, nextDate: '2027-06-02' })
     const added = await addCase(laptop)
     await syncAll(phone, laptop, phone)
+    // A device forgets its old edits when it finishes a new one.
+    clock.now += 34 * DAY
+    await addCase(phone)
+    await syncAll(phone)
     await server.close()
     const before = await contentsOf(location)
     const { code, text } = await run('restore', file)

@@ -7,7 +7,7 @@ import { expectSoundAtRest } from './support/atRest'
 import { Simulation } from './support/simulation'
 
 // The full-size run is `SIMULATION_RUNS=700 npx vitest run simulation`.
-const RUNS = Number(process.env.SIMULATION_RUNS ?? 3)
+const RUNS = Number(process.env.SIMULATION_RUNS ?? 8)
 const STEPS = 500
 
 function randomFrom(seed) {

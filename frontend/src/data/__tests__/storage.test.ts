@@ -1,8 +1,9 @@
 import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
+import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { addListItems } from '@advocate-diary/domain/operations/lists/addListItems'
 import { expect, test } from 'vitest'
 import { inSmallValues } from '../smallValues'
-import { addCase, EMAIL, openPractice, syncAll, todaysHearings } from './support/practice'
+import { addCase, EMAIL, openPractice, scheduledDates, syncAll, todaysHearings } from './support/practice'
 import { TestStore } from './support/testDevice'
 
 async function restartOffline(device) {
@@ -41,6 +42,17 @@ test('an edit that the store refuses is reported, and is neither shown nor sent'
     })
     expect(phone.edits).toEqual([])
     expect(phone.diary.rows.get('cases', id).notes).toBe('')
+})
+
+test('an acknowledged outcome stays queued until the store has its rows', async () => {
+    const phone = await (await openPractice()).device()
+    const [{ id, caseId }] = todaysHearings(phone)
+    await phone.diary.perform(recordOutcome, { id, nextDate: '2027-06-01' })
+    phone.store.capacity = phone.store.size + 300
+    await syncAll(phone)
+    await restartOffline(phone)
+    expect(scheduledDates(phone, caseId)).toEqual(['2027-06-01'])
+    expect(phone.edits).toMatchObject([{ acknowledged: expect.anything() }])
 })
 
 test('a store too small for the history keeps today’s rows and the queue', async () => {

@@ -184,6 +184,17 @@ test('a Wi-Fi sign-in page neither acknowledges nor refuses an edit', async () =
     }
 })
 
+test.each([408, 429, 500, 503])('an outcome that gets a %i keeps waiting, and is sent later', async (status) => {
+    const { phone, laptop, hearing, id } = await twoDevices()
+    await phone.diary.perform(recordOutcome, { id: hearing.id, nextDate: '2027-03-20' })
+    const { carry } = phone
+    phone.carry = async (config) => ({ status, data: { code: 'busy', message: 'Not now.' }, headers: {}, config })
+    await syncAll(phone)
+    phone.carry = carry
+    await syncAll(phone, laptop)
+    expect([phone.edits, scheduledDates(laptop, id)]).toEqual([[], ['2027-03-20']])
+})
+
 test('signing out leaves nothing of the user on the device', async () => {
     const { phone, id } = await twoDevices()
     await phone.diary.perform(updateCase, { id, notes: 'Secret' })

@@ -44,15 +44,17 @@ export function simulatedEdits({ diary, pick, chance, today, mark }) {
         ],
         updateCase: [
             12,
+            // Devices must often meet on one field, so half the notes go to one case.
             () =>
-                onCase(() =>
-                    pick([
-                        { notes: mark() },
-                        { notes: mark() },
-                        { visibility: pick(['private', 'firm']) },
-                        { clientId: pick(mine('clients'))?.id ?? null, stageId: pick(rows.listOf('stage')).id },
-                    ]),
-                ),
+                chance(0.3)
+                    ? on(mine('cases')[0], () => ({ notes: mark() }))
+                    : onCase(() =>
+                          pick([
+                              { notes: mark() },
+                              { visibility: pick(['private', 'firm']) },
+                              { clientId: pick(mine('clients'))?.id ?? null, stageId: pick(rows.listOf('stage')).id },
+                          ]),
+                      ),
         ],
         closeCase: [1, () => onCase((matter) => ({ cancelHearingIds: scheduledIn(matter.id) }))],
         reopenCase: [

@@ -67,8 +67,9 @@ export class Simulation {
         const body = JSON.parse(request.payload ?? '{}')
         const stamp = Math.min(Date.parse(body.updatedAt), this.clock.time)
         const id = request.url.split(/[/?]/)[3]
-        if (request.url.startsWith('/api/cases/') && body.notes && stamp >= (this.notes.get(id)?.stamp ?? 0)) {
-            this.notes.set(id, { stamp, text: body.notes })
+        if (request.url.startsWith('/api/cases/') && body.notes) {
+            if (stamp >= (this.notes.get(id)?.stamp ?? 0)) this.notes.set(id, { stamp, text: body.notes })
+            if (reply.json().notes !== this.notes.get(id).text) this.faults.push(`The wrong notes stand on ${id}`)
         }
         if (request.url.includes('/outcome') && body.nextDate) {
             const { hearing, nextHearing } = reply.json()
