@@ -101,16 +101,21 @@ export class EditQueue {
         this.edits = this.edits.filter(({ id }) => !gone.has(id))
     }
 
-    /** Lets go of the edits that the stored cursor has passed, keeping a copy in case a backup is restored. */
-    async retire(position: number, epoch: string, now: number): Promise<void> {
+    /** The edits that the backend's rows show, as they stand at this position. */
+    passedAt(position: number, epoch: string): Edit[] {
         const unfinished = new Set<string>()
-        const done = this.edits.filter((edit) => {
+        return this.edits.filter((edit) => {
             const passed = edit.acknowledged?.epoch === epoch && edit.acknowledged.position <= position
             // An edit that overtook an earlier one stays, so that the earlier one does not show over it.
             if (passed && !overlaps(edit, unfinished)) return true
             for (const subject of edit.subjects) unfinished.add(subject)
             return false
         })
+    }
+
+    /** Lets go of the edits that the stored cursor has passed, keeping a copy in case a backup is restored. */
+    async retire(position: number, epoch: string, now: number): Promise<void> {
+        const done = this.passedAt(position, epoch)
         if (done.length === 0) return
         for (const edit of done) {
             await this.store.set(`${SENT}${now}/${epoch}/${edit.id}`, JSON.stringify(edit)).catch(() => undefined)

@@ -120,7 +120,7 @@ export class Replica {
 
     publish(fields: Partial<DiaryState> = {}): void {
         const { cache, copy, queue } = this
-        copy.show(queue.edits)
+        copy.show(this.editsToShow())
         const usable = !cache.torn && copy.tables.get('firms', this.owner.firmId) !== undefined
         const whole = cache.place?.phase === 'live' && cache.unreadHistory().length === 0
         this.state.patch({
@@ -132,5 +132,13 @@ export class Replica {
             storageFull: cache.behind || cache.isLean,
             ...fields,
         })
+    }
+
+    /** A store that lags keeps edits that memory's rows already have. Shown again, they would hide later changes. */
+    private editsToShow(): readonly Edit[] {
+        const { cache, queue } = this
+        if (!cache.behind || !cache.place) return queue.edits
+        const passed = new Set(queue.passedAt(cache.place.position, cache.place.epoch))
+        return queue.edits.filter((edit) => !passed.has(edit))
     }
 }

@@ -123,6 +123,19 @@ test('a store with no room for a second copy of the live cases still takes anoth
     expect([scheduledDates(phone, caseId), todaysHearings(phone).length]).toEqual([['2027-03-12'], 24])
 })
 
+test('an acknowledged edit that a full store cannot let go of does not hide another device’s later date', async () => {
+    const { device, clock } = await openPractice()
+    const [phone, laptop] = [await device(), await device()]
+    const [{ id, caseId }] = todaysHearings(phone)
+    await phone.diary.perform(updateHearing, { id, date: '2027-03-15' })
+    phone.store.capacity = phone.store.size
+    await syncAll(phone, laptop)
+    clock.now += HOUR
+    await laptop.diary.perform(updateHearing, { id, date: '2027-03-12' })
+    await syncAll(laptop, phone)
+    expect([scheduledDates(phone, caseId), phone.edits.length]).toEqual([['2027-03-12'], 1])
+})
+
 test('a case that was edited during the first sync is among the rows that a start reads first', async () => {
     const { server, clock, device } = await openPractice(700)
     const laptop = await device()
