@@ -105,3 +105,13 @@ test('a row opens its case: as a screen on a phone, and beside the list at a com
     await button(page, /^OS 3\/2027/).click()
     await page.waitForURL(`**/cases/${seeded.cases[2].id}`)
 })
+
+test('a case number too long for a phone’s header is given whole under it', async () => {
+    const caseNumber = 'Crl.M.P.(MD) No. 123456/2026 in Crl.O.P.(MD) No. 98765/2025'
+    const seed = async (api) => api.patch(`/cases/${(await seedCourtDay(api)).cases[0].id}`, { caseNumber })
+    const { page } = await openDiary({ now: NOW, seed })
+    await button(page, /^Crl/).click()
+    await button(page, 'Edit').waitFor()
+    const whole = page.getByText(caseNumber).filter({ visible: true }).last()
+    expect(await whole.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0)
+})

@@ -14,3 +14,7 @@ export function membersOf({ rows }: Diary): Member[] {
 export function colleaguesOf(diary: Diary): Member[] {
     return membersOf(diary).filter(({ userId }) => userId && userId !== diary.userId)
 }
+
+export function advocateName({ rows }: Diary, userId: string): string | undefined {
+    return rows.all('members').find((member) => member.userId === userId)?.displayName
+}

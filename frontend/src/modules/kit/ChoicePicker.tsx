@@ -94,7 +94,12 @@ export function ChoicePicker<Id extends string>({
 }
 
 // The browser's own arrow touches the border, and a long label runs under it.
-const inBrowser = { appearance: 'none', textOverflow: 'ellipsis', paddingRight: space.xl } as TextStyle
+const inBrowser = {
+    appearance: 'none',
+    fontFamily: 'System',
+    textOverflow: 'ellipsis',
+    paddingRight: space.xl,
+} as TextStyle
 
 const styles = StyleSheet.create({
     arrow: {

@@ -35,7 +35,7 @@ export function Panel({ visible = true, title, subtitle, onClose, dirty, fill, f
     const close = async (): Promise<void> => {
         if (!dirty || (await askToDiscard())) onClose()
     }
-    const shape = wide ? styles.dialog : { paddingBottom: insets.bottom }
+    const shape = wide ? [styles.dialog, fill && styles.listDialog] : { paddingBottom: insets.bottom }
     return (
         <Overlay
             name={title}
@@ -45,7 +45,7 @@ export function Panel({ visible = true, title, subtitle, onClose, dirty, fill, f
             <View style={[styles.panel, shape, fill && styles.fill, { backgroundColor: palette.surface }]}>
                 {!wide && <View style={[styles.grabber, { backgroundColor: palette.border }]} />}
                 <View style={styles.header}>
-                    <View style={styles.fill}>
+                    <View style={styles.titles}>
                         <AppText role="heading" aria-level={2} variant="heading" numberOfLines={2}>
                             {title}
                         </AppText>
@@ -76,10 +76,12 @@ const styles = StyleSheet.create({
     bottom: { justifyContent: 'flex-end' },
     centre: { alignItems: 'center', justifyContent: 'center', paddingBottom: space.section },
     panel: { flexShrink: 1, borderTopLeftRadius: corner.panel, borderTopRightRadius: corner.panel, overflow: 'hidden' },
-    dialog: { width: size.dialog, maxHeight: 820, paddingTop: space.sm, borderRadius: corner.panel },
+    dialog: { width: size.dialog, paddingTop: space.sm, borderRadius: corner.panel },
+    listDialog: { maxHeight: 820 },
     fill: { flex: 1 },
     grabber: { alignSelf: 'center', width: 36, height: space.xs, marginTop: space.sm, borderRadius: corner.round },
     header: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: space.gutter },
+    titles: { flex: 1, paddingVertical: space.xs },
     content: { gap: space.gutter, padding: space.gutter, paddingTop: space.xs },
     footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md, borderTopWidth: 1 },
 })

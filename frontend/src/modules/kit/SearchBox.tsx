@@ -17,7 +17,7 @@ type Props = Omit<TextInputProps, 'style'> & {
 export function SearchBox({ label, ...input }: Props): ReactNode {
     const { t } = useTranslation()
     const palette = usePalette()
-    const look = useInputLook()
+    const { paddingHorizontal, ...look } = useInputLook()
     return (
         <View style={styles.box}>
             <TextInput
@@ -29,7 +29,11 @@ export function SearchBox({ label, ...input }: Props): ReactNode {
                 autoCorrect={false}
                 enterKeyHint="search"
                 {...input}
-                style={{ ...look, paddingHorizontal: size.target }}
+                style={{
+                    ...look,
+                    paddingLeft: size.target,
+                    paddingRight: input.value ? size.target : paddingHorizontal,
+                }}
             />
             <View style={styles.lens}>
                 <Icon name="search" size={16} />

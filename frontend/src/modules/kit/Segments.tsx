@@ -21,7 +21,7 @@ export function Segments<Id extends string>({ label, choices, value, onChange, d
     const chosen = { backgroundColor: palette.strongWash, borderColor: palette.accent }
     return (
         <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: palette.fill }]}>
-            {choices.map((choice) => (
+            {choices.map((choice, at) => (
                 <Tappable
                     key={choice.id}
                     role="radio"
@@ -31,6 +31,9 @@ export function Segments<Id extends string>({ label, choices, value, onChange, d
                     onPress={() => onChange(choice.id)}
                     style={[styles.segment, choice.id === value && chosen]}
                 >
+                    {at > 0 && value !== choice.id && value !== choices[at - 1]?.id && (
+                        <View style={[styles.divider, { backgroundColor: palette.disabled }]} />
+                    )}
                     <AppText variant="label" centred>
                         {choice.label}
                     </AppText>
@@ -42,5 +45,6 @@ export function Segments<Id extends string>({ label, choices, value, onChange, d
 
 const styles = StyleSheet.create({
     track: { flexDirection: 'row', borderRadius: corner.control },
+    divider: { position: 'absolute', top: space.md, bottom: space.md, left: -1, width: 1 },
     segment: { flex: 1, padding: space.xs, borderWidth: 1, borderColor: 'transparent', borderRadius: corner.control },
 })

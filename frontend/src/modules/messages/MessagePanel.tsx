@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import { useDiary, useRows } from '@/src/data/hooks'
 import { useToday } from '@/src/data/useToday'
+import { useSpacedPhone } from '../clients/useSpacedPhone'
 import { ActionButton } from '../kit/ActionButton'
 import { AppText } from '../kit/AppText'
 import { askToDiscard } from '../kit/ask'
@@ -33,6 +34,8 @@ export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
     // Every try of one draft has the same id, so a lost reply never sends twice.
     const draftId = useRef<string>(undefined)
     const to = addressOf(client, channel)
+    const spaced = useSpacedPhone()
+    const shownTo = channel === 'sms' ? spaced(to) : to
     const edited = !!body.trim() && !templates.some(({ text }) => text === body)
     const counted = { length: smsLength(body), most: LONGEST_SMS }
     const tooLong = channel === 'sms' && counted.length > LONGEST_SMS
@@ -77,7 +80,7 @@ export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
                 value={channel}
                 onChange={setChannel}
             />
-            {!!to && <AppText tone="secondary">{t('messages.to', { name: client.name, to })}</AppText>}
+            {!!to && <AppText tone="secondary">{t('messages.to', { name: client.name, to: shownTo })}</AppText>}
             {!!problem && <Banner tone={to ? 'error' : 'warning'} message={problem} />}
             {templates.length > 0 && (
                 <View style={styles.templates}>

@@ -1,3 +1,4 @@
+import { clockTime } from '@advocate-diary/domain/dates/display'
 import moment from 'moment'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,9 +12,8 @@ export function LastSynced(): ReactNode {
     const syncedAt = useDiaryValue((state) => state.syncedAt)
     const reachable = useDiaryValue((state) => state.reachable)
     const at = moment(syncedAt)
-    const when = at.isSame(today, 'day')
-        ? t('sync.todayAt', { time: at.format('HH:mm') })
-        : at.format('ddd D MMM, HH:mm')
+    const time = clockTime(at.format('HH:mm'))
+    const when = at.isSame(today, 'day') ? t('sync.todayAt', { time }) : `${at.format('ddd D MMM')}, ${time}`
     return (
         <AppText variant="caption" tone="secondary" centred>
             {syncedAt ? t(reachable ? 'sync.lastSynced' : 'sync.lastSyncedOffline', { when }) : t('sync.neverSynced')}

@@ -7,11 +7,15 @@ import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import { useDiary, useDiaryValue } from '@/src/data/hooks'
 import { useToday } from '@/src/data/useToday'
+import { advocateName } from '../../firm/members'
 import { AppText } from '../../kit/AppText'
 import { Banner } from '../../kit/Banner'
 import { joinFacts } from '../../kit/facts'
 import { useNotSynced } from '../../sync/useNotSynced'
 import { nextHearingAmong } from '../caseHearings'
+
+/** A phone's header cuts off a longer case number. */
+const HEADER_HOLDS = 24
 
 type Props = { matter: Case; hearings: readonly Hearing[] }
 
@@ -41,13 +45,16 @@ export function CaseSummary({ matter, hearings }: Props): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
     const own = matter.ownerId === diary.userId
-    const owner = useDiaryValue(
-        () => diary.rows.all('members').find(({ userId }) => userId === matter.ownerId)?.displayName,
-    )
+    const owner = useDiaryValue(() => advocateName(diary, matter.ownerId))
     const notSynced = useNotSynced().has(matter.id)
     const gaps = gapsOf(matter, hearings).map((gap) => t(`cases.gap.${gap}`))
     return (
         <View style={styles.summary}>
+            {matter.caseNumber.length > HEADER_HOLDS && (
+                <AppText selectable bold tone="secondary">
+                    {matter.caseNumber}
+                </AppText>
+            )}
             <AppText selectable variant={matter.title.length > 80 ? 'heading' : 'title'}>
                 {matter.title}
             </AppText>

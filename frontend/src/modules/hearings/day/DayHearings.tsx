@@ -153,7 +153,14 @@ const styles = StyleSheet.create({
         minHeight: size.target,
         paddingLeft: space.sm,
     },
-    courtName: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+    courtName: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: space.sm,
+        paddingVertical: space.sm,
+    },
     end: { paddingRight: space.sm },
     foot: { paddingVertical: space.section },
 })

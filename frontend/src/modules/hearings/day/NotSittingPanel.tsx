@@ -4,10 +4,11 @@ import { adjournHearings } from '@advocate-diary/domain/operations/hearings/adjo
 import { nextHearingIdFor } from '@advocate-diary/domain/operations/hearings/nextHearing'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { useDiary } from '@/src/data/hooks'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
-import { Group } from '@/src/modules/kit/Group'
 import { Panel } from '@/src/modules/kit/Panel'
+import { PanelRows } from '@/src/modules/kit/PanelRows'
 import { Pill, PillRow } from '@/src/modules/kit/Pill'
 import { Row } from '@/src/modules/kit/Row'
 import { Segments } from '@/src/modules/kit/Segments'
@@ -84,19 +85,28 @@ export function NotSittingPanel({ date, day, courtId, onClose }: Props): ReactNo
                 onProblem={setProblem}
                 onSubmit={adjourn}
             />
-            <Row
-                label={t('hearings.awaited')}
-                mark="checkbox"
-                checked={next.awaited}
-                onPress={() => setNext({ date: null, awaited: !next.awaited })}
-            />
-            <TextField label={t('hearings.reason')} value={reason} error={errors.outcome} onChangeText={setReason} />
-            <PillRow>
-                {REASONS.map((id) => t(`hearings.reason.${id}`)).map((label) => (
-                    <Pill key={label} label={label} selected={label === reason} onPress={() => setReason(label)} />
-                ))}
-            </PillRow>
-            <Group heading={t('hearings.toAdjourn')}>
+            <PanelRows>
+                <Row
+                    label={t('hearings.awaited')}
+                    mark="checkbox"
+                    checked={next.awaited}
+                    onPress={() => setNext({ date: null, awaited: !next.awaited })}
+                />
+            </PanelRows>
+            <View>
+                <TextField
+                    label={t('hearings.reason')}
+                    value={reason}
+                    error={errors.outcome}
+                    onChangeText={setReason}
+                />
+                <PillRow>
+                    {REASONS.map((id) => t(`hearings.reason.${id}`)).map((label) => (
+                        <Pill key={label} label={label} selected={label === reason} onPress={() => setReason(label)} />
+                    ))}
+                </PillRow>
+            </View>
+            <PanelRows heading={t('hearings.toAdjourn')}>
                 {waiting.map(({ hearing, matter }) => (
                     <Row
                         key={hearing.id}
@@ -107,7 +117,7 @@ export function NotSittingPanel({ date, day, courtId, onClose }: Props): ReactNo
                         onPress={() => toggle(hearing.id)}
                     />
                 ))}
-            </Group>
+            </PanelRows>
         </Panel>
     )
 }

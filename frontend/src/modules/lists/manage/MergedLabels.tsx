@@ -7,11 +7,11 @@ import type { Diary } from '@/src/data/diary'
 import { useDiary, useRows } from '@/src/data/hooks'
 import { ActionButton } from '../../kit/ActionButton'
 import { OneFieldPanel } from '../../kit/OneFieldPanel'
+import { PanelRows } from '../../kit/PanelRows'
 import { Row } from '../../kit/Row'
 import { useCanEdit } from '../../sync/useCanEdit'
 import { useSave } from '../../sync/useSave'
 import { holderOf, type ItemPartProps } from './itemForm'
-import { PanelRows } from './PanelRows'
 
 /** The items that were merged into this one. A repeated label whose adding was undone is left out. */
 function mergedInto({ rows }: Diary, item: ListItem): ListItem[] {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
-import { AppText } from '../../kit/AppText'
-import { usePalette } from '../../kit/appearance'
-import { Group } from '../../kit/Group'
+import { AppText } from './AppText'
+import { usePalette } from './appearance'
+import { Group } from './Group'
 
 type Props = { heading?: string; footnote?: ReactNode; children: ReactNode }
 
