@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import { describe, expect, it } from 'vitest'
-import { openDevice, storedForOffline } from './support/browser'
+import { openDevice, storedForOffline, swipe } from './support/browser'
 import { signIn } from './support/diary'
 import {
     topButton as button,
@@ -69,6 +69,7 @@ describe('8. Edit', () => {
 
 describe('9. Reorder', () => {
     const COURTS = ['IX th ADJ', 'Court 10', 'V th ADJ', 'Court 2', 'IV th ADJ']
+    const MANY = Array.from({ length: 60 }, (_, n) => `Court ${n + 1}`)
 
     it('sorts A–Z by number, saves on Done, and undoes', async () => {
         const { page, api } = await openCourts(COURTS)
@@ -96,17 +97,21 @@ describe('9. Reorder', () => {
         await expect.poll(() => labelsOnServer(api)).toEqual(['Two', 'Three', 'One', 'Four'])
     })
 
+    it('drags a row by touch, in a list that scrolls', async () => {
+        const { page } = await openCourts(MANY)
+        await fromMenu(page, 'Reorder')
+        const handle = await page.getByTestId('drag-handle').first().boundingBox()
+        if (!handle) throw new Error('No handle')
+        await swipe(page, { x: handle.x + 20, y: handle.y + 20 }, 2 * handle.height)
+        await page.getByRole('radio', { name: '3. Court 1', exact: true }).waitFor()
+    })
+
     it('scrolls by touch', async () => {
-        const { page, context } = await openCourts(Array.from({ length: 60 }, (_, n) => `Court ${n + 1}`))
+        const { page } = await openCourts(MANY)
         await fromMenu(page, 'Reorder')
         const first = page.getByRole('radio', { name: '1. Court 1', exact: true })
         await first.waitFor()
-        const touch = await context.newCDPSession(page)
-        await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 150, y: 600 }] })
-        for (let y = 580; y >= 300; y -= 20) {
-            await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 150, y }] })
-        }
-        await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+        await swipe(page, { x: 150, y: 600 }, -300)
         await expect.poll(async () => (await first.boundingBox())?.y).toBeLessThan(0)
     })
 
@@ -140,7 +145,10 @@ describe('9. Reorder', () => {
 describe('10. Usage', () => {
     it('counts the cases on an item and opens the same ones', async () => {
         const cases = [{ court: 0 }, { court: 0 }, { court: 0, status: 'closed' }, { court: 1 }]
-        const { page } = await openCourts(['High Court', 'Family Court'], cases)
+        const { page, server, account } = await openCourts(['High Court', 'Family Court'], cases)
+        expect(await page.getByText('Colleagues’ private cases').count(), 'without colleagues').toBe(0)
+        await server.addColleague('junior@example.com', account.firm)
+        await page.reload()
         await shown(page, 'Colleagues’ private cases are not counted.')
         await row(page, 'High Court, 2 open cases, 1 closed').click()
         await button(page, '2 open cases').click()

@@ -87,3 +87,15 @@ export async function screenshot(page: Page, name: string): Promise<string> {
 export async function storedForOffline(page: Page): Promise<void> {
     await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated')
 }
+
+/** Puts a finger down at a point, moves it down the screen (up if `distance` is negative), and lifts it. */
+export async function swipe(page: Page, { x, y }: { x: number; y: number }, distance: number): Promise<void> {
+    const steps = 20
+    const touch = await page.context().newCDPSession(page)
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] })
+    for (let step = 1; step <= steps; step++) {
+        const touchPoints = [{ x, y: y + (distance * step) / steps }]
+        await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints })
+    }
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+}

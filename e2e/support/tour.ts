@@ -53,7 +53,7 @@ export async function tour(page: Page, caseId: string, look: (name: string) => P
         await dialogs.nth(before).waitFor({ state: 'detached' })
     }
 
-    await visit('/settings/lists/court', 'Colleagues’ private cases')
+    await visit('/settings/lists/court', /\d open case/)
     await open('Add many', choose('Add many'))
     await open('Series', choose('Add a numbered series'))
     await open('Starter items', choose('Add starter items'))
@@ -69,7 +69,7 @@ export async function tour(page: Page, caseId: string, look: (name: string) => P
     await open('Merge', tap(/^Merge$/))
     await visit('/settings/lists/court/reorder', 'Sort A–Z')
     await visit('/settings/lists/court/duplicates', /likely group/)
-    await visit('/settings/lists/caseType', 'Colleagues’ private cases')
+    await visit('/settings/lists/caseType', /\d open case/)
 
     await visit('/', 'OS 1/2027')
     await open('Record outcome', tap(/^Record outcome/), () => open('Find', tap(/^Find or add: Stage/)))

@@ -1,6 +1,6 @@
 import type { ListItem } from '@advocate-diary/domain/model'
 import { memo, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { useReorderableDrag } from 'react-native-reorderable-list'
 import { size, space } from '@/src/constants/metrics'
 import { AppText } from '../../kit/AppText'
@@ -16,7 +16,7 @@ export const MovableRow = memo(function MovableRow({ item, place, picked, onPick
         <View
             aria-hidden
             testID="drag-handle"
-            style={styles.handle}
+            style={[styles.handle, Platform.OS === 'web' && inBrowser]}
             onStartShouldSetResponder={() => true}
             onResponderGrant={() => drag()}
         >
@@ -40,6 +40,9 @@ export const MovableRow = memo(function MovableRow({ item, place, picked, onPick
         />
     )
 })
+
+// A browser would otherwise take the finger's movement for a scroll, and cancel the drag.
+const inBrowser = { touchAction: 'none' } as ViewStyle
 
 const styles = StyleSheet.create({
     place: { minWidth: space.section, marginRight: -space.sm, textAlign: 'right' },

@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiaryValue } from '@/src/data/hooks'
+import { useDiaryValue, useRows } from '@/src/data/hooks'
+import { colleaguesOf } from '../../firm/members'
 import { AppText } from '../../kit/AppText'
 
 /** Says what the counts of cases leave out. */
 export function UsageNote(): ReactNode {
     const { t } = useTranslation()
     const partial = useDiaryValue((state) => state.loading !== null)
+    const shared = useRows(['members'], colleaguesOf).length > 0
+    const notes = [shared && t('lists.usageNote'), partial && t('lists.historyLoading')].filter(Boolean)
+    if (notes.length === 0) return null
     return (
         <AppText variant="caption" tone="secondary">
-            {t('lists.usageNote')}
-            {partial && ` ${t('lists.historyLoading')}`}
+            {notes.join(' ')}
         </AppText>
     )
 }
