@@ -20,6 +20,9 @@ test('acceptance check 1: new account', async () => {
     expect(await server.db.selectFrom('firms').select(['name', 'countryCode']).execute()).toEqual([
         { name: 'Rao & Rao', countryCode: 'IN' },
     ])
+    expect(await server.db.selectFrom('members').select('displayName').execute()).toEqual([
+        { displayName: 'Rao & Rao' },
+    ])
 })
 
 test('a wrong code gets an error at its field and keeps the address', async () => {

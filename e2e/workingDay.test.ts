@@ -95,6 +95,7 @@ test.each([
     const look = (name) => screenshot(page, `day-${size}-${name}`)
     await signIn(page, EMAIL, server)
     await field(page, 'Firm name').fill('Rao & Rao')
+    await field(page, 'Your name').fill('Adv. Meera Rao')
     await button(page, 'Create firm').click()
     await button(page, 'Continue').click()
     await shown(page, 'No hearings today')
@@ -119,6 +120,7 @@ test.each([
     await look('tomorrow')
     const { frame } = await printed(page, 'Print this day')
     expect(await frame.locator('h1').allTextContents()).toEqual(['Thursday, 11 March 2027'])
+    expect(await frame.locator('.title span').textContent()).toBe('Adv. Meera Rao · 8 hearings')
     const numbers = [3, 6, 9, 12, 15, 18, 21, 24].map((n) => `R.C.S. ${n}/2026`)
     expect(await frame.locator('.hearing td:nth-child(3)').allTextContents()).toEqual(numbers)
 

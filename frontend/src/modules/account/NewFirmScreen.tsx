@@ -30,6 +30,7 @@ export function NewFirmScreen(): ReactNode {
     const { started, account } = useSessionState()
     const { save, errors, busy } = useSave()
     const [name, setName] = useState('')
+    const [ownName, setOwnName] = useState('')
     const [country, setCountry] = useState(deviceCountry)
     const [registering, setRegistering] = useState(false)
     if (!started) return null
@@ -38,8 +39,9 @@ export function NewFirmScreen(): ReactNode {
     const create = async (): Promise<void> => {
         // The device's zone settles which of a large country's zones the firm is in.
         const timeZone = country === deviceCountry() ? (getCalendars()[0].timeZone ?? undefined) : undefined
+        const firm = { name, displayName: ownName.trim() || name, countryCode: country ?? '', timeZone }
         setRegistering(true)
-        setRegistering(await save(() => session.createFirm({ name, countryCode: country ?? '', timeZone })))
+        setRegistering(await save(() => session.createFirm(firm)))
     }
     return (
         <Page title={t('account.firmTitle')} maxWidth={size.dialog} back={account.member ? '/' : undefined}>
@@ -53,6 +55,17 @@ export function NewFirmScreen(): ReactNode {
                     error={errors.name}
                     hint={t('account.firmLead')}
                     autoCapitalize="words"
+                />
+                <TextField
+                    label={t('firm.yourName')}
+                    value={ownName}
+                    placeholder={name}
+                    onChangeText={setOwnName}
+                    onSubmitEditing={create}
+                    error={errors.displayName}
+                    hint={t('account.ownNameHint')}
+                    autoCapitalize="words"
+                    autoComplete="name"
                 />
                 <ChoicePicker
                     label={t('account.country')}
