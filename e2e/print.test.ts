@@ -5,6 +5,7 @@ import { openDevice, storedForOffline } from './support/browser'
 import { button, DAY, NOW, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
 import { printed } from './support/printing'
+import { openPractice } from './support/tour'
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true })
 
@@ -16,6 +17,14 @@ async function exported(page) {
         text,
         rows: Papa.parse(text, { header: true, skipEmptyLines: true }).data,
     }
+}
+
+/** The day on screen as a document, and a match for each A4 page of its PDF. */
+async function printDay(page) {
+    const paper = await page.context().newPage()
+    await paper.setContent((await printed(page, 'Print this day')).html)
+    const pdf = (await paper.pdf({ preferCSSPageSize: true, path: '.cache/screenshots/day.pdf' })).toString('latin1')
+    return { paper, sheets: pdf.match(/\/MediaBox \[0 0 59[45][.\d]* 84[12]/g) }
 }
 
 test('a day in Kolkata prints and exports as that day in Los Angeles, offline, with its text intact', async () => {
@@ -109,11 +118,22 @@ test('Today prints in one tap, and 25 two-line rows in six courts fit one A4 pag
             await api.add('/hearings', { caseId: id, date: DAY, time: '10:30', itemNumber: `${n}`, purposeId })
         }
     }
-    const { page, context } = await openDiary({ now: NOW, seed })
+    const { page } = await openDiary({ now: NOW, seed })
     await page.getByText('0 of 25 recorded').waitFor()
-    const paper = await context.newPage()
-    await paper.setContent((await printed(page, 'Print this day')).html)
+    const { paper, sheets } = await printDay(page)
     expect([await paper.locator('.hearing').count(), await paper.locator('.court').count()]).toEqual([25, 6])
-    const pdf = (await paper.pdf({ preferCSSPageSize: true, path: '.cache/screenshots/day.pdf' })).toString('latin1')
-    expect(pdf.match(/\/MediaBox \[0 0 59[45][.\d]* 84[12]/g)).toHaveLength(1)
+    expect(sheets).toHaveLength(1)
+})
+
+test('a practice’s day, with the starter lists’ long stages, fits one page; its whole history only exports', async () => {
+    const { page } = await openPractice({}, 600)
+    await page.getByText('0 of 26 recorded').waitFor()
+    await button(page, 'Export a hearing list').click()
+    await field(page, 'From').fill('1/1/2020')
+    await field(page, 'To').fill('1/1/2028')
+    await page.getByText('6,001 hearings are too many to print at once; the most is 5,000').waitFor()
+    expect(await button(page, 'Print or save as PDF').isDisabled()).toBe(true)
+    expect((await exported(page)).rows).toHaveLength(6001)
+    await button(page, 'Back').click()
+    expect((await printDay(page)).sheets).toHaveLength(1)
 })

@@ -8,8 +8,9 @@ import { DateField } from '@/src/modules/hearings/DateField'
 import { useAskedDate } from '@/src/modules/hearings/useAskedDate'
 import { Banner } from '@/src/modules/kit/Banner'
 import { FieldButton } from '@/src/modules/kit/FieldButton'
+import { Group } from '@/src/modules/kit/Group'
 import { Page } from '@/src/modules/kit/Page'
-import { Pill, PillRow } from '@/src/modules/kit/Pill'
+import { Segments } from '@/src/modules/kit/Segments'
 import { labelOf } from '@/src/modules/lists/listItems'
 import { LoadingProgress } from '@/src/modules/sync/LoadingProgress'
 import { ListFilterPanel } from '../lists/field/ListFilterPanel'
@@ -18,14 +19,14 @@ import { ListOutputs } from './ListOutputs'
 
 const WIDEST = 560
 
-function usualPeriods(today: string): Record<string, { from: string; to: string }> {
+function usualPeriods(today: string): { id: string; from: string; to: string }[] {
     const first = `${today.slice(0, 7)}-01`
-    return {
-        today: { from: today, to: today },
-        tomorrow: { from: addDays(today, 1), to: addDays(today, 1) },
-        week: { from: today, to: addDays(today, 6) },
-        month: { from: first, to: addDays(addMonths(first, 1), -1) },
-    }
+    return [
+        { id: 'today', from: today, to: today },
+        { id: 'tomorrow', from: addDays(today, 1), to: addDays(today, 1) },
+        { id: 'week', from: today, to: addDays(today, 6) },
+        { id: 'month', from: first, to: addDays(addMonths(first, 1), -1) },
+    ]
 }
 
 function daysOf(
@@ -47,6 +48,7 @@ export function PrintScreen(): ReactNode {
     const court = useDiaryValue((_, diary) => labelOf(diary.rows, courtId))
     const loading = useDiaryValue((state) => state.loading !== null)
     const days = useRows(['hearings', 'cases', 'listItems'], daysOf, from, to, courtId, useShownOwner())
+    const periods = usualPeriods(today)
     const reversed = !!from && !!to && from > to
     const period = from && to && !reversed ? { from, to, courtId } : null
     return (
@@ -59,29 +61,32 @@ export function PrintScreen(): ReactNode {
             {loading && <Banner tone="warning" message={t('printing.loading')} />}
             <LoadingProgress />
             <WholeFirmSwitch />
-            <PillRow>
-                {Object.entries(usualPeriods(today)).map(([name, usual]) => (
-                    <Pill
-                        key={name}
-                        label={t(`printing.period.${name}`)}
-                        selected={usual.from === from && usual.to === to}
-                        onPress={() => setRange(usual)}
-                    />
-                ))}
-            </PillRow>
-            <DateField label={t('printing.from')} value={from} near onChange={(date) => setRange({ from: date, to })} />
-            <DateField
-                label={t('printing.to')}
-                value={to}
-                near
-                error={reversed ? t('printing.reversed') : undefined}
-                onChange={(date) => setRange({ from, to: date })}
+            <Segments
+                label={t('printing.period')}
+                choices={periods.map(({ id }) => ({ id, label: t(`printing.period.${id}`) }))}
+                value={periods.find((usual) => usual.from === from && usual.to === to)?.id ?? null}
+                onChange={(chosen) => setRange((range) => periods.find(({ id }) => id === chosen) ?? range)}
             />
-            <FieldButton
-                label={t('printing.column.court')}
-                value={court || t('printing.allCourts')}
-                onPress={() => setChoosing(true)}
-            />
+            <Group padded>
+                <DateField
+                    label={t('printing.from')}
+                    value={from}
+                    near
+                    onChange={(date) => setRange({ from: date, to })}
+                />
+                <DateField
+                    label={t('printing.to')}
+                    value={to}
+                    near
+                    error={reversed ? t('printing.reversed') : undefined}
+                    onChange={(date) => setRange({ from, to: date })}
+                />
+                <FieldButton
+                    label={t('printing.column.court')}
+                    value={court || t('printing.allCourts')}
+                    onPress={() => setChoosing(true)}
+                />
+            </Group>
             {choosing && (
                 <ListFilterPanel
                     kind="court"

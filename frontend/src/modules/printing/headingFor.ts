@@ -1,6 +1,7 @@
 import type { Diary } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
 import { labelOf } from '@/src/modules/lists/listItems'
+import { advocateName } from '../firm/members'
 import { joinFacts } from '../kit/facts'
 import type { Period } from './hearingList'
 import type { PageHeading } from './listPage'
@@ -13,6 +14,7 @@ export function headingFor(diary: Diary, { from, to, courtId }: Period, ownerId:
     return {
         title: partial ? i18n.t('printing.filePartial', { title }) : title,
         owner: joinFacts(ownerId ? diary.member.displayName : diary.firm.name, only),
+        advocateOf: ownerId ? undefined : (userId) => advocateName(diary, userId),
         notice: partial ? i18n.t('printing.partial') : undefined,
     }
 }

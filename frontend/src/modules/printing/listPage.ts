@@ -7,13 +7,14 @@ import { joinFacts } from '../kit/facts'
 import { hearingsIn, type ListedDay } from './hearingList'
 
 /** Each column's share of the width, in per cent. */
-const COLUMNS = { previous: 9.5, item: 7.5, caseNumber: 15, parties: 29, stage: 13.5, purpose: 13.5, next: 12 }
+const COLUMNS = { previous: 10.5, item: 7.5, caseNumber: 15, parties: 26, stage: 15, purpose: 15, next: 11 }
 
 // Sized so that 25 rows of two lines, under six courts, fit one page.
+// The fonts are named, as a system's own may be much wider.
 const STYLE = `
 @page { size: A4; margin: 10mm 10mm 12mm;
     @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif } }
-body { margin: 0; color: #000; font: 8.5pt/1.2 system-ui, sans-serif; print-color-adjust: exact }
+body { margin: 0; color: #000; font: 8.5pt/1.2 Arial, Helvetica, Roboto, sans-serif; print-color-adjust: exact }
 table { width: 100%; table-layout: fixed; border-spacing: 0 }
 th, td { padding: 0; text-align: left; overflow-wrap: anywhere }
 .day { margin-bottom: 6mm; break-inside: avoid }
@@ -39,40 +40,46 @@ export interface PageHeading {
     title: string
     /** Whose list it is, at the top of each page. */
     owner: string
+    /** Names each case's advocate, in a list of the whole firm. */
+    advocateOf?: (userId: string) => string | undefined
     /** A warning for each page. */
     notice?: string
 }
 
-function hearingRow(entry: DayEntry): string {
+function hearingRow(entry: DayEntry, { advocateOf }: PageHeading): string {
     const { hearing, matter, stage, purpose, previousDate, nextDate } = entry
     const day = (date: string | null): string => (date ? shortDate(date, hearing.date) : '')
     const time = hearing.time ? `<small>${clockTime(hearing.time)}</small>` : ''
-    const texts = [matter.caseNumber, matter.title, stage?.label, purpose?.label, day(nextDate) || endingOf(entry)]
+    const advocate = advocateOf?.(matter.ownerId)
+    const texts = [stage?.label, purpose?.label, day(nextDate) || endingOf(entry)]
     const cells = [
         day(previousDate),
         escapeHtml(hearing.itemNumber ?? '') + time,
+        escapeHtml(matter.caseNumber),
+        joinFacts(escapeHtml(matter.title), advocate && `<i>${escapeHtml(advocate)}</i>`),
         ...texts.map((text) => escapeHtml(text ?? '')),
     ]
     return `<tr class="hearing">${cells.map((cell) => `<td>${cell}</td>`).join('')}</tr>`
 }
 
 // A table inside the day's table, so that a court which runs over a page has its name repeated too.
-function courtTable({ court, entries }: CourtDay): string {
+function courtTable({ court, entries }: CourtDay, heading: PageHeading): string {
     const name = escapeHtml(court?.label ?? i18n.t('hearings.unknownCourt'))
     const note = court?.note ? ` <span>· ${escapeHtml(court.note)}</span>` : ''
     return `<tr><td ${ACROSS}><table>${COLUMN_GROUP}
 <thead><tr class="court"><th ${ACROSS}>${name}${note}</th></tr></thead>
-<tbody>${entries.map(hearingRow).join('\n')}</tbody></table></td></tr>`
+<tbody>${entries.map((entry) => hearingRow(entry, heading)).join('\n')}</tbody></table></td></tr>`
 }
 
-function dayTable(day: ListedDay, { owner, notice }: PageHeading): string {
+function dayTable(day: ListedDay, heading: PageHeading): string {
+    const { owner, notice } = heading
     const facts = escapeHtml(joinFacts(owner, i18n.t('hearings.count', { count: hearingsIn([day]) })))
     const warning = notice ? `<p class="notice">${escapeHtml(notice)}</p>` : ''
     const names = Object.keys(COLUMNS).map((column) => `<th>${i18n.t(`printing.column.${column}`)}</th>`)
     return `<table class="day">${COLUMN_GROUP}<thead>
 <tr><th ${ACROSS}><div class="title"><h1>${longDate(day.date)}</h1><span>${facts}</span></div>${warning}</th></tr>
 <tr class="columns">${names.join('')}</tr></thead>
-<tbody>${day.courts.map(courtTable).join('\n')}</tbody></table>`
+<tbody>${day.courts.map((court) => courtTable(court, heading)).join('\n')}</tbody></table>`
 }
 
 /** A whole A4 document that needs no script, font or network. */
