@@ -29,3 +29,11 @@ export async function hearingsOf(api, matter): Promise<string[]> {
     const { items } = await api.get(`/hearings?caseId=${matter.id}`)
     return items.map(({ date, state }) => `${date} ${state}`).sort()
 }
+
+/** Records a hearing of `seedCourtDay` with its next date a week on. */
+export async function giveAWeek(page: Page, number: number): Promise<void> {
+    await button(page, `Record outcome, OS ${number}/2027`).click()
+    await button(page, /^1 week,/).click()
+    await button(page, 'Save').click()
+    await button(page, new RegExp(`^Correct outcome, OS ${number}/`)).waitFor()
+}

@@ -16,12 +16,13 @@ function WhenUsable({ children }: { children: ReactNode }): ReactNode {
     const diary = useDiary()
     const usable = useDiaryValue((state) => state.usable)
     const reachable = useDiaryValue((state) => state.reachable)
+    const syncing = useDiaryValue((state) => !state.usable && state.syncing)
     useReminders(diary)
     useEffect(() => {
         if (usable) prepareOfflineShell()
     }, [usable])
     if (usable) return children
-    const retry = { label: t('sync.tryAgain'), onPress: () => void diary.sync() }
+    const retry = { label: t('sync.tryAgain'), busy: syncing, onPress: () => void diary.sync() }
     return (
         <Page title={t('kit.appName')} maxWidth={size.dialog}>
             {reachable ? <Spinner /> : <EmptyLine message={t('sync.firstSyncOffline')} action={retry} />}

@@ -3,14 +3,12 @@ import { router } from 'expo-router'
 import { type ReactNode, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
-import { size } from '@/src/constants/metrics'
 import { WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { IncompleteButton } from '@/src/modules/incomplete/IncompleteButton'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { Page } from '@/src/modules/kit/Page'
 import { ProgressBar } from '@/src/modules/kit/ProgressBar'
 import { ExportListButton, PrintDayButton } from '@/src/modules/printing/PrintButtons'
-import { SyncChip } from '@/src/modules/sync/SyncChip'
 import { useCanEdit } from '@/src/modules/sync/useCanEdit'
 import { CaseBeside } from './day/CaseBeside'
 import { DayBar } from './day/DayBar'
@@ -70,9 +68,7 @@ export function TodayScreen(): ReactNode {
                 }
                 top={
                     <>
-                        <DayBar date={date} today={today} onChange={goTo}>
-                            <SyncChip narrow={width < size.tablet} />
-                        </DayBar>
+                        <DayBar date={date} today={today} onChange={goTo} />
                         <WholeFirmSwitch />
                         {total > 0 && <ProgressBar label={progress} value={recorded} total={total} />}
                     </>

@@ -5,6 +5,7 @@ import { AppText } from './AppText'
 import { usePalette } from './appearance'
 import { Icon, type IconName } from './Icon'
 import { Tappable } from './Tappable'
+import { useSlow } from './useSlow'
 
 export type Action = { label: string; onPress: () => void; disabled?: boolean; busy?: boolean }
 
@@ -20,13 +21,14 @@ const tones = { accent: 'onAccent', plain: 'text', danger: 'error', text: 'accen
 
 export function ActionButton({ label, kind = 'accent', icon, name = label, style, ...rest }: Props): ReactNode {
     const palette = usePalette()
+    const slow = useSlow(!!rest.busy)
     const tone = tones[kind]
     const outlined = { backgroundColor: palette.surface, borderColor: palette.border, borderWidth: 1 }
     const ground = { accent: { backgroundColor: palette.accent }, plain: outlined, danger: outlined, text: styles.text }
     return (
         <Tappable {...rest} role="button" name={name} style={[styles.button, ground[kind], style]}>
-            {rest.busy && <ActivityIndicator aria-hidden color={palette[tone]} />}
-            {icon && !rest.busy && <Icon name={icon} size={16} tone={tone} />}
+            {slow && <ActivityIndicator aria-hidden color={palette[tone]} />}
+            {icon && !slow && <Icon name={icon} size={16} tone={tone} />}
             <AppText bold centred tone={tone} style={styles.label}>
                 {label}
             </AppText>

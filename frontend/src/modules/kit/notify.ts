@@ -18,6 +18,11 @@ export function dismissNotice(): void {
     Toast.hide()
 }
 
+/** A new try makes the last failure old news. */
+export function dismissFailure(): void {
+    if (latest?.notice.tone === 'error') dismissNotice()
+}
+
 /** Reports a result at the top of the page. It stays longer when there is something to read or undo. */
 export function notify(message: string, notice: Notice = {}): void {
     latest = { message, notice, until: Date.now() + (notice.action || notice.tone === 'error' ? 7000 : 3000) }

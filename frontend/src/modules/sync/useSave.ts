@@ -2,7 +2,7 @@ import { Refusal } from '@advocate-diary/domain/refusal'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { loadShapes, type Saved } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
-import { notify } from '../kit/notify'
+import { dismissFailure, notify } from '../kit/notify'
 
 const RULES_AFTER_MS = 200
 
@@ -44,6 +44,7 @@ export function useSave(): Saver {
         if (running.current) return false
         running.current = true
         setBusy(true)
+        dismissFailure()
         try {
             const result = await work()
             setErrors({})

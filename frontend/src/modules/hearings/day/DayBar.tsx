@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
+import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { AppText } from '@/src/modules/kit/AppText'
 import { Icon } from '@/src/modules/kit/Icon'
@@ -11,14 +12,17 @@ import { IconButton } from '@/src/modules/kit/IconButton'
 import { Panel } from '@/src/modules/kit/Panel'
 import { Tappable } from '@/src/modules/kit/Tappable'
 import { useWide } from '@/src/modules/kit/useWide'
+import { SyncChip } from '@/src/modules/sync/SyncChip'
 import { MonthGrid } from '../MonthGrid'
 
-type Props = { date: string; today: string; onChange: (date: string) => void; children: ReactNode }
+type Props = { date: string; today: string; onChange: (date: string) => void }
 
 /** The arrows come first, so that they stay under the finger as the date's width changes. */
-export function DayBar({ date, today, onChange, children }: Props): ReactNode {
+export function DayBar({ date, today, onChange }: Props): ReactNode {
     const { t } = useTranslation()
-    const words = useWide() ? longDate(date) : shortDate(date, today)
+    const wide = useWide()
+    const ownerId = useShownOwner()
+    const words = wide ? longDate(date) : shortDate(date, today)
     const [picking, setPicking] = useState(false)
     return (
         <View style={styles.bar}>
@@ -40,7 +44,7 @@ export function DayBar({ date, today, onChange, children }: Props): ReactNode {
                 <Icon name="angle-down" />
             </Tappable>
             <View style={styles.end}>
-                {children}
+                <SyncChip narrow={!wide} countOnly={date !== today} />
                 {date !== today && (
                     <ActionButton
                         kind="text"
@@ -53,6 +57,7 @@ export function DayBar({ date, today, onChange, children }: Props): ReactNode {
             <Panel visible={picking} title={t('hearings.chooseDay')} onClose={() => setPicking(false)}>
                 <MonthGrid
                     value={date}
+                    ownerId={ownerId}
                     onChoose={(chosen) => {
                         setPicking(false)
                         onChange(chosen)
@@ -69,10 +74,10 @@ const styles = StyleSheet.create({
         flexShrink: 1,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: space.sm,
-        paddingHorizontal: space.sm,
+        gap: space.xs,
+        paddingHorizontal: space.xs,
         borderRadius: corner.control,
     },
     words: { flexShrink: 1 },
-    end: { marginLeft: 'auto', marginRight: space.sm, flexDirection: 'row', alignItems: 'center' },
+    end: { marginLeft: 'auto', marginRight: space.xs, flexDirection: 'row', alignItems: 'center' },
 })
