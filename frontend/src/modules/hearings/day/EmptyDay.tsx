@@ -5,25 +5,28 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
+import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 import { EmptyLine } from '@/src/modules/kit/EmptyLine'
+import { useCanEdit } from '@/src/modules/sync/useCanEdit'
 
-function nextListedDay({ rows, userId }: Diary, after: string): string | undefined {
+function nextListedDay({ rows }: Diary, after: string, ownerId: string | null): string | undefined {
     const later = new Set(rows.scheduledHearings().flatMap(({ date }) => (date > after ? [date] : [])))
-    return [...later].sort().find((date) => hearingsListedOn(rows, date, userId).length > 0)
+    return [...later].sort().find((date) => hearingsListedOn(rows, date, ownerId).length > 0)
 }
 
 type Props = { date: string; today: string; onGo: (date: string) => void }
 
 export function EmptyDay({ date, today, onGo }: Props): ReactNode {
     const { t } = useTranslation()
-    const next = useRows(['hearings', 'cases'], nextListedDay, date)
+    const next = useRows(['hearings', 'cases'], nextListedDay, date, useShownOwner())
+    const canEdit = useCanEdit()
     return (
         <EmptyLine
             message={date === today ? t('hearings.noneToday') : t('hearings.noneOn', { date: shortDate(date, today) })}
             action={
                 next
                     ? { label: t('hearings.nextListed', { date: shortDate(next, today) }), onPress: () => onGo(next) }
-                    : { label: t('hearings.addCase'), onPress: () => router.push('/cases/new') }
+                    : { label: t('hearings.addCase'), disabled: !canEdit, onPress: () => router.push('/cases/new') }
             }
         />
     )

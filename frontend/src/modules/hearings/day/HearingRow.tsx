@@ -4,6 +4,8 @@ import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { corner, size, space } from '@/src/constants/metrics'
+import { useDiaryValue } from '@/src/data/hooks'
+import { advocateName } from '@/src/modules/firm/members'
 import { AppText } from '@/src/modules/kit/AppText'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { GroupItem } from '@/src/modules/kit/Group'
@@ -31,7 +33,10 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
     const { t } = useTranslation()
     const palette = usePalette()
     const editable = useCanEdit(matter.ownerId)
-    const business = joinFacts(stage?.label, purpose?.label !== stage?.label && purpose?.label)
+    const colleague = useDiaryValue(
+        (_, diary) => matter.ownerId !== diary.userId && advocateName(diary, matter.ownerId),
+    )
+    const business = joinFacts(colleague, stage?.label, purpose?.label !== stage?.label && purpose?.label)
     const previous = previousDate && t('hearings.previous', { date: shortDate(previousDate, hearing.date) })
     const when = joinFacts(hearing.time && clockTime(hearing.time), previous)
     return (
