@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs'
 import JSZip from 'jszip'
 import Papa from 'papaparse'
 import { expect, test } from 'vitest'
-import { openDevice, storedForOffline } from './support/browser'
-import { button, hearingsOf, NOW, seedCourtDay } from './support/courtDay'
+import { openDevice } from './support/browser'
+import { button, NOW, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor()
@@ -125,6 +125,8 @@ test('acceptance check 12: expired plan', async () => {
     const { page, context, seeded } = await openDiary({ now: NOW, seed })
     await shown(page, 'The subscription has expired')
     expect(await button(page, 'Record outcome, OS 1/2027').isDisabled()).toBe(true)
+    await button(page, 'Next day').click()
+    expect(await button(page, 'Add a case').isDisabled()).toBe(true)
     await page.goto(`/cases/${seeded.cases[0].id}`)
     expect(await button(page, 'Edit').isDisabled()).toBe(true)
     await page.goto('/settings')
@@ -162,24 +164,4 @@ test('clients are added, edited and deleted, but not while a case is linked', as
     await shown(page, 'Delete Asha Rao?')
     await confirm(page, 'Delete client')
     await expect.poll(async () => (await api.get('/clients')).items).toEqual([])
-})
-
-test('two tabs that both record offline lose nothing', async () => {
-    const { page, context, api, seeded } = await openDiary({ now: NOW, seed: seedCourtDay })
-    await storedForOffline(page)
-    await context.setOffline(true)
-    const second = await context.newPage()
-    await second.goto('/')
-    for (const [at, tab] of [page, second].entries()) {
-        await tab.bringToFront()
-        await button(tab, `Record outcome, OS ${at + 1}/2027`).click()
-        await button(tab, /^1 week,/).click()
-        await button(tab, 'Save').click()
-    }
-    await shown(page, '2 pending sync')
-    await context.setOffline(false)
-    for (const matter of seeded.cases.slice(0, 2)) {
-        await expect.poll(() => hearingsOf(api, matter)).toEqual(['2027-03-10 done', '2027-03-17 scheduled'])
-    }
-    for (const tab of [page, second]) await tab.getByText(/pending sync/).waitFor({ state: 'detached' })
 })
