@@ -37,6 +37,7 @@ function OutcomeEditor({ view, onClose }: { view: OutcomeView; onClose: () => vo
             title={t(title)}
             subtitle={joinFacts(day, matter.caseNumber, matter.title)}
             dirty={form.dirty}
+            faultAtTop={form.errors.nextDate ? form.errors : undefined}
             onClose={onClose}
             footer={
                 <ActionButton label={t('hearings.save')} disabled={disabled} busy={form.busy} onPress={form.submit} />

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useId, useSyncExternalStore } from 'react'
+import { type ReactNode, useEffect, useEffectEvent, useId, useSyncExternalStore } from 'react'
 import { KeyboardAvoidingView, Modal, Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { Watched } from '@/src/data/watched'
 import { usePalette } from './appearance'
+import { closeOnBack } from './browserExits'
 
 type Props = { name: string; onClose: () => void; clear?: boolean; style: StyleProp<ViewStyle>; children: ReactNode }
 
@@ -17,11 +18,13 @@ function useCovered(): boolean {
     return useSyncExternalStore(stack.subscribe, () => stack.get().open.slice(0, -1).includes(id))
 }
 
-/** The layer under panels, dialogs and menus. Escape, Android's back and a tap outside ask it to close. */
+/** The layer under panels, dialogs and menus. Escape, Back and a tap outside ask it to close. */
 export function Overlay({ name, onClose, clear, style, children }: Props): ReactNode {
     const palette = usePalette()
     // On the web each is a dialog of its own, and a screen reader must find only the top one.
     const hidden = useCovered() && Platform.OS === 'web'
+    const close = useEffectEvent(onClose)
+    useEffect(() => (Platform.OS === 'web' ? closeOnBack(() => close()) : undefined), [])
     return (
         <Modal
             transparent

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -21,16 +21,23 @@ type Props = {
     dirty?: boolean
     /** Takes the full height and neither scrolls nor pads, for a list of its own. */
     fill?: boolean
+    /** Each new value scrolls back to the first fields, so that an error there is seen. */
+    faultAtTop?: object
     footer?: ReactNode
     children: ReactNode
 }
 
 /** Rises from the bottom on a phone, and is a centred dialog from tablet width. To stack two, put one inside the other. */
-export function Panel({ visible = true, title, subtitle, onClose, dirty, fill, footer, children }: Props): ReactNode {
+export function Panel(props: Props): ReactNode {
+    const { visible = true, title, subtitle, onClose, dirty, fill, faultAtTop, footer, children } = props
     const { t } = useTranslation()
     const palette = usePalette()
     const insets = useSafeAreaInsets()
     const wide = useWide()
+    const scroll = useRef<ScrollView>(null)
+    useEffect(() => {
+        if (faultAtTop) scroll.current?.scrollTo({ y: 0 })
+    }, [faultAtTop])
     if (!visible) return null
     const close = async (): Promise<void> => {
         if (!dirty || (await askToDiscard())) onClose()
@@ -60,7 +67,7 @@ export function Panel({ visible = true, title, subtitle, onClose, dirty, fill, f
                 {fill ? (
                     <View style={styles.fill}>{children}</View>
                 ) : (
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                    <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                         {children}
                     </ScrollView>
                 )}

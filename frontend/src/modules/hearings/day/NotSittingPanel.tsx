@@ -64,6 +64,7 @@ export function NotSittingPanel({ date, day, courtId, onClose }: Props): ReactNo
             title={t('hearings.notSitting')}
             subtitle={reach === 'court' ? courts[0]?.court?.label : t('hearings.reach.day')}
             dirty={reason !== ''}
+            faultAtTop={errors.nextDate ? errors : undefined}
             onClose={onClose}
             footer={footer}
         >
