@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises'
 import Papa from 'papaparse'
 import { expect, test } from 'vitest'
+import { seedPractice } from '../demo/seedPractice'
 import { openDevice, storedForOffline } from './support/browser'
 import { button, DAY, NOW, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
 import { printed } from './support/printing'
-import { openPractice } from './support/tour'
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true })
 
@@ -126,14 +126,15 @@ test('Today prints in one tap, and 25 two-line rows in six courts fit one A4 pag
 })
 
 test('a practice’s day, with the starter lists’ long stages, fits one page; its whole history only exports', async () => {
-    const { page } = await openPractice({}, 600)
-    await page.getByText('0 of 26 recorded').waitFor()
+    const seed = (_api, { server, account }) => seedPractice(server.db, account.firm, { cases: 600, today: DAY })
+    const { page } = await openDiary({ now: NOW, seed })
+    await page.getByText('0 of 25 recorded').waitFor()
     await button(page, 'Export a hearing list').click()
     await field(page, 'From').fill('1/1/2020')
     await field(page, 'To').fill('1/1/2028')
-    await page.getByText('6,001 hearings are too many to print at once; the most is 5,000').waitFor()
+    await page.getByText('6,000 hearings are too many to print at once; the most is 5,000').waitFor()
     expect(await button(page, 'Print or save as PDF').isDisabled()).toBe(true)
-    expect((await exported(page)).rows).toHaveLength(6001)
+    expect((await exported(page)).rows).toHaveLength(6000)
     await button(page, 'Back').click()
     expect((await printDay(page)).sheets).toHaveLength(1)
 })
