@@ -21,6 +21,11 @@ export const EXPORT_FILE_COUNT = 2 * Object.keys(FILE_NAMES).length
 
 type Labeller = (id: string) => string | undefined
 
+interface Column {
+    heading: string
+    read(row: AnyRow): CsvCell
+}
+
 function byId<Row extends AnyRow>(rows: readonly Row[]): Map<string, Row> {
     return new Map(rows.map((row) => [row.id, row]))
 }
@@ -41,16 +46,20 @@ function labelColumns(data: Exported): Partial<Record<string, [string, Labeller]
 }
 
 function csvOf(rows: readonly AnyRow[], labels: ReturnType<typeof labelColumns>): string {
-    const fields = Object.keys(rows[0] ?? { id: '' })
-    const header = fields.flatMap((field) => [field, ...(labels[field]?.slice(0, 1) ?? [])]) as string[]
-    const cellsOf = (row: AnyRow): CsvCell[] =>
-        fields.flatMap((field) => {
+    const columns = Object.keys(rows[0] ?? { id: '' }).flatMap((field): Column[] => {
+        const read = (row: AnyRow): CsvCell => {
             const value = row[field as keyof AnyRow] as CsvCell | string[]
-            const label = labels[field]?.[1]
-            if (label) return [value as string, value ? label(value as string) : null]
-            return [Array.isArray(value) ? value.join('\n') : value]
-        })
-    return writeCsv(header, rows.map(cellsOf))
+            return Array.isArray(value) ? value.join('\n') : value
+        }
+        const own = { heading: field, read }
+        if (!labels[field]) return [own]
+        const [heading, label] = labels[field]
+        return [own, { heading, read: (row) => read(row) && label(read(row) as string) }]
+    })
+    return writeCsv(
+        columns.map(({ heading }) => heading),
+        rows.map((row) => columns.map(({ read }) => read(row))),
+    )
 }
 
 /** Each entity as exact JSON and as CSV with labels beside ids, one file at a time. */
