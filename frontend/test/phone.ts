@@ -3,6 +3,7 @@ function freshPhone() {
         /** The notification permission, and what the user answers when asked for it. */
         permission: 'undetermined',
         permissionAnswer: 'granted',
+        permissionRequests: 0,
         channels: new Set<string>(),
         /** Pending notifications by identifier. */
         scheduled: new Map(),

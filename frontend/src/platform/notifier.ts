@@ -1,8 +1,10 @@
 import * as Notifications from 'expo-notifications'
+import { keepDeviceChoice, readDeviceChoice } from '../data/deviceChoices'
 import { i18n } from '../locales/i18n'
 import type { Notifier, Permission } from '../modules/reminders/notice'
 
 const CHANNEL = 'hearings'
+const ASKED = 'askedToNotify'
 
 // Without a handler, nothing shows while the app is in front.
 Notifications.setNotificationHandler({
@@ -14,18 +16,28 @@ Notifications.setNotificationHandler({
     }),
 })
 
+function makeChannel(): Promise<unknown> {
+    const channel = { name: i18n.t('reminders.channel'), importance: Notifications.AndroidImportance.HIGH }
+    return Notifications.setNotificationChannelAsync(CHANNEL, channel)
+}
+
 export const notifier: Notifier = {
     worksWhenClosed: true,
-    permission: async () => (await Notifications.getPermissionsAsync()).status as Permission,
+    async permission() {
+        const { granted, canAskAgain, status } = await Notifications.getPermissionsAsync()
+        // Android 13 and later say "denied" before the user has been asked, so the device remembers asking.
+        return !granted && canAskAgain && !(await readDeviceChoice(ASKED)) ? 'undetermined' : (status as Permission)
+    },
     async askPermission() {
+        keepDeviceChoice(ASKED, 'yes')
         // Android asks only once a channel exists.
-        const channel = { name: i18n.t('reminders.channel'), importance: Notifications.AndroidImportance.HIGH }
-        await Notifications.setNotificationChannelAsync(CHANNEL, channel)
+        await makeChannel()
         return (await Notifications.requestPermissionsAsync()).status as Permission
     },
     pendingIds: async () =>
         (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
     async schedule({ id, at, day, title, body }) {
+        await makeChannel()
         await Notifications.scheduleNotificationAsync({
             identifier: id,
             content: { title, body, sound: true, data: { day } },

@@ -11,14 +11,17 @@ const responses = nativeEvent()
 export const setNotificationHandler = () => undefined
 export const setNotificationChannelAsync = async (id) => void phone.channels.add(id)
 
+/** From Android 13, notifications are off until the user is asked, which the library reports as denied. */
 export async function getPermissionsAsync() {
-    const status = phone.permission
-    return { status, granted: status === 'granted', canAskAgain: status === 'undetermined' }
+    const canAskAgain = phone.permission === 'undetermined' || Platform.OS === 'android'
+    const status = Platform.OS === 'android' && phone.permission === 'undetermined' ? 'denied' : phone.permission
+    return { status, granted: status === 'granted', canAskAgain }
 }
 
 export async function requestPermissionsAsync() {
     // Android shows its question only once a channel exists.
     const asks = phone.permission === 'undetermined' && (Platform.OS === 'ios' || phone.channels.size > 0)
+    phone.permissionRequests++
     if (asks) phone.permission = phone.permissionAnswer
     return getPermissionsAsync()
 }

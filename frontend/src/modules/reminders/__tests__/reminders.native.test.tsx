@@ -66,7 +66,9 @@ test('acceptance check 5: reminder', async () => {
         ]),
     )
 
-    act(() => tapNotification([...phone.scheduled.values()][0]))
+    const [first] = phone.scheduled.values()
+    expect(phone.channels).toContain(first.trigger.channelId)
+    act(() => tapNotification(first))
     expect(await screen.findByText(/Rao v Rao/)).toBeTruthy()
 })
 
@@ -78,6 +80,9 @@ test('permission is asked for at the first hearing, and a refusal shows a banner
     await act(() => diary.perform(createCase, caseOn(TODAY)))
     expect(await screen.findByText(/Notifications are off/)).toBeTruthy()
     expect(screen.getByText(/Rao v Rao/)).toBeTruthy()
+    await act(() => diary.perform(createCase, caseOn('2027-03-20')))
+    await waitFor(() => expect(pending()).toHaveLength(3))
+    expect([phone.permission, phone.permissionRequests]).toEqual(['denied', 1])
 })
 
 test('at 15:00, a hearing for tomorrow sets tomorrow’s reminder alone, which follows each change', async () => {
