@@ -8,9 +8,9 @@ import { DAY } from './harness'
 import { localMailServer, twoBackends } from './senders'
 
 /** At 11:30 on 10 March in Kolkata, with a hearing on the 12th and reminders at 08:00. */
-async function reminded() {
+async function reminded(afterSending = (id) => id) {
     const smtp = await localMailServer()
-    const firm = await twoBackends({ sendMail: smtp.sendMail })
+    const firm = await twoBackends({ sendMail: (mail) => smtp.sendMail(mail).then(afterSending) })
     const { owner, addCase, clock, backend, second } = firm
     await addCase(owner, { nextHearing: { id: randomUUID(), date: '2027-03-12' } })
     await owner.ok('PATCH', '/settings', { emailReminder: true })
@@ -48,6 +48,13 @@ test('a refused reminder is tried again, and a time that had passed when it was 
     expect(await runAt('12T15:00')).toEqual([])
     await owner.ok('PATCH', '/settings', { emailReminder: true })
     expect(await runAt('12T15:01')).toEqual([])
+})
+
+test('a reminder that the mail server took without answering is not repeated each minute', async () => {
+    const { runAt } = await reminded(() => Promise.reject(Object.assign(new Error('Timeout'), { code: 'ETIMEDOUT' })))
+    expect(await runAt('11T08:00')).toEqual([TOMORROW])
+    expect(await runAt('11T08:59')).toEqual([])
+    expect(await runAt('11T09:00')).toEqual([TOMORROW])
 })
 
 test('a deleted case is purged after 30 days with all that hangs on it, and only its owner is told', async () => {

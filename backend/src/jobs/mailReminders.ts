@@ -5,6 +5,7 @@ import { type Reminder, remindedOf, remindersFor } from '@advocate-diary/domain/
 import { sql } from 'kysely'
 import type { Db } from '../db/tables'
 import type { SendMail } from '../mail'
+import { neverReached, type SendError } from '../sendError'
 import type { Services } from '../services'
 import { loadReads } from '../store/loadedRows'
 import { Scope } from '../store/scope'
@@ -12,8 +13,8 @@ import { ownedBy, type Viewer } from '../store/visibility'
 
 /** A process that took a mail and has not reported on it for this long has died. */
 const LEASE_MS = 10 * MINUTE_MS
-/** The wait after a refusal that the mail server calls permanent. */
-const REFUSED_MS = 60 * MINUTE_MS
+/** The wait after a refusal that the mail server calls permanent, or a silence after which the mail may have gone. */
+const LONG_WAIT_MS = 60 * MINUTE_MS
 
 interface Subscriber extends Viewer {
     email: string
@@ -82,9 +83,11 @@ async function mailOnce(services: Services, send: SendMail, user: Subscriber, re
     const text = `${title}, ${longDate(day)}: ${body}\n\nTurn these e-mails off in Advocate Diary's Settings.`
     const result = await send({ to: email, subject: `${title}: ${body}`, text }).then(
         () => ({ done: 1 }),
-        ({ code, responseCode }: { code?: string; responseCode?: number }) => {
+        (error: SendError) => {
+            const { code, responseCode } = error
             log(`A reminder was not mailed (${responseCode ?? code}), and will be tried again.`)
-            return { done: 0, heldUntil: now() + ((responseCode ?? 0) >= 500 ? REFUSED_MS : 0) }
+            const passing = responseCode ? responseCode < 500 : neverReached(error)
+            return { done: 0, heldUntil: now() + (passing ? 0 : LONG_WAIT_MS) }
         },
     )
     await db.updateTable('reminderTurns').set(result).where(thisTurn).execute()

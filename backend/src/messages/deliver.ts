@@ -1,4 +1,5 @@
 import type { Message } from '@advocate-diary/domain/model'
+import { neverReached, type SendError } from '../sendError'
 import type { Services } from '../services'
 import { failed, type Result } from './records'
 
@@ -8,22 +9,12 @@ export interface Envelope {
     replyTo: string
 }
 
-interface SendError {
-    code?: string
-    responseCode?: number
-    syscall?: string
-    cause?: SendError
-}
-
 const SENDERS = { sms: 'SMS gateway', email: 'mail server' } as const
 
 /** A sender's own words can hold its address or password, so the user gets only the kind of failure. */
 function reasonOf(error: SendError, sender: string): string {
     if (error.responseCode) return `The ${sender} refused it (error ${error.responseCode}).`
-    const { syscall = '', code } = error.cause ?? error
-    if (['connect', 'getaddrinfo'].includes(syscall) || code === 'ECONNREFUSED') {
-        return `The ${sender} could not be reached.`
-    }
+    if (neverReached(error)) return `The ${sender} could not be reached.`
     return `The ${sender} did not answer, so it may have gone. Ask the client before you retry.`
 }
 

@@ -1,0 +1,14 @@
+/** What the mail and SMS senders throw. */
+export interface SendError {
+    code?: string
+    /** The refusal, where the other side answered. */
+    responseCode?: number
+    syscall?: string
+    cause?: SendError
+}
+
+/** Whether no connection was made. After any other failure without an answer, the message may have gone. */
+export function neverReached(error: SendError): boolean {
+    const { syscall = '', code } = error.cause ?? error
+    return ['connect', 'getaddrinfo'].includes(syscall) || code === 'ECONNREFUSED'
+}
