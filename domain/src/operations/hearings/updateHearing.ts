@@ -20,7 +20,9 @@ export const updateHearing = defineOperation({
         } else if (isRecorded({ ...hearing, state })) {
             throw invalid('state', 'Record an outcome to mark a hearing as done or adjourned.')
         }
-        return [update('hearings', id, { ...fields, cancelledWithCase: fields.state && false })]
+        // An item number belongs to one day's list.
+        const { itemNumber = date === hearing.date ? undefined : null } = fields
+        return [update('hearings', id, { ...fields, itemNumber, cancelledWithCase: fields.state && false })]
     },
     reply: ({ id }, rows) => rows.get('hearings', id),
 })

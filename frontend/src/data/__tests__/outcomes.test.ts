@@ -3,6 +3,7 @@ import { createHearing } from '@advocate-diary/domain/operations/hearings/create
 import { derivedHearingId } from '@advocate-diary/domain/operations/hearings/nextHearing'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { removeOutcome } from '@advocate-diary/domain/operations/hearings/removeOutcome'
+import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
 import { expect, test } from 'vitest'
 import { HOUR, openPractice, scheduledDates, syncAll, TODAY, todaysHearings } from './support/practice'
 
@@ -62,4 +63,16 @@ test('a correction that would move a hearing to which another outcome leads keep
     expect(await settledDates()).toEqual(['2027-03-20', '2027-03-25', APRIL])
     const { rows } = phone.diary
     expect(rows.get('hearings', rows.get('hearings', second).nextHearingId).date).toBe('2027-03-20')
+})
+
+test.each([
+    [{ date: '2027-03-20' }, null],
+    [{ date: '2027-03-20', itemNumber: '4' }, '4'],
+    [{ date: TODAY, time: '11:00' }, '17'],
+])('item 17, changed by %j, is item %s', async (change, itemNumber) => {
+    const { phone, laptop, id } = await twoHearings()
+    await phone.diary.perform(updateHearing, { id, itemNumber: '17' })
+    await phone.diary.perform(updateHearing, { id, ...change })
+    await syncAll(phone, laptop)
+    expect(laptop.diary.rows.get('hearings', id).itemNumber).toBe(itemNumber)
 })

@@ -28,12 +28,6 @@ export function cancelledByClosing(hearings: readonly Hearing[]): Hearing[] {
     return hearings.filter((hearing) => hearing.state === 'cancelled' && hearing.cancelledWithCase)
 }
 
-/** An item number belongs to one day's list, so it does not follow a hearing to another day. */
-export function movedTo(hearing: Hearing, date: string): Partial<Pick<Hearing, 'date' | 'itemNumber'>> {
-    if (date === hearing.date) return {}
-    return hearing.itemNumber ? { date, itemNumber: null } : { date }
-}
-
 export function datesOf(hearings: readonly Hearing[]): string {
     return hearings.map(({ date }) => shortDate(date)).join(', ')
 }

@@ -6,7 +6,6 @@ import { updateHearing } from '@advocate-diary/domain/operations/hearings/update
 import type { Diary, Saved } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
 import { agreesTo, ask } from '../../kit/ask'
-import { movedTo } from '../caseHearings'
 
 type HearingValues = Pick<Hearing, 'time' | 'itemNumber' | 'purposeId'> & { date: string | null }
 
@@ -20,9 +19,8 @@ export function hearingValuesOf(hearing: Hearing | undefined): HearingValues {
 
 /** Writes only what changed. A cancelled hearing is scheduled again. */
 export function changeHearing(diary: Diary, hearing: Hearing, changes: Partial<HearingValues>): Promise<Saved> {
-    const { date, ...rest } = changes
     const state = hearing.state === 'cancelled' ? 'scheduled' : undefined
-    return diary.perform(updateHearing, { id: hearing.id, state, ...movedTo(hearing, date ?? hearing.date), ...rest })
+    return diary.perform(updateHearing, { ...changes, id: hearing.id, state, date: changes.date ?? undefined })
 }
 
 /** A new date usually replaces the one already fixed, so where there is one the user is asked. */

@@ -8,7 +8,6 @@ import { cancelHearing } from '@advocate-diary/domain/operations/hearings/cancel
 import { createHearing } from '@advocate-diary/domain/operations/hearings/createHearing'
 import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
 import type { Diary, Saved } from '@/src/data/diary'
-import { movedTo } from '../caseHearings'
 import type { CaseValues } from './caseValues'
 
 export async function saveNewCase(diary: Diary, id: string, values: CaseValues): Promise<void> {
@@ -43,7 +42,7 @@ function saveNextHearing(diary: Diary, { matter, next }: Shown, changes: Partial
             : undefined
     }
     if (date === null) return diary.perform(cancelHearing, { id: next.id })
-    return diary.perform(updateHearing, { id: next.id, purposeId, ...movedTo(next, date ?? next.date) })
+    return diary.perform(updateHearing, { id: next.id, purposeId, date })
 }
 
 /** Writes the changed fields and no others. After a failure midway, saving again writes only what is left. */
