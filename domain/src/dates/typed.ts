@@ -1,5 +1,5 @@
 import { writesMonthFirst } from '../countries'
-import { isNumberWord, plainText, wordsOf } from '../text/labelKey'
+import { isNumberWord, wordsOf } from '../text/labelKey'
 import { dateOf, isDate, weekdayOf } from './days'
 
 export type DateProblem = 'empty' | 'unreadable' | 'noSuchDay' | 'wrongWeekday'
@@ -12,7 +12,6 @@ const MONTHS = 'january february march april may june july august september octo
 const WEEKDAYS = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ')
 const FILLERS = new Set(['st', 'nd', 'rd', 'th', 'of'])
 const LONGEST_LEAP_GAP = 8
-const TIME = /^(\d{1,2}?)(?:[:. h]?(\d\d))?(?::00)? ?(?:([ap])\.? ?(?:m\.?)?)?$/
 
 function indexOfName(names: string[], word: string): number {
     return word.length < 3 ? -1 : names.findIndex((name) => name.startsWith(word))
@@ -59,15 +58,4 @@ export function readTypedDate(text: string, context: DateContext): TypedDate {
     const date = parts[2] ? withYear(parts[2], month, day, thisYear) : withoutYear(month, day, thisYear, context)
     if (!date) return { problem: 'noSuchDay' }
     return weekday < 0 || weekday === weekdayOf(date) ? { date } : { problem: 'wrongWeekday' }
-}
-
-/** `HH:mm` for `10:30`, `1030` or `2.30 pm`, else null. Courts sit by day, so a bare `2.30` is 14:30; `02:30` is not. */
-export function readTypedTime(text: string): string | null {
-    const [, hours, minutes = '00', half] = TIME.exec(plainText(text).trim().replace(/\s+/g, ' ')) ?? []
-    if (!hours || Number(minutes) > 59) return null
-    let hour = Number(hours)
-    if (hour > 23 || (half === 'a' && hour > 12) || (half === 'p' && hour === 0)) return null
-    if (half) hour = (hour % 12) + (half === 'p' ? 12 : 0)
-    else if (/^[1-6]$/.test(hours)) hour += 12
-    return `${String(hour).padStart(2, '0')}:${minutes}`
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { addDays, addMonths, dateIn, daysBetween, isDate, localDate, weekdayOf } from '../days'
 import { clockTime, longDate, monthAndYear, shortDate } from '../display'
-import { readTypedDate, readTypedTime } from '../typed'
+import { readTypedDate } from '../typed'
 
 const india = { countryCode: 'IN', after: '2027-01-06' }
 
@@ -91,25 +91,6 @@ test('any text gives a real day or a problem, and a real time or none', () => {
     const property = fc.property(text, fc.constantFrom('IN', 'US'), (typed, countryCode) => {
         const { date, problem } = readTypedDate(typed, { ...india, countryCode })
         expect(date ? isDate(date) : Boolean(problem)).toBe(true)
-        expect(readTypedTime(typed) ?? '00:00').toMatch(/^([01]\d|2[0-3]):[0-5]\d$/)
     })
     fc.assert(property, { seed: 3, numRuns: 3_000 })
 })
-
-test.each([
-    ['10:30', '10:30'],
-    ['2.30 pm', '14:30'],
-    ['2.30', '14:30'],
-    ['02:30', '02:30'],
-    ['930', '09:30'],
-    ['1430', '14:30'],
-    ['11', '11:00'],
-    ['12 A.M.', '00:00'],
-    ['12pm', '12:00'],
-    ['१०:३०', '10:30'],
-    ['24:00', null],
-    ['10:60', null],
-    ['10:3', null],
-    ['14 am', null],
-    ['', null],
-])('the time %j is %s', (text, time) => expect(readTypedTime(text)).toBe(time))
