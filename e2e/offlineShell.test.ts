@@ -64,7 +64,7 @@ test('the stored app leaves the server’s own pages alone', async () => {
     const { page } = await openDiary({ size: 'desktop' })
     await storedForOffline(page)
 
-    for (const path of ['/api/health', '/plan?from=app']) {
+    for (const path of ['/api/health', '/api/plan-page/unknown']) {
         expect((await page.goto(path)).fromServiceWorker(), path).toBe(false)
     }
 })

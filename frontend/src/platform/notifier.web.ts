@@ -27,7 +27,9 @@ function showOutside({ id, title, body, day }: TimedNotice, onOpened: (day: stri
         }
     } catch {
         // Android's browsers show notifications only through a service worker.
-        void navigator.serviceWorker?.ready.then((worker) => worker.showNotification(title, { body, tag: id }))
+        void navigator.serviceWorker?.ready.then((worker) =>
+            worker.showNotification(title, { body, tag: id, data: day }),
+        )
     }
 }
 
