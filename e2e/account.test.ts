@@ -65,8 +65,10 @@ test('on plain HTTP, Today warns that it could not reopen offline', async () => 
     await expect.poll(() => page.getByText(/could not reopen without a connection/).count()).toBe(1)
 })
 
-test('an open page reminds at the reminder time, without a party’s name', async () => {
-    const { page } = await openDiary({
+/** An open page five minutes before the reminder of today's one hearing. */
+async function justBeforeReminder(permissions = undefined) {
+    const diary = await openDiary({
+        permissions,
         now: '2027-03-10T07:55:00+05:30',
         async seed(api) {
             const court = await api.add('/list-items', { kind: 'court', label: 'Family Court' })
@@ -74,10 +76,31 @@ test('an open page reminds at the reminder time, without a party’s name', asyn
             await api.add('/hearings', { caseId: matter.id, date: '2027-03-10' })
         },
     })
-    await page.getByText(/Rao v Rao/).waitFor()
-    await page.clock.runFor(2_000)
+    await diary.page.getByText(/Rao v Rao/).waitFor()
+    await diary.page.clock.runFor(2_000)
+    return diary
+}
+
+test('an open page reminds at the reminder time, without a party’s name', async () => {
+    const { page } = await justBeforeReminder()
     await page.clock.fastForward('05:00')
     await expect.poll(() => page.getByText('In court today: OS 7/2027 in Family Court').count()).toBe(1)
+})
+
+test('where only the service worker may notify, as on Android, a tap on the reminder opens its day', async () => {
+    const { page, context } = await justBeforeReminder(['notifications'])
+    await storedForOffline(page)
+    await page.evaluate(() => Object.assign(window, { Notification: { permission: 'granted' } }) && undefined)
+    await page.clock.fastForward('05:00')
+    // A browser opens a window only for a real tap, so this notes what the worker asks for.
+    const tap = async () => {
+        const [notification] = await self.registration.getNotifications()
+        const opened = []
+        self.clients.openWindow = (url) => opened.push(url)
+        if (notification) dispatchEvent(Object.assign(new Event('notificationclick'), { notification, waitUntil() {} }))
+        return opened
+    }
+    await expect.poll(() => context.serviceWorkers()[0].evaluate(tap)).toEqual(['/?date=2027-03-10'])
 })
 
 test('signing out warns of waiting edits and clears the device', async () => {
@@ -97,4 +120,31 @@ test('signing out warns of waiting edits and clears the device', async () => {
             }
         })
     await expect.poll(() => page.evaluate(storedKeys)).toEqual([])
+})
+
+test('a new user whose firm was made, though the reply was lost, goes on to it', async () => {
+    const server = await startServer()
+    const { page } = await openDevice(server)
+    await signIn(page, 'new@example.com', server)
+    await page.route('**/api/firms', (route) => route.fetch().then(() => route.abort()))
+    await page.getByRole('textbox', { name: 'Firm name' }).fill('Rao & Rao')
+    await button(page, 'Create firm').click()
+    await button(page, 'Continue').waitFor()
+    expect(await server.db.selectFrom('firms').select('name').execute()).toEqual([{ name: 'Rao & Rao' }])
+})
+
+test('a store that will not open says so, and the diary opens once it does', async () => {
+    const { page } = await openDiary()
+    await page.addInitScript(() => {
+        indexedDB.open = () => {
+            const request = { error: new DOMException('Internal error opening backing store', 'UnknownError') }
+            setTimeout(() => request.onerror())
+            return request
+        }
+    })
+    await page.reload()
+    await page.getByText(/could not be read/).waitFor()
+    await page.evaluate(() => delete indexedDB.open)
+    await button(page, 'Try again').click()
+    await expect.poll(() => page.getByText('No hearings today').count()).toBe(1)
 })

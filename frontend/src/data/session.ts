@@ -8,6 +8,8 @@ import { Watched } from './watched'
 export interface SessionState {
     /** False until the store has been read. */
     started: boolean
+    /** The store could not be read, so the session has not started. */
+    unreadable: boolean
     /** Null when nobody is signed in. */
     account: Account | null
     /** Null until the account has a firm. */
@@ -18,7 +20,7 @@ const ACCOUNT = 'account'
 
 /** Who is signed in on this device, and their diary. */
 export class Session {
-    readonly state = new Watched<SessionState>({ started: false, account: null, diary: null })
+    readonly state = new Watched<SessionState>({ started: false, unreadable: false, account: null, diary: null })
     private readonly host: Host
     private token: string | null = null
     private api: Api
@@ -37,6 +39,9 @@ export class Session {
             ])
             // A token can outlive a reinstall, so it counts only together with its account.
             await this.enter(account ? token : null, token ? (account ?? null) : null)
+        }).catch((error: unknown) => {
+            if (this.state.get().started) throw error
+            this.state.patch({ unreadable: true })
         })
     }
 
@@ -58,14 +63,12 @@ export class Session {
         this.host.tabs.tell()
     }
 
-    async createFirm(firm: NewFirm): Promise<void> {
-        await this.api.call('POST', '/firms', { data: firm })
-        await this.refreshAccount()
+    createFirm(firm: NewFirm): Promise<void> {
+        return this.moveToFirm('/firms', firm)
     }
 
-    async acceptInvitation(id: string): Promise<void> {
-        await this.api.call('POST', `/invitations/${encodeURIComponent(id)}/accept`, { data: {} })
-        await this.refreshAccount()
+    acceptInvitation(id: string): Promise<void> {
+        return this.moveToFirm(`/invitations/${encodeURIComponent(id)}/accept`, {})
     }
 
     async refreshAccount(): Promise<void> {
@@ -94,6 +97,23 @@ export class Session {
         await api.call('POST', '/auth/sign-out', { data: {} }).catch(() => undefined)
     }
 
+    /** A reply can be lost and a repeat is refused, so after a failure the account says whether the move was made. */
+    private async moveToFirm(path: string, data: object): Promise<void> {
+        const activeAs = (): string | undefined => {
+            const member = this.state.get().account?.member
+            return member?.status === 'active' ? member.id : undefined
+        }
+        const before = activeAs()
+        try {
+            await this.api.call('POST', path, { data })
+        } catch (error) {
+            await this.refreshAccount()
+            if (activeAs() && activeAs() !== before) return
+            throw error
+        }
+        await this.refreshAccount()
+    }
+
     /** After a 401 the copy and queue stay in the store, for when the same user signs in again. */
     private async lapse(token: string): Promise<void> {
         await this.exclusively(async () => {
@@ -114,7 +134,7 @@ export class Session {
             diary = new Diary(this.host, this.api, membership, () => this.refreshAccount())
             await diary.load()
         }
-        this.state.patch({ started: true, account, diary })
+        this.state.patch({ started: true, unreadable: false, account, diary })
     }
 
     private apiFor(token: string | null): Api {

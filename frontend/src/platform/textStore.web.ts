@@ -5,17 +5,19 @@ const NAME = 'advocate-diary'
 
 let opened: Promise<IDBDatabase> | undefined
 
+/** After a failure, the next use opens the database again. */
+function forget(): void {
+    opened = undefined
+}
+
 function open(): Promise<IDBDatabase> {
     // Without this, a browser that is short of space may evict the diary and its waiting edits.
     void navigator.storage?.persist?.()
     const request = indexedDB.open(NAME)
     request.onupgradeneeded = () => request.result.createObjectStore(NAME)
-    return promisifyRequest(request).then((database) => {
-        database.onclose = () => {
-            opened = undefined
-        }
-        return database
-    })
+    const opening = promisifyRequest(request)
+    opening.then((database) => database.addEventListener('close', forget), forget)
+    return opening
 }
 
 // idb-keyval's own store leaves durability to the browser, which may answer before the disk has the write.

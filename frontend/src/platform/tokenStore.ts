@@ -6,6 +6,7 @@ const KEY = 'token'
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
 
 export const tokenStore: TokenStore = {
-    read: () => getItemAsync(KEY, OPTIONS),
+    // Android can lose the key that decrypts it. Signing in again mends that, and keeps the waiting edits.
+    read: () => getItemAsync(KEY, OPTIONS).catch(() => null),
     write: (token) => (token === null ? deleteItemAsync(KEY, OPTIONS) : setItemAsync(KEY, token, OPTIONS)),
 }

@@ -9,6 +9,7 @@ import { Page } from '../kit/Page'
 import { Spinner } from '../kit/Spinner'
 import { useReminders } from '../reminders/useReminders'
 import { LoadingProgress } from '../sync/LoadingProgress'
+import { Unstarted } from './Unstarted'
 
 /** Half a diary would read as a day without hearings, so nothing shows until the current rows are here. */
 function WhenUsable({ children }: { children: ReactNode }): ReactNode {
@@ -34,7 +35,7 @@ function WhenUsable({ children }: { children: ReactNode }): ReactNode {
 /** Lets through a signed-in user with a firm, and sends anyone else to the step that they lack. */
 export function DiaryGate({ children }: { children: ReactNode }): ReactNode {
     const { started, account, diary } = useSessionState()
-    if (!started) return null
+    if (!started) return <Unstarted />
     if (!diary) return <Redirect href={account ? '/new-firm' : '/sign-in'} />
     return (
         <DiaryContext key={`${diary.userId}/${diary.firm.id}`} value={diary}>

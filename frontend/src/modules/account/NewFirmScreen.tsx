@@ -15,6 +15,7 @@ import { Page } from '../kit/Page'
 import { TextField } from '../kit/TextField'
 import { useSave } from '../sync/useSave'
 import { SignOutRow } from './SignOutRow'
+import { Unstarted } from './Unstarted'
 
 const COUNTRIES = Object.entries(COUNTRY_NAMES).map(([id, label]) => ({ id, label }))
 
@@ -33,7 +34,7 @@ export function NewFirmScreen(): ReactNode {
     const [ownName, setOwnName] = useState('')
     const [country, setCountry] = useState(deviceCountry)
     const [registering, setRegistering] = useState(false)
-    if (!started) return null
+    if (!started) return <Unstarted />
     if (!account) return <Redirect href="/sign-in" />
     if (account.member?.status === 'active') return <Redirect href={registering ? '/welcome' : '/'} />
     const create = async (): Promise<void> => {

@@ -10,6 +10,7 @@ import { Group } from '../kit/Group'
 import { Page } from '../kit/Page'
 import { TextField } from '../kit/TextField'
 import { useSave } from '../sync/useSave'
+import { Unstarted } from './Unstarted'
 
 export function SignInScreen(): ReactNode {
     const { t } = useTranslation()
@@ -18,7 +19,7 @@ export function SignInScreen(): ReactNode {
     const [email, setEmail] = useState('')
     const [sentTo, setSentTo] = useState<string>()
     const [code, setCode] = useState('')
-    if (!started) return null
+    if (!started) return <Unstarted />
     if (account) return <Redirect href="/" />
     const address = email.trim()
     const sent = sentTo === address

@@ -12,7 +12,7 @@ test('a shared file reaches the share sheet, and replaces the last of its name',
     expect(phone.files.size).toBe(1)
 })
 
-test('signing in needs a connection, and keeps the token in the keychain', async () => {
+test('signing in needs a connection, and keeps the token in the keychain for as long as that can be read', async () => {
     const backend = await startBackend()
     try {
         const email = 'advocate@example.com'
@@ -28,6 +28,12 @@ test('signing in needs a connection, and keeps the token in the keychain', async
 
         const { body } = await backend.call(phone.secrets.get('token'), 'GET', '/me')
         expect(body.user.email).toBe(email)
+
+        jest.spyOn(phone.secrets, 'get').mockImplementation(() => {
+            throw new Error('Could not decrypt the value')
+        })
+        await session.resume()
+        expect(session.state.get()).toMatchObject({ started: true, account: null })
     } finally {
         backend.close()
     }
