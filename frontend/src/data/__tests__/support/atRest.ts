@@ -12,6 +12,7 @@ async function storedRows(db, firmId) {
             .selectFrom(entity)
             .selectAll()
             .where(entity === 'firms' ? 'id' : 'firmId', '=', firmId)
+            .orderBy('id')
             .execute()
         stored[entity] = records.map(({ stamps: _stamps, searchKey: _key, ...record }) => toRow(entity, record))
     }
