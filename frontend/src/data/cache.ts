@@ -1,7 +1,8 @@
 import type { Change, FeedPage, RowChange } from '@advocate-diary/domain/wire'
-import { type Host, readJson, type TextStore } from './host'
+import type { Host, TextStore } from './host'
 import type { LocalCopy } from './localCopy'
 import { Segments } from './segments'
+import { readJson } from './stores'
 import { editedRows, splitTiers, type Tiers } from './tiers'
 
 /** How far into the feed a set of rows reaches. */

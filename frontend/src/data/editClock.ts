@@ -1,5 +1,6 @@
 import type { Edit } from './editQueue'
-import { readJson, type TextStore } from './host'
+import type { TextStore } from './host'
+import { readJson } from './stores'
 
 interface Reading {
     serverTime: number

@@ -1,6 +1,7 @@
 import type { Holiday } from '@advocate-diary/domain/wire'
 import type { Api } from './api'
-import { readJson, type TextStore } from './host'
+import type { TextStore } from './host'
+import { readJson } from './stores'
 import { Watched } from './watched'
 
 /** The names of each date's holidays. */

@@ -1,8 +1,9 @@
 import { Cache } from './cache'
 import { EditClock } from './editClock'
 import { type Edit, EditQueue } from './editQueue'
-import { type Host, storeWithin, type TextStore } from './host'
+import type { Host, TextStore } from './host'
 import { LocalCopy } from './localCopy'
+import { storeWithin } from './stores'
 import { Watched } from './watched'
 
 export interface Owner {

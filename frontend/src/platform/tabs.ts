@@ -1,3 +1,4 @@
-import { loneTab, type Tabs } from '../data/host'
+import type { Tabs } from '../data/host'
+import { loneTab } from '../data/loneTab'
 
 export const tabs: Tabs = loneTab()

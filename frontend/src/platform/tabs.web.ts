@@ -1,4 +1,5 @@
-import { loneTab, type Tabs } from '../data/host'
+import type { Tabs } from '../data/host'
+import { loneTab } from '../data/loneTab'
 
 const channel = new BroadcastChannel('advocate-diary')
 

@@ -1,7 +1,7 @@
 import { localDate } from '@advocate-diary/domain/dates/days'
 import { type Reminded, remindedOf, remindersFor } from '@advocate-diary/domain/reminders'
 import type { Diary } from '@/src/data/diary'
-import { loneTab } from '@/src/data/host'
+import { loneTab } from '@/src/data/loneTab'
 import type { Notifier, TimedNotice } from './notice'
 
 // iOS keeps 64 and drops the rest without a word.

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { loneTab } from '../../host'
+import { loneTab } from '../../loneTab'
 import { Session } from '../../session'
 
 /** A store in memory that can enforce Android's limits, refuse writes, or die at a chosen write. */
