@@ -6,7 +6,7 @@ import { LabelIndex } from './labelIndex'
  * Groups of active items that are likely one, in list order. Each member is like its group's first item, so no
  * chain of small differences joins unlike labels.
  */
-export function duplicateGroups(items: readonly ListItem[]): ListItem[][] {
+export function likelyGroups(items: readonly ListItem[]): ListItem[][] {
     const firsts = new LabelIndex()
     const groups = new Map<string, ListItem[]>()
     for (const choice of choicesOf(items)) {

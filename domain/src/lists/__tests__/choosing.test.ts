@@ -4,7 +4,7 @@ import { LIST_KINDS } from '../../model'
 import { romanOf } from '../../text/terms'
 import { additionJudge } from '../addition'
 import { caseTypeSuggester } from '../caseTypes'
-import { duplicateGroups } from '../duplicates'
+import { likelyGroups } from '../duplicates'
 import { listFinder } from '../find'
 import { courtSeries } from '../series'
 import { starterItems } from '../starter'
@@ -125,7 +125,7 @@ describe('duplicates', () => {
             label: 'Arguments',
             archived: true,
         })
-        expect(duplicateGroups(items).map(labelsOf)).toEqual([
+        expect(likelyGroups(items).map(labelsOf)).toEqual([
             ['Order', 'Orders'],
             ['ADJ 1', 'I ADJ'],
         ])
@@ -134,7 +134,7 @@ describe('duplicates', () => {
     test('are absent from the starter lists', () => {
         for (const country of ['IN', 'GB']) {
             for (const kind of LIST_KINDS)
-                expect(duplicateGroups(listOf(...starterItems(country, kind))).map(labelsOf)).toEqual([])
+                expect(likelyGroups(listOf(...starterItems(country, kind))).map(labelsOf)).toEqual([])
         }
     })
 })

@@ -7,10 +7,10 @@ import { IconButton } from '../kit/IconButton'
 import { FindClientPanel } from './FindClientPanel'
 import { useSpacedPhone } from './useSpacedPhone'
 
-type Props = { value: string | null; onChange: (id: string | null) => void; error?: string; disabled?: boolean }
+type Props = { value: string | null; onChange: (id: string | null) => void; error?: string }
 
 /** Finds one of the user's clients, or adds one, without leaving the form. */
-export function ClientField({ value, onChange, error, disabled }: Props): ReactNode {
+export function ClientField({ value, onChange, error }: Props): ReactNode {
     const { t } = useTranslation()
     const spaced = useSpacedPhone()
     const client = useDiaryValue((_, diary) => (value ? diary.rows.get('clients', value) : undefined))
@@ -19,7 +19,7 @@ export function ClientField({ value, onChange, error, disabled }: Props): ReactN
         setFinding(false)
         onChange(id)
     }
-    const clear = !!value && !disabled && (
+    const clear = !!value && (
         <IconButton icon="times-circle" tone="secondary" name={t('clients.clear')} onPress={() => onChange(null)} />
     )
     return (
@@ -31,7 +31,6 @@ export function ClientField({ value, onChange, error, disabled }: Props): ReactN
                 placeholder={t('clients.findOrAdd')}
                 icon="search"
                 error={error}
-                disabled={disabled}
                 trailing={clear}
                 onPress={() => setFinding(true)}
             />

@@ -17,7 +17,6 @@ type Props<Id extends string> = FieldProps & {
     onChange: (id: Id) => void
     /** Shown while the value is none of the choices. To let users clear it, offer a choice whose id is ''. */
     placeholder?: string
-    disabled?: boolean
 }
 
 export function ChoicePicker<Id extends string>({
@@ -25,7 +24,6 @@ export function ChoicePicker<Id extends string>({
     value,
     onChange,
     placeholder,
-    disabled,
     ...field
 }: Props<Id>): ReactNode {
     const { t } = useTranslation()
@@ -38,7 +36,6 @@ export function ChoicePicker<Id extends string>({
         <Picker<string>
             aria-label={field.label}
             accessibilityLabel={field.label}
-            enabled={!disabled}
             selectedValue={chosen?.id ?? ''}
             onValueChange={(id) => {
                 const picked = choices.find((choice) => choice.id === id)
@@ -74,13 +71,7 @@ export function ChoicePicker<Id extends string>({
     const close = (): void => setOpen(false)
     return (
         <View>
-            <FieldButton
-                {...field}
-                value={chosen?.label}
-                placeholder={placeholder}
-                disabled={disabled}
-                onPress={() => setOpen(true)}
-            />
+            <FieldButton {...field} value={chosen?.label} placeholder={placeholder} onPress={() => setOpen(true)} />
             <Panel
                 visible={open}
                 title={field.label}

@@ -11,7 +11,6 @@ type Props = FieldProps & {
     value?: string | null
     placeholder?: string
     icon?: IconName
-    disabled?: boolean
     trailing?: ReactNode
     onPress: () => void
 }
@@ -21,7 +20,6 @@ export function FieldButton({
     value,
     placeholder,
     icon = 'angle-down',
-    disabled,
     trailing,
     onPress,
     ...field
@@ -33,7 +31,7 @@ export function FieldButton({
     return (
         <Field {...field}>
             <View style={styles.line}>
-                <Tappable role="button" name={name} disabled={disabled} onPress={onPress} style={[look, styles.button]}>
+                <Tappable role="button" name={name} onPress={onPress} style={[look, styles.button]}>
                     <AppText tone={value ? 'text' : 'secondary'} style={styles.value}>
                         {shown}
                     </AppText>

@@ -9,7 +9,7 @@ import { IconButton } from './IconButton'
 import { Overlay } from './Overlay'
 import { Tappable } from './Tappable'
 
-export type MenuItem = { label: string; onPress: () => void; icon?: IconName; danger?: boolean; disabled?: boolean }
+export type MenuItem = { label: string; onPress: () => void; icon?: IconName; disabled?: boolean }
 
 /** A header's "more" button, with the menu that drops from it. */
 export function MoreMenu({ items }: { items: readonly MenuItem[] }): ReactNode {
@@ -34,7 +34,7 @@ export function MoreMenu({ items }: { items: readonly MenuItem[] }): ReactNode {
                         role="menu"
                         style={[styles.menu, { backgroundColor: palette.surface, borderColor: palette.border }]}
                     >
-                        {items.map(({ label, icon, danger, disabled, onPress }) => (
+                        {items.map(({ label, icon, disabled, onPress }) => (
                             <Tappable
                                 key={label}
                                 role="menuitem"
@@ -46,10 +46,8 @@ export function MoreMenu({ items }: { items: readonly MenuItem[] }): ReactNode {
                                     onPress()
                                 }}
                             >
-                                <AppText tone={danger ? 'error' : 'text'} style={styles.label}>
-                                    {label}
-                                </AppText>
-                                {icon && <Icon name={icon} tone={danger ? 'error' : 'secondary'} />}
+                                <AppText style={styles.label}>{label}</AppText>
+                                {icon && <Icon name={icon} tone="secondary" />}
                             </Tappable>
                         ))}
                     </ScrollView>

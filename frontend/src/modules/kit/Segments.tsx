@@ -13,10 +13,9 @@ type Props<Id extends string> = {
     choices: readonly Choice<Id>[]
     value: Id | null
     onChange: (id: Id) => void
-    disabled?: boolean
 }
 
-export function Segments<Id extends string>({ label, choices, value, onChange, disabled }: Props<Id>): ReactNode {
+export function Segments<Id extends string>({ label, choices, value, onChange }: Props<Id>): ReactNode {
     const palette = usePalette()
     const chosen = { backgroundColor: palette.strongWash, borderColor: palette.accent }
     return (
@@ -27,7 +26,6 @@ export function Segments<Id extends string>({ label, choices, value, onChange, d
                     role="radio"
                     name={choice.label}
                     checked={choice.id === value}
-                    disabled={disabled}
                     onPress={() => onChange(choice.id)}
                     style={[styles.segment, choice.id === value && chosen]}
                 >

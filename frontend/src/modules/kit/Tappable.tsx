@@ -7,7 +7,6 @@ type Props = {
     role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab' | 'menuitem'
     name: string
     onPress: () => void
-    onLongPress?: () => void
     disabled?: boolean
     busy?: boolean
     checked?: boolean

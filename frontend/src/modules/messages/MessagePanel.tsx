@@ -3,8 +3,7 @@ import type { Case, Client, Entity } from '@advocate-diary/domain/model'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { type ReactNode, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { space } from '@/src/constants/metrics'
+import { StyleSheet } from 'react-native'
 import { useDiary, useRows } from '@/src/data/hooks'
 import { useToday } from '@/src/data/useToday'
 import { useSpacedPhone } from '../clients/useSpacedPhone'
@@ -13,7 +12,7 @@ import { AppText } from '../kit/AppText'
 import { askToDiscard } from '../kit/ask'
 import { Banner } from '../kit/Banner'
 import { Panel } from '../kit/Panel'
-import { Pill } from '../kit/Pill'
+import { Pill, PillRow } from '../kit/Pill'
 import { Segments } from '../kit/Segments'
 import { TextField } from '../kit/TextField'
 import { useSave } from '../sync/useSave'
@@ -83,7 +82,7 @@ export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
             {!!to && <AppText tone="secondary">{t('messages.to', { name: client.name, to: shownTo })}</AppText>}
             {!!problem && <Banner tone={to ? 'error' : 'warning'} message={problem} />}
             {templates.length > 0 && (
-                <View style={styles.templates}>
+                <PillRow>
                     {templates.map((template) => (
                         <Pill
                             key={template.id}
@@ -92,7 +91,7 @@ export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
                             onPress={() => startFrom(template)}
                         />
                     ))}
-                </View>
+                </PillRow>
             )}
             <TextField
                 multiline
@@ -109,6 +108,5 @@ export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    templates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
     body: { minHeight: 168 },
 })

@@ -9,7 +9,6 @@ type Props = {
     current: ListItem | undefined
     required?: boolean
     error?: string | null
-    disabled?: boolean
     onChoose: (id: string | null) => void
 }
 

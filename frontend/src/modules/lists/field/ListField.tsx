@@ -26,7 +26,6 @@ type Props = Clues & {
     onChange: (id: string | null) => void
     required?: boolean
     error?: string | null
-    disabled?: boolean
 }
 
 function standingItem({ rows }: Diary, id: string | null | undefined): ListItem | undefined {
@@ -34,7 +33,7 @@ function standingItem({ rows }: Diary, id: string | null | undefined): ListItem 
 }
 
 /** The field for a court, case type, stage or purpose in every form. */
-export function ListField({ kind, label, value, onChange, required, error, disabled, ...clues }: Props): ReactNode {
+export function ListField({ kind, label, value, onChange, required, error, ...clues }: Props): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
     const wide = useWide()
@@ -65,7 +64,7 @@ export function ListField({ kind, label, value, onChange, required, error, disab
         <View>
             <View style={styles.line}>
                 <View style={styles.picker}>
-                    <ItemPicker {...{ label, items, current, required, error, disabled }} onChoose={choose} />
+                    <ItemPicker {...{ label, items, current, required, error }} onChoose={choose} />
                 </View>
                 <View style={styles.beside}>
                     {/* An empty label keeps the button level with the picker at any text size. */}
@@ -75,7 +74,6 @@ export function ListField({ kind, label, value, onChange, required, error, disab
                     <Tappable
                         role="button"
                         name={t('listField.findOrAddFor', { label })}
-                        disabled={disabled}
                         onPress={() => setPanel('find')}
                         style={styles.find}
                     >
@@ -86,7 +84,7 @@ export function ListField({ kind, label, value, onChange, required, error, disab
                     </Tappable>
                 </View>
             </View>
-            {!disabled && suggestions.length > 0 && (
+            {suggestions.length > 0 && (
                 <PillRow scroll={!wide}>
                     {suggestions.map((item) => (
                         <Pill
@@ -99,7 +97,7 @@ export function ListField({ kind, label, value, onChange, required, error, disab
                     ))}
                 </PillRow>
             )}
-            {!disabled && needsSetUp && (
+            {needsSetUp && (
                 <PillRow>
                     <Pill icon="plus" label={t(`listField.starter.${kind}`)} onPress={() => setPanel('starter')} />
                     {kind === 'court' && (

@@ -1,4 +1,4 @@
-import { duplicateGroups } from '@advocate-diary/domain/lists/duplicates'
+import { likelyGroups } from '@advocate-diary/domain/lists/duplicates'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -23,7 +23,7 @@ export function DuplicatesScreen(): ReactNode {
 }
 
 function groupsOf({ rows }: Diary, kind: ListKind): ListItem[][] {
-    return duplicateGroups(rows.listOf(kind))
+    return likelyGroups(rows.listOf(kind))
 }
 
 function DuplicatesOfKind({ kind }: { kind: ListKind }): ReactNode {
