@@ -6,7 +6,7 @@ import { startStandIn } from '@advocate-diary/backend/standIn'
 import { expect, onTestFinished, test } from 'vitest'
 import { TestDevice } from './support/testDevice'
 
-// These files were written by the first release. Never write them again: every later release must open them whole.
+// These files are of format 1. Never write them again: every release must open them whole.
 const fixture = (name) => gunzipSync(readFileSync(new URL(`format1/${name}.gz`, import.meta.url)))
 const { now, exported, shown, queued } = JSON.parse(fixture('expected.json'))
 const stored = () => new Map(JSON.parse(fixture('device.json')))

@@ -27,7 +27,7 @@ type Props = {
     children: ReactNode
 }
 
-/** Rises from the bottom on a phone, and is a centred dialog from tablet width. To stack two, put one inside the other. */
+/** Sits at the bottom on a phone, and is a centred dialog from tablet width. To stack two, put one inside the other. */
 export function Panel(props: Props): ReactNode {
     const { visible = true, title, subtitle, onClose, dirty, fill, faultAtTop, footer, children } = props
     const { t } = useTranslation()
