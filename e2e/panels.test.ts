@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { button, NOW, seedCourtDay } from './support/courtDay'
+import { button, giveAWeek, NOW, seedCourtDay } from './support/courtDay'
 import { openDiary } from './support/diary'
 import { field, panel, shown } from './support/listScreen'
 
@@ -52,4 +52,14 @@ test('the browser’s Back closes the top panel, asks before losing notes, and l
     await pressBack(page)
     await button(page, 'Discard').click()
     await shown(page, '0 of 4 recorded')
+})
+
+test('a double tap on Save does not press the tab that the panel covered', async () => {
+    const { page } = await openDiary({ now: NOW, seed: seedCourtDay })
+    await giveAWeek(page, 1)
+    await page.getByRole('tab', { name: 'Cases' }).hover()
+    await page.mouse.down({ clickCount: 2 })
+    await page.mouse.up({ clickCount: 2 })
+    await giveAWeek(page, 2)
+    expect(new URL(page.url()).pathname).toBe('/')
 })

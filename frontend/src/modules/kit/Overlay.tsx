@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Platform, type StyleProp, StyleSheet, View
 import { Watched } from '@/src/data/watched'
 import { usePalette } from './appearance'
 import { closeOnBack } from './browserExits'
+import { dropSecondTap } from './secondTap'
 
 type Props = { name: string; onClose: () => void; clear?: boolean; style: StyleProp<ViewStyle>; children: ReactNode }
 
@@ -25,6 +26,7 @@ export function Overlay({ name, onClose, clear, style, children }: Props): React
     const hidden = useCovered() && Platform.OS === 'web'
     const close = useEffectEvent(onClose)
     useEffect(() => (Platform.OS === 'web' ? closeOnBack(() => close()) : undefined), [])
+    useEffect(() => (Platform.OS === 'web' ? dropSecondTap : undefined), [])
     return (
         <Modal
             transparent
