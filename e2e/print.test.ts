@@ -1,23 +1,11 @@
-import { readFile } from 'node:fs/promises'
-import Papa from 'papaparse'
 import { expect, test } from 'vitest'
 import { seedPractice } from '../demo/seedPractice'
 import { openDevice, storedForOffline } from './support/browser'
 import { button, DAY, NOW, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
-import { printed } from './support/printing'
+import { exported, printed } from './support/printing'
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true })
-
-async function exported(page) {
-    const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()])
-    const text = await readFile(await download.path(), 'utf8')
-    return {
-        name: download.suggestedFilename(),
-        text,
-        rows: Papa.parse(text, { header: true, skipEmptyLines: true }).data,
-    }
-}
 
 /** The day on screen as a document, and a match for each A4 page of its PDF. */
 async function printDay(page) {

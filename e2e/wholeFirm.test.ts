@@ -2,7 +2,7 @@ import { expect, test } from 'vitest'
 import { button, DAY, NOW, seedCourtDay } from './support/courtDay'
 import { openDiary } from './support/diary'
 import { panel, shown } from './support/listScreen'
-import { printed } from './support/printing'
+import { exported, printed } from './support/printing'
 import { apiFor } from './support/server'
 
 /** Adds a colleague with a shared and a private case on `DAY`, and a shared one two days later. */
@@ -38,8 +38,11 @@ test('the whole firm’s month and printed list take in shared cases, and say wh
         'Shah v. State · junior',
         'Khan v. State · junior',
     ])
+    const advocates = (await exported(page)).rows.map((row) => row.Advocate)
+    expect(advocates).toEqual([...own.map(() => 'advocate'), 'junior', 'junior'])
     await choose(page, 'Mine')
     expect(await printedParties(page)).toEqual(own)
+    expect((await exported(page)).text).not.toContain('Advocate')
 })
 
 test('Today’s ways to another day follow the switch to the whole firm', async () => {

@@ -24,7 +24,7 @@ async function send(output: Output, days: ListedDay[], heading: PageHeading): Pr
     if (output === 'print') return printPage(listPage(days, heading))
     if (output === 'pdf') return sharePdf?.(`${heading.title}.pdf`, listPage(days, heading))
     const { writeCsv } = await import('@/src/data/csvTools')
-    await shareFile(`${heading.title}.csv`, 'text/csv', writeCsv(...listSheet(days)))
+    await shareFile(`${heading.title}.csv`, 'text/csv', writeCsv(...listSheet(days, heading)))
 }
 
 /** What the chosen period holds, and the ways to take it out. */

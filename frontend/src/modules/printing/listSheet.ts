@@ -3,6 +3,7 @@ import type { DayEntry } from '@advocate-diary/domain/dayList'
 import { i18n } from '@/src/locales/i18n'
 import { endingOf } from '../hearings/endingOf'
 import type { ListedDay } from './hearingList'
+import type { PageHeading } from './listPage'
 
 const COLUMNS: Record<string, (entry: DayEntry) => CsvCell> = {
     date: ({ hearing }) => hearing.date,
@@ -19,11 +20,13 @@ const COLUMNS: Record<string, (entry: DayEntry) => CsvCell> = {
 }
 
 /** The CSV's header and rows: one hearing a row, in the printed order. */
-export function listSheet(days: readonly ListedDay[]): [string[], CsvCell[][]] {
+export function listSheet(days: readonly ListedDay[], { advocateOf }: PageHeading): [string[], CsvCell[][]] {
     const entries = days.flatMap(({ courts }) => courts.flatMap((court) => court.entries))
-    const cells = Object.values(COLUMNS)
+    const columns: typeof COLUMNS = { ...COLUMNS }
+    if (advocateOf) columns.advocate = ({ matter }) => advocateOf(matter.ownerId)
+    const cells = Object.values(columns)
     return [
-        Object.keys(COLUMNS).map((column) => i18n.t(`printing.column.${column}`)),
+        Object.keys(columns).map((column) => i18n.t(`printing.column.${column}`)),
         entries.map((entry) => cells.map((cell) => cell(entry))),
     ]
 }
