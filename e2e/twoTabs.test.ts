@@ -4,10 +4,13 @@ import { button, giveAWeek, hearingsOf, NOW, seedCourtDay } from './support/cour
 import { openDiary } from './support/diary'
 import { field, shown } from './support/listScreen'
 
-test('two tabs that both edit offline, reload and reconnect lose nothing', async () => {
-    const { page, context, api, seeded } = await openDiary({ now: NOW, seed: seedCourtDay })
-    await storedForOffline(page)
-    await context.setOffline(true)
+test.for([false, true])('two tabs that edit offline and reload lose nothing (plain HTTP: %s)', async (plainHttp) => {
+    const { page, context, api, seeded } = await openDiary({ now: NOW, seed: seedCourtDay, plainHttp })
+    expect(await page.evaluate(() => 'locks' in navigator)).toBe(!plainHttp)
+    await button(page, 'Record outcome, OS 1/2027').waitFor()
+    // Plain HTTP cannot reload without the server, so there only the API is cut off.
+    if (plainHttp) await context.route('**/api/**', (route) => route.abort())
+    else await storedForOffline(page).then(() => context.setOffline(true))
     const second = await context.newPage()
     await second.goto('/')
     const inBoth = (act) => Promise.all([page, second].map(act))
@@ -24,6 +27,9 @@ test('two tabs that both edit offline, reload and reconnect lose nothing', async
     await inBoth((tab) => tab.reload())
     for (const text of ['4 pending sync', 'Rao v. Mehta', 'Adv. Joshi']) await inBoth((tab) => shown(tab, text))
 
+    // Going offline first, so that over plain HTTP too the tabs see the signal return.
+    await context.setOffline(true)
+    await context.unroute('**/api/**')
     await context.setOffline(false)
     await inBoth((tab) => tab.getByText(/pending sync/).waitFor({ state: 'detached' }))
     expect(await api.get(path)).toMatchObject({ title: 'Rao v. Mehta', opposingLawyerName: 'Adv. Joshi' })
