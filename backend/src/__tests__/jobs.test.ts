@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto'
+import { once } from 'node:events'
+import { createServer } from 'node:net'
 import { create } from '@advocate-diary/domain/operations/operation'
-import { expect, test, vi } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { mailReminders } from '../jobs/mailReminders'
 import { purgeCases } from '../jobs/purgeCases'
 import { startJobs } from '../jobs/startJobs'
+import { smtpSender } from '../mail'
 import { DAY } from './harness'
 import { localMailServer, twoBackends } from './senders'
 
 /** At 11:30 on 10 March in Kolkata, with a hearing on the 12th and reminders at 08:00. */
-async function reminded(afterSending = (id) => id) {
+async function reminded(senderFrom = (send) => send) {
     const smtp = await localMailServer()
-    const firm = await twoBackends({ sendMail: (mail) => smtp.sendMail(mail).then(afterSending) })
+    const firm = await twoBackends({ sendMail: senderFrom(smtp.sendMail) })
     const { owner, addCase, clock, backend, second } = firm
     await addCase(owner, { nextHearing: { id: randomUUID(), date: '2027-03-12' } })
     await owner.ok('PATCH', '/settings', { emailReminder: true })
@@ -51,10 +54,25 @@ test('a refused reminder is tried again, and a time that had passed when it was 
 })
 
 test('a reminder that the mail server took without answering is not repeated each minute', async () => {
-    const { runAt } = await reminded(() => Promise.reject(Object.assign(new Error('Timeout'), { code: 'ETIMEDOUT' })))
+    const silence = Object.assign(new Error('Timeout'), { code: 'ETIMEDOUT', timeoutType: 'SOCKET_TIMEOUT' })
+    const { runAt } = await reminded((send) => (mail) => send(mail).then(() => Promise.reject(silence)))
     expect(await runAt('11T08:00')).toEqual([TOMORROW])
     expect(await runAt('11T08:59')).toEqual([])
     expect(await runAt('11T09:00')).toEqual([TOMORROW])
+})
+
+test('a reminder is tried again the next minute when the mail server never greeted', async () => {
+    let tries = 0
+    const silent = createServer((socket) => socket.resume() && tries++).listen(0, '127.0.0.1')
+    await once(silent, 'listening')
+    onTestFinished(() => void silent.close())
+    const url = `smtp://127.0.0.1:${silent.address().port}?greetingTimeout=50`
+    const { runAt } = await reminded(() => smtpSender(url, 'diary@example.com'))
+    await runAt('11T08:00')
+    const earlier = tries
+    await runAt('11T08:01')
+    expect(earlier).toBeGreaterThan(0)
+    expect(tries).toBeGreaterThan(earlier)
 })
 
 test('a deleted case is purged after 30 days with all that hangs on it, and only its owner is told', async () => {
