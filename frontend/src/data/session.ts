@@ -35,7 +35,8 @@ export class Session {
     async resume(): Promise<void> {
         await this.exclusively(async () => {
             const [token, account] = await Promise.all([
-                this.host.tokens.read(),
+                // An open diary outlasts a failed read. At a start, signing in again mends it and loses no edit.
+                this.host.tokens.read().catch(() => this.token),
                 readJson<Account>(this.host.store, ACCOUNT),
             ])
             // A token can outlive a reinstall, so it counts only together with its account.

@@ -6,7 +6,6 @@ const KEY = 'token'
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
 
 export const tokenStore: TokenStore = {
-    // Android can lose the key that decrypts it. Signing in again mends that, and keeps the waiting edits.
-    read: () => getItemAsync(KEY, OPTIONS).catch(() => null),
+    read: () => getItemAsync(KEY, OPTIONS),
     write: (token) => (token === null ? deleteItemAsync(KEY, OPTIONS) : setItemAsync(KEY, token, OPTIONS)),
 }

@@ -1,4 +1,5 @@
 import { session } from '@/src/data/device'
+import { Session } from '@/src/data/session'
 import { startBackend } from '@/test/backend'
 import { setConnected } from '@/test/fakes/network'
 import { phone } from '@/test/phone'
@@ -12,7 +13,7 @@ test('a shared file reaches the share sheet, and replaces the last of its name',
     expect(phone.files.size).toBe(1)
 })
 
-test('signing in needs a connection, and keeps the token in the keychain for as long as that can be read', async () => {
+test('signing in needs a connection, and a keychain that cannot be read signs out only at a restart', async () => {
     const backend = await startBackend()
     try {
         const email = 'advocate@example.com'
@@ -33,7 +34,10 @@ test('signing in needs a connection, and keeps the token in the keychain for as 
             throw new Error('Could not decrypt the value')
         })
         await session.resume()
-        expect(session.state.get()).toMatchObject({ started: true, account: null })
+        expect(session.state.get().account.user.email).toBe(email)
+        const restarted = new Session(session.host)
+        await restarted.resume()
+        expect(restarted.state.get()).toMatchObject({ started: true, account: null })
     } finally {
         backend.close()
     }
