@@ -70,6 +70,14 @@ describe('over HTTP', () => {
         expect([reply.headers.get('content-encoding'), (await reply.json()).items.length]).toEqual(['gzip', 3])
     })
 
+    test('a caller that is still sending an oversized body hears why it is refused', async () => {
+        const { backend, owner } = await openFirm()
+        const headers = { authorization: `Bearer ${owner.token}`, 'content-type': 'application/json' }
+        const reply = await fetch(`${backend.url}/api/cases`, { method: 'POST', headers, body: 'x'.repeat(20_000_000) })
+        expect((await reply.json()).code).toBe('too_large')
+        expect(reply.headers.get('connection')).not.toBe('close')
+    })
+
     test('a fault is a plain 500, and its log holds nothing of the request', async () => {
         const log = vi.spyOn(console, 'error').mockImplementation(() => {})
         onTestFinished(() => log.mockRestore())

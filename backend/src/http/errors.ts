@@ -27,6 +27,8 @@ export function errorHandler({
         if (!refusal) log(logLine(error, request))
         const { status, code, message, fields } =
             refusal ?? new Refusal(500, 'server_fault', 'The server could not do this. Try again shortly.')
+        // Fastify would hang up, and a caller that is still sending would get a broken pipe in place of the reason.
+        if (status === 413) reply.removeHeader('connection')
         reply.code(status).send({ code, message, fields })
     }
 }
