@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import expo from 'eslint-config-expo/flat.js'
 
@@ -28,6 +29,34 @@ function forbidImports(files, patterns, ignores = TESTS) {
     return { files, ignores, rules: { 'no-restricted-imports': ['error', { patterns }] } }
 }
 
+/** The feature modules, lowest first. A module imports only from the rows above its own. */
+const LAYERS = [
+    ['kit'],
+    ['sync'],
+    ['firm', 'export', 'reminders'],
+    ['dates'],
+    ['lists', 'fees'],
+    ['clients', 'closures', 'deadlines'],
+    ['hearings', 'messages'],
+    ['clashes', 'colleagues', 'printing'],
+    ['attention', 'caseImport'],
+    ['cases', 'incomplete'],
+    ['day', 'account'],
+    ['calendar', 'preferences', 'shell'],
+]
+const MODULES = readdirSync(new URL('frontend/src/modules', import.meta.url))
+
+function allButLower(module) {
+    const layer = LAYERS.findIndex((names) => names.includes(module))
+    if (layer < 0) throw new Error(`Give the module ${module} a place in LAYERS.`)
+    const allowed = [module, ...LAYERS.slice(0, layer).flat()]
+    return {
+        regex: `^(@/src/modules/|(\\.\\./)+)(${MODULES.filter((name) => !allowed.includes(name)).join('|')})/`,
+        message: 'Feature modules import one way: see LAYERS in eslint.config.js.',
+    }
+}
+const SCREENS = { regex: '(^|/)modules/', message: 'Feature modules import this code, never the other way.' }
+
 const HERMES = 'Hermes, the phones’ engine, lacks this.'
 const lacking = (object, properties) => properties.map((property) => ({ object, property, message: HERMES }))
 const ITERATOR_HELPERS = 'map|filter|flatMap|reduce|toArray|forEach|some|every|find|take|drop'
@@ -48,8 +77,11 @@ export default defineConfig([
     forbidImports(['domain/**'], [workspace('backend'), workspace('frontend')], []),
     forbidImports(['domain/**'], [workspace('backend'), workspace('frontend'), NODE, FRAMEWORKS]),
     forbidImports(['backend/**'], [workspace('frontend')], []),
-    forbidImports(['frontend/{app,src}/**'], [workspace('backend'), NODE]),
-    forbidImports(['frontend/{app,src/modules}/**'], [workspace('backend'), NODE, PLUMBING]),
+    forbidImports(['frontend/src/**'], [workspace('backend'), NODE, SCREENS]),
+    forbidImports(['frontend/app/**'], [workspace('backend'), NODE, PLUMBING]),
+    MODULES.map((name) =>
+        forbidImports([`frontend/src/modules/${name}/**`], [workspace('backend'), NODE, PLUMBING, allButLower(name)]),
+    ),
     {
         // Node has all of these, so no test would catch them.
         files: ['domain/**', 'frontend/{app,src}/**'],

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/src/modules/shell/MissingScreen'
+export { MissingScreen as default } from '@/src/modules/kit/MissingScreen'

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications'
 import { keepDeviceChoice, readDeviceChoice } from '../data/deviceChoices'
 import { i18n } from '../locales/i18n'
-import type { Notifier, Permission } from '../modules/reminders/notice'
+import type { Notifier, Permission } from './notice'
 
 const CHANNEL = 'hearings'
 const ASKED = 'askedToNotify'

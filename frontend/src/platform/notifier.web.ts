@@ -1,4 +1,4 @@
-import type { Notifier, Permission, TimedNotice } from '../modules/reminders/notice'
+import type { Notifier, Permission, TimedNotice } from './notice'
 
 const CHECK_EVERY_MS = 10_000
 

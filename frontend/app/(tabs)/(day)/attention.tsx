@@ -1,1 +1,1 @@
-export { AttentionScreen as default } from '@/src/modules/sync/AttentionScreen'
+export { AttentionScreen as default } from '@/src/modules/attention/AttentionScreen'

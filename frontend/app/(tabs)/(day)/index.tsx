@@ -1,1 +1,1 @@
-export { TodayScreen as default } from '@/src/modules/hearings/TodayScreen'
+export { TodayScreen as default } from '@/src/modules/day/TodayScreen'

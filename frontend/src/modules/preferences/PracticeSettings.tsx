@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useSettings } from '@/src/modules/sync/useSettings'
 import { Group } from '../kit/Group'
 import { Row } from '../kit/Row'
-import { useSettings } from './useSettings'
 
 export function PracticeSettings(): ReactNode {
     const { t } = useTranslation()

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import { useSessionState } from '@/src/data/hooks'
+import { useSettings } from '@/src/modules/sync/useSettings'
 import { notifier } from '@/src/platform/notifier'
 import { Group } from '../kit/Group'
 import { Row } from '../kit/Row'
 import { TimeField } from '../kit/TimeField'
-import { useSettings } from '../preferences/useSettings'
 import { askPermission, usePermission } from './permission'
 
 export function ReminderSettings(): ReactNode {

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react'
 import { Watched } from '@/src/data/watched'
+import type { Permission } from '@/src/platform/notice'
 import { notifier } from '@/src/platform/notifier'
-import type { Permission } from './notice'
 
 const state = new Watched<{ permission?: Permission }>({})
 

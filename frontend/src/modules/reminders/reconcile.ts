@@ -2,7 +2,7 @@ import { localDate } from '@advocate-diary/domain/dates/days'
 import { type Reminded, remindedOf, remindersFor } from '@advocate-diary/domain/reminders'
 import type { Diary } from '@/src/data/diary'
 import { loneTab } from '@/src/data/loneTab'
-import type { Notifier, TimedNotice } from './notice'
+import type { Notifier, TimedNotice } from '@/src/platform/notice'
 
 // iOS keeps 64 and drops the rest without a word.
 const MOST_PENDING = 60

@@ -8,12 +8,12 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Saved } from '@/src/data/diary'
 import { useDiary } from '@/src/data/hooks'
+import { cancelledByClosing, datesOf } from '@/src/data/rows/caseHearings'
 import { agreesTo, ask } from '../../kit/ask'
 import { Group } from '../../kit/Group'
 import { Row } from '../../kit/Row'
 import { useCanEdit } from '../../sync/useCanEdit'
 import { useSave } from '../../sync/useSave'
-import { cancelledByClosing, datesOf } from '../caseHearings'
 
 type Props = { matter: Case; hearings: readonly Hearing[]; onDeleted: () => void }
 

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import { useDiary, useDiaryValue } from '@/src/data/hooks'
+import { nextHearingAmong } from '@/src/data/rows/caseHearings'
 import { useToday } from '@/src/data/useToday'
 import { advocateName } from '../../firm/members'
 import { AppText } from '../../kit/AppText'
 import { Banner } from '../../kit/Banner'
 import { joinFacts } from '../../kit/facts'
 import { useNotSynced } from '../../sync/useNotSynced'
-import { nextHearingAmong } from '../caseHearings'
 
 /** A phone's header cuts off a longer case number. */
 const HEADER_HOLDS = 24

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useRows } from '@/src/data/hooks'
-import { caseById } from '../caseHearings'
+import { caseById } from '@/src/data/rows/caseHearings'
 import { MissingCase } from '../MissingCase'
 import { CaseForm } from './CaseForm'
 import type { Carried } from './useCaseForm'

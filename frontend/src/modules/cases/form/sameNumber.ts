@@ -1,7 +1,7 @@
 import type { Case } from '@advocate-diary/domain/model'
 import { numberKey } from '@advocate-diary/domain/search/caseNumbers'
 import type { Diary } from '@/src/data/diary'
-import { casesMatching } from '../caseFilters'
+import { casesMatching } from '@/src/data/rows/caseFilters'
 
 /** The user's other cases in a court, by the key of their number. */
 export function numbersInCourt(diary: Diary, courtId: string | null, exceptId: string | undefined): Map<string, Case> {

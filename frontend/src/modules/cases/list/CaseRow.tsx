@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import { useDiary, useDiaryValue } from '@/src/data/hooks'
+import { hearingsInOrder, nextHearingAmong } from '@/src/data/rows/caseHearings'
 import { AppText } from '../../kit/AppText'
 import { usePalette } from '../../kit/appearance'
 import { joinFacts, spokenFacts } from '../../kit/facts'
 import { Tappable } from '../../kit/Tappable'
 import { shortLabelOf } from '../../lists/listItems'
 import { useLabel } from '../../lists/useLabel'
-import { hearingsInOrder, nextHearingAmong } from '../caseHearings'
 
 type Props = { matter: Case; today: string; chosen: boolean; notSynced: boolean; onOpen: (id: string) => void }
 

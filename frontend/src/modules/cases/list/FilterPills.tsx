@@ -3,12 +3,12 @@ import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiary, useRows } from '@/src/data/hooks'
+import { type CaseFilters, COLLEAGUES, LIST_FILTERS } from '@/src/data/rows/caseFilters'
 import { colleaguesOf } from '../../firm/members'
 import { Pill, PillRow } from '../../kit/Pill'
 import { useWide } from '../../kit/useWide'
 import { ListFilterPanel } from '../../lists/field/ListFilterPanel'
 import { useLabel } from '../../lists/useLabel'
-import { type CaseFilters, COLLEAGUES, LIST_FILTERS } from '../caseFilters'
 import { ChoicePill, FilterPill } from './ChoicePill'
 
 export function clearFilters(): void {

@@ -12,7 +12,7 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router'
 import { useMemo } from 'react'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
-import { type CaseFilters, casesMatching } from '../caseFilters'
+import { type CaseFilters, casesMatching } from '@/src/data/rows/caseFilters'
 
 function listedCases(diary: Diary, filters: CaseFilters): Case[] {
     return casesMatching(diary, filters).sort(byCaseOrder)

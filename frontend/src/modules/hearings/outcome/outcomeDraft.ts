@@ -5,7 +5,7 @@ import { derivedHearingId, nextHearingIdFor } from '@advocate-diary/domain/opera
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
 import type { Diary, Saved } from '@/src/data/diary'
-import { hearingsInOrder } from '../../cases/caseHearings'
+import { hearingsInOrder } from '@/src/data/rows/caseHearings'
 
 export type Ending = 'awaited' | 'disposed'
 

@@ -3,7 +3,7 @@ import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import { suggestNext } from '@advocate-diary/domain/lists/suggestions'
 import { CASE_LIST_FIELDS, type Case, type ListItem, type ListKind } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
-import { hearingsInOrder } from '../../cases/caseHearings'
+import { hearingsInOrder } from '@/src/data/rows/caseHearings'
 import { oncePerChange } from './prepared'
 
 const HABIT_ROWS = ['listItems', 'cases', 'hearings'] as const

@@ -1,7 +1,7 @@
 import { LIST_KINDS, type ListKind } from '@advocate-diary/domain/model'
 import { useLocalSearchParams } from 'expo-router'
 import type { ComponentType, ReactNode } from 'react'
-import { MissingScreen } from '../../shell/MissingScreen'
+import { MissingScreen } from '@/src/modules/kit/MissingScreen'
 
 /** Shows `Screen` for the list that the address names. */
 export function ForKind({ Screen }: { Screen: ComponentType<{ kind: ListKind }> }): ReactNode {

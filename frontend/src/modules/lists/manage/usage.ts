@@ -2,8 +2,8 @@ import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import { CASE_STATUSES, type CaseStatus, type ListItem, type ListKind } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
+import { listIdsOn } from '@/src/data/rows/caseFilters'
 import { i18n } from '@/src/locales/i18n'
-import { listIdsOn } from '../../cases/caseFilters'
 
 export type Usage = Record<CaseStatus, number>
 export type UsageById = ReadonlyMap<string, Usage>

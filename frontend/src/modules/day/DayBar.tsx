@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
+import { MonthGrid } from '@/src/modules/dates/MonthGrid'
 import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { AppText } from '@/src/modules/kit/AppText'
@@ -13,7 +14,6 @@ import { Panel } from '@/src/modules/kit/Panel'
 import { Tappable } from '@/src/modules/kit/Tappable'
 import { useWide } from '@/src/modules/kit/useWide'
 import { SyncChip } from '@/src/modules/sync/SyncChip'
-import { MonthGrid } from '../MonthGrid'
 
 type Props = { date: string; today: string; onChange: (date: string) => void }
 

@@ -1,7 +1,7 @@
 import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks'
-import { useShownOwner } from '../../firm/WholeFirm'
+import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 
 function dayOf({ rows }: Diary, date: string, ownerId: string | null): CourtDay[] {
     return dayList(rows, date, ownerId)

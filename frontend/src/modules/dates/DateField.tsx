@@ -11,8 +11,8 @@ import { useToday } from '@/src/data/useToday'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { Field, useInputLook } from '@/src/modules/kit/Field'
 import { IconButton } from '@/src/modules/kit/IconButton'
+import { selectOnFocus } from '@/src/modules/kit/selectOnFocus'
 import { MonthGrid } from './MonthGrid'
-import { selectOnFocus } from './selectOnFocus'
 
 const HALF_YEAR_DAYS = 183
 

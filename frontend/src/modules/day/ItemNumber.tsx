@@ -6,8 +6,8 @@ import { Keyboard, StyleSheet, TextInput } from 'react-native'
 import { corner, size, textStyles } from '@/src/constants/metrics'
 import { useDiary } from '@/src/data/hooks'
 import { usePalette } from '@/src/modules/kit/appearance'
+import { selectOnFocus } from '@/src/modules/kit/selectOnFocus'
 import { useSave } from '@/src/modules/sync/useSave'
-import { selectOnFocus } from '../selectOnFocus'
 import type { DayKeys } from './useDayKeys'
 
 const STEPS: Record<string, 1 | -1 | undefined> = { ArrowDown: 1, ArrowUp: -1 }

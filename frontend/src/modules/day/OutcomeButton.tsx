@@ -5,12 +5,12 @@ import type { ReactNode, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
+import { endingOf } from '@/src/modules/hearings/endingOf'
 import { AppText } from '@/src/modules/kit/AppText'
 import { usePalette } from '@/src/modules/kit/appearance'
+import { spokenFacts } from '@/src/modules/kit/facts'
 import { Icon } from '@/src/modules/kit/Icon'
 import { Tappable } from '@/src/modules/kit/Tappable'
-import { spokenFacts } from '../../kit/facts'
-import { endingOf } from '../endingOf'
 
 export const OUTCOME_WIDTH = 88
 

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDiary } from '@/src/data/hooks'
+import { DateChoice } from '@/src/modules/dates/DateChoice'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { Panel } from '@/src/modules/kit/Panel'
 import { PanelRows } from '@/src/modules/kit/PanelRows'
@@ -15,7 +16,6 @@ import { Segments } from '@/src/modules/kit/Segments'
 import { TextField } from '@/src/modules/kit/TextField'
 import { useTicks } from '@/src/modules/kit/useTicks'
 import { useSave } from '@/src/modules/sync/useSave'
-import { DateChoice } from '../DateChoice'
 
 const REASONS = ['leave', 'strike', 'holiday'] as const
 const REACHES = ['court', 'day'] as const

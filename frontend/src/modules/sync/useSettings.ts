@@ -2,8 +2,8 @@ import type { Fields } from '@advocate-diary/domain/model'
 import { updateSettings } from '@advocate-diary/domain/operations/settings/updateSettings'
 import { useState } from 'react'
 import { useDiary, useDiaryValue } from '@/src/data/hooks'
-import { useCanEdit } from '../sync/useCanEdit'
-import { reportFailure } from '../sync/useSave'
+import { useCanEdit } from './useCanEdit'
+import { reportFailure } from './useSave'
 
 type Values = Fields<'settings'>
 

@@ -7,10 +7,10 @@ import { Page } from '@/src/modules/kit/Page'
 export function MissingScreen(): ReactNode {
     const { t } = useTranslation()
     return (
-        <Page title={t('shell.missingTitle')}>
+        <Page title={t('kit.missingTitle')}>
             <EmptyLine
-                message={t('shell.missingMessage')}
-                action={{ label: t('shell.goToToday'), onPress: () => router.replace('/') }}
+                message={t('kit.missingMessage')}
+                action={{ label: t('kit.goToToday'), onPress: () => router.replace('/') }}
             />
         </Page>
     )
