@@ -1,7 +1,7 @@
 import type { Holiday } from '@advocate-diary/domain/wire'
-import type { Api } from './api'
 import type { TextStore } from './host'
-import { readJson } from './stores'
+import { readJson } from './storage/stores'
+import type { Api } from './sync/api'
 import { Watched } from './watched'
 
 /** The names of each date's holidays. */

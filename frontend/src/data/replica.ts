@@ -1,9 +1,9 @@
-import { Cache } from './cache'
-import { EditClock } from './editClock'
-import { type Edit, EditQueue } from './editQueue'
+import { EditClock } from './edits/editClock'
+import { type Edit, EditQueue } from './edits/editQueue'
 import type { Host, TextStore } from './host'
-import { LocalCopy } from './localCopy'
-import { storeWithin } from './stores'
+import { LocalCopy } from './rows/localCopy'
+import { Cache } from './storage/cache'
+import { storeWithin } from './storage/stores'
 import { Watched } from './watched'
 
 export interface Owner {

@@ -1,9 +1,9 @@
 import type { Account, NewFirm, User } from '@advocate-diary/domain/wire'
-import { Api } from './api'
 import { Diary } from './diary'
 import type { Host } from './host'
 import { storagePrefix } from './replica'
-import { readJson } from './stores'
+import { readJson } from './storage/stores'
+import { Api } from './sync/api'
 import { Watched } from './watched'
 
 export interface SessionState {

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications'
-import { keepDeviceChoice, readDeviceChoice } from '../data/deviceChoices'
+import { keepDeviceChoice, readDeviceChoice } from '../data/choices/deviceChoices'
 import { i18n } from '../locales/i18n'
 import type { Notifier, Permission } from './notice'
 

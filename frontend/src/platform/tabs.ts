@@ -1,4 +1,4 @@
 import type { Tabs } from '../data/host'
-import { loneTab } from '../data/loneTab'
+import { loneTab } from '../data/storage/loneTab'
 
 export const tabs: Tabs = loneTab()

@@ -1,5 +1,5 @@
 import type { Tabs } from '../data/host'
-import { loneTab } from '../data/loneTab'
+import { loneTab } from '../data/storage/loneTab'
 
 const channel = new BroadcastChannel('advocate-diary')
 

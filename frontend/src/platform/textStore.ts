@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { inSmallValues } from '../data/smallValues'
+import { inSmallValues } from '../data/storage/smallValues'
 
 export const textStore = inSmallValues({
     get: async (key) => (await AsyncStorage.getItem(key)) ?? undefined,

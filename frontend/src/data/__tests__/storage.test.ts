@@ -2,7 +2,7 @@ import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { addListItems } from '@advocate-diary/domain/operations/lists/addListItems'
 import { expect, test } from 'vitest'
-import { inSmallValues } from '../smallValues'
+import { inSmallValues } from '../storage/smallValues'
 import { addCase, EMAIL, openPractice, scheduledDates, syncAll, todaysHearings } from './support/practice'
 import { TestStore } from './support/testDevice'
 

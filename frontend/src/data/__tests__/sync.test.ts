@@ -2,7 +2,7 @@ import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
 import { expect, test } from 'vitest'
-import { stuckEdits } from '../editQueue'
+import { stuckEdits } from '../edits/editQueue'
 import { changeRow, EMAIL, HOUR, openPractice, scheduledDates, syncAll, todaysHearings } from './support/practice'
 
 async function twoDevices() {

@@ -1,7 +1,7 @@
 import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import { CASE_LIST_FIELDS, type Case, type CaseStatus, type ListKind } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
-import type { DiaryRows } from '@/src/data/tables'
+import type { DiaryRows } from '@/src/data/rows/tables'
 
 /** Each list's filter, by its name in the address of All Cases. */
 export const LIST_FILTERS = { ...CASE_LIST_FIELDS, purpose: 'purposeId' } as const

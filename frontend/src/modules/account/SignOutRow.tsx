@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { session } from '@/src/data/device'
-import { unsentOf } from '@/src/data/editQueue'
+import { unsentOf } from '@/src/data/edits/editQueue'
 import { notifier } from '@/src/platform/notifier'
 import { forgetSharedFiles } from '@/src/platform/shareFile'
 import { agreesTo } from '../kit/ask'

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { size } from '@/src/constants/metrics'
 import { session } from '@/src/data/device'
-import { useSessionState } from '@/src/data/hooks'
+import { useSessionState } from '@/src/data/hooks/useDiary'
 import { EmptyLine } from '../kit/EmptyLine'
 import { Page } from '../kit/Page'
 

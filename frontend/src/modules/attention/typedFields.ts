@@ -1,6 +1,6 @@
 import type { Case, ListKind } from '@advocate-diary/domain/model'
-import type { Edit } from '@/src/data/editQueue'
-import type { DiaryRows } from '@/src/data/tables'
+import type { Edit } from '@/src/data/edits/editQueue'
+import type { DiaryRows } from '@/src/data/rows/tables'
 
 /** How each field that a user types or picks is shown and changed. The rest of an input is the device's own. */
 const FIELD_KINDS = {

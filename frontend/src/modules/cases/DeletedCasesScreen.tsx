@@ -6,7 +6,7 @@ import { restoreCase } from '@advocate-diary/domain/operations/cases/restoreCase
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Diary } from '@/src/data/diary'
-import { useDiary, useRows } from '@/src/data/hooks'
+import { useDiary, useRows } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '../kit/ActionButton'
 import { EmptyLine } from '../kit/EmptyLine'
 import { joinFacts } from '../kit/facts'

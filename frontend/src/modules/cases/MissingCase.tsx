@@ -3,7 +3,7 @@ import { restoreCase } from '@advocate-diary/domain/operations/cases/restoreCase
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiary, useDiaryValue } from '@/src/data/hooks'
+import { useDiary, useDiaryValue } from '@/src/data/hooks/useDiary'
 import { EmptyLine } from '../kit/EmptyLine'
 import { Page } from '../kit/Page'
 import { Spinner } from '../kit/Spinner'

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useDiaryValue } from '@/src/data/hooks'
+import { useDiaryValue } from '@/src/data/hooks/useDiary'
 import { FieldButton } from '../kit/FieldButton'
 import { IconButton } from '../kit/IconButton'
 import { FindClientPanel } from './FindClientPanel'

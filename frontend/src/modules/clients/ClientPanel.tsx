@@ -4,7 +4,7 @@ import { deleteClient, stillLinked } from '@advocate-diary/domain/operations/cli
 import { updateClient } from '@advocate-diary/domain/operations/clients/updateClient'
 import type { ComponentProps, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiary } from '@/src/data/hooks'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '../kit/ActionButton'
 import { agreesTo } from '../kit/ask'
 import { FormPanel } from '../kit/FormPanel'

@@ -1,7 +1,7 @@
 import type { Client } from '@advocate-diary/domain/model'
 import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiary, useRows } from '@/src/data/hooks'
+import { useDiary, useRows } from '@/src/data/hooks/useDiary'
 import { EmptyLine } from '../kit/EmptyLine'
 import { joinFacts } from '../kit/facts'
 import { GroupList } from '../kit/GroupList'

@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useRows } from '@/src/data/hooks'
+import { useRows } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '../kit/ActionButton'
 import { Panel } from '../kit/Panel'
 import { SearchedChoices } from '../kit/SearchedChoices'

@@ -2,7 +2,7 @@ import { weekdayOf } from '@advocate-diary/domain/dates/days'
 import { shortDate } from '@advocate-diary/domain/dates/display'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useHolidays } from '@/src/data/useHolidays'
+import { useHolidays } from '@/src/data/hooks/useHolidays'
 import { Banner } from '@/src/modules/kit/Banner'
 
 /** Says when a date is a public holiday or a Sunday. It never blocks, as some courts sit then. */

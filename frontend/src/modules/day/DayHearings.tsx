@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState
 import { useTranslation } from 'react-i18next'
 import { Platform, SectionList, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { size, space } from '@/src/constants/metrics'
-import { useDiary } from '@/src/data/hooks'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { OutcomePanel } from '@/src/modules/hearings/OutcomePanel'
 import { AppText } from '@/src/modules/kit/AppText'
 import { usePalette } from '@/src/modules/kit/appearance'

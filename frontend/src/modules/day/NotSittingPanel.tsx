@@ -5,7 +5,7 @@ import { nextHearingIdFor } from '@advocate-diary/domain/operations/hearings/nex
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useDiary } from '@/src/data/hooks'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { DateChoice } from '@/src/modules/dates/DateChoice'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { Panel } from '@/src/modules/kit/Panel'

@@ -1,6 +1,6 @@
 import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
 import type { Diary } from '@/src/data/diary'
-import { useRows } from '@/src/data/hooks'
+import { useRows } from '@/src/data/hooks/useDiary'
 import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 
 function dayOf({ rows }: Diary, date: string, ownerId: string | null): CourtDay[] {

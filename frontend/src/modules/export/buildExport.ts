@@ -1,7 +1,7 @@
 import type { Exported } from '@advocate-diary/domain/exportFiles'
 import JSZip from 'jszip'
 import type { Diary } from '@/src/data/diary'
-import { unsentOf } from '@/src/data/editQueue'
+import { unsentOf } from '@/src/data/edits/editQueue'
 
 // The time-out covers the whole download, and years of cases are tens of megabytes.
 const DOWNLOAD_MS = 10 * 60_000

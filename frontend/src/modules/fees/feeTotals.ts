@@ -1,6 +1,6 @@
 import type { FeeAgreement, FeePayment } from '@advocate-diary/domain/model'
 import { currencyOf } from '@advocate-diary/domain/money'
-import type { DiaryRows } from '@/src/data/tables'
+import type { DiaryRows } from '@/src/data/rows/tables'
 
 export interface FeeTotals {
     agreement: FeeAgreement | undefined

@@ -2,7 +2,7 @@ import { formatMoney, readTypedAmount } from '@advocate-diary/domain/money'
 import { invalid } from '@advocate-diary/domain/refusal'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiary } from '@/src/data/hooks'
+import { useDiary } from '@/src/data/hooks/useDiary'
 
 interface Amount {
     field: { value: string; onChangeText(text: string): void; hint?: string; inputMode: 'decimal' }

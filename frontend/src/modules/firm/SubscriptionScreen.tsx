@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { type ReactNode, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiary, useDiaryValue } from '@/src/data/hooks'
+import { useDiary, useDiaryValue } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '../kit/ActionButton'
 import { Page } from '../kit/Page'
 import { backendBilling } from './billing'

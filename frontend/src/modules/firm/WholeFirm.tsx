@@ -1,6 +1,6 @@
 import { type ReactNode, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiary, useRows } from '@/src/data/hooks'
+import { useDiary, useRows } from '@/src/data/hooks/useDiary'
 import { Watched } from '@/src/data/watched'
 import { Segments } from '../kit/Segments'
 import { colleaguesOf } from './members'

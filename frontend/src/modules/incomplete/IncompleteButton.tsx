@@ -1,8 +1,8 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useRows } from '@/src/data/hooks'
-import { useToday } from '@/src/data/useToday'
+import { useRows } from '@/src/data/hooks/useDiary'
+import { useToday } from '@/src/data/hooks/useToday'
 import { IconButton } from '../kit/IconButton'
 import { countIncomplete } from './entries'
 

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useContext, useEffect, useMemo, useState } from 'react'
 import { Appearance, Platform, useColorScheme } from 'react-native'
 import { type Palette, palettes } from '@/src/constants/palette'
-import { keepDeviceChoice, readDeviceChoice } from '@/src/data/deviceChoices'
+import { keepDeviceChoice, readDeviceChoice } from '@/src/data/choices/deviceChoices'
 
 type AppearanceChoice = 'system' | 'light' | 'dark'
 

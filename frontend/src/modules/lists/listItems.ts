@@ -1,7 +1,7 @@
 import { standingItems } from '@advocate-diary/domain/lists/choices'
 import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
-import type { DiaryRows } from '@/src/data/tables'
+import type { DiaryRows } from '@/src/data/rows/tables'
 
 export function labelOf(rows: DiaryRows, id: string | null | undefined): string {
     return itemOf(rows, id)?.label ?? ''

@@ -1,4 +1,4 @@
-import { useDiaryValue } from '@/src/data/hooks'
+import { useDiaryValue } from '@/src/data/hooks/useDiary'
 import { labelOf } from './listItems'
 
 /** A list item's label as it is now, through renames and merges. */

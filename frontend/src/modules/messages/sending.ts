@@ -2,7 +2,7 @@ import { addressOf } from '@advocate-diary/domain/messages'
 import type { Message } from '@advocate-diary/domain/model'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import type { Diary } from '@/src/data/diary'
-import { overlaps, unsentOf } from '@/src/data/editQueue'
+import { overlaps, unsentOf } from '@/src/data/edits/editQueue'
 import { i18n } from '@/src/locales/i18n'
 import { notify } from '../kit/notify'
 

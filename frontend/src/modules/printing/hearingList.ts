@@ -1,6 +1,6 @@
 import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
 import { itemOf } from '@advocate-diary/domain/lists/keeper'
-import type { DiaryRows } from '@/src/data/tables'
+import type { DiaryRows } from '@/src/data/rows/tables'
 
 /** Both ends are included. */
 export interface Period {

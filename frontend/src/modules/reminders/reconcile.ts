@@ -1,7 +1,7 @@
 import { localDate } from '@advocate-diary/domain/dates/days'
 import { type Reminded, remindedOf, remindersFor } from '@advocate-diary/domain/reminders'
 import type { Diary } from '@/src/data/diary'
-import { loneTab } from '@/src/data/loneTab'
+import { loneTab } from '@/src/data/storage/loneTab'
 import type { Notifier, TimedNotice } from '@/src/platform/notice'
 
 // iOS keeps 64 and drops the rest without a word.

@@ -2,8 +2,8 @@ import { clockTime } from '@advocate-diary/domain/dates/display'
 import moment from 'moment'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiaryValue } from '@/src/data/hooks'
-import { useToday } from '@/src/data/useToday'
+import { useDiaryValue } from '@/src/data/hooks/useDiary'
+import { useToday } from '@/src/data/hooks/useToday'
 import { AppText } from '../kit/AppText'
 
 export function LastSynced(): ReactNode {

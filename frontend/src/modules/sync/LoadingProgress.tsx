@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
-import { useDiaryValue } from '@/src/data/hooks'
+import { useDiaryValue } from '@/src/data/hooks/useDiary'
 import { AppText } from '../kit/AppText'
 import { ProgressBar } from '../kit/ProgressBar'
 

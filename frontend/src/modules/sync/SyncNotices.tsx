@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { type ReactNode, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiaryValue } from '@/src/data/hooks'
+import { useDiaryValue } from '@/src/data/hooks/useDiary'
 import { applyUpdate, offlineShell } from '@/src/platform/offlineShell'
 import { Banner } from '../kit/Banner'
 import { LoadingProgress } from './LoadingProgress'

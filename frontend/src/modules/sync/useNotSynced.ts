@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
-import { stuckEdits } from '@/src/data/editQueue'
-import { useDiaryValue } from '@/src/data/hooks'
+import { stuckEdits } from '@/src/data/edits/editQueue'
+import { useDiaryValue } from '@/src/data/hooks/useDiary'
 
 /** The ids of the cases whose edits were refused, or wait behind one that was. */
 export function useNotSynced(): ReadonlySet<string> {

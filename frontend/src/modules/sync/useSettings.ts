@@ -1,7 +1,7 @@
 import type { Fields } from '@advocate-diary/domain/model'
 import { updateSettings } from '@advocate-diary/domain/operations/settings/updateSettings'
 import { useState } from 'react'
-import { useDiary, useDiaryValue } from '@/src/data/hooks'
+import { useDiary, useDiaryValue } from '@/src/data/hooks/useDiary'
 import { useCanEdit } from './useCanEdit'
 import { reportFailure } from './useSave'
 

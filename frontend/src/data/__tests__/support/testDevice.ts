@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { loneTab } from '../../loneTab'
 import { Session } from '../../session'
+import { loneTab } from '../../storage/loneTab'
 
 /** A store in memory that can enforce Android's limits, refuse writes, or die at a chosen write. */
 export class TestStore {

@@ -7,7 +7,7 @@ import { restoreCase } from '@advocate-diary/domain/operations/cases/restoreCase
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Saved } from '@/src/data/diary'
-import { useDiary } from '@/src/data/hooks'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { cancelledByClosing, datesOf } from '@/src/data/rows/caseHearings'
 import { agreesTo, ask } from '../../kit/ask'
 import { Group } from '../../kit/Group'

@@ -2,7 +2,7 @@ import type { Case } from '@advocate-diary/domain/model'
 import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiary, useDiaryValue } from '@/src/data/hooks'
+import { useDiary, useDiaryValue } from '@/src/data/hooks/useDiary'
 import { useSave } from '../../sync/useSave'
 import { SharingSwitch } from '../SharingSwitch'
 

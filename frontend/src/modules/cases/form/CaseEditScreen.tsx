@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useState } from 'react'
-import { useRows } from '@/src/data/hooks'
+import { useRows } from '@/src/data/hooks/useDiary'
 import { caseById } from '@/src/data/rows/caseHearings'
 import { MissingCase } from '../MissingCase'
 import { CaseForm } from './CaseForm'

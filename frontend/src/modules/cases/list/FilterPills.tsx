@@ -2,7 +2,7 @@ import { CASE_STATUSES, LIST_KINDS, type ListKind } from '@advocate-diary/domain
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiary, useRows } from '@/src/data/hooks'
+import { useDiary, useRows } from '@/src/data/hooks/useDiary'
 import { type CaseFilters, COLLEAGUES, LIST_FILTERS } from '@/src/data/rows/caseFilters'
 import { colleaguesOf } from '../../firm/members'
 import { Pill, PillRow } from '../../kit/Pill'

@@ -11,7 +11,7 @@ import {
 import { useIsFocused, useLocalSearchParams } from 'expo-router'
 import { useMemo } from 'react'
 import type { Diary } from '@/src/data/diary'
-import { useRows } from '@/src/data/hooks'
+import { useRows } from '@/src/data/hooks/useDiary'
 import { type CaseFilters, casesMatching } from '@/src/data/rows/caseFilters'
 
 function listedCases(diary: Diary, filters: CaseFilters): Case[] {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { Tables } from '@/src/data/tables'
+import { Tables } from '@/src/data/rows/tables'
 import { quickDates } from '../quickDates'
 
 test.each([

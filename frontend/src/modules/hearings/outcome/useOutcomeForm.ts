@@ -5,7 +5,7 @@ import { removeOutcome } from '@advocate-diary/domain/operations/hearings/remove
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Saved } from '@/src/data/diary'
-import { useDiary } from '@/src/data/hooks'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { useLeaveGuard } from '@/src/modules/kit/useLeaveGuard'
 import { useSave } from '@/src/modules/sync/useSave'
 import { agreesTo } from '../../kit/ask'

@@ -2,9 +2,9 @@ import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { labelKey } from '@advocate-diary/domain/text/labelKey'
 import { useMemo, useSyncExternalStore } from 'react'
+import { recentChoicesOf } from '@/src/data/choices/recentChoices'
 import type { Diary } from '@/src/data/diary'
-import { useDiary, useRows } from '@/src/data/hooks'
-import { recentChoicesOf } from '@/src/data/recentChoices'
+import { useDiary, useRows } from '@/src/data/hooks/useDiary'
 import { finderOf, LISTS, offeredItems } from './prepared'
 
 function stillOffered({ rows }: Diary, ids: readonly string[] = []): ListItem[] {

@@ -2,7 +2,7 @@ import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { useState } from 'react'
 import type { Diary } from '@/src/data/diary'
-import { useRows } from '@/src/data/hooks'
+import { useRows } from '@/src/data/hooks/useDiary'
 import { usualItems } from './habits'
 import { LISTS, typeSuggesterOf } from './prepared'
 

@@ -1,7 +1,7 @@
 import { reorderList } from '@advocate-diary/domain/operations/lists/reorderList'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiary } from '@/src/data/hooks'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import type { IconName } from '../../kit/Icon'
 import { PanelRows } from '../../kit/PanelRows'
 import { Row } from '../../kit/Row'

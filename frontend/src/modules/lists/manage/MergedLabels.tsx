@@ -4,7 +4,7 @@ import { updateListItem } from '@advocate-diary/domain/operations/lists/updateLi
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Diary } from '@/src/data/diary'
-import { useDiary, useRows } from '@/src/data/hooks'
+import { useDiary, useRows } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '../../kit/ActionButton'
 import { OneFieldPanel } from '../../kit/OneFieldPanel'
 import { PanelRows } from '../../kit/PanelRows'

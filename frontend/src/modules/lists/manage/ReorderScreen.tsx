@@ -7,7 +7,7 @@ import { AccessibilityInfo, type FlatList, StyleSheet, View } from 'react-native
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list'
 import { space } from '@/src/constants/metrics'
-import { useDiary, useRows } from '@/src/data/hooks'
+import { useDiary, useRows } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '../../kit/ActionButton'
 import { AppText } from '../../kit/AppText'
 import { GroupItem } from '../../kit/Group'

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiaryValue, useRows } from '@/src/data/hooks'
+import { useDiaryValue, useRows } from '@/src/data/hooks/useDiary'
 import { colleaguesOf } from '../../firm/members'
 import { AppText } from '../../kit/AppText'
 

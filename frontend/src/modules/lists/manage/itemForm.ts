@@ -1,6 +1,6 @@
 import type { ListDraft, ListItem } from '@advocate-diary/domain/model'
 import { labelKey } from '@advocate-diary/domain/text/labelKey'
-import type { DiaryRows } from '@/src/data/tables'
+import type { DiaryRows } from '@/src/data/rows/tables'
 import { itemsOf } from '../listItems'
 
 export type ItemTexts = Record<keyof ListDraft, string>

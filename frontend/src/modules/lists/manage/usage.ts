@@ -1,7 +1,7 @@
 import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import { CASE_STATUSES, type CaseStatus, type ListItem, type ListKind } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
-import { useRows } from '@/src/data/hooks'
+import { useRows } from '@/src/data/hooks/useDiary'
 import { listIdsOn } from '@/src/data/rows/caseFilters'
 import { i18n } from '@/src/locales/i18n'
 

@@ -1,7 +1,7 @@
 import type { ListItem } from '@advocate-diary/domain/model'
 import { archiveListItems } from '@advocate-diary/domain/operations/lists/archiveListItems'
 import { useTranslation } from 'react-i18next'
-import { useDiary } from '@/src/data/hooks'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { useSave } from '../../sync/useSave'
 
 /** Archives or restores items in one edit, and resolves to whether it was saved. */

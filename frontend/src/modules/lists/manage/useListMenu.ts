@@ -1,7 +1,7 @@
 import type { ListKind } from '@advocate-diary/domain/model'
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { useDiary } from '@/src/data/hooks'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { shareFile } from '@/src/platform/shareFile'
 import type { MenuItem } from '../../kit/MoreMenu'
 import { useCanEdit } from '../../sync/useCanEdit'

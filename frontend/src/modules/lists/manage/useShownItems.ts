@@ -2,7 +2,7 @@ import type { ListFinder } from '@advocate-diary/domain/lists/find'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { useMemo, useState } from 'react'
 import type { Diary } from '@/src/data/diary'
-import { useRows } from '@/src/data/hooks'
+import { useRows } from '@/src/data/hooks/useDiary'
 import { wholeFinderOf } from '../field/prepared'
 import { itemsOf } from '../listItems'
 

@@ -4,7 +4,7 @@ import { archiveListItems } from '@advocate-diary/domain/operations/lists/archiv
 import { labelKey } from '@advocate-diary/domain/text/labelKey'
 import { useTranslation } from 'react-i18next'
 import type { Diary, Saved } from '@/src/data/diary'
-import { useDiary } from '@/src/data/hooks'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { useSave } from '../../sync/useSave'
 import { itemsOf } from '../listItems'
 

@@ -5,7 +5,7 @@ import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { useEffect, useMemo, useState } from 'react'
 import type { Diary } from '@/src/data/diary'
-import { useRows } from '@/src/data/hooks'
+import { useRows } from '@/src/data/hooks/useDiary'
 import { i18n } from '@/src/locales/i18n'
 import { LISTS } from '../field/prepared'
 

@@ -1,6 +1,6 @@
 import type { Change, FeedPage, RowChange } from '@advocate-diary/domain/wire'
-import type { Host, TextStore } from './host'
-import type { LocalCopy } from './localCopy'
+import type { Host, TextStore } from '../host'
+import type { LocalCopy } from '../rows/localCopy'
 import { Segments } from './segments'
 import { readJson } from './stores'
 import { editedRows, splitTiers, type Tiers } from './tiers'

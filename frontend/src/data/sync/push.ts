@@ -1,8 +1,8 @@
 import { Refusal } from '@advocate-diary/domain/refusal'
+import { type Edit, isUrgent, operationOf, overlaps } from '../edits/editQueue'
+import type { Replica } from '../replica'
+import type { Place } from '../storage/cache'
 import { type Api, isPassing } from './api'
-import type { Place } from './cache'
-import { type Edit, isUrgent, operationOf, overlaps } from './editQueue'
-import type { Replica } from './replica'
 
 /** The edit with the backend's answer. A failure that may pass is thrown instead. */
 async function answered(edit: Edit, api: Api, place: Place): Promise<Edit> {

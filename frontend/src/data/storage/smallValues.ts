@@ -1,4 +1,4 @@
-import type { TextStore } from './host'
+import type { TextStore } from '../host'
 
 // Android cannot read back a value over about 2 MB, and a character takes up to three bytes.
 const PART_LENGTH = 600_000

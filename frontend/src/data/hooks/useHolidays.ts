@@ -1,6 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react'
-import type { HolidayNames } from './holidays'
-import { useDiary, useDiaryValue } from './hooks'
+import type { HolidayNames } from '../holidays'
+import { useDiary, useDiaryValue } from './useDiary'
 
 const NONE: HolidayNames = {}
 

@@ -1,9 +1,9 @@
 import { LIMITS } from '@advocate-diary/domain/limits'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import type { Change, FeedPage } from '@advocate-diary/domain/wire'
+import type { Replica } from '../replica'
+import type { Place } from '../storage/cache'
 import type { Api } from './api'
-import type { Place } from './cache'
-import type { Replica } from './replica'
 
 /** History is taken in this many pages at a time, so that screens redraw a few times and not once a page. */
 const HISTORY_PAGES = 10

@@ -1,6 +1,6 @@
+import type { TextStore } from '../host'
+import { readJson } from '../storage/stores'
 import type { Edit } from './editQueue'
-import type { TextStore } from './host'
-import { readJson } from './stores'
 
 interface Reading {
     serverTime: number

@@ -2,7 +2,7 @@ import { RECENT_DAYS } from '@advocate-diary/domain/caseRules'
 import { addDays, localDate } from '@advocate-diary/domain/dates/days'
 import type { AnyRow } from '@advocate-diary/domain/model'
 import type { RowChange } from '@advocate-diary/domain/wire'
-import type { LocalCopy } from './localCopy'
+import type { LocalCopy } from '../rows/localCopy'
 
 export type Tiers = Record<'current' | 'history', RowChange[]>
 

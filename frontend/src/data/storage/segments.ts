@@ -1,5 +1,5 @@
 import type { Change, RowChange } from '@advocate-diary/domain/wire'
-import type { TextStore } from './host'
+import type { TextStore } from '../host'
 
 const PREFIX = 'rows/'
 const ROWS_PER_SEGMENT = 1_000

@@ -1,5 +1,5 @@
+import type { Replica } from '../replica'
 import { type Edit, isUrgent, overlaps } from './editQueue'
-import type { Replica } from './replica'
 
 /** The input under a new stamp. An undo follows its action, where that is stamped anew too. */
 function restamped(input: Edit['input'], updatedAt: string, since: string): Edit['input'] {

@@ -2,7 +2,7 @@ import type { Operation, Stamped } from '@advocate-diary/domain/operations/opera
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { HEADERS } from '@advocate-diary/domain/wire'
 import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, create } from 'axios'
-import type { Host } from './host'
+import type { Host } from '../host'
 
 const TIME_OUT_MS = 15_000
 

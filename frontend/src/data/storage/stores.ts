@@ -1,4 +1,4 @@
-import type { TextStore } from './host'
+import type { TextStore } from '../host'
 
 /** The part of a store under `prefix`. Once `isOpen` is false it refuses writes, so a sign-out leaves nothing. */
 export function storeWithin(store: TextStore, prefix: string, isOpen: () => boolean): TextStore {

@@ -2,8 +2,8 @@ import { DAY_MS } from '@advocate-diary/domain/dates/days'
 import type { Operation, Stamped } from '@advocate-diary/domain/operations/operation'
 import { OPERATIONS } from '@advocate-diary/domain/operations/table'
 import type { Refusal } from '@advocate-diary/domain/refusal'
-import type { TextStore } from './host'
-import { readJson } from './stores'
+import type { TextStore } from '../host'
+import { readJson } from '../storage/stores'
 
 /** One operation that the user has saved. */
 export interface Edit {

@@ -1,4 +1,4 @@
-import type { Tabs } from './host'
+import type { Tabs } from '../host'
 
 /** For a device that is alone with its store: work under one name still runs one piece at a time. */
 export function loneTab(): Tabs {

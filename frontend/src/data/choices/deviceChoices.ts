@@ -1,4 +1,4 @@
-import { textStore } from '../platform/textStore'
+import { textStore } from '../../platform/textStore'
 
 // What belongs to the device and to no user. A store that fails costs only the choice, so the app carries on.
 

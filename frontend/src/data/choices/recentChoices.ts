@@ -1,11 +1,11 @@
 import type { ListKind } from '@advocate-diary/domain/model'
-import { textStore } from '../platform/textStore'
-import { session } from './device'
-import type { Diary } from './diary'
-import type { TextStore } from './host'
-import { storagePrefix } from './replica'
-import { readJson, storeWithin } from './stores'
-import { Watched } from './watched'
+import { textStore } from '../../platform/textStore'
+import { session } from '../device'
+import type { Diary } from '../diary'
+import type { TextStore } from '../host'
+import { storagePrefix } from '../replica'
+import { readJson, storeWithin } from '../storage/stores'
+import { Watched } from '../watched'
 
 type Recent = Partial<Record<ListKind, readonly string[]>>
 

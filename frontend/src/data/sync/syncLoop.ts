@@ -1,9 +1,9 @@
 import { Refusal } from '@advocate-diary/domain/refusal'
+import type { Replica } from '../replica'
+import type { Place } from '../storage/cache'
 import type { Api } from './api'
-import type { Place } from './cache'
 import { loadAfresh, pull } from './pull'
 import { push } from './push'
-import type { Replica } from './replica'
 
 /** Runs rounds of sending and fetching, one at a time across all tabs. */
 export class SyncLoop {

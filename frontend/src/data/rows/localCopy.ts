@@ -3,7 +3,7 @@ import type { Actor } from '@advocate-diary/domain/operations/operation'
 import { type SettledRow, settle } from '@advocate-diary/domain/operations/settle'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import type { Change, RowChange } from '@advocate-diary/domain/wire'
-import { type Edit, operationOf } from './editQueue'
+import { type Edit, operationOf } from '../edits/editQueue'
 import { ENTITIES, Tables } from './tables'
 
 interface Covered {
