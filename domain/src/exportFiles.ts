@@ -1,23 +1,11 @@
 import { type CsvCell, writeCsv } from './csv/write'
 import { keeperOf } from './lists/keeper'
 import type { AnyRow, Entity, Rows } from './model'
+import { dashedName, ENTITIES, LIST_LINKS } from './records/table'
 
 export type Exported = { [E in Entity]: Rows[E][] }
 
-const FILE_NAMES: Record<Entity, string> = {
-    cases: 'cases',
-    hearings: 'hearings',
-    clients: 'clients',
-    feeAgreements: 'fee-agreements',
-    feePayments: 'fee-payments',
-    messages: 'messages',
-    listItems: 'list-items',
-    settings: 'settings',
-    members: 'members',
-    firms: 'firms',
-}
-
-export const EXPORT_FILE_COUNT = 2 * Object.keys(FILE_NAMES).length
+export const EXPORT_FILE_COUNT = 2 * ENTITIES.length
 
 type Labeller = (id: string) => string | undefined
 
@@ -35,10 +23,9 @@ function labelColumns(data: Exported): Partial<Record<string, [string, Labeller]
     const [items, cases, clients] = [byId(data.listItems), byId(data.cases), byId(data.clients)]
     const label: Labeller = (id) => keeperOf(id, (each) => items.get(each))?.label
     return {
-        courtId: ['court', label],
-        caseTypeId: ['caseType', label],
-        stageId: ['stage', label],
-        purposeId: ['purpose', label],
+        ...Object.fromEntries(
+            Object.values(LIST_LINKS).flatMap((links) => links.map(([name, list]) => [name, [list, label]])),
+        ),
         mergedIntoId: ['mergedInto', label],
         caseId: ['caseNumber', (id) => cases.get(id)?.caseNumber],
         clientId: ['client', (id) => clients.get(id)?.name],
@@ -65,8 +52,8 @@ function csvOf(rows: readonly AnyRow[], labels: ReturnType<typeof labelColumns>)
 /** Each entity as exact JSON and as CSV with labels beside ids, one file at a time. */
 export function* exportFiles(data: Exported): Generator<{ name: string; text: string }> {
     const labels = labelColumns(data)
-    for (const [entity, name] of Object.entries(FILE_NAMES)) {
-        const rows = data[entity as Entity]
+    for (const entity of ENTITIES) {
+        const [name, rows] = [dashedName(entity), data[entity]]
         yield { name: `${name}.json`, text: JSON.stringify(rows) }
         yield { name: `${name}.csv`, text: csvOf(rows, labels) }
     }

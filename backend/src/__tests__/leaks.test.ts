@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { create } from '@advocate-diary/domain/operations/operation'
+import { ENTITIES, isOwned } from '@advocate-diary/domain/records/table'
 import { expect, test } from 'vitest'
 import { issueToken } from '../auth/tokens'
-import { ENTITIES, hasColumn } from '../db/columns'
 import { purgeCases } from '../jobs/purgeCases'
 import { actingAs, DAY, openFirm } from './harness'
 import { requestsFrom, searchesFrom } from './requestsFrom'
@@ -56,7 +56,7 @@ async function ownIds(user) {
 }
 
 function rowsOwnedBy({ db }, { user }) {
-    const owned = ENTITIES.filter((entity) => hasColumn(entity, 'ownerId'))
+    const owned = ENTITIES.filter(isOwned)
     return Promise.all(
         owned.map((entity) => db.selectFrom(entity).selectAll().where('ownerId', '=', user.id).orderBy('id').execute()),
     )

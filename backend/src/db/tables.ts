@@ -1,7 +1,7 @@
 import type { Entity, Rows } from '@advocate-diary/domain/model'
 import type { Kysely } from 'kysely'
 
-type Cell<T> = T extends boolean ? number : T extends unknown[] ? string : T
+type Cell<T> = T extends boolean ? number : T extends object ? string : T
 
 type EntityTables = {
     [E in Entity]: { [F in Exclude<keyof Rows[E], 'clientCard'>]: Cell<Rows[E][F]> } & { stamps: string }

@@ -1,6 +1,6 @@
 import type { AnyRow, Entity } from '@advocate-diary/domain/model'
+import { ENTITIES, followsCase, isCasePart, RECORDS } from '@advocate-diary/domain/records/table'
 import { sql } from 'kysely'
-import { ENTITIES, hasColumn } from '../db/columns'
 import type { Scope } from '../store/scope'
 import { type Condition, caseVisibleTo, ownedBy, type Viewer, visibleTo } from '../store/visibility'
 import type { FirstSync } from './cursor'
@@ -11,13 +11,9 @@ import type { FirstSync } from './cursor'
 
 /** The column that ties a row to a case, and the case's column that it matches. */
 function linkOf(entity: Entity): { row: Condition; matter: Condition } | undefined {
-    if (entity === 'clients') return { row: sql`r.id`, matter: sql`c."clientId"` }
-    return hasColumn(entity, 'caseId') ? { row: sql`r."caseId"`, matter: sql`c.id` } : undefined
-}
-
-/** Whether the entity is sent whole at the start: the firm, its members and lists, and the settings. */
-function comesFirst(entity: Entity): boolean {
-    return entity !== 'cases' && !linkOf(entity)
+    const { namedByCase } = RECORDS[entity]
+    if (namedByCase) return { row: sql`r.id`, matter: sql`c.${sql.id(namedByCase)}` }
+    return isCasePart(entity) ? { row: sql`r."caseId"`, matter: sql`c.id` } : undefined
 }
 
 // `+ 0` keeps the planner off the feed's index, which would walk every case that the firm has.
@@ -27,7 +23,7 @@ function isCurrent({ cutoff, start }: FirstSync): Condition {
 
 /** The cases whose rows of this entity the viewer gets. */
 function casesFor(viewer: Viewer, entity: Entity): Condition {
-    return entity === 'cases' || entity === 'hearings' ? caseVisibleTo(viewer, 'c') : ownedBy(viewer, 'c')
+    return RECORDS[entity].seenBy === 'caseReaders' ? caseVisibleTo(viewer, 'c') : ownedBy(viewer, 'c')
 }
 
 /** The numbers of the rows that belong to the matching cases, found from the cases' side. */
@@ -50,7 +46,7 @@ function inPhase(entity: Entity, place: FirstSync): Condition {
 }
 
 export function entitiesOf({ phase }: FirstSync): Entity[] {
-    return ENTITIES.filter((entity) => phase === 'current' || !comesFirst(entity))
+    return ENTITIES.filter((entity) => phase === 'current' || followsCase(entity))
 }
 
 export function between(after: number, upTo: number): Condition {
@@ -58,7 +54,7 @@ export function between(after: number, upTo: number): Condition {
 }
 
 function walking(entity: Entity, place: FirstSync, upTo: number): Condition[] {
-    return [between(place.after, upTo), ...(comesFirst(entity) ? [] : [inPhase(entity, place)])]
+    return [between(place.after, upTo), ...(followsCase(entity) ? [inPhase(entity, place)] : [])]
 }
 
 async function gather(scope: Scope, entity: Entity, place: FirstSync, upTo: number, limit: number): Promise<AnyRow[]> {
@@ -85,7 +81,7 @@ export function phaseRows(
     const { phase, after, start, remaining = 0 } = place
     // Gathering passes all the remaining current rows for each page, and walking passes the whole feed once. Gathering
     // wins where a few open cases sit among years of closed ones.
-    const sparse = phase === 'current' && !comesFirst(entity) && remaining * (1 + remaining / limit) < start - after
+    const sparse = phase === 'current' && followsCase(entity) && remaining * (1 + remaining / limit) < start - after
     if (sparse) return gather(scope, entity, place, upTo, limit)
     return scope.select(entity, { where: walking(entity, place, upTo), orderBy: ['seq'], limit })
 }
@@ -94,7 +90,7 @@ export function phaseRows(
 export async function countPhase({ db, viewer }: Scope, place: FirstSync): Promise<number> {
     const counts = entitiesOf(place).map((entity) => {
         // A client may have no case at all, so those in history cannot be reached from the cases.
-        if (comesFirst(entity) || (entity === 'clients' && place.phase === 'history')) {
+        if (!followsCase(entity) || (RECORDS[entity].namedByCase && place.phase === 'history')) {
             const where = [visibleTo(viewer, entity), ...walking(entity, place, place.start)]
             return sql`(select count(*) from ${sql.id(entity)} r where ${sql.join(where, sql` and `)})`
         }

@@ -1,9 +1,11 @@
 import type { Entity } from '@advocate-diary/domain/model'
+import { BASE_FIELDS } from '@advocate-diary/domain/records/record'
+import { RECORDS } from '@advocate-diary/domain/records/table'
+import { valueShapes } from '@advocate-diary/domain/records/valueShapes'
 import swagger from '@fastify/swagger'
 import type { FastifyInstance, FastifySchema } from 'fastify'
 import { type ZodType, z } from 'zod'
 import product from '../../../package.json'
-import { COLUMNS, type ColumnKind } from '../db/columns'
 
 export interface Described {
     method: 'GET' | 'POST' | 'PATCH' | 'DELETE'
@@ -15,14 +17,6 @@ export interface Described {
     /** For the OpenAPI document only: replies are not checked against it. */
     output?: ZodType
     headers?: z.ZodObject
-}
-
-const CELLS: Record<ColumnKind, ZodType> = {
-    text: z.string(),
-    'text?': z.string().nullable(),
-    int: z.int(),
-    flag: z.boolean(),
-    list: z.array(z.string()),
 }
 
 const ERROR = {
@@ -40,8 +34,12 @@ function jsonSchema(shape: ZodType): z.core.JSONSchema.BaseSchema {
 }
 
 export function rowShape(entity: Entity): z.ZodObject {
-    const row = z.object(Object.fromEntries(Object.entries(COLUMNS[entity]).map(([name, kind]) => [name, CELLS[kind]])))
-    const card = z.object({ name: CELLS.text, phone: CELLS['text?'], email: CELLS['text?'] })
+    const { parent, fields } = RECORDS[entity]
+    const row = z.object({
+        ...Object.fromEntries(BASE_FIELDS[parent].map((name) => [name, name === 'seq' ? z.int() : z.string()])),
+        ...Object.fromEntries(Object.entries(fields).map(([name, { rule }]) => [name, rule(valueShapes)])),
+    })
+    const card = z.object({ name: z.string(), phone: z.string().nullable(), email: z.string().nullable() })
     return entity === 'cases' ? row.extend({ clientCard: card.nullish().describe('Only on a colleague’s case') }) : row
 }
 

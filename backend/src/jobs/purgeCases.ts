@@ -1,6 +1,6 @@
 import { KEPT_DELETED_DAYS } from '@advocate-diary/domain/caseRules'
 import { DAY_MS } from '@advocate-diary/domain/dates/days'
-import { CASE_PARTS } from '@advocate-diary/domain/model'
+import { CASE_PARTS } from '@advocate-diary/domain/records/table'
 import { batchesOf } from '../db/tables'
 import type { Services } from '../services'
 import { withLedger } from '../store/ledger'

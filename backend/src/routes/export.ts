@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream'
 import type { Entity } from '@advocate-diary/domain/model'
+import { ENTITIES, isOwned, perEntity } from '@advocate-diary/domain/records/table'
 import { sql } from 'kysely'
 import { z } from 'zod'
-import { ENTITIES, perEntity } from '../db/columns'
 import type { Db } from '../db/tables'
 import { rowShape } from '../http/openApi'
 import { defineRoute } from '../http/route'
@@ -20,8 +20,8 @@ async function scopesOf(db: Db, userId: string): Promise<Scope[]> {
 }
 
 function own(entity: Entity, userId: string): Condition[] {
-    if (entity === 'firms' || entity === 'listItems') return []
-    return [entity === 'members' ? sql`r."userId" = ${userId}` : sql`r."ownerId" = ${userId}`]
+    if (entity === 'members') return [sql`r."userId" = ${userId}`]
+    return isOwned(entity) ? [sql`r."ownerId" = ${userId}`] : []
 }
 
 async function* exportText(scopes: readonly Scope[]): AsyncGenerator<string> {

@@ -1,7 +1,8 @@
 import { LIMITS } from '@advocate-diary/domain/limits'
 import { itemOf } from '@advocate-diary/domain/lists/keeper'
-import { type AnyRow, CASE_LIST_FIELDS, type Entity } from '@advocate-diary/domain/model'
+import type { AnyRow, Entity } from '@advocate-diary/domain/model'
 import { shapes } from '@advocate-diary/domain/operations/shapes'
+import { dashedName, ENTITIES, RECORDS } from '@advocate-diary/domain/records/table'
 import { notFound } from '@advocate-diary/domain/refusal'
 import { isSearch } from '@advocate-diary/domain/search/caseSearch'
 import { sql } from 'kysely'
@@ -19,34 +20,24 @@ interface Collection {
     entity: Entity
     path: string
     /** The id breaks ties. */
-    orderBy: string[]
-    filters?: Record<string, ZodType<string>>
+    orderBy: readonly string[]
+    filters: Record<string, ZodType>
 }
 
 const { id, date } = shapes
 
-const COLLECTIONS: readonly Collection[] = [
-    {
-        entity: 'cases',
-        path: '/cases',
-        orderBy: ['caseNumber'],
-        filters: {
-            q: shapes.text(LIMITS.label),
-            status: shapes.caseFields.shape.status,
-            courtId: id,
-            caseTypeId: id,
-            stageId: id,
-            ownerId: id,
-        },
-    },
-    { entity: 'hearings', path: '/hearings', orderBy: ['date'], filters: { caseId: id, from: date, to: date } },
-    { entity: 'clients', path: '/clients', orderBy: ['name'] },
-    { entity: 'listItems', path: '/list-items', orderBy: ['kind', 'order'], filters: { kind: shapes.listKind } },
-    { entity: 'feeAgreements', path: '/fee-agreements', orderBy: [], filters: { caseId: id } },
-    { entity: 'feePayments', path: '/fee-payments', orderBy: ['receivedOn'], filters: { caseId: id } },
-    { entity: 'members', path: '/members', orderBy: ['email'] },
-    { entity: 'messages', path: '/messages', orderBy: ['createdAt'], filters: { caseId: id } },
-]
+const COLLECTIONS = ENTITIES.flatMap((entity): Collection[] => {
+    const { listed, fields } = RECORDS[entity]
+    if (!listed) return []
+    const filters = {
+        ...Object.fromEntries(
+            (listed.filters ?? []).map((name) => [name, fields[name]?.list ? id : fields[name]?.rule(shapes)]),
+        ),
+        ...(listed.period && { from: date, to: date }),
+        ...(entity === 'cases' && { q: shapes.text(LIMITS.label), ownerId: id }),
+    }
+    return [{ entity, path: `/${dashedName(entity)}`, orderBy: listed.orderBy, filters }]
+})
 
 /** A merge rewrites no case, so filtering by an item takes in all that were merged with it. */
 async function mergedWith(scope: Scope, itemId: string): Promise<string[]> {
@@ -55,14 +46,15 @@ async function mergedWith(scope: Scope, itemId: string): Promise<string[]> {
     return [itemId, ...rows.all('listItems').flatMap((item) => (keeper(item.id) === keeper(itemId) ? item.id : []))]
 }
 
-async function filterCondition(scope: Scope, name: string, value: string): Promise<Condition> {
-    if (name === 'from') return sql`r.date >= ${value}`
-    if (name === 'to') return sql`r.date <= ${value}`
-    if (Object.values<string>(CASE_LIST_FIELDS).includes(name)) return oneOf(name, await mergedWith(scope, value))
+async function filterCondition(scope: Scope, entity: Entity, name: string, value: string): Promise<Condition> {
+    const { listed, fields } = RECORDS[entity]
+    if (listed?.period && name === 'from') return sql`${column(listed.period)} >= ${value}`
+    if (listed?.period && name === 'to') return sql`${column(listed.period)} <= ${value}`
+    if (fields[name]?.list) return oneOf(name, await mergedWith(scope, value))
     return sql`${column(name)} = ${value}`
 }
 
-function listRoute({ entity, path, orderBy: leading, filters = {} }: Collection): Route {
+function listRoute({ entity, path, orderBy: leading, filters }: Collection): Route {
     const orderBy = [...leading, 'id']
     const keyParts: ZodType[] = orderBy.map((name) => (name === 'order' ? z.int() : shapes.text(LIMITS.title)))
     const keyShape = z.tuple(keyParts as [ZodType])
@@ -77,7 +69,7 @@ function listRoute({ entity, path, orderBy: leading, filters = {} }: Collection)
             const { cursor, limit, q, ...given } = input as typeof input & { q?: string }
             const where = undeleted(entity)
             for (const [name, value] of Object.entries<string>(given))
-                where.push(await filterCondition(scope, name, value))
+                where.push(await filterCondition(scope, entity, name, value))
             if (q && isSearch(q)) return searchPage(scope, where, { q, cursor, limit })
             if (cursor)
                 where.push(sql`(${sql.join(orderBy.map(column))}) > (${sql.join(unpackCursor(cursor, keyShape))})`)

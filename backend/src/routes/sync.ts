@@ -1,6 +1,6 @@
 import { LIMITS } from '@advocate-diary/domain/limits'
+import { ENTITIES } from '@advocate-diary/domain/records/table'
 import { z } from 'zod'
-import { ENTITIES } from '../db/columns'
 import { feedPage } from '../feed/page'
 import { rowShape } from '../http/openApi'
 import { defineRoute } from '../http/route'

@@ -1,14 +1,15 @@
 import { isShared } from '@advocate-diary/domain/caseRules'
 import type { Case, Entity } from '@advocate-diary/domain/model'
 import type { SettledRow } from '@advocate-diary/domain/operations/settle'
+import { CASE_PARTS, ENTITIES, perEntity, RECORDS } from '@advocate-diary/domain/records/table'
 import { unknownId } from '@advocate-diary/domain/refusal'
 import { type RawBuilder, sql } from 'kysely'
-import { COLUMN_NAMES, ENTITIES, perEntity, toRecord } from '../db/columns'
+import { COLUMN_NAMES, toRecord } from '../db/columns'
 import { SEARCH_KEYS } from '../db/searchKeys'
 import { type Audience, batchesOf, type Db } from '../db/tables'
 
-// Settings go by their user's id, and a fee agreement by its case's.
-const OWN_IDS: readonly Entity[] = ENTITIES.filter((entity) => entity !== 'settings' && entity !== 'feeAgreements')
+const OWN_IDS = ENTITIES.filter((entity) => !RECORDS[entity].parentsId)
+const SHARED_PARTS = CASE_PARTS.filter((entity) => RECORDS[entity].seenBy === 'caseReaders')
 
 const WRITTEN = perEntity((entity) => [
     ...COLUMN_NAMES[entity],
@@ -17,8 +18,9 @@ const WRITTEN = perEntity((entity) => [
 ])
 
 const OVERWRITE = perEntity((entity) => {
-    // A user has one settings row in each firm that they have been in.
-    const key = entity === 'settings' ? '"firmId", id' : 'id'
+    // A row that goes by its user's id exists once in each firm that they have been in.
+    const { parent, parentsId } = RECORDS[entity]
+    const key = parentsId && parent === 'user' ? '"firmId", id' : 'id'
     const columns = WRITTEN[entity].filter((name) => name !== 'id' && name !== 'firmId')
     return sql.raw(`(${key}) do update set ${columns.map((name) => `"${name}" = excluded."${name}"`).join(', ')}`)
 })
@@ -134,8 +136,10 @@ export class Ledger {
             'colleagues',
         )
         for (const caseIds of batchesOf(turned.filter(isShared).map(({ id }) => id))) {
-            const history = this.db.selectFrom('hearings').select('id').where('caseId', 'in', caseIds)
-            await this.renumber('hearings', await history.execute())
+            for (const part of SHARED_PARTS) {
+                const history = this.db.selectFrom(part).select('id').where('caseId', 'in', caseIds)
+                await this.renumber(part, await history.execute())
+            }
         }
         // Colleagues get a client only as the card on a shared case.
         for (const clientIds of batchesOf(
@@ -146,7 +150,7 @@ export class Ledger {
         }
     }
 
-    private async renumber(entity: 'cases' | 'hearings', rows: readonly { id: string }[]): Promise<void> {
+    private async renumber(entity: Entity, rows: readonly { id: string }[]): Promise<void> {
         for (const { id } of rows) {
             await this.db
                 .updateTable(entity)

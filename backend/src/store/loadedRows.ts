@@ -1,6 +1,13 @@
 import type { AnyRow, Case, Entity, Hearing, ListItem, ListKind, Rows } from '@advocate-diary/domain/model'
 import type { Reader, Reads, Stamps } from '@advocate-diary/domain/operations/operation'
-import { perEntity } from '../db/columns'
+import {
+    CASE_PARTS,
+    type CasePart,
+    ENTITIES,
+    isCasePart,
+    perEntity,
+    RECORDS,
+} from '@advocate-diary/domain/records/table'
 import { batchesOf } from '../db/tables'
 import { oneOf, type Scope } from './scope'
 
@@ -9,7 +16,7 @@ type Keys = readonly (string | null | undefined)[] | undefined
 /** The rows that one write reads, fetched beforehand because operations are pure and synchronous. */
 export class LoadedRows implements Reader {
     private readonly rows = perEntity(() => new Map<string, { row: AnyRow; stamps: string }>())
-    private readonly hearings = new Map<string, Hearing[]>()
+    private readonly parts = new Map<string, AnyRow[]>()
 
     get<E extends Entity>(entity: E, id: string): Rows[E] | undefined {
         return this.rows[entity].get(id)?.row as Rows[E] | undefined
@@ -19,8 +26,12 @@ export class LoadedRows implements Reader {
         return Array.from(this.rows[entity].values(), ({ row }) => row as Rows[E])
     }
 
+    partsOf<E extends CasePart>(entity: E, caseId: string): Rows[E][] {
+        return (this.parts.get(`${entity}/${caseId}`) ?? []) as Rows[E][]
+    }
+
     hearingsOf(caseId: string): Hearing[] {
-        return this.hearings.get(caseId) ?? []
+        return this.partsOf('hearings', caseId)
     }
 
     listOf(kind: ListKind): ListItem[] {
@@ -43,33 +54,34 @@ export class LoadedRows implements Reader {
                 if (this.rows[entity].has(found.id)) continue
                 const { stamps, ...row } = found as AnyRow & { stamps: string }
                 this.rows[entity].set(row.id, { row, stamps })
-                if (entity === 'hearings') this.file(row as Hearing)
+                if (isCasePart(entity)) this.file(entity, row as Rows[CasePart])
             }
         }
     }
 
-    private file(hearing: Hearing): void {
-        const ofCase = this.hearingsOf(hearing.caseId)
-        ofCase.push(hearing)
-        this.hearings.set(hearing.caseId, ofCase)
+    private file(entity: CasePart, row: Rows[CasePart]): void {
+        const ofCase = this.partsOf(entity, row.caseId)
+        ofCase.push(row)
+        this.parts.set(`${entity}/${row.caseId}`, ofCase)
     }
 }
 
 export async function loadReads(scope: Scope, reads: Reads): Promise<LoadedRows> {
     const rows = new LoadedRows()
-    for (const entity of ['hearings', 'feePayments', 'clients', 'members'] as const) {
-        await rows.load(scope, entity, 'id', reads[entity])
+    const byId = {
+        ...reads,
+        cases: [],
+        listItems: [...(reads.listItems ?? []), ...(reads.listsOf ?? [])],
+        settings: reads.settings ? [scope.viewer.userId] : [],
     }
-    const parents = [...rows.all('hearings'), ...rows.all('feePayments')].map(({ caseId }) => caseId)
+    for (const entity of ENTITIES) await rows.load(scope, entity, 'id', byId[entity])
+    const parents = CASE_PARTS.flatMap((part) => rows.all(part).map(({ caseId }) => caseId))
     await rows.load(scope, 'cases', 'id', [...(reads.cases ?? []), ...parents])
     await rows.load(scope, 'cases', 'clientId', reads.casesOfClients)
     const caseIds = rows.all('cases').map(({ id }) => id)
-    await rows.load(scope, 'hearings', 'caseId', caseIds)
-    await rows.load(scope, 'feeAgreements', 'id', caseIds)
+    for (const part of CASE_PARTS) if (RECORDS[part].readWithCase) await rows.load(scope, part, 'caseId', caseIds)
 
-    await rows.load(scope, 'listItems', 'id', [...(reads.listItems ?? []), ...(reads.listsOf ?? [])])
     const kinds = (reads.listsOf ?? []).map((id) => rows.get('listItems', id ?? '')?.kind)
     await rows.load(scope, 'listItems', 'kind', [...(reads.lists ?? []), ...kinds])
-    if (reads.settings) await rows.load(scope, 'settings', 'id', [scope.viewer.userId])
     return rows
 }

@@ -1,7 +1,8 @@
 import type { Case, Entity, Rows } from '@advocate-diary/domain/model'
+import { isCasePart, perEntity, RECORDS } from '@advocate-diary/domain/records/table'
 import type { Removal } from '@advocate-diary/domain/wire'
 import { sql } from 'kysely'
-import { COLUMN_NAMES, type DbRecord, hasColumn, perEntity, toRow } from '../db/columns'
+import { COLUMN_NAMES, type DbRecord, toRow } from '../db/columns'
 import { batchesOf, type Db } from '../db/tables'
 import { type Condition, removalVisibleTo, type Viewer, visibleTo } from './visibility'
 
@@ -28,8 +29,8 @@ export function oneOf(name: string, values: readonly string[]): Condition {
 export function undeleted(entity: Entity): Condition[] {
     const ofCase = sql`(select c."deletedAt" from cases c where c.id = r."caseId") is null`
     return [
-        ...(hasColumn(entity, 'deletedAt') ? [sql`r."deletedAt" is null`] : []),
-        ...(hasColumn(entity, 'caseId') ? [ofCase] : []),
+        ...('deletedAt' in RECORDS[entity].fields ? [sql`r."deletedAt" is null`] : []),
+        ...(isCasePart(entity) ? [ofCase] : []),
     ]
 }
 

@@ -1,4 +1,5 @@
 import type { Entity } from '@advocate-diary/domain/model'
+import { ENTITIES, isOwned, LIST_LINKS, RECORDS } from '@advocate-diary/domain/records/table'
 import { type RawBuilder, sql } from 'kysely'
 
 // The one rule for who sees what. In every condition the row is `r`, and a case that it hangs on is `c`.
@@ -31,9 +32,10 @@ export function caseVisibleTo(viewer: Viewer, alias: 'r' | 'c'): Condition {
 
 /** A removed member keeps the lists as they left them, and whichever items label their own cases. */
 function listItemKeptBy(viewer: Viewer): Condition {
-    const links = { cases: ['courtId', 'caseTypeId', 'stageId'], hearings: ['courtId', 'stageId', 'purposeId'] }
-    const used = Object.entries(links).flatMap(([table, columns]) =>
-        columns.map((column) => sql`select c.${sql.id(column)} from ${sql.id(table)} c where ${ownedBy(viewer, 'c')}`),
+    const used = ENTITIES.filter(isOwned).flatMap((table) =>
+        LIST_LINKS[table].map(
+            ([name]) => sql`select c.${sql.id(name)} from ${sql.id(table)} c where ${ownedBy(viewer, 'c')}`,
+        ),
     )
     return sql`(r.seq <= ${viewer.memberSeq} or r.id in (
         with recursive used (id) as (
@@ -42,24 +44,26 @@ function listItemKeptBy(viewer: Viewer): Condition {
         select id from used))`
 }
 
+/** What a removed member still sees of the rows that the whole firm shares. */
+function keptBy(viewer: Viewer, entity: Entity): Condition {
+    if (entity === 'members') return sql`r.id = ${viewer.memberId}`
+    return entity === 'listItems' ? listItemKeptBy(viewer) : sql`r.seq <= ${viewer.memberSeq}`
+}
+
 /** The rows of an entity that the viewer may see, their own deleted ones included. */
 export function visibleTo(viewer: Viewer, entity: Entity): Condition {
+    const { parent, seenBy } = RECORDS[entity]
     const inFirm = sql`r."firmId" = ${viewer.firmId}`
     const active = viewer.status === 'active'
-    switch (entity) {
-        case 'firms':
-            return sql`r.id = ${viewer.firmId}`
-        case 'members':
-            return active ? inFirm : sql`r.id = ${viewer.memberId}`
-        case 'listItems':
-            return active ? inFirm : sql`${inFirm} and ${listItemKeptBy(viewer)}`
-        case 'cases':
-            return caseVisibleTo(viewer, 'r')
-        case 'hearings':
-            if (!active) return ownedBy(viewer, 'r')
+    switch (seenBy) {
+        case 'firm':
+            if (parent === 'none') return sql`r.id = ${viewer.firmId}`
+            return active ? inFirm : sql`${inFirm} and ${keptBy(viewer, entity)}`
+        case 'caseReaders':
+            if (parent !== 'case' || !active) return caseVisibleTo(viewer, 'r')
             return sql`${inFirm} and (r."ownerId" = ${viewer.userId}
                 or exists (select 1 from cases c where c.id = r."caseId" and ${shared('c')}))`
-        default:
+        case 'owner':
             return ownedBy(viewer, 'r')
     }
 }

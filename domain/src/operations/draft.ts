@@ -1,4 +1,5 @@
 import type { AnyRow, Case, Entity, Hearing, ListItem, ListKind, Rows } from '../model'
+import { type CasePart, isCasePart } from '../records/table'
 import type { Reader, Stamps } from './operation'
 
 export interface Touched {
@@ -12,7 +13,7 @@ export interface Touched {
 export class Draft implements Reader {
     readonly touched = new Map<string, Touched>()
     private readonly base: Reader
-    private readonly madeHearings = new Map<string, Hearing[]>()
+    private readonly madeParts = new Map<string, AnyRow[]>()
 
     constructor(base: Reader) {
         this.base = base
@@ -22,8 +23,13 @@ export class Draft implements Reader {
         return (this.touched.get(`${entity}/${id}`)?.row as Rows[E] | undefined) ?? this.base.get(entity, id)
     }
 
+    partsOf<E extends CasePart>(entity: E, caseId: string): Rows[E][] {
+        const made = (this.madeParts.get(`${entity}/${caseId}`) ?? []) as Rows[E][]
+        return this.fresh(entity, [...this.base.partsOf(entity, caseId), ...made])
+    }
+
     hearingsOf(caseId: string): Hearing[] {
-        return this.fresh('hearings', [...this.base.hearingsOf(caseId), ...(this.madeHearings.get(caseId) ?? [])])
+        return this.partsOf('hearings', caseId)
     }
 
     listOf(kind: ListKind): ListItem[] {
@@ -42,9 +48,9 @@ export class Draft implements Reader {
 
     add(entity: Entity, row: AnyRow, stamp: number): void {
         this.touched.set(`${entity}/${row.id}`, { entity, before: undefined, row, stamps: { '*': stamp } })
-        if (entity !== 'hearings') return
-        const hearing = row as Hearing
-        this.madeHearings.set(hearing.caseId, [...(this.madeHearings.get(hearing.caseId) ?? []), hearing])
+        if (!isCasePart(entity)) return
+        const key = `${entity}/${(row as Rows[CasePart]).caseId}`
+        this.madeParts.set(key, [...(this.madeParts.get(key) ?? []), row])
     }
 
     /** A copy of an existing row that may be changed in place. */

@@ -1,5 +1,6 @@
 import type { ZodType } from 'zod'
-import type { Case, Entity, Fields, Hearing, ListItem, ListKind, Rows } from '../model'
+import type { Case, Entity, Fields, Hearing, ListItem, ListKind, NewFields, Rows } from '../model'
+import { type CasePart, RECORDS } from '../records/table'
 import { notFound, notYours, unknownId } from '../refusal'
 import type { Shapes } from './shapes'
 
@@ -13,6 +14,7 @@ export function writtenAt(stamps: Stamps | undefined, field: string): number {
 /** The rows that the actor may see, deleted ones included: the local copy, or what the backend loaded for `Reads`. */
 export interface Reader {
     get<E extends Entity>(entity: E, id: string): Rows[E] | undefined
+    partsOf<E extends CasePart>(entity: E, caseId: string): readonly Rows[E][]
     hearingsOf(caseId: string): readonly Hearing[]
     /** Every item of a list, archived and merged ones too, in no order. */
     listOf(kind: ListKind): readonly ListItem[]
@@ -23,14 +25,8 @@ export interface Reader {
 
 type Ids = readonly (string | null | undefined)[]
 
-/** What the backend loads. A hearing or payment brings its case; a case brings its hearings and fee agreement. */
-export interface Reads {
-    cases?: Ids
-    hearings?: Ids
-    clients?: Ids
-    feePayments?: Ids
-    members?: Ids
-    listItems?: Ids
+/** What the backend loads, by id. A case's row brings its case, and a case the kinds that are `readWithCase`. */
+export interface Reads extends Partial<Record<Exclude<Entity, 'settings'>, Ids>> {
     /** Whole lists, by kind or by one of their items. */
     lists?: readonly ListKind[]
     listsOf?: Ids
@@ -85,7 +81,11 @@ export function defineOperation<Input extends Stamped, Typed>(
     return operation
 }
 
-export function create<E extends Entity>(entity: E, id: string, fields: Fields<E>): Write {
+/** A new row. Fields left out get their defaults, and whatever the kind does not declare is dropped. */
+export function create<E extends Entity>(entity: E, id: string, given: NewFields<E>): Write {
+    const declared = RECORDS[entity].fields
+    const fields: Write['fields'] = {}
+    for (const name in declared) fields[name] = (given as Write['fields'])[name] ?? declared[name]?.initial
     return { entity, id, fields, mode: 'create' }
 }
 

@@ -1,5 +1,6 @@
 import { derivedFields } from '../caseRules'
-import type { AnyRow, Entity } from '../model'
+import type { AnyRow } from '../model'
+import { isCasePart, isOwned } from '../records/table'
 import { Draft, type Touched } from './draft'
 import { checkIntegrity } from './integrity'
 import {
@@ -24,8 +25,6 @@ export interface Settlement {
     after: Reader
 }
 
-const FIRM_WIDE: readonly Entity[] = ['listItems', 'members']
-
 export function sameValue(a: unknown, b: unknown): boolean {
     return a === b || (Array.isArray(a) && JSON.stringify(a) === JSON.stringify(b))
 }
@@ -38,7 +37,8 @@ export function changedFields(before: AnyRow | undefined, row: AnyRow): string[]
 
 function applyWrite(draft: Draft, { entity, id, fields, mode }: Write, stamp: number, actor: Actor): void {
     if (mode === 'create') {
-        const owner = FIRM_WIDE.includes(entity) ? {} : { ownerId: actor.userId }
+        const matter = isCasePart(entity) ? draft.get('cases', fields.caseId as string) : undefined
+        const owner = isOwned(entity) && { ownerId: matter?.ownerId ?? actor.userId }
         const updatedAt = new Date(stamp).toISOString()
         draft.add(entity, { ...fields, ...owner, id, firmId: actor.firmId, seq: 0, updatedAt } as AnyRow, stamp)
         return

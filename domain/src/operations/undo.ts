@@ -1,6 +1,8 @@
+import type { core, ZodType } from 'zod'
 import { hasLaterOutcome, isRecorded } from '../caseRules'
 import { LIMITS } from '../limits'
-import type { Hearing } from '../model'
+import type { Entity, Hearing } from '../model'
+import { ENTITIES, LIST_LINKS, RECORDS } from '../records/table'
 import { laterOutcome, newerOutcome, outcomeIsNewer } from './hearings/nextHearing'
 import { defineOperation, named, type Reader, type Write } from './operation'
 import { changedFields, type SettledRow, sameValue } from './settle'
@@ -8,17 +10,14 @@ import { changedFields, type SettledRow, sameValue } from './settle'
 type Values = Record<string, unknown>
 
 export interface UndoStep {
-    entity: 'cases' | 'hearings' | 'listItems'
+    entity: Entity
     id: string
     wrote: Values
     before: Values
 }
 
-// These follow from other fields or guard against stale edits, so they are never put back.
-const KEPT = ['seq', 'updatedAt', 'incomplete', 'activeUntil', 'outcomeAt', 'deletedAt']
-
-// A row that the action made is cancelled or archived, never removed.
-const UNMADE: Partial<Record<string, Values>> = { hearings: { state: 'cancelled' }, listItems: { archived: true } }
+const UNDOABLE = ENTITIES.filter((entity) => RECORDS[entity].unmade)
+const PUT_BACK = ['typed', 'managed'] as const
 
 function pick(row: object, fields: readonly string[]): Values {
     return Object.fromEntries(fields.map((field) => [field, (row as Values)[field]]))
@@ -27,9 +26,10 @@ function pick(row: object, fields: readonly string[]): Values {
 /** The steps that undo an action, from the rows that it settled. */
 export function undoStepsOf(settled: readonly SettledRow[]): UndoStep[] {
     return settled.flatMap(({ entity, before, row }) => {
-        if (entity !== 'cases' && entity !== 'hearings' && entity !== 'listItems') return []
-        const fields = changedFields(before, row).filter((field) => !KEPT.includes(field))
-        const earlier = before ? pick(before, fields) : (UNMADE[entity] ?? {})
+        const { unmade, fields } = RECORDS[entity]
+        if (!unmade) return []
+        const isPutBack = (name: string): boolean => PUT_BACK.some((source) => source === fields[name]?.source)
+        const earlier = before ? pick(before, changedFields(before, row).filter(isPutBack)) : unmade
         const names = Object.keys(earlier)
         return names.length > 0 ? [{ entity, id: row.id, wrote: pick(row, names), before: earlier }] : []
     })
@@ -48,8 +48,8 @@ function idsIn(steps: readonly UndoStep[], entity: UndoStep['entity']): string[]
     return steps.filter((step) => step.entity === entity).map(({ id }) => id)
 }
 
-function linksIn(steps: readonly UndoStep[], fields: readonly string[]): (string | null | undefined)[] {
-    return steps.flatMap(({ before }) => fields.map((field) => before[field] as string | null | undefined))
+function linksIn(steps: readonly UndoStep[], fieldsOf: (entity: Entity) => string[]): (string | null | undefined)[] {
+    return steps.flatMap(({ entity, before }) => fieldsOf(entity).map((name) => before[name] as string | null))
 }
 
 export const undo = defineOperation({
@@ -58,25 +58,18 @@ export const undo = defineOperation({
     method: 'POST',
     path: '/undo',
     input(s) {
-        const link = s.id.nullable()
-        const fields = {
-            cases: s.caseFields.partial(),
-            hearings: s.hearingFields
-                .extend({ nextHearingId: link, courtId: link, stageId: link, cancelledWithCase: s.z.boolean() })
-                .partial(),
-            listItems: s.listItemFields.extend({ mergedIntoId: link, mergedOnAdd: s.z.boolean() }).partial(),
+        const step = (entity: Entity): ZodType<UndoStep, UndoStep> & core.$ZodTypeDiscriminable => {
+            const values = s.z.object(s.fieldsOf(entity, PUT_BACK).shape as core.$ZodShape).partial()
+            return s.z.object({ entity: s.z.literal(entity), id: s.id, wrote: values, before: values })
         }
-        const step = <E extends UndoStep['entity']>(entity: E) =>
-            s.z.object({ entity: s.z.literal(entity), id: s.id, wrote: fields[entity], before: fields[entity] })
-        const steps = s.z.discriminatedUnion('entity', [step('cases'), step('hearings'), step('listItems')])
+        const steps = s.z.discriminatedUnion('entity', UNDOABLE.map(step) as [ReturnType<typeof step>])
         return s.z.object({ steps: s.many(steps, 3 * LIMITS.batch), actionAt: s.instant, updatedAt: s.updatedAt })
     },
     reads: ({ steps }) => ({
-        cases: idsIn(steps, 'cases'),
-        hearings: idsIn(steps, 'hearings'),
+        ...Object.fromEntries(UNDOABLE.map((entity) => [entity, idsIn(steps, entity)])),
         listsOf: idsIn(steps, 'listItems'),
-        clients: linksIn(steps, ['clientId']),
-        listItems: linksIn(steps, ['courtId', 'caseTypeId', 'stageId', 'purposeId']),
+        clients: [...idsIn(steps, 'clients'), ...linksIn(steps, () => ['clientId'])],
+        listItems: linksIn(steps, (entity) => LIST_LINKS[entity].map(([name]) => name)),
     }),
     apply: ({ steps, actionAt }, rows, actor) =>
         steps.map((step: UndoStep): Write => {

@@ -30,23 +30,9 @@ export const createCase = defineOperation({
         const { id, nextHearing } = input
         if (alreadyMade(rows, 'cases', id, actor)) return []
         if (nextHearing && rows.get('hearings', nextHearing.id)) throw unknownId('id')
-        const made = create('cases', id, {
-            caseNumber: input.caseNumber,
-            title: input.title,
-            courtId: input.courtId,
-            caseTypeId: input.caseTypeId ?? null,
-            stageId: input.stageId ?? null,
-            clientId: input.clientId ?? null,
-            clientSide: input.clientSide ?? null,
-            opposingParty: input.opposingParty ?? null,
-            opposingLawyerName: input.opposingLawyerName ?? null,
-            opposingLawyerPhone: input.opposingLawyerPhone ?? null,
-            filingDate: input.filingDate ?? null,
-            status: input.status ?? 'open',
-            visibility: input.visibility ?? (rows.get('settings', actor.userId) ?? DEFAULT_SETTINGS).defaultVisibility,
-            notes: input.notes ?? '',
-            deletedAt: null,
-        })
+        const visibility =
+            input.visibility ?? (rows.get('settings', actor.userId) ?? DEFAULT_SETTINGS).defaultVisibility
+        const made = create('cases', id, { ...input, visibility })
         return nextHearing ? [made, newHearing(nextHearing.id, { ...nextHearing, caseId: id })] : [made]
     },
     reply: ({ id }, rows) => rows.get('cases', id),

@@ -8,9 +8,7 @@ export const createClient = defineOperation({
     input: (s) =>
         s.clientFields.partial().extend({ id: s.newId, name: s.clientFields.shape.name, updatedAt: s.updatedAt }),
     reads: ({ id }) => ({ clients: [id] }),
-    apply: ({ id, name, phone = null, email = null, address = null, notes = '' }, rows, actor) =>
-        alreadyMade(rows, 'clients', id, actor)
-            ? []
-            : [create('clients', id, { name, phone, email, address, notes, deletedAt: null })],
+    apply: (input, rows, actor) =>
+        alreadyMade(rows, 'clients', input.id, actor) ? [] : [create('clients', input.id, input)],
     reply: ({ id }, rows) => rows.get('clients', id),
 })

@@ -1,5 +1,5 @@
+import { amountShape, currencyShape } from '../../records/feeShapes'
 import { create, defineOperation, named, update } from '../operation'
-import { amountShape, currencyShape } from './feeShapes'
 
 export const agreeFee = defineOperation({
     name: 'agreeFee',

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../limits'
+import { paymentShape } from '../../records/feeShapes'
 import { alreadyMade, create, defineOperation, named } from '../operation'
-import { paymentShape } from './feeShapes'
 
 export const createPayment = defineOperation({
     name: 'createPayment',

@@ -1,5 +1,5 @@
+import { amountShape, currencyShape } from '../../records/feeShapes'
 import { defineOperation, update } from '../operation'
-import { amountShape, currencyShape } from './feeShapes'
 
 export const updateAgreement = defineOperation({
     name: 'updateAgreement',

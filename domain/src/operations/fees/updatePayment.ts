@@ -1,6 +1,6 @@
 import { LIMITS } from '../../limits'
+import { paymentShape } from '../../records/feeShapes'
 import { defineOperation, update } from '../operation'
-import { paymentShape } from './feeShapes'
 
 export const updatePayment = defineOperation({
     name: 'updatePayment',

@@ -10,17 +10,7 @@ export const updateSettings = defineOperation({
     summary: 'Change the user’s settings',
     method: 'PATCH',
     path: '/settings',
-    input: (s) =>
-        s.z
-            .object({
-                reminderTime: s.time,
-                dayBefore: s.z.boolean(),
-                emailReminder: s.z.boolean(),
-                feeModule: s.z.boolean(),
-                defaultVisibility: s.caseFields.shape.visibility,
-            })
-            .partial()
-            .extend({ updatedAt: s.updatedAt }),
+    input: (s) => s.fieldsOf('settings', ['typed']).partial().extend({ updatedAt: s.updatedAt }),
     reads: () => ({ settings: true }),
     apply: ({ updatedAt: _, ...fields }, _rows, actor) => [update('settings', actor.userId, fields)],
     whenExpired: stopsMail,

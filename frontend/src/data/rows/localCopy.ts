@@ -1,10 +1,11 @@
-import { type AnyRow, CASE_PARTS, type Entity, type Rows } from '@advocate-diary/domain/model'
+import type { AnyRow, Entity, Rows } from '@advocate-diary/domain/model'
 import type { Actor } from '@advocate-diary/domain/operations/operation'
 import { type SettledRow, settle } from '@advocate-diary/domain/operations/settle'
+import { CASE_PARTS, ENTITIES } from '@advocate-diary/domain/records/table'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import type { Change, RowChange } from '@advocate-diary/domain/wire'
 import { type Edit, operationOf } from '../edits/editQueue'
-import { ENTITIES, Tables } from './tables'
+import { Tables } from './tables'
 
 interface Covered {
     entity: Entity

@@ -1,5 +1,6 @@
-import type { AnyRow, CASE_PARTS, Case, Entity, Hearing, ListItem, ListKind, Rows } from '@advocate-diary/domain/model'
+import type { AnyRow, Case, Entity, Hearing, ListItem, ListKind, Rows } from '@advocate-diary/domain/model'
 import type { Reader } from '@advocate-diary/domain/operations/operation'
+import { type CasePart, ENTITIES, isCasePart, RECORDS } from '@advocate-diary/domain/records/table'
 
 const NONE: readonly never[] = []
 
@@ -48,21 +49,6 @@ class Grouping {
     }
 }
 
-const GROUPED = {
-    firms: [],
-    members: [],
-    settings: [],
-    listItems: ['kind'],
-    clients: [],
-    cases: [],
-    hearings: ['caseId', 'date', 'state'],
-    feeAgreements: ['caseId'],
-    feePayments: ['caseId'],
-    messages: ['caseId'],
-} as const satisfies Record<Entity, readonly string[]>
-
-export const ENTITIES = Object.keys(GROUPED) as Entity[]
-
 interface Table {
     rows: Map<string, AnyRow>
     groupings: Map<string, Grouping>
@@ -86,7 +72,7 @@ export class Tables implements Reader {
         return [...this.tables[entity].rows.values()] as Rows[E][]
     }
 
-    partsOf<E extends (typeof CASE_PARTS)[number]>(entity: E, caseId: string): readonly Rows[E][] {
+    partsOf<E extends CasePart>(entity: E, caseId: string): readonly Rows[E][] {
         return this.group(entity, 'caseId', caseId)
     }
 
@@ -136,7 +122,8 @@ export class Tables implements Reader {
     }
 
     private empty(entity: Entity, version: number): void {
-        const groupings = new Map(GROUPED[entity].map((field) => [field, new Grouping(field)]))
+        const fields = [...(isCasePart(entity) ? ['caseId'] : []), ...(RECORDS[entity].groupedBy ?? [])]
+        const groupings = new Map(fields.map((field) => [field, new Grouping(field)]))
         this.tables[entity] = { rows: new Map(), groupings, version }
     }
 

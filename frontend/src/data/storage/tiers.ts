@@ -1,6 +1,7 @@
 import { RECENT_DAYS } from '@advocate-diary/domain/caseRules'
 import { addDays, localDate } from '@advocate-diary/domain/dates/days'
 import type { AnyRow } from '@advocate-diary/domain/model'
+import { followsCase } from '@advocate-diary/domain/records/table'
 import type { RowChange } from '@advocate-diary/domain/wire'
 import type { LocalCopy } from '../rows/localCopy'
 
@@ -20,8 +21,7 @@ export function splitTiers(rows: readonly RowChange[], copy: LocalCopy, now: num
     const tiers: Tiers = { current: [], history: [] }
     for (const change of rows) {
         const { entity, row } = change
-        const tiered = entity === 'cases' || entity === 'clients' || 'caseId' in row
-        tiers[!tiered || needed.has(rootOf(row)) ? 'current' : 'history'].push(change)
+        tiers[!followsCase(entity) || needed.has(rootOf(row)) ? 'current' : 'history'].push(change)
     }
     return tiers
 }

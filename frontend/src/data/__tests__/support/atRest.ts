@@ -1,7 +1,8 @@
 import { issueToken } from '@advocate-diary/backend/auth/tokens'
-import { ENTITIES, toRow } from '@advocate-diary/backend/db/columns'
+import { toRow } from '@advocate-diary/backend/db/columns'
 import { derivedFields } from '@advocate-diary/domain/caseRules'
 import { derivedHearingId } from '@advocate-diary/domain/operations/hearings/nextHearing'
+import { ENTITIES } from '@advocate-diary/domain/records/table'
 import { labelKey } from '@advocate-diary/domain/text/labelKey'
 import { expect } from 'vitest'
 

@@ -1,4 +1,4 @@
-import { perEntity } from '@advocate-diary/backend/db/columns'
+import { perEntity } from '@advocate-diary/domain/records/table'
 import JSZip from 'jszip'
 import { expect, test } from 'vitest'
 import { buildExport } from '../buildExport'

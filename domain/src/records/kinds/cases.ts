@@ -1,0 +1,46 @@
+import { LIMITS } from '../../limits'
+import {
+    choice,
+    deletedAt,
+    derived,
+    field,
+    listItem,
+    notes,
+    optional,
+    optionalChoice,
+    optionalListItem,
+    text,
+    withDefault,
+} from '../fields'
+import { defineRecord } from '../record'
+
+export const CASE_STATUSES = ['open', 'disposed', 'closed'] as const
+export const CLIENT_SIDES = ['petitioner', 'respondent', 'other'] as const
+export const VISIBILITIES = ['private', 'firm'] as const
+
+export const cases = defineRecord({
+    parent: 'user',
+    seenBy: 'caseReaders',
+    fields: {
+        caseNumber: text((s) => s.filled(LIMITS.label)),
+        title: text((s) => s.filled(LIMITS.title)),
+        courtId: listItem('court'),
+        caseTypeId: optionalListItem('caseType'),
+        stageId: optionalListItem('stage'),
+        clientId: optional((s) => s.id),
+        clientSide: optionalChoice(CLIENT_SIDES),
+        opposingParty: optional((s) => s.text(LIMITS.title)),
+        opposingLawyerName: optional((s) => s.text(LIMITS.label)),
+        opposingLawyerPhone: optional((s) => s.text(LIMITS.label)),
+        filingDate: optional((s) => s.date),
+        status: withDefault(choice(CASE_STATUSES), 'open'),
+        visibility: withDefault(choice(VISIBILITIES), 'private'),
+        notes,
+        incomplete: derived(field('flag', (s) => s.z.boolean())),
+        /** The last day on which the diary needs this case at hand. It decides what a device loads first. */
+        activeUntil: derived(text((s) => s.z.string())),
+        deletedAt,
+    },
+    unmade: {},
+    listed: { orderBy: ['caseNumber'], filters: ['status', 'courtId', 'caseTypeId', 'stageId'] },
+})

@@ -1,0 +1,23 @@
+import { LIMITS } from '../../limits'
+import { choice, lasting, text } from '../fields'
+import { defineRecord } from '../record'
+
+export const SUBSCRIPTION_STATES = ['trial', 'active', 'past_due', 'expired'] as const
+
+export const firms = defineRecord({
+    parent: 'none',
+    seenBy: 'firm',
+    fields: {
+        name: text((s) => s.filled(LIMITS.label)),
+        countryCode: text((s) => s.filled(2)),
+        timeZone: text((s) => s.filled(LIMITS.label)),
+        ownerId: lasting(text((s) => s.id)),
+        plan: lasting(text((s) => s.filled(LIMITS.label))),
+        subscriptionState: lasting(choice(SUBSCRIPTION_STATES)),
+        /** The trial's last day. */
+        trialEndsAt: lasting(text((s) => s.date)),
+        createdAt: lasting(text((s) => s.instant)),
+    },
+    unmade: null,
+    listed: null,
+})

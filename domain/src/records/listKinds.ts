@@ -1,0 +1,3 @@
+export const LIST_KINDS = ['court', 'caseType', 'stage', 'purpose'] as const
+
+export type ListKind = (typeof LIST_KINDS)[number]
