@@ -55,6 +55,7 @@ export class Practice {
             aliases: [],
             mergedIntoId: null,
             mergedOnAdd: false,
+            complexId: null,
         }))
     }
 
@@ -134,6 +135,8 @@ export class Practice {
         const court = index < hearingsToday ? (this.courts[index % COURTS_TODAY] as ListItem) : this.one(this.courts)
         const matter: Case = {
             ...this.stored(),
+            cnr: null,
+            otherNumbers: [],
             ownerId: this.owner.ownerId,
             caseNumber: `${type.code ?? 'No.'} ${1 + this.below(4_000)}/${filingDate.slice(0, 4)}`,
             title: petitioner ? `${client.name} v. ${opposingParty}` : `${opposingParty} v. ${client.name}`,

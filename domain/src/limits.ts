@@ -3,6 +3,7 @@ export const LIMITS = {
     title: 500,
     notes: 20_000,
     aliases: 50,
+    otherNumbers: 50,
     listItems: 5_000,
     importBytes: 2 * 1024 * 1024,
     requestBytes: 4 * 1024 * 1024,

@@ -5,7 +5,7 @@ import { DEFAULTS, type Entity, type FieldsFrom, type Kinds } from './records/ta
 
 export { CASE_STATUSES, CLIENT_SIDES, VISIBILITIES } from './records/kinds/cases'
 export { SUBSCRIPTION_STATES } from './records/kinds/firms'
-export { LIST_KINDS, type ListKind } from './records/listKinds'
+export { CASE_LISTS, LIST_KINDS, type ListKind } from './records/listKinds'
 export type { Entity }
 
 export interface Case extends RowOf<Kinds['cases']> {

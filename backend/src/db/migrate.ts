@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto'
 import { sql } from 'kysely'
 import { first } from './migrations/first'
 import { second } from './migrations/second'
+import { third } from './migrations/third'
 import type { Db } from './tables'
 
 /** SQL that both databases accept, or work that SQL cannot do. */
 type Step = string | ((trx: Db) => Promise<void>)
 
 /** A database's version is how many of these it has had. */
-const MIGRATIONS: readonly (readonly Step[])[] = [first, second]
+const MIGRATIONS: readonly (readonly Step[])[] = [first, second, third]
 
 /** Brings the database up to date in one transaction. `lock` keeps out other processes that start at the same time. */
 export async function migrate(db: Db, lock?: string): Promise<void> {

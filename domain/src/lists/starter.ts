@@ -4,5 +4,5 @@ import type { ListDraft, ListKind } from '../model'
 
 /** India's own list, or a common-law one for any other country. */
 export function starterItems(countryCode: string, kind: ListKind): ListDraft[] {
-    return (countryCode === 'IN' ? lists.IN : lists.generic)[kind]
+    return kind === 'complex' ? [] : (countryCode === 'IN' ? lists.IN : lists.generic)[kind]
 }

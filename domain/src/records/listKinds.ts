@@ -1,3 +1,5 @@
-export const LIST_KINDS = ['court', 'caseType', 'stage', 'purpose'] as const
+/** The lists that cases and hearings point into. */
+export const CASE_LISTS = ['court', 'caseType', 'stage', 'purpose'] as const
+export const LIST_KINDS = [...CASE_LISTS, 'complex'] as const
 
 export type ListKind = (typeof LIST_KINDS)[number]

@@ -1,7 +1,12 @@
 import account from './en/account.json'
 import calendar from './en/calendar.json'
+import caseImport from './en/caseImport.json'
 import cases from './en/cases.json'
+import clashes from './en/clashes.json'
 import clients from './en/clients.json'
+import closures from './en/closures.json'
+import colleagues from './en/colleagues.json'
+import deadlines from './en/deadlines.json'
 import exporting from './en/export.json'
 import fees from './en/fees.json'
 import firm from './en/firm.json'
@@ -23,6 +28,11 @@ export const english: Record<string, string> = {
     ...calendar,
     ...cases,
     ...clients,
+    ...caseImport,
+    ...clashes,
+    ...closures,
+    ...colleagues,
+    ...deadlines,
     ...exporting,
     ...fees,
     ...firm,

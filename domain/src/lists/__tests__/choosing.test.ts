@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { LIST_KINDS } from '../../model'
+import { CASE_LISTS } from '../../model'
 import { romanOf } from '../../text/terms'
 import { additionJudge } from '../addition'
 import { caseTypeSuggester } from '../caseTypes'
@@ -53,7 +53,7 @@ describe('Find', () => {
     })
 
     test('every start of a label finds it', () => {
-        for (const items of [courts.slice(0, 4), listOf('4th Court', 'IV th A.D.J.'), ...LIST_KINDS.map(starter)]) {
+        for (const items of [courts.slice(0, 4), listOf('4th Court', 'IV th A.D.J.'), ...CASE_LISTS.map(starter)]) {
             const finder = listFinder(items)
             for (const { label } of items) {
                 for (let end = 1; end <= label.length; end++)
@@ -133,7 +133,7 @@ describe('duplicates', () => {
 
     test('are absent from the starter lists', () => {
         for (const country of ['IN', 'GB']) {
-            for (const kind of LIST_KINDS)
+            for (const kind of CASE_LISTS)
                 expect(likelyGroups(listOf(...starterItems(country, kind))).map(labelsOf)).toEqual([])
         }
     })

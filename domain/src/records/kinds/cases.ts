@@ -1,4 +1,5 @@
 import { LIMITS } from '../../limits'
+import { cnrShape, otherNumbersShape } from '../caseNumberShapes'
 import {
     choice,
     deletedAt,
@@ -23,6 +24,10 @@ export const cases = defineRecord({
     seenBy: 'caseReaders',
     fields: {
         caseNumber: text((s) => s.filled(LIMITS.label)),
+        /** The court's own id of the case. */
+        cnr: optional(cnrShape),
+        /** Filing, FIR, file and earlier numbers. */
+        otherNumbers: withDefault(field('json', otherNumbersShape), []),
         title: text((s) => s.filled(LIMITS.title)),
         courtId: listItem('court'),
         caseTypeId: optionalListItem('caseType'),

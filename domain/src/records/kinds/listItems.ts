@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits'
-import { choice, field, flag, lasting, managed, optional, text, withDefault } from '../fields'
+import { choice, field, flag, lasting, managed, optional, optionalListItem, text, withDefault } from '../fields'
 import { LIST_KINDS } from '../listKinds'
 import { defineRecord } from '../record'
 
@@ -18,6 +18,8 @@ export const listItems = defineRecord({
             field('json', (s) => s.many(s.label, LIMITS.aliases)),
             [],
         ),
+        /** Only on a court. A complex's aliases hold its CNR prefixes. */
+        complexId: optionalListItem('complex'),
         mergedIntoId: managed(optional((s) => s.id)),
         /** Merged because its label was taken when it was added, so a rename frees it. */
         mergedOnAdd: managed(flag(false)),

@@ -4,7 +4,7 @@ import type { Diary } from '@/src/data/diary'
 import type { DiaryRows } from '@/src/data/rows/tables'
 
 /** Each list's filter, by its name in the address of All Cases. */
-export const LIST_FILTERS = { ...CASE_LIST_FIELDS, purpose: 'purposeId' } as const
+export const LIST_FILTERS = { ...CASE_LIST_FIELDS, purpose: 'purposeId', complex: 'complexId' } as const
 
 /** In place of an owner's id: "shared with me". */
 export const COLLEAGUES = 'colleagues'
@@ -22,6 +22,7 @@ function idsLike(rows: DiaryRows, kind: ListKind, id: string): Set<string | null
 
 /** A case's stored ids in one list. Its purposes are those of its hearings that are not cancelled. */
 export function listIdsOn(rows: DiaryRows, matter: Case, kind: ListKind): (string | null)[] {
+    if (kind === 'complex') return [itemOf(rows, matter.courtId)?.complexId ?? null]
     if (kind !== 'purpose') return [matter[CASE_LIST_FIELDS[kind]]]
     return rows.hearingsOf(matter.id).map((one) => (one.state === 'cancelled' ? null : one.purposeId))
 }

@@ -1,5 +1,5 @@
 import { activeItems } from '@advocate-diary/domain/lists/choices'
-import { LIST_KINDS } from '@advocate-diary/domain/model'
+import { CASE_LISTS } from '@advocate-diary/domain/model'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -20,7 +20,7 @@ import { PracticeSettings } from './PracticeSettings'
 const LOOKS = ['system', 'light', 'dark'] as const
 
 function listSizes({ rows }: Diary): number[] {
-    return LIST_KINDS.map((kind) => activeItems(rows.listOf(kind)).length)
+    return CASE_LISTS.map((kind) => activeItems(rows.listOf(kind)).length)
 }
 
 export function PreferencesScreen(): ReactNode {
@@ -33,7 +33,7 @@ export function PreferencesScreen(): ReactNode {
         <Page title={t('preferences.title')}>
             <Invitations />
             <Group heading={t('preferences.lists')}>
-                {LIST_KINDS.map((kind, at) => (
+                {CASE_LISTS.map((kind, at) => (
                     <Row
                         key={kind}
                         label={t(`preferences.list.${kind}`)}

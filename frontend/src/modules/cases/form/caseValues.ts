@@ -9,6 +9,8 @@ export type CaseValues = Omit<Fields<'cases'>, 'deletedAt' | 'courtId'> & {
 /** The form's values before the user changes any: those of the case and its next hearing, or blanks. */
 export function valuesOf(matter: Case | undefined, next: Hearing | undefined, visibility: Visibility): CaseValues {
     return {
+        cnr: matter?.cnr ?? null,
+        otherNumbers: matter?.otherNumbers ?? [],
         caseNumber: matter?.caseNumber ?? '',
         title: matter?.title ?? '',
         courtId: matter?.courtId ?? null,

@@ -1,4 +1,4 @@
-import { CASE_STATUSES, LIST_KINDS, type ListKind } from '@advocate-diary/domain/model'
+import { CASE_LISTS, CASE_STATUSES, type ListKind } from '@advocate-diary/domain/model'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -54,7 +54,7 @@ export function FilterPills({ filters }: { filters: CaseFilters }): ReactNode {
                     value={filters.status}
                     onChoose={(id) => choose('status', id)}
                 />
-                {LIST_KINDS.map((kind) => (
+                {CASE_LISTS.map((kind) => (
                     <ListPill key={kind} kind={kind} id={filters[LIST_FILTERS[kind]]} onPress={() => setOpen(kind)} />
                 ))}
                 {colleagues.length > 0 && (

@@ -34,6 +34,7 @@ function historyOf(diary: Diary, matter: Case, kind: 'stage' | 'purpose'): (stri
 export const usualItems = oncePerChange(
     HABIT_ROWS,
     (diary, kind: ListKind, caseTypeId: string | null, currentId: string | null): ListItem[] => {
+        if (kind === 'complex') return []
         if (kind === 'court' || kind === 'caseType') return mostUsed(diary, kind)
         const type = itemOf(diary.rows, caseTypeId)
         const histories = ownCases(diary)

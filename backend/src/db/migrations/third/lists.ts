@@ -1,0 +1,1 @@
+export const lists = ['alter table "listItems" add column "complexId" text']

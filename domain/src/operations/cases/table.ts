@@ -1,0 +1,9 @@
+import { closeCase } from './closeCase'
+import { createCase } from './createCase'
+import { deleteCase } from './deleteCase'
+import { reopenCase } from './reopenCase'
+import { restoreCase } from './restoreCase'
+import { transferCases } from './transferCases'
+import { updateCase } from './updateCase'
+
+export const caseOperations = [closeCase, createCase, deleteCase, reopenCase, restoreCase, transferCases, updateCase]
