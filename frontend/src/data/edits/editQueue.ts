@@ -1,9 +1,9 @@
 import { DAY_MS } from '@advocate-diary/domain/dates/days'
 import type { Operation, Stamped } from '@advocate-diary/domain/operations/operation'
 import { OPERATIONS } from '@advocate-diary/domain/operations/table'
-import type { Refusal } from '@advocate-diary/domain/refusal'
+import { Refusal } from '@advocate-diary/domain/refusal'
 import type { TextStore } from '../host'
-import { readJson } from '../storage/stores'
+import { parsed } from '../storage/stores'
 
 /** One operation that the user has saved. */
 export interface Edit {
@@ -24,15 +24,19 @@ const REVISION = 'revision'
 const KEEP_SENT_MS = 35 * DAY_MS
 const BY_NAME = new Map(OPERATIONS.map((operation) => [operation.name, operation]))
 
+export function unreadable(): Refusal {
+    return new Refusal(422, 'unreadable', 'This version of the app cannot read this edit. It is kept for an update.')
+}
+
 export function operationOf({ name }: Pick<Edit, 'name'>): Operation {
     const operation = BY_NAME.get(name)
-    if (!operation) throw new Error(`No operation is named ${name}.`)
+    if (!operation) throw unreadable()
     return operation
 }
 
 /** Ending a colleague's access must not wait behind anything, nor for a payment. */
 export function isUrgent(edit: Edit): boolean {
-    return operationOf(edit).whenExpired?.(edit.input) ?? false
+    return BY_NAME.get(edit.name)?.whenExpired?.(edit.input) ?? false
 }
 
 export function overlaps(edit: Edit, subjects: ReadonlySet<string>): boolean {
@@ -139,9 +143,20 @@ export class EditQueue {
     }
 
     private async read(keys: string[]): Promise<Edit[]> {
-        const edits = await Promise.all(keys.map((key) => readJson<Edit>(this.store, key)))
-        return inOrder(edits.filter((edit) => edit !== undefined))
+        const texts = await Promise.all(keys.map((key) => this.store.get(key)))
+        return inOrder(keys.flatMap((key, at) => (texts[at] === undefined ? [] : editFrom(key, texts[at]))))
     }
+}
+
+/** An edit that is damaged or of an unknown kind reads as refused. Its stored text stays as it is. */
+function editFrom(key: string, text: string): Edit {
+    const edit = parsed<Edit>(text)
+    const whole = edit?.input?.updatedAt && Array.isArray(edit.subjects) ? edit : undefined
+    if (whole && BY_NAME.has(whole.name)) return whole
+    const { status, code, message } = unreadable()
+    const input = { updatedAt: new Date(0).toISOString() }
+    const blank = { id: key.slice(key.lastIndexOf('/') + 1), order: 0, name: '', input, subjects: [] }
+    return { ...(whole ?? blank), refusal: { status, code, message } }
 }
 
 function inOrder(edits: Edit[]): Edit[] {

@@ -2,7 +2,6 @@ import type { AnyRow, Entity, Rows } from '@advocate-diary/domain/model'
 import type { Actor } from '@advocate-diary/domain/operations/operation'
 import { type SettledRow, settle } from '@advocate-diary/domain/operations/settle'
 import { CASE_PARTS, ENTITIES } from '@advocate-diary/domain/records/table'
-import { Refusal } from '@advocate-diary/domain/refusal'
 import type { Change, RowChange } from '@advocate-diary/domain/wire'
 import { type Edit, operationOf } from '../edits/editQueue'
 import { Tables } from './tables'
@@ -91,9 +90,8 @@ export class LocalCopy {
                     if (!this.covered.has(key)) this.covered.set(key, { entity, id: row.id, row: before })
                     this.tables.put(entity, row.id, row)
                 }
-            } catch (error) {
-                // The backend has the last word on an edit that no longer fits. Until then it waits unseen.
-                if (!(error instanceof Refusal)) throw error
+            } catch {
+                // The backend has the last word on an edit that no longer fits, or that another version wrote.
             }
         }
     }

@@ -1,5 +1,6 @@
 import type { Change, FeedPage, RowChange } from '@advocate-diary/domain/wire'
 import type { Host, TextStore } from '../host'
+import { KNOWN_FIELDS } from '../rows/knownRows'
 import type { LocalCopy } from '../rows/localCopy'
 import { Segments } from './segments'
 import { readJson } from './stores'
@@ -14,6 +15,8 @@ interface Manifest {
     /** Changes when rows leave the copy, which tells other tabs to read it whole. */
     generation: string
     place: Place
+    /** The `KNOWN_FIELDS` of the version that loaded these rows. */
+    fields?: string
     current: string[]
     history: string[]
     /** Segments added to `current` since it was last packed. */
@@ -67,7 +70,8 @@ export class Cache {
         const kept = stored.lean ? this.place : undefined
         const afresh = !kept && stored.generation !== this.manifest?.generation
         if (afresh) this.seen.clear()
-        if (!kept && (afresh || this.place)) this.place = stored.lean ? undefined : stored.place
+        if (!kept && (afresh || this.place))
+            this.place = stored.lean || stored.fields !== KNOWN_FIELDS ? undefined : stored.place
         this.manifest = stored
         if (kept && stored.place.position <= kept.position) return
         const batches = await Promise.all(stored.current.map((key) => this.readOnce(key)))
@@ -151,7 +155,16 @@ export class Cache {
     }
 
     private fresh(place: Place, current: string[], lean = false): Manifest {
-        return { format: 1, generation: this.host.newId(), place, current, history: [], appended: 0, lean }
+        return {
+            format: 1,
+            generation: this.host.newId(),
+            place,
+            fields: KNOWN_FIELDS,
+            current,
+            history: [],
+            appended: 0,
+            lean,
+        }
     }
 
     private async extended(manifest: Manifest, { current, history }: Tiers): Promise<Manifest> {

@@ -1,5 +1,6 @@
 import type { Change, RowChange } from '@advocate-diary/domain/wire'
 import type { TextStore } from '../host'
+import { known } from '../rows/knownRows'
 
 const PREFIX = 'rows/'
 const ROWS_PER_SEGMENT = 1_000
@@ -22,7 +23,7 @@ export class Segments {
     async read(key: string): Promise<RowChange[]> {
         const changes: unknown = JSON.parse((await this.store.get(key)) ?? '')
         if (!Array.isArray(changes)) throw new Error('A stored segment is damaged.')
-        return changes
+        return known(changes)
     }
 
     async write(changes: readonly Change[]): Promise<string[]> {

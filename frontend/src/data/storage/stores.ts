@@ -13,7 +13,10 @@ export function storeWithin(store: TextStore, prefix: string, isOpen: () => bool
 
 /** A stored record, or undefined if it is missing or unreadable. */
 export async function readJson<T>(store: TextStore, key: string): Promise<T | undefined> {
-    const text = await store.get(key)
+    return parsed<T>(await store.get(key))
+}
+
+export function parsed<T>(text: string | undefined): T | undefined {
     try {
         return text === undefined ? undefined : (JSON.parse(text) as T)
     } catch {

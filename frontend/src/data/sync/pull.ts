@@ -1,7 +1,9 @@
 import { LIMITS } from '@advocate-diary/domain/limits'
+import { ENTITIES } from '@advocate-diary/domain/records/table'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import type { Change, FeedPage } from '@advocate-diary/domain/wire'
 import type { Replica } from '../replica'
+import { known } from '../rows/knownRows'
 import type { Place } from '../storage/cache'
 import type { Api } from './api'
 
@@ -18,8 +20,11 @@ async function* pagesFrom(
     cursor: string | undefined,
     until: (page: FeedPage) => boolean,
 ): AsyncGenerator<FeedPage> {
-    const ask = (from: string | undefined): Promise<FeedPage> =>
-        api.call<FeedPage>('GET', '/sync', { params: { cursor: from, limit: LIMITS.feedPage } })
+    const ask = async (from: string | undefined): Promise<FeedPage> => {
+        const params = { cursor: from, limit: LIMITS.feedPage, entities: ENTITIES.join() }
+        const page = await api.call<FeedPage>('GET', '/sync', { params })
+        return { ...page, changes: known(page.changes) }
+    }
     for (let coming: Promise<FeedPage> | undefined = ask(cursor); coming; ) {
         const page: FeedPage = await coming
         coming = page.hasMore && !until(page) ? ask(page.nextCursor) : undefined
