@@ -44,6 +44,11 @@ export function weekdayOf(date: string): number {
     return new Date(msOf(date)).getUTCDay()
 }
 
+/** The Monday on or before a date. */
+export function mondayOf(date: string): string {
+    return addDays(date, -((weekdayOf(date) + 6) % 7))
+}
+
 /** The date on this device at that instant. */
 export function localDate(ms: number): string {
     const at = new Date(ms)

@@ -1,17 +1,33 @@
 import { writesMonthFirst } from '../countries'
 import { isNumberWord, wordsOf } from '../text/labelKey'
-import { dateOf, isDate, weekdayOf } from './days'
+import { addDays, dateOf, isDate, weekdayOf } from './days'
+import { readRelativeDate } from './relative'
 
 export type DateProblem = 'empty' | 'unreadable' | 'noSuchDay' | 'wrongWeekday'
 export type TypedDate = { date: string; problem?: undefined } | { date?: undefined; problem: DateProblem }
 
 /** A date without a year is the first one `after` a date, or the latest one `notAfter` it. */
-export type DateContext = { countryCode: string } & ({ after: string } | { notAfter: string })
+export type YearRule = { after: string } | { notAfter: string }
+
+export type DateContext = YearRule & {
+    countryCode: string
+    /** With it, `today`, `tomorrow` and `yesterday` are read. */
+    today?: string
+    /** With it, periods such as `6w` are read, and count from this day. */
+    periodsFrom?: string
+}
 
 const MONTHS = 'january february march april may june july august september october november december'.split(' ')
 const WEEKDAYS = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ')
 const FILLERS = new Set(['st', 'nd', 'rd', 'th', 'of'])
 const LONGEST_LEAP_GAP = 8
+const HALF_YEAR_DAYS = 183
+const UNSPACED = /^(?:(\d\d)(\d\d)(\d\d|(?:19|20)\d\d)?|(\d{4})(\d\d)(\d\d))$/
+
+/** The rule that takes the date nearest to a day, before or after it. */
+export function nearestTo(day: string): YearRule {
+    return { after: addDays(day, -HALF_YEAR_DAYS) }
+}
 
 function indexOfName(names: string[], word: string): number {
     return word.length < 3 ? -1 : names.findIndex((name) => name.startsWith(word))
@@ -31,6 +47,15 @@ function dayMonthYear(words: string[], monthFirst: boolean): string[] {
     return month && day ? [day, String(month), ...rest] : []
 }
 
+/** The weekday, if one stands first or last, and the day, month and year. `140327` needs no marks between them. */
+function partsOf(text: string, countryCode: string): { weekday: number; parts: string[] } {
+    const words = wordsOf(text).filter((word) => !FILLERS.has(word))
+    const named = [words[0], words.at(-1)].find((word) => indexOfName(WEEKDAYS, word ?? '') >= 0)
+    const rest = words.filter((word) => word !== named)
+    const spaced = UNSPACED.exec(rest.join(' '))?.slice(1).filter(Boolean) ?? rest
+    return { weekday: indexOfName(WEEKDAYS, named ?? ''), parts: dayMonthYear(spaced, writesMonthFirst(countryCode)) }
+}
+
 function withYear(year: string, month: number, day: number, thisYear: number): string | undefined {
     // Two digits reach 20 years ahead, and otherwise back: old cases are still in court.
     const latest = thisYear + 20
@@ -46,16 +71,22 @@ function withoutYear(month: number, day: number, thisYear: number, context: Date
     return undefined
 }
 
-/** Reads `14/3`, `14-03-27`, `14 Mar`, `March 14th` or `2027-03-14`. It never swaps day and month to make a date fit. */
+/** Reads `14/3`, `140327`, `March 14th`, `2027-03-14` or `6 weeks`. It never swaps day and month to make a date fit. */
 export function readTypedDate(text: string, context: DateContext): TypedDate {
     if (!text.trim()) return { problem: 'empty' }
-    const words = wordsOf(text).filter((word) => !FILLERS.has(word))
-    const weekday = indexOfName(WEEKDAYS, words[0] ?? '')
-    const parts = dayMonthYear(words.slice(weekday < 0 ? 0 : 1), writesMonthFirst(context.countryCode))
-    if (!/^\d\d? \d\d?( \d\d| (19|20)\d\d)?$/.test(parts.join(' '))) return { problem: 'unreadable' }
+    const relative = readRelativeDate(text, context)
+    if (relative) return { date: relative }
+    const { weekday, parts } = partsOf(text, context.countryCode)
+    if (!/^\d\d? \d\d?( \d\d| (19|20)\d\d)?$/.test(parts.join(' ')) || text.includes('+'))
+        return { problem: 'unreadable' }
     const [day = 0, month = 0] = parts.map(Number)
     const thisYear = Number(('after' in context ? context.after : context.notAfter).slice(0, 4))
     const date = parts[2] ? withYear(parts[2], month, day, thisYear) : withoutYear(month, day, thisYear, context)
     if (!date) return { problem: 'noSuchDay' }
     return weekday < 0 || weekday === weekdayOf(date) ? { date } : { problem: 'wrongWeekday' }
+}
+
+/** Whether the text gives a day and a month, and leaves the year to be inferred. */
+export function lacksYear(text: string, countryCode: string): boolean {
+    return partsOf(text, countryCode).parts.length === 2
 }

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDiary } from '@/src/data/hooks/useDiary'
-import { DateChoice } from '@/src/modules/dates/DateChoice'
+import { HearingDateField } from '@/src/modules/dates/HearingDateField'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { Panel } from '@/src/modules/kit/Panel'
 import { PanelRows } from '@/src/modules/kit/PanelRows'
@@ -76,9 +76,10 @@ export function NotSittingPanel({ date, day, courtId, onClose }: Props): ReactNo
                     onChange={setReach}
                 />
             )}
-            <DateChoice
+            <HearingDateField
                 label={t('hearings.nextDate')}
-                day={date}
+                open
+                after={date}
                 courtId={courtId}
                 value={next.date}
                 error={errors.nextDate}

@@ -3,7 +3,7 @@ import { type ReactNode, type Ref, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, type TextInput, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
-import { DateChoice } from '@/src/modules/dates/DateChoice'
+import { HearingDateField } from '@/src/modules/dates/HearingDateField'
 import { AppText } from '@/src/modules/kit/AppText'
 import { Banner } from '@/src/modules/kit/Banner'
 import { Segments } from '@/src/modules/kit/Segments'
@@ -34,10 +34,11 @@ export function ResultFields({ view, form, dateRef }: Props): ReactNode {
                 onChange={(state) => change({ state })}
             />
             <View style={styles.next}>
-                <DateChoice
+                <HearingDateField
                     key={endingsChosen}
                     label={t('hearings.nextDate')}
-                    day={hearing.date}
+                    open
+                    after={hearing.date}
                     courtId={view.court?.id}
                     fixed={view.fixedDate}
                     value={draft.nextDate}
