@@ -1,3 +1,4 @@
+import type { Exported } from '@advocate-diary/domain/exportFiles'
 import { DEFAULT_SETTINGS, type Fields, type Firm, type Member } from '@advocate-diary/domain/model'
 import type { Operation, Stamped } from '@advocate-diary/domain/operations/operation'
 import type { SettledRow } from '@advocate-diary/domain/operations/settle'
@@ -8,7 +9,7 @@ import type { Entitlement } from '@advocate-diary/domain/wire'
 import { type Edit, operationOf } from './edits/editQueue'
 import { retryEdit } from './edits/retryEdit'
 import { Holidays } from './holidays'
-import type { Host } from './host'
+import type { Host, TextStore } from './host'
 import { type DiaryState, Replica } from './replica'
 import type { DiaryRows } from './rows/tables'
 import type { Api } from './sync/api'
@@ -50,6 +51,8 @@ export class Diary {
     /** For the few actions that need a connection, such as messages and invitations. */
     readonly api: Api
     readonly holidays: Holidays
+    /** For what a screen keeps on this device, such as a draft. Signing out clears it. */
+    readonly store: TextStore
     private readonly membership: Membership
     private readonly replica: Replica
     private readonly loop: SyncLoop
@@ -61,7 +64,8 @@ export class Diary {
         this.membership = membership
         this.replica = new Replica(host, { userId: membership.userId, firmId: membership.firm.id })
         this.loop = new SyncLoop(this.replica, api, refreshAccount)
-        this.holidays = new Holidays(this.replica.store, api, membership.firm.countryCode)
+        this.store = this.replica.store
+        this.holidays = new Holidays(this.store, api, membership.firm.countryCode)
         this.rows = this.replica.copy.tables
         this.state = this.replica.state
     }
@@ -90,7 +94,7 @@ export class Diary {
     }
 
     /** Why nothing can be edited, if so. */
-    get readOnly(): 'removed' | 'expired' | null {
+    get readOnly(): 'lost' | 'removed' | 'expired' | null {
         if (this.member.status === 'removed') return 'removed'
         return this.entitlement.state === 'expired' ? 'expired' : null
     }
@@ -113,6 +117,11 @@ export class Diary {
     /** Never rejects: see `state` for how it went. */
     sync(): Promise<void> {
         return this.loop.run()
+    }
+
+    /** All of the user's own rows, for a file. */
+    exported(): Promise<Exported> {
+        return this.api.call<Exported>('GET', '/export', { timeout: 600_000 })
     }
 
     close(): void {

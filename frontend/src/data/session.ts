@@ -69,8 +69,8 @@ export class Session {
         return this.moveToFirm('/firms', firm)
     }
 
-    acceptInvitation(id: string): Promise<void> {
-        return this.moveToFirm(`/invitations/${encodeURIComponent(id)}/accept`, {})
+    acceptInvitation(id: string, displayName?: string): Promise<void> {
+        return this.moveToFirm(`/invitations/${encodeURIComponent(id)}/accept`, { displayName })
     }
 
     async refreshAccount(): Promise<void> {
