@@ -1,6 +1,6 @@
+import { filledCount, mostly, type Row, SAMPLE_ROWS, valuesIn } from '../../csv/row'
 import { looksLikeCode } from './codes'
 import { findHeader, type Role, roleOf } from './headings'
-import { filledCount, type Row, SAMPLE_ROWS } from './row'
 
 export interface ImportColumn {
     index: number
@@ -28,14 +28,6 @@ export interface Layout {
 
 const MOST_COLUMNS = 50
 
-function valuesIn(rows: readonly Row[], { index }: ImportColumn): string[] {
-    return rows.map(({ cells }) => cells[index] ?? '').filter(Boolean)
-}
-
-function mostly(values: string[], test: (value: string) => boolean): boolean {
-    return values.filter(test).length > values.length / 2
-}
-
 function columnsOf(header: Row | undefined, body: readonly Row[]): ImportColumn[] {
     const columns: ImportColumn[] = []
     for (let index = 0; index < MOST_COLUMNS; index++) {
@@ -50,10 +42,12 @@ function guessPlaces(
     columns: ImportColumn[],
     sample: readonly Row[],
 ): { label: number; code?: number; unclear: boolean } {
-    const wordy = columns.filter((column) => mostly(valuesIn(sample, column), (value) => /[^\d\s.)-]/.test(value)))
-    const weight = (column: ImportColumn): number => [...new Set(valuesIn(sample, column))].join('').length
+    const wordy = columns.filter((column) =>
+        mostly(valuesIn(sample, column.index), (value) => /[^\d\s.)-]/.test(value)),
+    )
+    const weight = (column: ImportColumn): number => [...new Set(valuesIn(sample, column.index))].join('').length
     const [label, ...others] = wordy.sort((a, b) => weight(b) - weight(a))
-    const values = others.length === 1 && others[0] ? valuesIn(sample, others[0]) : []
+    const values = others.length === 1 && others[0] ? valuesIn(sample, others[0].index) : []
     const coded = mostly(values, looksLikeCode) && new Set(values).size > values.length / 2
     return {
         label: (label ?? columns[0])?.index ?? 0,
@@ -76,13 +70,14 @@ export function layoutOf(rows: readonly Row[], options: ImportOptions): Layout {
     const roles = header?.cells.slice(0, MOST_COLUMNS).map(roleOf) ?? []
     const named: Partial<Record<Role, number>> = {}
     roles.forEach((role, index) => {
-        if (role && role !== 'other') named[role] ??= index
+        if (role && role !== 'other' && role !== 'serial') named[role] ??= index
     })
-    const candidates = columns.filter(({ index }) => [undefined, 'other', 'label'].includes(roles[index]))
+    const candidates = columns.filter(({ index }) => [undefined, 'other', 'label', 'complex'].includes(roles[index]))
     const guess = guessPlaces(candidates, body.slice(0, SAMPLE_ROWS))
     const label = options.column ?? named.label ?? guess.label
     const code = header ? named.code : guess.code
     const labelHeadings = roles.filter((role) => role === 'label').length
     const unclear = labelHeadings > 0 ? labelHeadings > 1 : guess.unclear
-    return { header, body, columns, places: { ...named, label, code: code === label ? undefined : code }, unclear }
+    const others = Object.entries({ ...named, code }).filter(([, index]) => index !== label)
+    return { header, body, columns, places: { ...Object.fromEntries(others), label }, unclear }
 }
