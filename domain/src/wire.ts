@@ -19,6 +19,8 @@ export interface NewFirm {
     countryCode: string
     displayName?: string | null
     timeZone?: string | null
+    /** False for a firm whose own lists are about to be put back. */
+    starterLists?: boolean
 }
 
 export interface Entitlement {
@@ -57,6 +59,45 @@ export interface FeedPage {
     /** Changes when a backup is restored. */
     epoch: string
     serverTime: string
+    /** How many invitations wait for the caller. */
+    invitations?: number
+    /** The request could not be held open: ask again after this many seconds. */
+    pollAfter?: number
+}
+
+export const SYNC_LIMITS = {
+    /** Edits in one request. */
+    edits: 200,
+    /** Changes in one request that puts a diary back. */
+    putBack: 2_000,
+    /** Seconds for which a request for the feed is held open. */
+    wait: 50,
+} as const
+
+/** One of the edits in `POST /sync/edits`. */
+export interface SentEdit {
+    /** Its idempotency key. */
+    id: string
+    /** The operation's. */
+    name: string
+    input: object
+    /** It is not tried if an earlier edit of the request, with one of these, has failed. */
+    subjects?: readonly string[]
+}
+
+export type EditAnswer =
+    | { status: 200; position: number }
+    | { status: number; code: string; message: string; fields?: Record<string, string> }
+
+/** The status of an edit that was not tried. */
+export const HELD_BACK = 424
+
+/** The reply to `POST /sync/put-back`. */
+export interface PutBackResult {
+    /** How many rows the server took as newer than its own. */
+    stored: number
+    /** Rows that the server lacks and cannot take. */
+    refused: (Removal & { message: string })[]
 }
 
 export const HEADERS = {

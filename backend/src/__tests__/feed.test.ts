@@ -115,6 +115,25 @@ describe('a first sync', () => {
     })
 })
 
+test('the feed sends and counts only the kinds that the caller names, and ignores names that it does not know', async () => {
+    const firm = await openFirm()
+    const { owner, colleague } = firm
+    const old = await addMatter(firm, owner, { closed: true })
+    const shared = await addMatter(firm, colleague, { visibility: 'firm' })
+    const open = await addMatter(firm, owner)
+    const { changes, pages, cursor } = await owner.sync(undefined, 1, ['hearings', 'horoscopes'])
+    expect(changes.map(({ row }) => row.id)).toEqual([shared.hearingId, open.hearingId, old.hearingId])
+    expect(pages.map(({ remaining }) => remaining)).toEqual([1, 0, 0])
+    await colleague.ok('PATCH', `/cases/${shared.id}`, { visibility: 'private' })
+    await owner.ok('PATCH', `/hearings/${open.hearingId}`, { itemNumber: '7' })
+    expect((await owner.sync(cursor, 1, ['hearings'])).changes).toMatchObject([{ row: { itemNumber: '7' } }])
+    expect((await owner.sync(undefined, 1, ['horoscopes'])).changes).toEqual([])
+    const unnamed = await owner.ok('GET', '/sync')
+    expect(new Set(unnamed.changes.map(({ entity }) => entity))).toEqual(
+        new Set(['firms', 'members', 'settings', 'listItems', 'clients', 'cases', 'hearings']),
+    )
+})
+
 describe('sharing', () => {
     test('a private case puts nothing in a colleague’s feed, even when it is deleted', async () => {
         const firm = await openFirm()

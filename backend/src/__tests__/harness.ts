@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { update } from '@advocate-diary/domain/operations/operation'
 import { settleWrites } from '@advocate-diary/domain/operations/settle'
+import { ENTITIES } from '@advocate-diary/domain/records/table'
 import pg from 'pg'
 import { expect, onTestFinished } from 'vitest'
 import { startStandIn } from '../standIn'
@@ -46,10 +47,10 @@ export function actingAs(backend, account) {
     const add = (path, fields) => ok('POST', path, { id: randomUUID(), ...fields })
 
     /** Reads the feed to its end. */
-    const sync = async (cursor, limit = 1000) => {
+    const sync = async (cursor, limit = 1000, entities = ENTITIES) => {
         const pages = []
         do {
-            pages.push(await ok('GET', `/sync?limit=${limit}${cursor ? `&cursor=${cursor}` : ''}`))
+            pages.push(await ok('GET', `/sync?limit=${limit}&entities=${entities}${cursor ? `&cursor=${cursor}` : ''}`))
             cursor = pages.at(-1).nextCursor
         } while (pages.at(-1).hasMore)
         return { pages, cursor, changes: pages.flatMap((page) => page.changes) }

@@ -1,7 +1,6 @@
 import { RECENT_DAYS } from '@advocate-diary/domain/caseRules'
 import { DAY_MS } from '@advocate-diary/domain/dates/days'
 import type { AnyRow, Entity } from '@advocate-diary/domain/model'
-import { ENTITIES } from '@advocate-diary/domain/records/table'
 import type { Change, FeedPage } from '@advocate-diary/domain/wire'
 import type { Caller } from '../auth/findSession'
 import type { Query, Scope } from '../store/scope'
@@ -16,6 +15,13 @@ interface Numbered {
 /** The first `count` changes of one table, up to the number `upTo`. */
 type Source = (upTo: number, count: number) => Promise<Numbered[]>
 
+/** Who reads, which kinds of record, and how many changes a page. */
+interface Reading {
+    scope: Scope
+    entities: readonly Entity[]
+    limit: number
+}
+
 interface Step {
     changes: Change[]
     next: Place
@@ -23,7 +29,7 @@ interface Step {
 }
 
 function rowSources(
-    entities: Entity[],
+    entities: readonly Entity[],
     read: (entity: Entity, upTo: number, count: number) => Promise<AnyRow[]>,
 ): Source[] {
     // Hearings outnumber the rest, so reading them first narrows the range for all the others.
@@ -48,7 +54,7 @@ async function merge(sources: Source[], upTo: number, limit: number): Promise<{ 
     return { changes: found.slice(0, limit).map(({ change }) => change), last: found[limit] && found[limit - 1]?.seq }
 }
 
-async function liveStep(scope: Scope, after: number, position: number, limit: number): Promise<Step> {
+async function liveStep({ scope, entities, limit }: Reading, after: number, position: number): Promise<Step> {
     const query = (upTo: number, count: number): Query => ({
         where: [between(after, upTo)],
         orderBy: ['seq'],
@@ -58,15 +64,18 @@ async function liveStep(scope: Scope, after: number, position: number, limit: nu
         const found = await scope.removals(query(upTo, count))
         return found.map(({ seq, ...change }) => ({ seq, change }))
     }
-    const rows = rowSources(ENTITIES, (entity, upTo, count) => scope.select(entity, query(upTo, count)))
+    const rows = rowSources(entities, (entity, upTo, count) => scope.select(entity, query(upTo, count)))
     const { changes, last } = await merge([...rows, removals], position, limit)
-    return { changes, next: { phase: 'live', after: last ?? position } }
+    const wanted = changes.filter(({ entity }) => entities.includes(entity))
+    return { changes: wanted, next: { phase: 'live', after: last ?? position } }
 }
 
-async function firstSyncStep(scope: Scope, given: FirstSync, limit: number): Promise<Step> {
-    const place = { ...given, remaining: given.remaining ?? (await countPhase(scope, given)) }
+async function firstSyncStep({ scope, entities, limit }: Reading, given: FirstSync): Promise<Step> {
+    const place = { ...given, remaining: given.remaining ?? (await countPhase(scope, given, entities)) }
     const { phase, start, cutoff, told = start } = place
-    const sources = rowSources(entitiesOf(place), (entity, upTo, count) => phaseRows(scope, entity, place, upTo, count))
+    const sources = rowSources(entitiesOf(place, entities), (entity, upTo, count) =>
+        phaseRows(scope, entity, place, upTo, count),
+    )
     const { changes, last } = await merge(sources, start, limit)
     if (last === undefined) {
         const next: Place =
@@ -78,24 +87,17 @@ async function firstSyncStep(scope: Scope, given: FirstSync, limit: number): Pro
 }
 
 /** History can take minutes on a weak signal, so new dates and unsharings take turns with it, in pages of their own. */
-async function historyStep(scope: Scope, place: FirstSync, position: number, limit: number): Promise<Step> {
-    if (place.yielded) return firstSyncStep(scope, { ...place, yielded: undefined }, limit)
-    const { changes, next } = await stepFrom(
-        scope,
-        { phase: 'live', after: place.told ?? place.start },
-        position,
-        limit,
-    )
+async function historyStep(reading: Reading, place: FirstSync, position: number): Promise<Step> {
+    if (place.yielded) return firstSyncStep(reading, { ...place, yielded: undefined })
+    const { changes, next } = await stepFrom(reading, { phase: 'live', after: place.told ?? place.start }, position)
     const caughtUp = { ...place, told: next.after }
-    return changes.length > 0
-        ? { changes, next: { ...caughtUp, yielded: true } }
-        : firstSyncStep(scope, caughtUp, limit)
+    return changes.length > 0 ? { changes, next: { ...caughtUp, yielded: true } } : firstSyncStep(reading, caughtUp)
 }
 
-function stepFrom(scope: Scope, place: Place, position: number, limit: number): Step | Promise<Step> {
+function stepFrom(reading: Reading, place: Place, position: number): Step | Promise<Step> {
     if (place.phase === 'live' && place.after === position) return { changes: [], next: place }
-    if (place.phase === 'live') return liveStep(scope, place.after, position, limit)
-    return place.phase === 'history' ? historyStep(scope, place, position, limit) : firstSyncStep(scope, place, limit)
+    if (place.phase === 'live') return liveStep(reading, place.after, position)
+    return place.phase === 'history' ? historyStep(reading, place, position) : firstSyncStep(reading, place)
 }
 
 function positionOf(place: Place): number {
@@ -107,7 +109,7 @@ function positionOf(place: Place): number {
 export async function feedPage(
     scope: Scope,
     caller: Caller,
-    { cursor, limit }: { cursor?: string; limit: number },
+    { cursor, entities, limit }: { cursor?: string } & Omit<Reading, 'scope'>,
     now: number,
 ): Promise<FeedPage> {
     const { position, epoch } = caller
@@ -119,7 +121,7 @@ export async function feedPage(
               start: position,
               cutoff: new Date(now - RECENT_DAYS * DAY_MS).toISOString().slice(0, 10),
           }
-    const { changes, next, remaining } = await stepFrom(scope, place, position, limit)
+    const { changes, next, remaining } = await stepFrom({ scope, entities, limit }, place, position)
     return {
         changes,
         nextCursor: cursor && next === place ? cursor : writeCursor(next, caller),

@@ -1,5 +1,5 @@
 import type { AnyRow, Entity } from '@advocate-diary/domain/model'
-import { ENTITIES, followsCase, isCasePart, RECORDS } from '@advocate-diary/domain/records/table'
+import { followsCase, isCasePart, RECORDS } from '@advocate-diary/domain/records/table'
 import { sql } from 'kysely'
 import type { Scope } from '../store/scope'
 import { type Condition, caseVisibleTo, ownedBy, type Viewer, visibleTo } from '../store/visibility'
@@ -45,8 +45,9 @@ function inPhase(entity: Entity, place: FirstSync): Condition {
     return place.phase === 'current' ? current : sql`not (${current})`
 }
 
-export function entitiesOf({ phase }: FirstSync): Entity[] {
-    return ENTITIES.filter((entity) => phase === 'current' || followsCase(entity))
+/** Those of the entities that have rows in this phase. */
+export function entitiesOf({ phase }: FirstSync, entities: readonly Entity[]): Entity[] {
+    return entities.filter((entity) => phase === 'current' || followsCase(entity))
 }
 
 export function between(after: number, upTo: number): Condition {
@@ -87,8 +88,12 @@ export function phaseRows(
 }
 
 /** How many rows the phase holds, counted in the indexes. */
-export async function countPhase({ db, viewer }: Scope, place: FirstSync): Promise<number> {
-    const counts = entitiesOf(place).map((entity) => {
+export async function countPhase(
+    { db, viewer }: Scope,
+    place: FirstSync,
+    entities: readonly Entity[],
+): Promise<number> {
+    const counts = entitiesOf(place, entities).map((entity) => {
         // A client may have no case at all, so those in history cannot be reached from the cases.
         if (!followsCase(entity) || (RECORDS[entity].namedByCase && place.phase === 'history')) {
             const where = [visibleTo(viewer, entity), ...walking(entity, place, place.start)]
@@ -97,6 +102,8 @@ export async function countPhase({ db, viewer }: Scope, place: FirstSync): Promi
         const matching = place.phase === 'current' ? isCurrent(place) : sql`not (${isCurrent(place)})`
         return sql`(select count(*) from (${numbersVia(viewer, entity, matching, 0, place.start)}) numbers)`
     })
-    const { rows } = await sql<{ total: number }>`select ${sql.join(counts, sql` + `)} as total`.execute(db)
+    const { rows } = await sql<{ total: number }>`select ${sql.join([sql`0`, ...counts], sql` + `)} as total`.execute(
+        db,
+    )
     return rows[0]?.total ?? 0
 }
