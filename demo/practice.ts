@@ -1,15 +1,19 @@
 import { derivedFields } from '@advocate-diary/domain/caseRules'
-import { addDays, weekdayOf } from '@advocate-diary/domain/dates/days'
-import type { Case, Client, Hearing, ListItem } from '@advocate-diary/domain/model'
+import { addDays } from '@advocate-diary/domain/dates/days'
+import type { Case, Client, Entity, Hearing, ListItem, NewFields, Rows } from '@advocate-diary/domain/model'
 import { derivedHearingId } from '@advocate-diary/domain/operations/hearings/nextHearing'
+import { create } from '@advocate-diary/domain/operations/operation'
 import type { RowChange } from '@advocate-diary/domain/wire'
 import { v4 } from 'uuid'
-import { BODIES, COURTS, DEVANAGARI_NAMES, FAMILY_NAMES, GIVEN_NAMES, OUTCOME_NOTES } from './names'
+import { CITY_COMPLEXES, COMPLEXES } from './courts'
+import { hearingDates } from './hearingDates'
+import { BODIES, DEVANAGARI_NAMES, FAMILY_NAMES, GIVEN_NAMES, OUTCOME_NOTES } from './names'
+import { Random } from './random'
 
 export interface PracticeSize {
     cases: number
     today: string
-    /** By default 600, or all of a smaller practice. */
+    /** By default 631, or all of a smaller practice. */
     open?: number
     hearingsToday?: number
     seed?: number
@@ -22,170 +26,183 @@ export interface PracticeOwner {
     listItems: readonly ListItem[]
 }
 
-const HEARINGS_PER_CASE = 10
-const COURTS_TODAY = 6
-const SUNDAY = 0
+/** A district-court advocate's cases in a city, finished ones included. */
+export const CITY_CASES = 1_336
 
-/** Makes a believable practice of any size. The same seed gives the same rows. */
+const COURTS_TODAY = 22
+const COURTS_WITH_LIVE_CASES = 175
+
+interface Court {
+    item: ListItem
+    /** Of its cases' CNRs. */
+    prefix: string
+}
+
+interface Listing {
+    court: Court
+    dates: string[]
+}
+
+/** Makes a practice of any size, shaped like a city advocate's. The same seed gives the same rows. */
 export class Practice {
-    private state: number
+    private readonly random: Random
     private readonly size: Required<PracticeSize>
     private readonly owner: PracticeOwner
-    private readonly courts: ListItem[]
+    private readonly updatedAt: string
+    private readonly complexes: ListItem[] = []
+    private readonly courts: Court[] = []
+    private readonly cityCourts: number
     private readonly lists: Record<'caseType' | 'stage' | 'purpose', ListItem[]>
 
     constructor(size: PracticeSize, owner: PracticeOwner) {
-        this.size = { open: 600, hearingsToday: 25, seed: 1, ...size }
-        this.state = this.size.seed
+        this.size = { open: 631, hearingsToday: 31, seed: 1, ...size }
+        this.random = new Random(this.size.seed)
         this.owner = owner
+        this.updatedAt = `${addDays(size.today, -2)}T00:00:00.000Z`
         const civil = (kind: string): ListItem[] =>
             owner.listItems
                 .filter((item) => item.kind === kind && item.group !== 'criminal')
                 .sort((a, b) => a.order - b.order)
         this.lists = { caseType: civil('caseType').slice(0, 12), stage: civil('stage'), purpose: civil('purpose') }
-        this.courts = COURTS.map(([label, code], order) => ({
-            ...this.stored(),
-            kind: 'court',
-            label,
-            code,
-            order,
-            archived: false,
-            note: null,
-            group: null,
-            aliases: [],
-            mergedIntoId: null,
-            mergedOnAdd: false,
-            complexId: null,
-        }))
+        // A small practice has few courts.
+        const most = Math.max(10, size.cases / 2)
+        this.cityCourts = Math.min(Math.floor(most), CITY_COMPLEXES.flatMap(({ courts }) => courts).length)
+        for (const [order, { name, prefix, courts }] of COMPLEXES.entries()) {
+            const labels = courts.slice(0, most - this.courts.length)
+            if (labels.length === 0) break
+            const complex = this.row('listItems', { kind: 'complex', label: name, order, aliases: [prefix] })
+            this.complexes.push(complex)
+            for (const label of labels) {
+                const item = this.row('listItems', {
+                    kind: 'court',
+                    label,
+                    order: this.courts.length,
+                    complexId: complex.id,
+                })
+                this.courts.push({ item, prefix })
+            }
+        }
     }
 
     /** The courts, then each case with its client and hearings: finished cases first, as in a real diary. */
     *rows(): Generator<RowChange> {
-        for (const row of this.courts) yield { entity: 'listItems', row }
+        for (const row of [...this.complexes, ...this.courts.map(({ item }) => item)])
+            yield { entity: 'listItems', row }
         let client: Client | undefined
+        let listing: Listing | undefined
+        let matter: Case | undefined
         for (let index = this.size.cases - 1; index >= 0; index--) {
-            if (!client || this.below(3) > 0) {
+            const earlier: Listing | undefined = listing
+            listing = this.listing(index, earlier)
+            if (!client || (listing !== earlier && this.random.below(3) > 0)) {
                 client = this.client()
                 yield { entity: 'clients', row: client }
             }
-            const { matter, hearings } = this.matter(index, client)
-            yield { entity: 'cases', row: matter }
+            matter = this.matter(index, client, listing, matter)
+            const hearings = this.hearings(matter, listing.dates)
+            yield { entity: 'cases', row: { ...matter, ...derivedFields(matter, hearings) } }
             for (const row of hearings) yield { entity: 'hearings', row }
         }
     }
 
-    /** A whole number from 0 up to `bound`, by a linear congruential step. */
-    private below(bound: number): number {
-        this.state = (Math.imul(this.state, 1_664_525) + 1_013_904_223) >>> 0
-        return Math.floor((this.state / 2 ** 32) * bound)
+    private newId(): string {
+        return v4({ random: Uint8Array.from({ length: 16 }, () => this.random.below(256)) })
     }
 
-    private one<T>(choices: readonly T[]): T {
-        return choices[this.below(choices.length)] as T
-    }
-
-    private stored(): Pick<ListItem, 'id' | 'seq' | 'firmId' | 'updatedAt'> {
-        const id = v4({ random: Uint8Array.from({ length: 16 }, () => this.below(256)) })
-        return { id, seq: 0, firmId: this.owner.firmId, updatedAt: `${addDays(this.size.today, -2)}T00:00:00.000Z` }
+    private row<E extends Entity>(entity: E, given: NewFields<E>, id = this.newId()): Rows[E] {
+        const { firmId, ownerId } = this.owner
+        const stored = { id, seq: 0, updatedAt: this.updatedAt, firmId, ...(entity !== 'listItems' && { ownerId }) }
+        return { ...stored, ...create(entity, id, given).fields } as Rows[E]
     }
 
     private person(): string {
-        return this.below(40) === 0 ? this.one(DEVANAGARI_NAMES) : `${this.one(GIVEN_NAMES)} ${this.one(FAMILY_NAMES)}`
+        const { random } = this
+        return random.below(40) === 0
+            ? random.one(DEVANAGARI_NAMES)
+            : `${random.one(GIVEN_NAMES)} ${random.one(FAMILY_NAMES)}`
     }
 
     private client(): Client {
-        return {
-            ...this.stored(),
-            ownerId: this.owner.ownerId,
-            name: this.person(),
-            // Nobody's number: the range is not in use, so a demo cannot text a real person.
-            phone: `+9155550${String(this.below(100_000)).padStart(5, '0')}`,
-            email: null,
-            address: null,
-            notes: '',
-            deletedAt: null,
-        }
+        // Nobody's number: the range is not in use, so a demo cannot text a real person.
+        const phone = `+9155550${String(this.random.below(100_000)).padStart(5, '0')}`
+        return this.row('clients', { name: this.person(), phone })
     }
 
-    private sittingDay(date: string): string {
-        return weekdayOf(date) === SUNDAY ? addDays(date, 1) : date
+    /** Today's courts are spread over the city's complexes, and the last is in a town. */
+    private courtToday(index: number): Court {
+        const place = index % COURTS_TODAY
+        const last = Math.min(this.cityCourts, this.courts.length - 1)
+        return this.courts[Math.floor((place * last) / (COURTS_TODAY - 1))] as Court
     }
 
-    /** Oldest first, over about three years. An open case's last date is still to come. */
-    private dates(index: number): string[] {
+    /** Where and when a case is heard. About one live case in seven travels with another. */
+    private listing(index: number, earlier: Listing | undefined): Listing {
+        const { random, courts, cityCourts } = this
         const { today, open, hearingsToday } = this.size
-        const ahead = index < hearingsToday ? 0 : 1 + this.below(30)
-        const last = addDays(today, index < open ? ahead : -(40 + this.below(3_000)))
-        const dates = [last === today ? today : this.sittingDay(last)]
-        for (let date = last; dates.length < HEARINGS_PER_CASE; ) {
-            date = addDays(date, -(35 + this.below(170)))
-            dates.unshift(this.sittingDay(date))
+        const last = index < hearingsToday ? 'today' : index < open ? 'pending' : 'past'
+        // Today's pairs are among the courts that have two hearings, so that no court is left out.
+        const travels = last === 'today' ? index === 2 || index === 6 : index % 15 === 0 && index !== open - 1
+        if (earlier && travels && index !== hearingsToday - 1) return earlier
+        const towns = (last === 'past' ? courts.length : Math.min(courts.length, COURTS_WITH_LIVE_CASES)) - cityCourts
+        const any = towns > 0 && random.below(6) === 0 ? cityCourts + random.below(towns) : random.below(cityCourts)
+        return {
+            court: last === 'today' ? this.courtToday(index) : (courts[any] as Court),
+            dates: hearingDates(random, today, last),
         }
-        return dates
     }
 
-    private matter(index: number, client: Client): { matter: Case; hearings: Hearing[] } {
-        const { open, hearingsToday } = this.size
-        const dates = this.dates(index)
+    private matter(index: number, client: Client, { court, dates }: Listing, earlier: Case | undefined): Case {
+        const { random, lists } = this
+        const open = index < this.size.open
         const filingDate = addDays(dates[0] as string, -14)
-        const type = this.one(this.lists.caseType)
-        const opposingParty = this.below(3) === 0 ? this.one(BODIES) : this.person()
-        const petitioner = this.below(3) > 0
-        const lastStage = 2 + this.below(this.lists.stage.length - 5)
-        const court = index < hearingsToday ? (this.courts[index % COURTS_TODAY] as ListItem) : this.one(this.courts)
-        const matter: Case = {
-            ...this.stored(),
-            cnr: null,
-            otherNumbers: [],
-            ownerId: this.owner.ownerId,
-            caseNumber: `${type.code ?? 'No.'} ${1 + this.below(4_000)}/${filingDate.slice(0, 4)}`,
+        const year = filingDate.slice(0, 4)
+        const type = random.one(lists.caseType)
+        const opposingParty = random.below(3) === 0 ? random.one(BODIES) : this.person()
+        const petitioner = random.below(3) > 0
+        const number = 1 + ((index * 1_237) % 4_001) + 4_001 * Math.floor(index / 4_001)
+        const namesake = index % 100 === 50 && earlier?.courtId !== court.item.id ? earlier : undefined
+        return this.row('cases', {
+            caseNumber: namesake?.caseNumber ?? `${type.code ?? 'No.'} ${number}/${year}`,
+            cnr: `${court.prefix}${String(index + 1).padStart(6, '0')}${year}`,
             title: petitioner ? `${client.name} v. ${opposingParty}` : `${opposingParty} v. ${client.name}`,
-            courtId: court.id,
-            caseTypeId: type.id,
-            stageId: this.lists.stage[lastStage]?.id ?? null,
+            courtId: court.item.id,
+            caseTypeId: namesake?.caseTypeId ?? type.id,
+            stageId: lists.stage[2 + random.below(lists.stage.length - 5)]?.id,
             clientId: client.id,
             clientSide: petitioner ? 'petitioner' : 'respondent',
             opposingParty,
-            opposingLawyerName: index < open && this.below(50) === 0 ? null : `Adv. ${this.person()}`,
-            opposingLawyerPhone: null,
+            opposingLawyerName: open && random.below(50) === 0 ? null : `Adv. ${this.person()}`,
             filingDate,
-            status: index < open ? 'open' : 'disposed',
-            visibility: 'private',
-            notes: '',
-            incomplete: false,
-            activeUntil: '',
-            deletedAt: null,
-        }
-        const hearings = this.hearings(matter, dates, lastStage)
-        return { matter: { ...matter, ...derivedFields(matter, hearings) }, hearings }
+            status: open ? 'open' : 'disposed',
+        })
     }
 
-    private hearings(matter: Case, dates: readonly string[], lastStage: number): Hearing[] {
-        const stored = this.stored()
-        let nextId = stored.id
+    private hearings(matter: Case, dates: readonly string[]): Hearing[] {
+        const { random, lists } = this
+        const lastStage = lists.stage.findIndex(({ id }) => id === matter.stageId)
+        let nextId = this.newId()
         return dates.map((date, at) => {
             const id = nextId
             nextId = derivedHearingId(id)
             const last = at === dates.length - 1
-            const waiting = last && matter.status === 'open'
             const stage = Math.round((lastStage * (at + 1)) / dates.length)
-            return {
-                ...stored,
-                id,
-                ownerId: matter.ownerId,
+            const listed = {
                 caseId: matter.id,
                 date,
-                time: null,
-                itemNumber: date <= this.size.today ? String(1 + this.below(80)) : null,
-                purposeId: this.lists.purpose[Math.min(stage + 2, this.lists.purpose.length - 1)]?.id ?? null,
-                state: waiting ? 'scheduled' : this.below(3) === 0 && !last ? 'adjourned' : 'done',
-                outcome: waiting || this.below(2) === 0 ? null : this.one(OUTCOME_NOTES),
-                outcomeAt: waiting ? null : `${date}T09:00:00.000Z`,
-                nextHearingId: last ? null : nextId,
-                courtId: waiting ? null : matter.courtId,
-                stageId: waiting ? null : (this.lists.stage[stage]?.id ?? null),
-                cancelledWithCase: false,
+                itemNumber: date <= this.size.today ? String(1 + random.below(80)) : null,
+                purposeId: lists.purpose[Math.min(stage + 2, lists.purpose.length - 1)]?.id,
             }
+            if (last && matter.status === 'open') return this.row('hearings', listed, id)
+            const recorded: NewFields<'hearings'> = {
+                ...listed,
+                state: random.below(3) === 0 && !last ? 'adjourned' : 'done',
+                outcome: random.below(2) === 0 ? null : random.one(OUTCOME_NOTES),
+                outcomeAt: `${date}T09:00:00.000Z`,
+                nextHearingId: last ? null : nextId,
+                courtId: matter.courtId,
+                stageId: lists.stage[stage]?.id,
+            }
+            return this.row('hearings', recorded, id)
         })
     }
 }

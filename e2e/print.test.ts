@@ -116,7 +116,7 @@ test('Today prints in one tap, and 25 two-line rows in six courts fit one A4 pag
 test('a practice’s day, with the starter lists’ long stages, fits one page; its whole history only exports', async () => {
     const seed = (_api, { server, account }) => seedPractice(server.db, account.firm, { cases: 600, today: DAY })
     const { page } = await openDiary({ now: NOW, seed })
-    await page.getByText('0 of 25 recorded').waitFor()
+    await page.getByText('0 of 31 recorded').waitFor()
     await button(page, 'Export a hearing list').click()
     await field(page, 'From').fill('1/1/2020')
     await field(page, 'To').fill('1/1/2028')

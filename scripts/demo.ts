@@ -4,6 +4,7 @@ import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
 import { startStandIn } from '@advocate-diary/backend/standIn'
 import { localDate } from '@advocate-diary/domain/dates/days'
+import { CITY_CASES } from '../demo/practice'
 import { seedPractice } from '../demo/seedPractice'
 import { buildProduct } from './build/product'
 import { SERVER_FILE } from './build/server'
@@ -16,7 +17,10 @@ process.on('exit', () => rmSync(folder, { recursive: true, force: true }))
 
 const seeding = await startStandIn({ file: join(folder, 'diary.sqlite') })
 const { firm } = await seeding.register(EMAIL, { name: 'Demo Chambers' })
-await seedPractice(seeding.db, firm, { cases: Number(process.env.DEMO_CASES ?? 600), today: localDate(Date.now()) })
+await seedPractice(seeding.db, firm, {
+    cases: Number(process.env.DEMO_CASES ?? CITY_CASES),
+    today: localDate(Date.now()),
+})
 await seeding.close()
 
 // The demo touches no real database and sends nothing.

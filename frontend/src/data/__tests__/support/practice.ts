@@ -26,7 +26,7 @@ export async function openPractice(cases = 30, location = {}) {
     const server = await openBackend(location)
     const { clock } = server
     const { firm, token } = await server.register(EMAIL)
-    await seedPractice(server.db, firm, { cases, today: TODAY })
+    await seedPractice(server.db, firm, { cases, today: TODAY, open: 600, hearingsToday: 25 })
     const device = (email = EMAIL, setUp = {}) =>
         Object.assign(new TestDevice(server, { now: () => clock.now }), setUp).signIn(email)
     const read = async (path) => (await server.call(token, 'GET', path)).body
