@@ -25,3 +25,26 @@ export function itemOf(rows: Pick<Reader, 'get'>, id: string | null | undefined)
 export function byListOrder(a: ListItem, b: ListItem): number {
     return a.order - b.order || (a.id < b.id ? -1 : 1)
 }
+
+/** The complex that a court stands in, through merges. */
+export function complexOf(
+    rows: Pick<Reader, 'get'>,
+    court: { complexId?: string | null } | undefined,
+): ListItem | undefined {
+    return itemOf(rows, court?.complexId)
+}
+
+/** The day's order: the complexes', and within one the courts' own. Courts without a complex come last. */
+export function byCourtOrder(rows: Pick<Reader, 'get'>): (a: ListItem, b: ListItem) => number {
+    return (a, b) => {
+        const [first, second] = [complexOf(rows, a), complexOf(rows, b)]
+        if (first?.id === second?.id) return byListOrder(a, b)
+        return first && second ? byListOrder(first, second) : first ? -1 : 1
+    }
+}
+
+/** Loose items, looked up as a diary's rows are. */
+export function readerOf(items: readonly ListItem[]): Pick<Reader, 'get'> {
+    const byId = new Map(items.map((item) => [item.id, item]))
+    return { get: ((_, id) => byId.get(id)) as Reader['get'] }
+}

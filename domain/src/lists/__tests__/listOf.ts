@@ -5,8 +5,8 @@ export function listOf(...rows: (string | (Partial<ListItem> & { label: string }
     return rows.map((row, order) => {
         const fields = typeof row === 'string' ? { label: row } : row
         const stored = { id: fields.label, seq: 0, updatedAt: '', firmId: 'firm', kind: 'court' as const, order }
-        const blank = { code: null, note: null, group: null, aliases: [], mergedIntoId: null }
-        return { ...stored, ...blank, archived: false, mergedOnAdd: false, ...fields }
+        const blank = { code: null, note: null, group: null, aliases: [], complexId: null, mergedIntoId: null }
+        return { ...stored, ...blank, archived: false, mergedOnAdd: false, undone: false, ...fields }
     })
 }
 

@@ -10,7 +10,7 @@ export const addListItem = defineOperation({
         s.listItemFields
             .partial()
             .extend({ id: s.newId, kind: s.listKind, label: s.listItemFields.shape.label, updatedAt: s.updatedAt }),
-    reads: ({ id, kind }) => ({ lists: [kind], listItems: [id] }),
+    reads: ({ id, kind }) => ({ lists: [kind, 'complex'], listItems: [id] }),
     apply: (input, rows) => additionWrites(input.kind, [input], rows),
     reply: ({ id }, rows) => rows.get('listItems', id),
 })

@@ -1,42 +1,50 @@
 import { LIMITS } from '../../limits'
-import { itemOf } from '../../lists/keeper'
+import { Holders } from '../../lists/holders'
 import type { ListDraft, ListItem, ListKind } from '../../model'
 import { unknownId } from '../../refusal'
-import { labelKey } from '../../text/labelKey'
 import { create, defineOperation, force, type Reader, type Write } from '../operation'
 
-type Addition = ListDraft & { id: string; order?: number; archived?: boolean }
-type Holder = Pick<ListItem, 'id' | 'archived'>
+type Addition = ListDraft & Pick<ListItem, 'id'> & Partial<Pick<ListItem, 'order' | 'archived' | 'complexId'>>
 
-/** Who answers to each label: its item, or the keeper of an item that was merged. */
-function holdersOf(items: readonly ListItem[], rows: Reader): Map<string, Holder> {
-    const holders = new Map<string, Holder>()
-    for (const item of items) {
-        const key = labelKey(item.label)
-        if (item.mergedIntoId && holders.has(key)) continue
-        holders.set(key, itemOf(rows, item.id) ?? item)
-    }
-    return holders
-}
-
-/** A taken label never fails, as an offline device may have cases on the new id: it is stored as merged. */
-export function additionWrites(kind: ListKind, additions: readonly Addition[], rows: Reader): Write[] {
+/**
+ * A taken label never fails, as an offline device may have cases on the new id: it is stored as merged. With
+ * `adopt`, as in an import, a court of the same label that has no complex is taken for the new one, and put into its complex.
+ */
+export function additionWrites(
+    kind: ListKind,
+    additions: readonly Addition[],
+    rows: Reader,
+    { adopt = false } = {},
+): Write[] {
     const items = rows.listOf(kind)
-    const holders = holdersOf(items, rows)
-    const made = new Set<string>()
+    const holders = new Holders(rows, items)
+    const handled = new Set<string>()
+    const writes: Write[] = []
     let lastOrder = items.reduce((last, item) => Math.max(last, item.order), -1)
-    return additions.flatMap(({ id, label, code = null, note = null, group = null, aliases = [], ...place }) => {
+
+    function adopted({ label, complexId }: Addition): ListItem | undefined {
+        const court = holders.unplaced(label)
+        if (!court || !complexId || handled.has(court.id) || holders.of({ ...court, complexId })) return undefined
+        handled.add(court.id)
+        writes.push(force('listItems', court.id, { complexId }))
+        for (const name of [label, court.label]) holders.add({ ...court, label: name, complexId })
+        return court
+    }
+
+    for (const addition of additions) {
+        const { id, order = ++lastOrder } = addition
         const existing = rows.get('listItems', id)
         if (existing && existing.kind !== kind) throw unknownId('id')
-        if (existing || made.has(id)) return []
-        made.add(id)
-        const { order = ++lastOrder, archived = false } = place
-        const holder = holders.get(labelKey(label))
-        if (!holder) holders.set(labelKey(label), { id, archived })
-        const merge = { mergedIntoId: holder?.id ?? null, mergedOnAdd: Boolean(holder) }
-        const write = create('listItems', id, { kind, label, code, note, group, aliases, order, archived, ...merge })
-        return holder?.archived && !archived ? [write, force('listItems', holder.id, { archived: false })] : [write]
-    })
+        if (existing || handled.has(id)) continue
+        handled.add(id)
+        const holder = holders.of(addition) ?? (adopt ? adopted(addition) : undefined)
+        const merge = { mergedIntoId: holder?.id, mergedOnAdd: Boolean(holder) }
+        const write = create('listItems', id, { ...addition, kind, order, ...merge })
+        writes.push(write)
+        if (!holder) holders.add({ ...write.fields, id } as ListItem)
+        else if (holder.archived && !addition.archived) writes.push(force('listItems', holder.id, { archived: false }))
+    }
+    return writes
 }
 
 export const addListItems = defineOperation({
@@ -53,6 +61,6 @@ export const addListItems = defineOperation({
             ),
             updatedAt: s.updatedAt,
         }),
-    reads: ({ kind, items }) => ({ lists: [kind], listItems: items.map(({ id }) => id) }),
+    reads: ({ kind, items }) => ({ lists: [kind, 'complex'], listItems: items.map(({ id }) => id) }),
     apply: ({ kind, items }, rows) => additionWrites(kind, items, rows),
 })

@@ -1,8 +1,9 @@
 import { LIMITS } from '../../limits'
 import { itemOf } from '../../lists/keeper'
 import type { ListItem } from '../../model'
-import { checkListLink } from '../integrity'
+import { COURT_LISTS } from '../../records/listKinds'
 import { defineOperation, named, type Reader, update, type Write } from '../operation'
+import { checkListLink } from './checks'
 
 /** Points `item` at another of its list. A merge that would close a loop writes nothing. */
 export function mergeWrites(item: ListItem, intoId: string, rows: Reader): Write[] {
@@ -28,7 +29,7 @@ export const mergeListItems = defineOperation({
     method: 'POST',
     path: '/list-items/merge',
     input: (s) => s.z.object({ ids: s.many(s.id, LIMITS.listItems), mergedIntoId: s.id, updatedAt: s.updatedAt }),
-    reads: ({ ids, mergedIntoId }) => ({ listsOf: [mergedIntoId], listItems: ids }),
+    reads: ({ ids, mergedIntoId }) => ({ listsOf: [mergedIntoId], listItems: ids, lists: COURT_LISTS }),
     apply: ({ ids, mergedIntoId }, rows, actor) =>
         ids.flatMap((id) => mergeWrites(named(rows, 'listItems', id, actor, 'ids'), mergedIntoId, rows)),
 })

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../limits'
 import { byListOrder, itemOf } from '../../lists/keeper'
-import { checkListLink } from '../integrity'
 import { defineOperation, update } from '../operation'
+import { checkListLink } from './checks'
 
 export const reorderList = defineOperation({
     name: 'reorderList',

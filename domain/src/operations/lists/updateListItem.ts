@@ -1,3 +1,4 @@
+import { COURT_LISTS } from '../../records/listKinds'
 import { labelKey } from '../../text/labelKey'
 import { defineOperation, target, update } from '../operation'
 import { mergeWrites } from './mergeListItems'
@@ -8,7 +9,7 @@ export const updateListItem = defineOperation({
     method: 'PATCH',
     path: '/list-items/:id',
     input: (s) => s.listItemFields.partial().extend({ id: s.id, mergedIntoId: s.id.nullish(), updatedAt: s.updatedAt }),
-    reads: ({ id }) => ({ listsOf: [id] }),
+    reads: ({ id }) => ({ listsOf: [id], lists: COURT_LISTS }),
     apply({ id, updatedAt: _, mergedIntoId, ...fields }, rows, actor) {
         const item = target(rows, 'listItems', id, actor)
         const edit = update('listItems', id, fields)

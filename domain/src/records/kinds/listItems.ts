@@ -23,8 +23,10 @@ export const listItems = defineRecord({
         mergedIntoId: managed(optional((s) => s.id)),
         /** Merged because its label was taken when it was added, so a rename frees it. */
         mergedOnAdd: managed(flag(false)),
+        /** Its adding was undone. It stays, archived, only for the cases that took it meanwhile. */
+        undone: managed(flag(false)),
     },
-    unmade: { archived: true },
+    unmade: { archived: true, undone: true },
     listed: { orderBy: ['kind', 'order'], filters: ['kind'] },
     groupedBy: ['kind'],
 })
