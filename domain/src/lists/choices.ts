@@ -7,9 +7,9 @@ export interface ListChoice {
     merged: ListItem[]
 }
 
-/** A list's unmerged items, archived ones too, in list order. */
+/** A list's unmerged items, archived ones too, in list order. One whose adding was undone is not among them. */
 export function standingItems(items: readonly ListItem[]): ListItem[] {
-    return items.filter((item) => !item.mergedIntoId).sort(byListOrder)
+    return items.filter((item) => !item.mergedIntoId && !item.undone).sort(byListOrder)
 }
 
 /** The standing items, each with those merged into it. */
@@ -18,7 +18,7 @@ export function choicesOf(items: readonly ListItem[]): ListChoice[] {
     const standing = standingItems(items)
     const choices = new Map(standing.map((item): [string, ListChoice] => [item.id, { item, merged: [] }]))
     for (const item of items) {
-        const keeper = item.mergedIntoId && keeperOf(item.id, (id) => byId.get(id))
+        const keeper = item.mergedIntoId && !item.undone && keeperOf(item.id, (id) => byId.get(id))
         if (keeper) choices.get(keeper.id)?.merged.push(item)
     }
     return [...choices.values()]

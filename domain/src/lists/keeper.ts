@@ -34,6 +34,11 @@ export function complexOf(
     return itemOf(rows, court?.complexId)
 }
 
+/** The same as an id, which also serves for a complex that is about to be added. */
+export function complexIdOf(rows: Pick<Reader, 'get'>, court: { complexId?: string | null }): string | null {
+    return complexOf(rows, court)?.id ?? court.complexId ?? null
+}
+
 /** The day's order: the complexes', and within one the courts' own. Courts without a complex come last. */
 export function byCourtOrder(rows: Pick<Reader, 'get'>): (a: ListItem, b: ListItem) => number {
     return (a, b) => {

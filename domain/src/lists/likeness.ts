@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein'
-import { numberIn, termsOf } from '../text/terms'
+import { isFiller, isTradeWord, spelledOut } from '../text/abbreviations'
 
-/** A label reduced to what decides whether another is a near miss of it. */
+/** A label reduced to what decides whether another is a near miss of it. Abbreviations are spelled out. */
 export interface Outline {
     numbers: string
     words: string[]
@@ -14,23 +14,16 @@ export const MOST_SLIPS = 2
 
 // One letter is all that parts CRLMP from CRLRP.
 const CONSONANTS = /^[b-df-hj-np-tv-z]+$/
-const FILLERS = new Set(['for', 'of', 'the', 'and'])
 
 export function outlineOf(label: string): Outline {
-    const numbers: string[] = []
-    const all: string[] = []
-    for (const term of termsOf(label)) {
-        const number = numberIn(term)
-        if (number && all.at(-1) === 'no') all.pop()
-        if (number) numbers.push(number)
-        else all.push(term.word)
-    }
-    const telling = all.filter((word) => !FILLERS.has(word))
+    const terms = spelledOut(label.replace(/^\s*(the )?court of\b/i, ''))
+    const all = terms.flatMap(({ word, number }) => (number ? [] : word))
+    const telling = all.filter((word) => !isFiller(word))
     const words = telling.length > 0 ? telling : all
     const letters = words.join('')
     let parity = 0
     for (let at = 0; at < letters.length; at++) parity ^= 1 << (letters.charCodeAt(at) & 31)
-    return { numbers: numbers.join(' '), words, letters, parity }
+    return { numbers: terms.flatMap(({ number }) => number ?? []).join(' '), words, letters, parity }
 }
 
 /** A quick test that rules out nearly every pair before their letters are compared. */
@@ -40,25 +33,40 @@ function fewBitsDiffer(a: number, b: number): boolean {
     return bits === 0
 }
 
+/** What stays of a town however it is spelled: the same for Bangalore and Banglore, but not for Raipur and Rampur. */
+function townKey(words: readonly string[]): string {
+    const town = words.join('').replace(/s$/, '')
+    return (
+        town.slice(0, 2) +
+        town
+            .slice(2)
+            .replace(/[aeiouyh]/g, '')
+            .replace(/(.)\1/g, '$1')
+    )
+}
+
 /**
  * The typing slips between two labels that have the same numbers, or null where they are not alike. Only the words
- * that differ earn an allowance, so "Senior Civil Judge" is no slip for "Junior Civil Judge".
+ * that differ earn an allowance, so "Senior Civil Judge" is no slip for "Junior Civil Judge". Where the labels name
+ * `places`, a word that is not the trade's is a town, and one letter makes it another town.
  */
-export function slipsBetween(a: Outline, b: Outline): number | null {
+export function slipsBetween(a: Outline, b: Outline, { places }: { places: boolean }): number | null {
     if (!fewBitsDiffer(a.parity, b.parity)) return null
     if (a.letters === b.letters) return 0
+    const onlyA: string[] = []
     const onlyB = [...b.words]
-    let restA = ''
     for (const word of a.words) {
         const at = onlyB.indexOf(word)
-        if (at < 0) restA += word
+        if (at < 0) onlyA.push(word)
         else onlyB.splice(at, 1)
     }
-    const restB = onlyB.join('')
+    const [restA, restB] = [onlyA.join(''), onlyB.join('')]
     const length = Math.max(restA.length, restB.length)
     const swapped = a.parity === b.parity
     const abbreviation = length < 5 || CONSONANTS.test(restA + restB)
     const allowed = abbreviation ? 0 : length < 8 && !swapped ? 1 : MOST_SLIPS
     const slips = distance(restA, restB)
-    return slips <= allowed ? slips : null
+    if (slips > allowed) return null
+    const towns = places && !onlyA.every(isTradeWord) && !onlyB.every(isTradeWord)
+    return towns && townKey(onlyA) !== townKey(onlyB) ? null : slips
 }

@@ -32,13 +32,17 @@ export const offeredItems = oncePerChange(LISTS, ({ rows }, kind: ListKind, grou
     rankByGroup(activeItems(rows.listOf(kind)), group),
 )
 
-export const finderOf = oncePerChange(LISTS, ({ rows }, kind: ListKind) => listFinder(rows.listOf(kind)))
+export const finderOf = oncePerChange(LISTS, ({ rows }, kind: ListKind) =>
+    listFinder(rows.listOf(kind), { complexes: rows.listOf('complex') }),
+)
 
 /** Archived items stay on their cases, so filters and the list's own screen find them too. */
 export const wholeFinderOf = oncePerChange(LISTS, ({ rows }, kind: ListKind) =>
-    listFinder(rows.listOf(kind), { withArchived: true }),
+    listFinder(rows.listOf(kind), { withArchived: true, complexes: rows.listOf('complex') }),
 )
 
-export const judgeOf = oncePerChange(LISTS, ({ rows }, kind: ListKind) => additionJudge(rows.listOf(kind)))
+export const judgeOf = oncePerChange(LISTS, ({ rows }, kind: ListKind) =>
+    additionJudge(rows.listOf(kind), rows.listOf('complex')),
+)
 
 export const typeSuggesterOf = oncePerChange(LISTS, ({ rows }) => caseTypeSuggester(rows.listOf('caseType')))
