@@ -1,6 +1,6 @@
 import type { Case, Fields, Hearing, Visibility } from '@advocate-diary/domain/model'
 
-export type CaseValues = Omit<Fields<'cases'>, 'deletedAt' | 'courtId'> & {
+export type CaseValues = Omit<Fields<'cases'>, 'deletedAt' | 'madePrivateAt' | 'undoneAt' | 'courtId'> & {
     courtId: string | null
     nextDate: string | null
     nextPurposeId: string | null
