@@ -19,6 +19,11 @@ export function isRecorded(hearing: Hearing): boolean {
     return hearing.state === 'done' || hearing.state === 'adjourned'
 }
 
+/** Scheduled or recorded. */
+export function isStanding(hearing: Hearing): boolean {
+    return hearing.state !== 'cancelled'
+}
+
 /** What makes a case incomplete. An overdue hearing still counts as its next one. */
 export function gapsOf(matter: Case, hearings: readonly Hearing[]): Gap[] {
     const gaps: Gap[] = NEEDED_FIELDS.filter((field) => !matter[field])

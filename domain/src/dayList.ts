@@ -1,58 +1,62 @@
-import { isRecorded } from './caseRules'
+import { isRecorded, isStanding } from './caseRules'
+import { isInDiaryOf, isListed, type Listed, type ListedRows, tentativeHearings } from './hearings/listed'
+import { endingOf, nextDateOf } from './hearings/timeline'
 import { byListOrder, itemOf } from './lists/keeper'
-import type { Case, Hearing, ListItem } from './model'
-import type { Reader } from './operations/operation'
+import type { Case, Ending, Hearing, ListItem } from './model'
 import { plainText } from './text/labelKey'
 
-export interface DayRows extends Pick<Reader, 'get' | 'hearingsOf'> {
+export interface DayRows extends ListedRows {
     hearingsOn(date: string): readonly Hearing[]
 }
 
 /** One line of a day's list. List items are read through their merges. */
 export interface DayEntry {
-    hearing: Hearing
+    hearing: Listed
     matter: Case
     court: ListItem | undefined
     stage: ListItem | undefined
     purpose: ListItem | undefined
     previousDate: string | null
-    /** The date that the outcome gave, unless that hearing has since been cancelled. */
+    /** Null until it is recorded. */
+    ending: Ending | null
+    /** Once it is recorded, the date of the case's next hearing that is not cancelled. */
     nextDate: string | null
 }
 
 export interface CourtDay {
+    complex?: ListItem
     court: ListItem | undefined
     entries: DayEntry[]
 }
 
-/** A day's hearings in no order, without the cancelled and those of deleted cases. A null owner is the whole firm. */
-export function hearingsListedOn(rows: DayRows, date: string, ownerId: string | null): Hearing[] {
-    return rows.hearingsOn(date).filter((hearing) => {
-        const matter = hearing.state === 'cancelled' ? undefined : rows.get('cases', hearing.caseId)
-        return matter?.deletedAt === null && (ownerId === null || matter.ownerId === ownerId)
-    })
+/** A day's hearings and tentative dates in a user's diary, in no order. A null user is the whole firm. */
+export function hearingsListedOn(rows: DayRows, date: string, userId: string | null): Listed[] {
+    return [...rows.hearingsOn(date), ...tentativeHearings(rows, date)].filter(
+        (hearing) => (userId === null || isInDiaryOf(hearing, userId)) && isListed(hearing, rows),
+    )
 }
 
-function previousDateOf(hearing: Hearing, rows: DayRows): string | null {
+function previousDateOf(hearing: Hearing, hearings: readonly Hearing[]): string | null {
     let previous = ''
-    for (const { date, state } of rows.hearingsOf(hearing.caseId)) {
-        if (date < hearing.date && date > previous && state !== 'cancelled') previous = date
+    for (const other of hearings) {
+        if (other.date < hearing.date && other.date > previous && isStanding(other)) previous = other.date
     }
     return previous || null
 }
 
-export function dayEntry(rows: DayRows, hearing: Hearing, matter: Case): DayEntry {
+export function dayEntry(rows: Pick<DayRows, 'get' | 'hearingsOf'>, hearing: Listed, matter: Case): DayEntry {
     // A later transfer or change of stage must not rewrite a day that is already recorded.
     const day = isRecorded(hearing) ? hearing : matter
-    const next = hearing.nextHearingId ? rows.get('hearings', hearing.nextHearingId) : undefined
+    const hearings = rows.hearingsOf(matter.id)
     return {
         hearing,
         matter,
         court: itemOf(rows, day.courtId ?? matter.courtId),
         stage: itemOf(rows, day.stageId),
         purpose: itemOf(rows, hearing.purposeId),
-        previousDate: previousDateOf(hearing, rows),
-        nextDate: next && next.state !== 'cancelled' ? next.date : null,
+        previousDate: previousDateOf(hearing, hearings),
+        ending: endingOf(hearing, matter, hearings),
+        nextDate: nextDateOf(hearing, hearings),
     }
 }
 
@@ -74,16 +78,26 @@ function inCallingOrder(entries: DayEntry[]): DayEntry[] {
     return keyed.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ entry }) => entry)
 }
 
-/** A day's hearings under their courts: in the court list's order, then by time, then by item number. */
-export function dayList(rows: DayRows, date: string, ownerId: string | null): CourtDay[] {
+/** A list's own order, with no item last. */
+function inListOrder(a: ListItem | undefined, b: ListItem | undefined): number {
+    if (a === b) return 0
+    return a && b ? byListOrder(a, b) : a ? -1 : 1
+}
+
+/** A day's hearings under their courts: by complex, then by court, then by time, then by item number. */
+export function dayList(rows: DayRows, date: string, userId: string | null): CourtDay[] {
     const byCourt = new Map<ListItem | undefined, DayEntry[]>()
-    for (const hearing of hearingsListedOn(rows, date, ownerId)) {
+    for (const hearing of hearingsListedOn(rows, date, userId)) {
         const entry = dayEntry(rows, hearing, rows.get('cases', hearing.caseId) as Case)
         const entries = byCourt.get(entry.court)
         if (entries) entries.push(entry)
         else byCourt.set(entry.court, [entry])
     }
     return [...byCourt]
-        .map(([court, entries]) => ({ court, entries: inCallingOrder(entries) }))
-        .sort((a, b) => (a.court && b.court ? byListOrder(a.court, b.court) : a.court ? -1 : 1))
+        .map(([court, entries]) => ({
+            complex: itemOf(rows, court?.complexId),
+            court,
+            entries: inCallingOrder(entries),
+        }))
+        .sort((a, b) => inListOrder(a.complex, b.complex) || inListOrder(a.court, b.court))
 }

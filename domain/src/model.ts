@@ -22,11 +22,14 @@ export type Settings = Rows['settings']
 export type ListItem = Rows['listItems']
 export type Client = RowOf<Kinds['clients']>
 export type Hearing = Rows['hearings']
+export type Clash = Rows['clashes']
+export type Report = Rows['reports']
 export type FeeAgreement = Rows['feeAgreements']
 export type FeePayment = Rows['feePayments']
 export type Message = Rows['messages']
 
 export type CaseStatus = Case['status']
+export type Ending = NonNullable<Hearing['ending']>
 export type Visibility = Case['visibility']
 export type SubscriptionState = Firm['subscriptionState']
 export type ListDraft = Pick<ListItem, 'label'> & Partial<Pick<ListItem, 'code' | 'note' | 'group' | 'aliases'>>

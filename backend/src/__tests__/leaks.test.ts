@@ -18,11 +18,21 @@ async function addSecrets({ addCase }, user) {
         outcome: MARKER,
         nextDate: '2027-06-01',
     })
-    const [paymentId, messageId] = [randomUUID(), randomUUID()]
+    const [paymentId, messageId, deadlineId, clashId, reportId] = Array.from({ length: 5 }, () => randomUUID())
     const money = { caseId, amountMinor: 3_000_000_000, deletedAt: null }
     await user.write([
         create('feeAgreements', caseId, { ...money, currency: 'INR', notes: MARKER }),
         create('feePayments', paymentId, { ...money, receivedOn: '2027-03-01', mode: 'cash', note: MARKER }),
+        create('deadlines', deadlineId, { caseId, dueOn: '2027-03-20', text: MARKER }),
+        create('clashes', clashId, { caseId, date: '2027-06-02', notes: MARKER }),
+        create('reports', reportId, {
+            caseId,
+            hearingId: nextHearing.id,
+            reporterId: user.user.id,
+            heardOn: nextHearing.date,
+            ending: 'awaited',
+            outcome: MARKER,
+        }),
         create('messages', messageId, {
             caseId,
             clientId: client.id,
@@ -35,7 +45,17 @@ async function addSecrets({ addCase }, user) {
             createdAt: '2027-03-01T00:00:00.000Z',
         }),
     ])
-    return [caseId, client.id, nextHearing.id, outcome.nextHearing.id, paymentId, messageId]
+    return [
+        caseId,
+        client.id,
+        nextHearing.id,
+        outcome.nextHearing.id,
+        paymentId,
+        messageId,
+        clashId,
+        reportId,
+        deadlineId,
+    ]
 }
 
 /** Rows of the caller's own, so that a request gets as far as the id under test. */
@@ -98,21 +118,36 @@ test.each(Object.keys(CALLERS))('no route shows or changes a private case for %s
     expect(await rowsOwnedBy(firm.backend, firm.colleague)).toEqual(before)
 })
 
-test('a shared case shows its hearings and client’s card, but not its fees, messages or client', async () => {
+test('a shared case shows its hearings and client’s card, but not its fees, messages, clashes or client', async () => {
     const firm = await openFirm()
-    const [caseId, clientId, , , paymentId, messageId] = await addSecrets(firm, firm.colleague)
+    const [caseId, clientId, , , paymentId, messageId, clashId] = await addSecrets(firm, firm.colleague)
     await firm.colleague.ok('PATCH', `/cases/${caseId}`, { visibility: 'firm' })
     expect((await firm.owner.ok('GET', `/hearings?caseId=${caseId}`)).items).toHaveLength(2)
     const { clientCard } = await firm.owner.ok('GET', `/cases/${caseId}`)
     expect(clientCard).toEqual({ name: MARKER, phone: null, email: null })
-    const hidden = { clients: clientId, 'fee-agreements': caseId, 'fee-payments': paymentId, messages: messageId }
+    const hidden = {
+        clients: clientId,
+        'fee-agreements': caseId,
+        'fee-payments': paymentId,
+        messages: messageId,
+        clashes: clashId,
+    }
     for (const [path, id] of Object.entries(hidden)) {
         await firm.colleague.ok('GET', `/${path}/${id}`)
         expect((await firm.owner.call('GET', `/${path}/${id}`)).status).toBe(404)
         expect((await firm.owner.ok('GET', `/${path}`)).items).toEqual([])
     }
     const entities = new Set((await firm.owner.sync()).changes.map(({ entity }) => entity))
-    expect([...entities].sort()).toEqual(['cases', 'firms', 'hearings', 'listItems', 'members', 'settings'])
+    expect([...entities].sort()).toEqual([
+        'cases',
+        'deadlines',
+        'firms',
+        'hearings',
+        'listItems',
+        'members',
+        'reports',
+        'settings',
+    ])
 })
 
 /** The names of those ids that any reading route gives the user, but for the routes in `except`. */

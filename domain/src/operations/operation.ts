@@ -31,6 +31,8 @@ export interface Reads extends Partial<Record<Exclude<Entity, 'settings'>, Ids>>
     lists?: readonly ListKind[]
     listsOf?: Ids
     casesOfClients?: Ids
+    /** Members, by their users' ids. */
+    users?: Ids
     /** The actor's own. */
     settings?: boolean
 }

@@ -1,5 +1,6 @@
 import { caseOperations } from './cases/table'
 import { clientOperations } from './clients/table'
+import { deadlineOperations } from './deadlines/table'
 import { feeOperations } from './fees/table'
 import { hearingOperations } from './hearings/table'
 import { listOperations } from './lists/table'
@@ -15,6 +16,7 @@ export const OPERATIONS: readonly Operation[] = [
     ...feeOperations,
     ...caseOperations,
     ...hearingOperations,
+    ...deadlineOperations,
     ...listOperations,
     updateSettings,
     undo,

@@ -1,12 +1,15 @@
 import type { Field, Source } from './fields'
 import { cases } from './kinds/cases'
+import { clashes } from './kinds/clashes'
 import { clients } from './kinds/clients'
+import { deadlines } from './kinds/deadlines'
 import { feeAgreements, feePayments } from './kinds/fees'
 import { firms } from './kinds/firms'
 import { hearings } from './kinds/hearings'
 import { listItems } from './kinds/listItems'
 import { members } from './kinds/members'
 import { messages } from './kinds/messages'
+import { reports } from './kinds/reports'
 import { settings } from './kinds/settings'
 import type { ListKind } from './listKinds'
 import type { RecordKind } from './record'
@@ -20,6 +23,9 @@ const KINDS = {
     clients,
     cases,
     hearings,
+    clashes,
+    reports,
+    deadlines,
     feeAgreements,
     feePayments,
     messages,

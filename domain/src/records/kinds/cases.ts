@@ -5,6 +5,7 @@ import {
     deletedAt,
     derived,
     field,
+    lasting,
     listItem,
     notes,
     optional,
@@ -40,11 +41,15 @@ export const cases = defineRecord({
         filingDate: optional((s) => s.date),
         status: withDefault(choice(CASE_STATUSES), 'open'),
         visibility: withDefault(choice(VISIBILITIES), 'private'),
+        /** The stamp that the last edit to make it private gave. Only an edit that has seen this one shares it again. */
+        madePrivateAt: lasting(optional((s) => s.instant)),
         notes,
         incomplete: derived(field('flag', (s) => s.z.boolean())),
         /** The last day on which the diary needs this case at hand. It decides what a device loads first. */
         activeUntil: derived(text((s) => s.z.string())),
         deletedAt,
+        /** Equal to `deletedAt` where undoing an import removed it. */
+        undoneAt: lasting(optional((s) => s.instant)),
     },
     unmade: {},
     listed: { orderBy: ['caseNumber'], filters: ['status', 'courtId', 'caseTypeId', 'stageId'] },

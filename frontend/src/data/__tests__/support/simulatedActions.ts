@@ -1,5 +1,6 @@
 import { isRecorded, isScheduled } from '@advocate-diary/domain/caseRules'
 import { addDays } from '@advocate-diary/domain/dates/days'
+import { simulatedDeadlines } from '@advocate-diary/domain/operations/deadlines/__tests__/simulatedDeadlines'
 import { nextHearingIdFor } from '@advocate-diary/domain/operations/hearings/nextHearing'
 
 const LABELS = ['ADJ 1', 'A.D.J. 1', 'ADJ 2', 'ADJ 11', 'Family Court', 'FAMILY COURT', 'High Court', 'JMFC', 'DRT']
@@ -107,6 +108,7 @@ export function simulatedEdits({ diary, pick, chance, today, mark }) {
             },
         ],
         removeOutcome: [2, () => on(pick(mine('hearings').filter(isRecorded)), () => ({}))],
+        ...simulatedDeadlines({ id, mine, pick, chance, today, mark }),
         createClient: [1, () => ({ id, name: mark() })],
         updateClient: [2, () => on(pick(mine('clients')), () => ({ name: mark() }))],
         deleteClient: [1, () => on(pick(mine('clients')), () => ({}))],
