@@ -1,10 +1,7 @@
 import type { ListKind } from '@advocate-diary/domain/model'
-import { textStore } from '../../platform/textStore'
-import { session } from '../device'
 import type { Diary } from '../diary'
 import type { TextStore } from '../host'
-import { storagePrefix } from '../replica'
-import { readJson, storeWithin } from '../storage/stores'
+import { readJson } from '../storage/stores'
 import { Watched } from '../watched'
 
 type Recent = Partial<Record<ListKind, readonly string[]>>
@@ -19,8 +16,7 @@ class RecentChoices {
     private readonly loaded: Promise<void>
 
     constructor(diary: Diary) {
-        const prefix = storagePrefix(diary.userId, diary.firm.id)
-        this.store = storeWithin(textStore, prefix, () => session.state.get().diary === diary)
+        this.store = diary.store
         // A store that fails costs only the order of Find, so the form carries on.
         this.loaded = readJson<Recent>(this.store, KEY).then(
             (stored) => this.ids.patch(stored ?? {}),
