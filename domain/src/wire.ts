@@ -96,8 +96,10 @@ export const HELD_BACK = 424
 export interface PutBackResult {
     /** How many rows the server took as newer than its own. */
     stored: number
-    /** Rows that the server lacks and cannot take. */
-    refused: (Removal & { message: string })[]
+    /** Rows that the server lacks and cannot take, by their place in the request. */
+    refused: { index: number; message: string }[]
+    /** Proves the history that now holds these rows. It is for checking, and not for reading from. */
+    cursor: string
 }
 
 export const HEADERS = {

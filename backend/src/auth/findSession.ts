@@ -11,6 +11,12 @@ export interface Caller extends Viewer {
 
 type SessionRecord = Omit<Caller, 'memberId'> & { hash: string; memberId: string | null; email: string; usedAt: number }
 
+/** Null until the user makes or joins a firm. */
+export function callerOf(record: SessionRecord): Caller | null {
+    const { userId, firmId, memberId, status, memberSeq, position, epoch } = record
+    return memberId ? { userId, firmId, memberId, status, memberSeq, position, epoch } : null
+}
+
 const MOST_AT_ONCE = 64
 
 async function findSessions(db: Db, hashes: readonly string[]): Promise<(SessionRecord | undefined)[]> {

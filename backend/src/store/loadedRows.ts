@@ -75,6 +75,7 @@ export async function loadReads(scope: Scope, reads: Reads): Promise<LoadedRows>
         settings: reads.settings ? [scope.viewer.userId] : [],
     }
     for (const entity of ENTITIES) await rows.load(scope, entity, 'id', byId[entity])
+    await rows.load(scope, 'members', 'userId', reads.users)
     const parents = CASE_PARTS.flatMap((part) => rows.all(part).map(({ caseId }) => caseId))
     await rows.load(scope, 'cases', 'id', [...(reads.cases ?? []), ...parents])
     await rows.load(scope, 'cases', 'clientId', reads.casesOfClients)
