@@ -3,52 +3,54 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { gunzipSync } from 'node:zlib'
 import { startStandIn } from '@advocate-diary/backend/standIn'
-import { expect, onTestFinished, test } from 'vitest'
+import { describe, expect, onTestFinished, test } from 'vitest'
 import { TestDevice } from './support/testDevice'
 
-// These files are of format 1. Never write them again: every release must open them whole.
-const fixture = (name) => gunzipSync(readFileSync(new URL(`format1/${name}.gz`, import.meta.url)))
-const { now, exported, shown, queued } = JSON.parse(fixture('expected.json'))
-const stored = () => new Map(JSON.parse(fixture('device.json')))
+// Earlier releases wrote these files, with a queue that holds each operation. Never write them again.
+describe.each(['database1', '0.1.0'])('what was stored by %s', (release) => {
+    const fixture = (name) => gunzipSync(readFileSync(new URL(`formats/${release}/${name}.gz`, import.meta.url)))
+    const { now, exported, shown, queued } = JSON.parse(fixture('expected.json'))
+    const stored = () => new Map(JSON.parse(fixture('device.json')))
 
-async function openDatabase() {
-    const folder = mkdtempSync(join(tmpdir(), 'format1-'))
-    writeFileSync(join(folder, 'diary.sqlite'), fixture('diary.sqlite'))
-    const server = await startStandIn({ file: join(folder, 'diary.sqlite'), now: () => now })
-    onTestFinished(() => server.close().then(() => rmSync(folder, { recursive: true })))
-    return server
-}
+    async function openDatabase() {
+        const folder = mkdtempSync(join(tmpdir(), 'formats-'))
+        writeFileSync(join(folder, 'diary.sqlite'), fixture('diary.sqlite'))
+        const server = await startStandIn({ file: join(folder, 'diary.sqlite'), now: () => now })
+        onTestFinished(() => server.close().then(() => rmSync(folder, { recursive: true })))
+        return server
+    }
 
-function expectShown({ diary }) {
-    for (const [entity, rows] of Object.entries(shown)) {
-        expect(diary.rows.all(entity)).toHaveLength(rows.length)
-        for (const { seq: _seq, updatedAt: _at, deletedAt, ...row } of rows) {
-            expect(diary.rows.get(entity, row.id)).toMatchObject(row)
-            // The backend dates a deletion from its receipt.
-            expect(Boolean(diary.rows.get(entity, row.id).deletedAt)).toBe(Boolean(deletedAt))
+    function expectShown({ diary }) {
+        for (const [entity, rows] of Object.entries(shown)) {
+            expect(diary.rows.all(entity)).toHaveLength(rows.length)
+            for (const { seq: _seq, updatedAt: _at, deletedAt, ...row } of rows) {
+                expect(diary.rows.get(entity, row.id)).toMatchObject(row)
+                // The backend dates a deletion from its receipt.
+                expect(Boolean(diary.rows.get(entity, row.id).deletedAt)).toBe(Boolean(deletedAt))
+            }
         }
     }
-}
 
-test('a database of format 1 opens whole, and can be searched', async () => {
-    const server = await openDatabase()
-    expect((await server.call(stored().get('token'), 'GET', '/export')).body).toMatchObject(exported)
-    const matter = exported.cases.find(({ clientId, deletedAt }) => clientId && !deletedAt)
-    const q = `${matter.caseNumber} ${exported.clients.find(({ id }) => id === matter.clientId).name}`
-    const { body } = await server.call(stored().get('token'), 'GET', `/cases?${new URLSearchParams({ q })}`)
-    expect(body.items[0].id).toBe(matter.id)
-})
+    test('the database opens whole, and can be searched', async () => {
+        const server = await openDatabase()
+        expect((await server.call(stored().get('token'), 'GET', '/export')).body).toMatchObject(exported)
+        const matter = exported.cases.find(({ clientId, deletedAt }) => clientId && !deletedAt)
+        const q = `${matter.caseNumber} ${exported.clients.find(({ id }) => id === matter.clientId).name}`
+        const { body } = await server.call(stored().get('token'), 'GET', `/cases?${new URLSearchParams({ q })}`)
+        expect(body.items[0].id).toBe(matter.id)
+    })
 
-test('a device’s copy and queue of format 1 open whole, and the queue is sent', async () => {
-    const device = new TestDevice(await openDatabase(), { now: () => now })
-    device.store.values = stored()
-    await device.start()
-    await device.diary.catchUp()
-    expect(device.requests).toEqual([])
-    expect(device.edits.map(({ name }) => name)).toEqual(queued)
-    expectShown(device)
+    test('the device’s copy and queue open whole, and the queue is sent', async () => {
+        const device = new TestDevice(await openDatabase(), { now: () => now })
+        device.store.values = stored()
+        await device.start()
+        await device.diary.catchUp()
+        expect(device.requests).toEqual([])
+        expect(device.edits.map(({ name }) => name)).toEqual(queued)
+        expectShown(device)
 
-    await device.diary.sync()
-    expect(device.edits).toEqual([])
-    expectShown(device)
+        await device.diary.sync()
+        expect(device.edits).toEqual([])
+        expectShown(device)
+    })
 })
