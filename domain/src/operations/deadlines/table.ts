@@ -1,1 +1,5 @@
-export const deadlineOperations = []
+import { createDeadline } from './createDeadline'
+import { deleteDeadline } from './deleteDeadline'
+import { updateDeadline } from './updateDeadline'
+
+export const deadlineOperations = [createDeadline, deleteDeadline, updateDeadline]
