@@ -1,3 +1,5 @@
+import { LIMITS } from '../limits'
+import type { Case } from '../model'
 import { isNumberWord, labelKey, withoutZeros, wordsOf } from '../text/labelKey'
 
 /** A two-digit year below this is in the 2000s. */
@@ -17,7 +19,28 @@ export function numberWords(caseNumber: string): string[] {
     })
 }
 
+export function numberParts(caseNumber: string): { letters: string; numbers: string[] } {
+    const parts = { letters: '', numbers: [] as string[] }
+    for (const word of numberWords(caseNumber)) {
+        if (isNumberWord(word)) parts.numbers.push(word)
+        else parts.letters += word
+    }
+    return parts
+}
+
 /** Equal for `O.S. No. 0123 of 2024` and `OS 123/24`. */
 export function numberKey(caseNumber: string): string {
     return labelKey(numberWords(caseNumber).join(' '))
+}
+
+type Numbers = Pick<Case, 'caseNumber' | 'otherNumbers'>
+
+/** The other numbers that an edit writes: a case that gets a new number keeps its earlier one among them. */
+export function otherNumbersAfter(matter: Numbers, edit: Partial<Numbers>): string[] | undefined {
+    const [earlier, later] = [matter.caseNumber, edit.caseNumber ?? matter.caseNumber].map(numberKey)
+    if (earlier === later) return edit.otherNumbers
+    const others = (edit.otherNumbers ?? matter.otherNumbers).filter(
+        (one) => ![earlier, later].includes(numberKey(one)),
+    )
+    return [...others, matter.caseNumber].slice(0, LIMITS.otherNumbers)
 }

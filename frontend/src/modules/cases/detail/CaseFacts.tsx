@@ -5,9 +5,21 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiaryValue } from '@/src/data/hooks/useDiary'
 import { AppText } from '../../kit/AppText'
+import { joinFacts } from '../../kit/facts'
 import { Group } from '../../kit/Group'
 import { Row } from '../../kit/Row'
 import { useLabel } from '../../lists/useLabel'
+
+/** They can be selected, for pasting into the court's site. */
+function NumbersRow({ label, numbers }: { label: string; numbers: readonly string[] }): ReactNode {
+    return (
+        <Row label={label}>
+            <AppText selectable tone="secondary">
+                {joinFacts(...numbers)}
+            </AppText>
+        </Row>
+    )
+}
 
 export function CaseFacts({ matter }: { matter: Case }): ReactNode {
     const { t } = useTranslation()
@@ -19,6 +31,10 @@ export function CaseFacts({ matter }: { matter: Case }): ReactNode {
             <Row icon="university" label={court?.label ?? ''} detail={court?.note} />
             {!!caseType && <Row label={t('cases.list.caseType')} value={caseType} />}
             {!!stage && <Row label={t('cases.list.stage')} value={stage} />}
+            {!!matter.cnr && <NumbersRow label={t('cases.field.cnr')} numbers={[matter.cnr]} />}
+            {matter.otherNumbers.length > 0 && (
+                <NumbersRow label={t('cases.field.otherNumbers')} numbers={matter.otherNumbers} />
+            )}
             {!!matter.filingDate && <Row label={t('cases.field.filingDate')} value={shortDate(matter.filingDate)} />}
         </Group>
     )

@@ -24,11 +24,16 @@ import type { CaseDraft } from './useCaseForm'
 
 type Props = { form: CaseDraft; spot: (field: keyof CaseValues) => (view: View | null) => void }
 
-type TextName = 'caseNumber' | 'title' | 'opposingParty' | 'opposingLawyerName' | 'notes'
+type TextName = 'caseNumber' | 'cnr' | 'otherNumbers' | 'title' | 'opposingParty' | 'opposingLawyerName' | 'notes'
 
-function CaseText({ form, spot, field, ...input }: Props & TextInputProps & { field: TextName }): ReactNode {
+function CaseText({
+    form,
+    spot,
+    field,
+    ...input
+}: Props & TextInputProps & { field: TextName; hint?: string }): ReactNode {
     const { t } = useTranslation()
-    const blank = field === 'opposingParty' || field === 'opposingLawyerName' ? null : ''
+    const blank = ['cnr', 'opposingParty', 'opposingLawyerName'].includes(field) ? null : ''
     return (
         <View ref={spot(field)}>
             <TextField
@@ -171,6 +176,13 @@ export function RecordFields(props: Props): ReactNode {
     return (
         <>
             <Group padded heading={t('cases.record')}>
+                <CaseText {...props} field="cnr" placeholder={t('cases.cnrExample')} autoCapitalize="characters" />
+                <CaseText
+                    {...props}
+                    field="otherNumbers"
+                    hint={t('cases.otherNumbersHint')}
+                    autoCapitalize="characters"
+                />
                 <CaseDate {...props} field="filingDate" />
                 <Field label={t('cases.field.status')}>
                     <Segments

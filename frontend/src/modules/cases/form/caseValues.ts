@@ -1,6 +1,11 @@
 import type { Case, Fields, Hearing, Visibility } from '@advocate-diary/domain/model'
 
-export type CaseValues = Omit<Fields<'cases'>, 'deletedAt' | 'madePrivateAt' | 'undoneAt' | 'courtId'> & {
+export type CaseValues = Omit<
+    Fields<'cases'>,
+    'deletedAt' | 'madePrivateAt' | 'undoneAt' | 'courtId' | 'otherNumbers'
+> & {
+    /** As typed. */
+    otherNumbers: string
     courtId: string | null
     nextDate: string | null
     nextPurposeId: string | null
@@ -10,7 +15,7 @@ export type CaseValues = Omit<Fields<'cases'>, 'deletedAt' | 'madePrivateAt' | '
 export function valuesOf(matter: Case | undefined, next: Hearing | undefined, visibility: Visibility): CaseValues {
     return {
         cnr: matter?.cnr ?? null,
-        otherNumbers: matter?.otherNumbers ?? [],
+        otherNumbers: matter?.otherNumbers.join(', ') ?? '',
         caseNumber: matter?.caseNumber ?? '',
         title: matter?.title ?? '',
         courtId: matter?.courtId ?? null,
