@@ -1,7 +1,9 @@
+import { localDate } from '@advocate-diary/domain/dates/days'
 import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import { CASE_LIST_FIELDS, type Case, type CaseStatus, type ListKind } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
 import type { DiaryRows } from '@/src/data/rows/tables'
+import { nextHearingOf } from './caseHearings'
 
 /** Each list's filter, by its name in the address of All Cases. */
 export const LIST_FILTERS = { ...CASE_LIST_FIELDS, purpose: 'purposeId', complex: 'complexId' } as const
@@ -20,11 +22,11 @@ function idsLike(rows: DiaryRows, kind: ListKind, id: string): Set<string | null
     return new Set(alike.map((item) => item.id))
 }
 
-/** A case's stored ids in one list. Its purposes are those of its hearings that are not cancelled. */
+/** A case's stored ids in one list. Its purpose is that of its next hearing. */
 export function listIdsOn(rows: DiaryRows, matter: Case, kind: ListKind): (string | null)[] {
     if (kind === 'complex') return [itemOf(rows, matter.courtId)?.complexId ?? null]
     if (kind !== 'purpose') return [matter[CASE_LIST_FIELDS[kind]]]
-    return rows.hearingsOf(matter.id).map((one) => (one.state === 'cancelled' ? null : one.purposeId))
+    return [nextHearingOf({ rows }, matter.id, localDate(Date.now()))?.purposeId ?? null]
 }
 
 function listTest(rows: DiaryRows, kind: ListKind, id: string): (matter: Case) => boolean {

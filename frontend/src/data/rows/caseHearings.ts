@@ -2,6 +2,9 @@ import { isScheduled } from '@advocate-diary/domain/caseRules'
 import { shortDate } from '@advocate-diary/domain/dates/display'
 import type { Case, Hearing } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
+import { i18n } from '@/src/locales/i18n'
+
+type Source = Pick<Diary, 'rows'>
 
 function soonestFirst(a: Hearing, b: Hearing): number {
     if (a.date !== b.date) return a.date < b.date ? -1 : 1
@@ -20,7 +23,27 @@ export function hearingsInOrder(diary: Diary, caseId: string | undefined): Heari
 /** The first scheduled hearing from today on, or else the latest that is overdue. */
 export function nextHearingAmong(ordered: readonly Hearing[], today: string): Hearing | undefined {
     const scheduled = ordered.filter(isScheduled)
-    return scheduled.find(({ date }) => date >= today) ?? scheduled.at(-1)
+    return scheduled.find(({ date }) => date >= today || date === scheduled.at(-1)?.date)
+}
+
+export function nextHearingOf(diary: Source, caseId: string, today: string): Hearing | undefined {
+    return nextHearingAmong(diary.rows.hearingsOf(caseId).filter(isScheduled).sort(soonestFirst), today)
+}
+
+/** Overdue cases first, then by next date. Those with none come last either way, and ties keep their order. */
+export function byNextDate(diary: Source, cases: readonly Case[], today: string, direction: 1 | -1 = 1): Case[] {
+    const dated = cases.map((matter) => ({ matter, date: nextHearingOf(diary, matter.id, today)?.date ?? '' }))
+    const tierOf = ({ matter, date }: (typeof dated)[number]): number => (date ? 0 : matter.status === 'open' ? 1 : 2)
+    dated.sort((a, b) => tierOf(a) - tierOf(b) || direction * (Number(a.date > b.date) - Number(a.date < b.date)))
+    return dated.map(({ matter }) => matter)
+}
+
+/** A case's next date in a list, or why it has none. It is `pressing` if an open case has no date to come. */
+export function standingOf(diary: Source, matter: Case, today: string): { text: string; pressing: boolean } {
+    if (matter.status !== 'open') return { text: i18n.t(`cases.status.${matter.status}`), pressing: false }
+    const date = nextHearingOf(diary, matter.id, today)?.date
+    if (date) return { text: date === today ? i18n.t('cases.today') : shortDate(date, today), pressing: date < today }
+    return { text: i18n.t('cases.dateAwaited'), pressing: true }
 }
 
 /** The hearings that closing the case cancelled, which Reopen offers back. */
