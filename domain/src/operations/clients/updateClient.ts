@@ -1,3 +1,4 @@
+import { ifDeletedShape, restoring } from '../../deletion'
 import { defineOperation, update } from '../operation'
 
 export const updateClient = defineOperation({
@@ -5,8 +6,11 @@ export const updateClient = defineOperation({
     summary: 'Change fields of a client',
     method: 'PATCH',
     path: '/clients/:id',
-    input: (s) => s.clientFields.partial().extend({ id: s.id, updatedAt: s.updatedAt }),
+    input: (s) => s.clientFields.partial().extend({ id: s.id, ifDeleted: ifDeletedShape(s), updatedAt: s.updatedAt }),
     reads: ({ id }) => ({ clients: [id] }),
-    apply: ({ id, updatedAt: _, ...fields }) => [update('clients', id, fields)],
+    apply: ({ id, ifDeleted, updatedAt: _, ...fields }, rows) => [
+        ...restoring(rows, 'clients', id, ifDeleted),
+        update('clients', id, fields),
+    ],
     reply: ({ id }, rows) => rows.get('clients', id),
 })

@@ -1,3 +1,4 @@
+import { ifDeletedShape, restoring } from '../../deletion'
 import { amountShape, currencyShape } from '../../records/feeShapes'
 import { create, defineOperation, named, update } from '../operation'
 
@@ -12,16 +13,16 @@ export const agreeFee = defineOperation({
             amountMinor: amountShape(s),
             currency: currencyShape(s),
             notes: s.notes.optional(),
+            ifDeleted: ifDeletedShape(s),
             updatedAt: s.updatedAt,
         }),
     reads: ({ caseId }) => ({ cases: [caseId] }),
-    apply({ caseId, amountMinor, currency, notes }, rows, actor) {
+    apply({ caseId, amountMinor, currency, notes, ifDeleted }, rows, actor) {
         named(rows, 'cases', caseId, actor, 'caseId')
-        const fields = { caseId, amountMinor, currency, deletedAt: null }
+        const fields = { caseId, amountMinor, currency, notes, deletedAt: null }
         // Two devices may both make it, and then the later amount stands.
-        return rows.get('feeAgreements', caseId)
-            ? [update('feeAgreements', caseId, { ...fields, notes })]
-            : [create('feeAgreements', caseId, { ...fields, notes: notes ?? '' })]
+        const write = rows.get('feeAgreements', caseId) ? update : create
+        return [...restoring(rows, 'cases', caseId, ifDeleted), write('feeAgreements', caseId, fields)]
     },
     reply: ({ caseId }, rows) => rows.get('feeAgreements', caseId),
 })

@@ -1,3 +1,4 @@
+import { ifDeletedShape, restoring } from '../../deletion'
 import { LIMITS } from '../../limits'
 import { paymentShape } from '../../records/feeShapes'
 import { alreadyMade, create, defineOperation, named } from '../operation'
@@ -15,13 +16,17 @@ export const createPayment = defineOperation({
             receivedOn: s.date,
             mode: s.text(LIMITS.label).nullish(),
             note: s.notes.optional(),
+            ifDeleted: ifDeletedShape(s),
             updatedAt: s.updatedAt,
         }),
     reads: ({ id, caseId }) => ({ feePayments: [id], cases: [caseId] }),
-    apply({ id, caseId, amountMinor, receivedOn, mode, note = '' }, rows, actor) {
+    apply({ id, caseId, amountMinor, receivedOn, mode, note, ifDeleted }, rows, actor) {
         named(rows, 'cases', caseId, actor, 'caseId')
         if (alreadyMade(rows, 'feePayments', id, actor)) return []
-        return [create('feePayments', id, { caseId, amountMinor, receivedOn, mode: mode ?? '', note, deletedAt: null })]
+        return [
+            ...restoring(rows, 'cases', caseId, ifDeleted),
+            create('feePayments', id, { caseId, amountMinor, receivedOn, mode: mode ?? '', note }),
+        ]
     },
     reply: ({ id }, rows) => rows.get('feePayments', id),
 })

@@ -1,3 +1,4 @@
+import { ifDeletedShape, restoring } from '../../deletion'
 import { amountShape, currencyShape } from '../../records/feeShapes'
 import { defineOperation, update } from '../operation'
 
@@ -10,8 +11,11 @@ export const updateAgreement = defineOperation({
         s.z
             .object({ amountMinor: amountShape(s), currency: currencyShape(s), notes: s.notes })
             .partial()
-            .extend({ id: s.id, updatedAt: s.updatedAt }),
+            .extend({ id: s.id, ifDeleted: ifDeletedShape(s), updatedAt: s.updatedAt }),
     reads: ({ id }) => ({ cases: [id] }),
-    apply: ({ id, updatedAt: _, ...fields }) => [update('feeAgreements', id, fields)],
+    apply: ({ id, ifDeleted, updatedAt: _, ...fields }, rows) => [
+        ...restoring(rows, 'feeAgreements', id, ifDeleted),
+        update('feeAgreements', id, fields),
+    ],
     reply: ({ id }, rows) => rows.get('feeAgreements', id),
 })

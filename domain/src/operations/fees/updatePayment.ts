@@ -1,3 +1,4 @@
+import { ifDeletedShape, restoring } from '../../deletion'
 import { LIMITS } from '../../limits'
 import { paymentShape } from '../../records/feeShapes'
 import { defineOperation, update } from '../operation'
@@ -11,8 +12,11 @@ export const updatePayment = defineOperation({
         s.z
             .object({ amountMinor: paymentShape(s), receivedOn: s.date, mode: s.text(LIMITS.label), note: s.notes })
             .partial()
-            .extend({ id: s.id, updatedAt: s.updatedAt }),
+            .extend({ id: s.id, ifDeleted: ifDeletedShape(s), updatedAt: s.updatedAt }),
     reads: ({ id }) => ({ feePayments: [id] }),
-    apply: ({ id, updatedAt: _, ...fields }) => [update('feePayments', id, fields)],
+    apply: ({ id, ifDeleted, updatedAt: _, ...fields }, rows) => [
+        ...restoring(rows, 'feePayments', id, ifDeleted),
+        update('feePayments', id, fields),
+    ],
     reply: ({ id }, rows) => rows.get('feePayments', id),
 })

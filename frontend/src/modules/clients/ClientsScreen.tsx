@@ -1,9 +1,11 @@
 import type { Client } from '@advocate-diary/domain/model'
+import { router } from 'expo-router'
 import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiary, useRows } from '@/src/data/hooks/useDiary'
+import { useDiaryValue, useRows } from '@/src/data/hooks/useDiary'
 import { EmptyLine } from '../kit/EmptyLine'
 import { joinFacts } from '../kit/facts'
+import { Group } from '../kit/Group'
 import { GroupList } from '../kit/GroupList'
 import { IconButton } from '../kit/IconButton'
 import { Page } from '../kit/Page'
@@ -17,18 +19,22 @@ import { useSpacedPhone } from './useSpacedPhone'
 export function ClientsScreen(): ReactNode {
     const { t } = useTranslation()
     const spaced = useSpacedPhone()
-    const { rows } = useDiary()
+    const feeModule = useDiaryValue((_, diary) => diary.settings.feeModule)
     const disabled = !useCanEdit()
     const clients = useRows(['clients'], findableClients)
     const [text, setText] = useState('')
-    /** A client's id, or '' for a new one. */
-    const [open, setOpen] = useState<string | null>(null)
+    const [adding, setAdding] = useState(false)
     const found = useMemo(() => findClients(clients, text), [clients, text])
     const searched = text.trim()
-    const add = (): void => setOpen('')
-    const close = (): void => setOpen(null)
+    const add = (): void => setAdding(true)
+    const close = (): void => setAdding(false)
     const row = ({ id, name, phone, email }: Client): ReactNode => (
-        <Row label={name} detail={joinFacts(spaced(phone), email)} mark="chevron" onPress={() => setOpen(id)} />
+        <Row
+            label={name}
+            detail={joinFacts(spaced(phone), email)}
+            mark="chevron"
+            onPress={() => router.push(`/clients/${id}`)}
+        />
     )
     const none = searched ? t('clients.noMatch', { text: searched }) : t('clients.none')
     return (
@@ -37,21 +43,28 @@ export function ClientsScreen(): ReactNode {
             title={t('clients.title')}
             back="/cases"
             right={<IconButton icon="plus" name={t('clients.new')} disabled={disabled} onPress={add} />}
-            top={<SearchBox label={t('clients.find')} value={text} onChangeText={setText} />}
+            top={
+                <>
+                    <SearchBox label={t('clients.find')} value={text} onChangeText={setText} />
+                    {feeModule && (
+                        <Group>
+                            <Row
+                                icon="money"
+                                label={t('clients.outstanding')}
+                                mark="chevron"
+                                onPress={() => router.push('/clients/outstanding')}
+                            />
+                        </Group>
+                    )}
+                </>
+            }
         >
             <GroupList
                 items={found}
                 row={row}
                 empty={<EmptyLine message={none} action={{ label: t('clients.add'), disabled, onPress: add }} />}
             />
-            {open !== null && (
-                <ClientPanel
-                    client={rows.get('clients', open)}
-                    searched={open ? '' : searched}
-                    onSaved={close}
-                    onClose={close}
-                />
-            )}
+            {adding && <ClientPanel searched={searched} onSaved={close} onClose={close} />}
         </Page>
     )
 }

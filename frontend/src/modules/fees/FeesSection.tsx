@@ -68,7 +68,7 @@ export function FeesSection({ caseId }: { caseId: string }): ReactNode {
                 <PaymentPanel
                     caseId={caseId}
                     currency={currency}
-                    payment={payments.find(({ id }) => id === open)}
+                    paymentId={open === 'payment' ? undefined : open}
                     onClose={close}
                 />
             )}

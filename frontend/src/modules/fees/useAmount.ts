@@ -25,7 +25,7 @@ export function useAmount(stored: number | undefined, currency: string): Amount 
         read(): number {
             if ('amountMinor' in result) return result.amountMinor
             const example = formatMoney(1_234_550, currency, countryCode, 'decimal')
-            throw invalid('amountMinor', t(`fees.${result.problem}`, { example }))
+            throw invalid('amountMinor', t(`fees.${result.problem}`, { example, currency, mark: result.mark }))
         },
     }
 }

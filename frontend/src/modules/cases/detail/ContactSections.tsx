@@ -1,22 +1,11 @@
 import type { Case } from '@advocate-diary/domain/model'
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import { useDiaryValue } from '@/src/data/hooks/useDiary'
-import { useSpacedPhone } from '../../clients/useSpacedPhone'
+import { CallRow } from '../../clients/CallRow'
 import { Group } from '../../kit/Group'
-import { notify } from '../../kit/notify'
 import { Row } from '../../kit/Row'
-
-function CallRow({ phone }: { phone: string }): ReactNode {
-    const { t } = useTranslation()
-    const shown = useSpacedPhone()(phone) ?? phone
-    const call = (): Promise<unknown> =>
-        Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
-            notify(t('cases.cannotCall'), { tone: 'error' }),
-        )
-    return <Row icon="phone" tone="accent" label={shown} name={t('cases.call', { phone: shown })} onPress={call} />
-}
 
 export function ClientSection({ matter }: { matter: Case }): ReactNode {
     const { t } = useTranslation()
@@ -26,7 +15,13 @@ export function ClientSection({ matter }: { matter: Case }): ReactNode {
     if (!client && !side) return null
     return (
         <Group heading={t('clients.client')}>
-            <Row icon="user" label={client?.name ?? t('cases.noClient')} value={side} />
+            <Row
+                icon="user"
+                label={client?.name ?? t('cases.noClient')}
+                value={side}
+                mark={own && 'chevron'}
+                onPress={own && (() => router.push(`/clients/${own.id}`))}
+            />
             {!!client?.phone && <CallRow phone={client.phone} />}
             {!!client?.email && <Row icon="envelope-o" label={client.email} />}
             {!!own?.address && <Row icon="map-marker" label={own.address} />}

@@ -1,0 +1,1 @@
+export { OutstandingScreen as default } from '@/src/modules/clients/OutstandingScreen'
