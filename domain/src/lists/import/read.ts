@@ -1,15 +1,23 @@
+import { type Row, SAMPLE_ROWS } from '../../csv/row'
+import { fileRows, NO_SEPARATOR, pastedRows } from '../../csv/table'
+import { textOf, withPlainBreaks } from '../../csv/text'
 import { LIMITS } from '../../limits'
 import type { ListDraft } from '../../model'
 import { invalid, type Refusal } from '../../refusal'
 import { labelKey } from '../../text/labelKey'
 import { aliasesIn } from '../listCsv'
-import { mostHaveCodes, splitCode } from './codes'
+import { halvesOfLines, mostHaveCodes, splitCode } from './codes'
 import type { Role } from './headings'
 import { type ImportColumn, type ImportOptions, type Layout, layoutOf } from './layout'
-import { type Row, SAMPLE_ROWS } from './row'
-import { fileRows, NO_SEPARATOR, pastedRows, separatorOf } from './table'
+import { draftKey } from './preview'
+import { separatorOf } from './table'
 
-export type ImportDraft = Required<ListDraft> & { archived: boolean }
+export type ImportDraft = Required<ListDraft> & { archived: boolean; complex?: string }
+
+export interface ReadOptions extends ImportOptions {
+    /** Only courts have complexes. It gives the complex of the lines that name none, or null. */
+    courtsIn?: string | null
+}
 
 /** What was read, and the settings that were used, so that the preview can offer to change them. */
 export interface ImportReading extends Required<ImportOptions> {
@@ -28,7 +36,15 @@ export interface ImportReading extends Required<ImportOptions> {
 /** A choice of column, for a file whose commas belong to its labels. */
 export const WHOLE_LINE = -1
 
-const LONGEST = { label: LIMITS.label, code: LIMITS.label, group: LIMITS.label, note: LIMITS.title } as const
+const LONGEST = {
+    label: LIMITS.label,
+    code: LIMITS.label,
+    group: LIMITS.label,
+    complex: LIMITS.label,
+    note: LIMITS.title,
+} as const
+
+const LIST_MARK = /^(\(?\d{1,3}[.)]+(?!\d)|\(?([a-z]|[ivx]+)\)(?=\s)|[•·▪◦‣●○■➢✓\uf0b7]|[*–—-](?=\s))\s*(?=\S)/
 
 function refused(code: string, message: string): Refusal {
     return invalid('file', message, code)
@@ -38,22 +54,29 @@ function tooLarge(): Refusal {
     return refused('too_large', `This is over ${LIMITS.importBytes / 1024 ** 2} MB. Add it in smaller parts.`)
 }
 
-function draftOf({ cells }: Row, places: Layout['places'], splitCodes: boolean): ImportDraft {
-    const cell = (role: Role): string => cells[places[role] ?? -1] ?? ''
-    const text = cell('label').replaceAll('\n', ' ')
-    const halves = splitCodes ? splitCode(text) : null
+/** A line's label, without the number or bullet that a document's list puts before it. `1st ADJ` has neither. */
+function labelIn({ cells }: Row, places: Layout['places']): string {
+    const text = cells[places.label]?.replaceAll('\n', ' ') ?? ''
+    // Only an exported list has the column Archived, and it must come back unchanged.
+    return places.archived === undefined ? text.replace(LIST_MARK, '') : text
+}
+
+function draftOf(row: Row, places: Layout['places'], courtsIn: ReadOptions['courtsIn']): ImportDraft {
+    const cell = (role: Role): string => row.cells[places[role] ?? -1] ?? ''
+    const complex = courtsIn !== undefined && (labelKey(cell('complex')) ? cell('complex') : courtsIn)
     return {
-        label: halves?.label ?? text,
-        code: halves?.code ?? (cell('code') || null),
-        note: cell('note') || null,
+        label: labelIn(row, places),
+        code: cell('code') || null,
+        note: [cell('judge'), cell('note')].filter(Boolean).join('; ') || null,
         group: cell('group') || null,
         aliases: aliasesIn(cell('aliases')).filter(labelKey),
         archived: /^(yes|y|true|1|x|archived)$/i.test(cell('archived')),
+        ...(complex ? { complex } : {}),
     }
 }
 
 function checkLimits(draft: ImportDraft, line: number, place: number): void {
-    for (const field of ['label', 'code', 'group', 'note'] as const) {
+    for (const field of ['label', 'code', 'group', 'complex', 'note'] as const) {
         if ((draft[field]?.length ?? 0) > LONGEST[field]) {
             throw refused('too_long', `Line ${line}: keep the ${field} to ${LONGEST[field]} characters or fewer.`)
         }
@@ -83,18 +106,20 @@ function checkWidths({ header, body }: Layout): void {
     }
 }
 
-function readingOf(rows: Row[], options: ImportOptions): ImportReading {
+function readingOf(rows: Row[], options: ReadOptions): ImportReading {
     const layout = layoutOf(rows, options)
     checkWidths(layout)
     const { header, body, columns, places, unclear } = layout
-    const labels = body.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[places.label] ?? '')
+    const labels = body.slice(0, SAMPLE_ROWS).map((row) => labelIn(row, places))
     const canSplitCodes = places.code === undefined && labels.some(splitCode)
     const splitCodes = canSplitCodes && (options.splitCodes ?? mostHaveCodes(labels))
+    const halves = halvesOfLines(splitCodes ? body.map((row) => labelIn(row, places)) : [])
     const drafts = new Map<string, ImportDraft>()
     const skippedLines: number[] = []
     for (const row of body) {
-        const draft = draftOf(row, places, splitCodes)
-        const key = labelKey(draft.label)
+        const whole = draftOf(row, places, options.courtsIn)
+        const draft = { ...whole, ...halves.get(whole.label) }
+        const key = labelKey(draft.label) && draftKey(draft)
         if (!key) skippedLines.push(row.line)
         if (!key || drafts.has(key)) continue
         checkLimits(draft, row.line, drafts.size + 1)
@@ -105,29 +130,14 @@ function readingOf(rows: Row[], options: ImportOptions): ImportReading {
     return { drafts: [...drafts.values()], repeats, skippedLines, columns, unclear, canSplitCodes, ...settings }
 }
 
-function withPlainBreaks(text: string): string {
-    return text.replace(/\r\n?|[\u2028\u2029]/g, '\n')
-}
-
 /** Reads lines of `Name`, `CODE - Name` or spreadsheet cells. Input past a limit throws a Refusal. */
-export function readPastedList(text: string, options: ImportOptions = {}): ImportReading {
+export function readPastedList(text: string, options: ReadOptions = {}): ImportReading {
     if (text.length > LIMITS.importBytes) throw tooLarge()
     return readingOf(pastedRows(withPlainBreaks(text)), options)
 }
 
-function textOf(bytes: Uint8Array): string {
-    const notUtf8 = refused('not_utf8', 'This file is not UTF-8 text. Save it as “CSV UTF-8” and try again.')
-    // UTF-16 without a byte-order mark passes for UTF-8, with a zero between its letters.
-    if (bytes.includes(0)) throw notUtf8
-    try {
-        return new TextDecoder('utf-8', { fatal: true }).decode(bytes)
-    } catch {
-        throw notUtf8
-    }
-}
-
 /** Reads a CSV or text file. One that cannot be read, or is past a limit, throws a Refusal that says why. */
-export function readListFile(bytes: Uint8Array, options: ImportOptions = {}): ImportReading {
+export function readListFile(bytes: Uint8Array, options: ReadOptions = {}): ImportReading {
     if (bytes.length > LIMITS.importBytes) throw tooLarge()
     const text = withPlainBreaks(textOf(bytes))
     const separator = separatorOf(text)

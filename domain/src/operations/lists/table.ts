@@ -3,8 +3,10 @@ import { addListItems } from './addListItems'
 import { archiveListItem } from './archiveListItem'
 import { archiveListItems } from './archiveListItems'
 import { mergeListItems } from './mergeListItems'
+import { moveCourts } from './moveCourts'
 import { reorderList } from './reorderList'
 import { updateListItem } from './updateListItem'
+import { updateListItems } from './updateListItems'
 
 export const listOperations = [
     addListItem,
@@ -12,6 +14,8 @@ export const listOperations = [
     archiveListItem,
     archiveListItems,
     mergeListItems,
+    moveCourts,
     reorderList,
     updateListItem,
+    updateListItems,
 ]

@@ -13,7 +13,7 @@ export const updateListItem = defineOperation({
     apply({ id, updatedAt: _, mergedIntoId, ...fields }, rows, actor) {
         const item = target(rows, 'listItems', id, actor)
         const edit = update('listItems', id, fields)
-        if (mergedIntoId) return [edit, ...mergeWrites(item, mergedIntoId, rows)]
+        if (mergedIntoId) return [edit, ...mergeWrites([item], mergedIntoId, rows)]
         const corrected = item.mergedOnAdd && labelKey(fields.label ?? item.label) !== labelKey(item.label)
         const freed = mergedIntoId === null || corrected
         return freed ? [edit, update('listItems', id, { mergedIntoId: null, mergedOnAdd: false })] : [edit]
