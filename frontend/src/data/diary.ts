@@ -5,7 +5,7 @@ import type { SettledRow } from '@advocate-diary/domain/operations/settle'
 import { undo, undoStepsOf } from '@advocate-diary/domain/operations/undo'
 import { planExpired, Refusal, removedFromFirm } from '@advocate-diary/domain/refusal'
 import { entitlementOf } from '@advocate-diary/domain/subscription'
-import type { Entitlement } from '@advocate-diary/domain/wire'
+import { type Entitlement, HEADERS } from '@advocate-diary/domain/wire'
 import { type Edit, operationOf } from './edits/editQueue'
 import { retryEdit } from './edits/retryEdit'
 import { Holidays } from './holidays'
@@ -117,6 +117,12 @@ export class Diary {
     /** Never rejects: see `state` for how it went. */
     sync(): Promise<void> {
         return this.loop.run()
+    }
+
+    /** A write that cannot wait in the queue. It is refused if the server has been restored since the last sync. */
+    async writeNow(path: string, data: object): Promise<void> {
+        const headers = { [HEADERS.cursor]: this.replica.cache.place?.nextCursor }
+        await this.api.call('POST', path, { data, headers }).finally(() => this.sync())
     }
 
     /** All of the user's own rows, for a file. */

@@ -69,8 +69,19 @@ export class Session {
         return this.moveToFirm('/firms', firm)
     }
 
-    acceptInvitation(id: string, displayName?: string): Promise<void> {
-        return this.moveToFirm(`/invitations/${encodeURIComponent(id)}/accept`, { displayName })
+    acceptInvitation(id: string, choices: { displayName?: string; leave?: boolean } = {}): Promise<void> {
+        return this.moveToFirm(`/invitations/${encodeURIComponent(id)}/accept`, choices)
+    }
+
+    async declineInvitation(id: string): Promise<void> {
+        await this.api.call('POST', `/invitations/${encodeURIComponent(id)}/decline`, { data: {} })
+        await this.refreshAccount()
+    }
+
+    async leaveFirm(): Promise<void> {
+        await this.state.get().diary?.sync()
+        await this.api.call('POST', '/firms/leave', { data: {} })
+        await this.state.get().diary?.sync()
     }
 
     async refreshAccount(): Promise<void> {

@@ -72,8 +72,13 @@ export class Tables implements Reader {
         return [...this.tables[entity].rows.values()] as Rows[E][]
     }
 
+    /** The field is `caseId`, or one that the kind is `groupedBy`. */
+    rowsWith<E extends Entity>(entity: E, field: string, key: string): readonly Rows[E][] {
+        return (this.tables[entity].groupings.get(field)?.get(key) ?? NONE) as readonly Rows[E][]
+    }
+
     partsOf<E extends CasePart>(entity: E, caseId: string): readonly Rows[E][] {
-        return this.group(entity, 'caseId', caseId)
+        return this.rowsWith(entity, 'caseId', caseId)
     }
 
     hearingsOf(caseId: string): readonly Hearing[] {
@@ -82,16 +87,16 @@ export class Tables implements Reader {
 
     /** Cancelled hearings and those of deleted cases included. */
     hearingsOn(date: string): readonly Hearing[] {
-        return this.group('hearings', 'date', date)
+        return this.rowsWith('hearings', 'date', date)
     }
 
     /** Those of deleted cases included. */
     scheduledHearings(): readonly Hearing[] {
-        return this.group('hearings', 'state', 'scheduled')
+        return this.rowsWith('hearings', 'state', 'scheduled')
     }
 
     listOf(kind: ListKind): readonly ListItem[] {
-        return this.group('listItems', 'kind', kind)
+        return this.rowsWith('listItems', 'kind', kind)
     }
 
     casesOfClient(clientId: string): Case[] {
@@ -125,10 +130,6 @@ export class Tables implements Reader {
         const fields = [...(isCasePart(entity) ? ['caseId'] : []), ...(RECORDS[entity].groupedBy ?? [])]
         const groupings = new Map(fields.map((field) => [field, new Grouping(field)]))
         this.tables[entity] = { rows: new Map(), groupings, version }
-    }
-
-    private group<E extends Entity>(entity: E, field: string, key: string): readonly Rows[E][] {
-        return (this.tables[entity].groupings.get(field)?.get(key) ?? NONE) as readonly Rows[E][]
     }
 }
 
