@@ -8,6 +8,7 @@ import { errorHandler } from './http/errors'
 import { describeRoutes } from './http/openApi'
 import { addRoutes } from './http/route'
 import { securityHeaders } from './http/securityHeaders'
+import { logSlowRequests } from './http/slowRequests'
 import { serveWebApp } from './http/webApp'
 import { ROUTES } from './routes/table'
 import type { Services } from './services'
@@ -21,6 +22,7 @@ interface AppOptions {
 
 async function serveApi(api: FastifyInstance, services: Services): Promise<void> {
     readJsonBodies(api)
+    logSlowRequests(api, services)
     await describeRoutes(api)
     await api.register(rateLimit, { global: false })
     await api.register(compress, {

@@ -18,6 +18,11 @@ export interface Services {
     plans?: readonly Plan[]
     /** Replaces the built-in plan page. */
     planPageUrl?: string
+    /** Closes registration to all but invited and admitted addresses. */
+    invitedOnly?: boolean
+    /** The SMS that all firms on trial may send between them. */
+    trialSmsPerDay?: number
+    lastBackupAt?(): Date | undefined
     /** Writes a line to the server's terminal. Never give it a token, a query string or a case's content. */
     log(line: string): void
 }

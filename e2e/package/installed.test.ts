@@ -65,7 +65,7 @@ test('an advocate signs in with the printed code, and the outcome that they reco
 
     // SQLite removes its log only when it is closed properly.
     expect(await second.stop()).toMatchObject({ status: 0, err: '' })
-    expect(readdirSync(data.DATA_DIR)).toEqual(['diary.sqlite'])
+    expect(readdirSync(data.DATA_DIR)).toEqual(['backups', 'diary.sqlite'])
     expect(await hearingsOf(apiFor(await serveCommand(command, data), token), cases[0])).toEqual(recorded)
 })
 

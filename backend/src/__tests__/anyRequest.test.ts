@@ -70,6 +70,10 @@ const NEEDS = {
     'delete /clients/{id}': async ({ owner }) => ({
         given: { id: (await owner.add('/clients', { name: MARKER })).id },
     }),
+    'delete /devices/{id}': async (firm) => {
+        const caller = await newcomer(firm)
+        return { caller, given: { id: (await firm.backend.call(caller.token, 'GET', '/devices')).body.items[0].id } }
+    },
     'get /plan-page/{token}': planLink,
     'post /plan-page/{token}/{plan}': planLink,
 }

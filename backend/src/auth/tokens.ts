@@ -4,8 +4,9 @@ import { Refusal } from '@advocate-diary/domain/refusal'
 import type { User } from '@advocate-diary/domain/wire'
 import type { Db } from '../db/tables'
 import type { Services } from '../services'
-import { type Caller, findSession } from './findSession'
+import { type Caller, callerOf, findSession } from './findSession'
 import { hashOf } from './secrets'
+import { lastUse, noteUse } from './tokenUse'
 
 const LAPSE_MS = 90 * DAY_MS
 
@@ -17,7 +18,11 @@ export interface Session {
 }
 
 /** Registers the address if it is new, and starts a session for it. */
-export async function issueToken({ db, now }: Services, email: string): Promise<{ token: string; user: User }> {
+export async function issueToken(
+    { db, now }: Services,
+    email: string,
+    name = '',
+): Promise<{ token: string; user: User }> {
     const user = await db
         .insertInto('users')
         .values({ id: randomUUID(), email, createdAt: new Date(now()).toISOString() })
@@ -32,7 +37,7 @@ export async function issueToken({ db, now }: Services, email: string): Promise<
         .execute()
     await db
         .insertInto('tokens')
-        .values({ hash: hashOf(token), userId: user.id, usedAt: now() })
+        .values({ id: randomUUID(), name, hash: hashOf(token), userId: user.id, usedAt: now() })
         .execute()
     return { token, user }
 }
@@ -41,15 +46,21 @@ export async function revokeToken(db: Db, tokenHash: string): Promise<void> {
     await db.deleteFrom('tokens').where('hash', '=', tokenHash).execute()
 }
 
+export function hasLapsed(usedAt: number, now: number): boolean {
+    return usedAt < now - LAPSE_MS
+}
+
+async function refusalOf(db: Db, tokenHash: string): Promise<Refusal> {
+    return (await db.selectFrom('signedOutTokens').select('hash').where('hash', '=', tokenHash).executeTakeFirst())
+        ? new Refusal(401, 'signed_out_elsewhere', 'This device was signed out from another one.')
+        : new Refusal(401, 'signed_out', 'Sign in to continue.')
+}
+
 export async function sessionOf({ db, now }: Services, authorization: string | undefined): Promise<Session> {
     const tokenHash = hashOf(/^Bearer (\S+)$/i.exec(authorization ?? '')?.[1] ?? '')
     const found = await findSession(db, tokenHash)
     const time = now()
-    if (!found || found.usedAt < time - LAPSE_MS) throw new Refusal(401, 'signed_out', 'Sign in to continue.')
-    const { userId, email, usedAt, memberId, firmId, status, memberSeq, position, epoch } = found
-    // Noted once a day, so that reading does not write.
-    if (usedAt < time - DAY_MS)
-        await db.updateTable('tokens').set({ usedAt: time }).where('hash', '=', tokenHash).execute()
-    const caller = memberId ? { userId, firmId, memberId, status, memberSeq, position, epoch } : null
-    return { user: { id: userId, email }, tokenHash, caller }
+    if (!found || hasLapsed(lastUse(db, found), time)) throw await refusalOf(db, tokenHash)
+    noteUse(db, tokenHash, time)
+    return { user: { id: found.userId, email: found.email }, tokenHash, caller: callerOf(found) }
 }

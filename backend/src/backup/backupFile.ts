@@ -33,7 +33,17 @@ export function snapshotSqlite(file: string, draft: string): void {
     }
 }
 
-/** `source` is a SQLite file or an open PostgreSQL database. `file` appears only once it is whole. */
+/** Reads every page and index of a backup again. */
+function checkBackup(file: string): void {
+    const sqlite = new Sqlite(file, { readonly: true })
+    try {
+        if (sqlite.pragma('integrity_check', { simple: true }) !== 'ok') throw new Error('the copy failed its check')
+    } finally {
+        sqlite.close()
+    }
+}
+
+/** `source` is a SQLite file or an open PostgreSQL database. `file` appears only once it is whole and checked. */
 export function writeBackup(source: string | Db, file: string): Promise<void> {
     return withDraftOf(file, async (draft) => {
         if (typeof source === 'string') snapshotSqlite(source, draft)
@@ -43,6 +53,7 @@ export function writeBackup(source: string | Db, file: string): Promise<void> {
                 await sql`pragma journal_mode = delete`.execute(copy)
             })
         }
+        checkBackup(draft)
         renameSync(draft, file)
     })
 }

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url'
 import { parseArgs } from 'node:util'
 import type { FastifyInstance } from 'fastify'
 import { buildApp } from '../app'
+import { DailyBackups } from '../backup/dailyBackups'
 import type { Config } from '../config'
 import { openDatabase } from '../db/open'
 import { readPlans } from '../firms/plans'
@@ -38,6 +39,7 @@ export const serve: Command = {
         const webDir = existsSync(web) ? web : undefined
         const sendMail = SMTP_URL && MAIL_FROM ? smtpSender(SMTP_URL, MAIL_FROM) : undefined
         const sendSms = SMS_GATEWAY_URL ? gatewaySender(SMS_GATEWAY_URL) : undefined
+        const backups = new DailyBackups(config.backupFolder)
         const db = await openDatabase(database)
         try {
             const services = {
@@ -49,15 +51,19 @@ export const serve: Command = {
                 publicUrl: PUBLIC_URL,
                 plans: readPlans(config.plansFile),
                 planPageUrl: config.PLAN_PAGE_URL,
+                invitedOnly: config.SIGN_UP === 'invited',
+                trialSmsPerDay: config.TRIAL_SMS_PER_DAY,
+                lastBackupAt: () => backups.lastMadeAt(),
             }
             const app = await buildApp(services, { webDir, trustProxy: TRUST_PROXY })
             const address = await listen(app, config)
             const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve))
             console.log(`Advocate Diary is running at ${address}${PUBLIC_URL ? ` (public: ${PUBLIC_URL})` : ''}`)
             console.log(`Its data is in ${database.databaseUrl ? 'PostgreSQL' : database.file}`)
+            console.log(`Daily backups go to ${config.backupFolder}`)
             if (!webDir) console.log('The web app is not built, so only the API is served.')
             if (!sendMail) console.log('SMTP_URL is not set, so sign-in codes appear here.')
-            const stopJobs = startJobs(services)
+            const stopJobs = startJobs(services, { 'Backing up': (_, stop) => backups.makeTodays(services, stop) })
             await stopped
             setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref()
             await Promise.all([app.close(), stopJobs()])

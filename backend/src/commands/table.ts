@@ -1,3 +1,4 @@
+import { admit } from './admit'
 import { backup } from './backup'
 import type { Command } from './command'
 import { copyToPostgres } from './copyToPostgres'
@@ -5,4 +6,4 @@ import { plan } from './plan'
 import { restore } from './restore'
 import { serve } from './serve'
 
-export const COMMANDS: readonly Command[] = [serve, plan, backup, restore, copyToPostgres]
+export const COMMANDS: readonly Command[] = [serve, plan, admit, backup, restore, copyToPostgres]

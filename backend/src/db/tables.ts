@@ -14,7 +14,14 @@ interface Tables extends EntityTables {
     feeds: { firmId: string; position: number }
     removals: { firmId: string; seq: number; entity: Entity; id: string; ownerId: string; audience: Audience }
     users: { id: string; email: string; createdAt: string }
-    tokens: { hash: string; userId: string; usedAt: number }
+    /** One for each device that is signed in. */
+    tokens: { id: string; name: string; hash: string; userId: string; usedAt: number }
+    /** Those ended from another device, which is to be told so. */
+    signedOutTokens: { hash: string }
+    /** Who may register a firm where sign-up is closed. */
+    admissions: { email: string }
+    /** The SMS that all firms on trial have tried on a day, in UTC. */
+    trialSms: { day: string; tries: number }
     /** One row an address. `sentAt` is a JSON array of the times of the last day's codes. */
     signInCodes: { email: string; hash: string | null; expiresAt: number; tries: number; sentAt: string }
     /** The plan that an owner chose, and their latest link to the plan page. */

@@ -6,6 +6,7 @@ import { notFound } from '@advocate-diary/domain/refusal'
 import { entitlementOf } from '@advocate-diary/domain/subscription'
 import type { Account } from '@advocate-diary/domain/wire'
 import { z } from 'zod'
+import { checkMayMakeFirm } from '../auth/admission'
 import { createFirm } from '../firms/createFirm'
 import { rowShape } from '../http/openApi'
 import { defineRoute } from '../http/route'
@@ -67,7 +68,10 @@ export const accountRoutes = [
                 .optional(),
         }),
         output: rowShape('firms'),
-        handle: (input, { services, session }) => createFirm(services, session.user, input),
+        async handle(input, { services, session }) {
+            await checkMayMakeFirm(services, session.user.email)
+            return createFirm(services, session.user, input)
+        },
     }),
     defineRoute({
         method: 'GET',

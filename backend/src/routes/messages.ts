@@ -10,6 +10,7 @@ import { rowShape } from '../http/openApi'
 import { defineRoute, type MemberCall } from '../http/route'
 import { deliver, type Envelope } from '../messages/deliver'
 import { countForToday, QUEUED, recordResult, storeMessage } from '../messages/records'
+import { countTrialSms } from '../messages/trialSms'
 import { type Commit, commitRequest } from '../store/commitRequest'
 
 /** Without an envelope, there is nothing to send. */
@@ -32,7 +33,11 @@ async function addressing(
 
 /** Stores the message as queued, and only then, outside the transaction, hands it to its sender. */
 async function queueAndSend(call: MemberCall, prepare: (commit: Commit) => Promise<Prepared>): Promise<Message> {
-    const { message, envelope } = await commitRequest(call, {}, prepare)
+    const { message, envelope } = await commitRequest(call, {}, async (commit) => {
+        const prepared = await prepare(commit)
+        if (prepared.envelope && prepared.message.channel === 'sms') await countTrialSms(commit.ledger, call.services)
+        return prepared
+    })
     return envelope ? recordResult(call.services, message, await deliver(call.services, message, envelope)) : message
 }
 

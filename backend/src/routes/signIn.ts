@@ -1,6 +1,8 @@
 import { shapes } from '@advocate-diary/domain/operations/shapes'
 import { z } from 'zod'
+import { checkMaySignIn } from '../auth/admission'
 import { redeemCode, sendCode } from '../auth/codes'
+import { deviceName } from '../auth/deviceName'
 import { issueToken, revokeToken } from '../auth/tokens'
 import { defineRoute } from '../http/route'
 
@@ -28,9 +30,10 @@ export const signInRoutes = [
         access: 'public',
         input: z.object({ email, code }),
         output: z.object({ token: z.string(), user: z.object({ id: z.string(), email: z.string() }) }),
-        async handle(input, { services }) {
+        async handle(input, { services, request }) {
             await redeemCode(services, input.email, input.code)
-            return issueToken(services, input.email)
+            await checkMaySignIn(services, input.email)
+            return issueToken(services, input.email, deviceName(request.headers['user-agent']))
         },
     }),
     defineRoute({

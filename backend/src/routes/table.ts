@@ -1,5 +1,7 @@
 import type { Route } from '../http/route'
 import { accountRoutes } from './account'
+import { lastBackupRoute } from './backups'
+import { deviceRoutes } from './devices'
 import { exportRoute } from './export'
 import { holidaysRoute } from './holidays'
 import { memberRoutes } from './members'
@@ -16,6 +18,8 @@ export const ROUTES: readonly Route[] = [
     ...serviceRoutes,
     ...signInRoutes,
     ...accountRoutes,
+    ...deviceRoutes,
+    lastBackupRoute,
     ...recordRoutes,
     ...operationRoutes,
     ...memberRoutes,

@@ -15,6 +15,7 @@ import { Row } from '../kit/Row'
 import { Segments } from '../kit/Segments'
 import { ReminderBanner } from '../reminders/ReminderBanner'
 import { ReminderSettings } from '../reminders/ReminderSettings'
+import { LastBackupRow } from './LastBackupRow'
 import { PracticeSettings } from './PracticeSettings'
 
 const LOOKS = ['system', 'light', 'dark'] as const
@@ -29,6 +30,7 @@ export function PreferencesScreen(): ReactNode {
     const sizes = useRows(['listItems'], listSizes)
     const email = useDiaryValue((_state, diary) => diary.member.email)
     const plan = useDiaryValue((_state, diary) => diary.entitlement.state)
+    const ownsFirm = useDiaryValue((_state, diary) => diary.member.role === 'owner')
     return (
         <Page title={t('preferences.title')}>
             <Invitations />
@@ -62,6 +64,8 @@ export function PreferencesScreen(): ReactNode {
                     onPress={() => router.push('/settings/subscription')}
                 />
                 <Row label={t('firm.title')} mark="chevron" onPress={() => router.push('/settings/firm')} />
+                <Row label={t('preferences.devices')} mark="chevron" onPress={() => router.push('/settings/devices')} />
+                {ownsFirm && <LastBackupRow />}
                 <ExportRow />
                 <SignOutRow />
             </Group>
