@@ -199,6 +199,7 @@ export class Practice {
                 outcome: random.below(2) === 0 ? null : random.one(OUTCOME_NOTES),
                 outcomeAt: `${date}T09:00:00.000Z`,
                 nextHearingId: last ? null : nextId,
+                ending: last ? 'disposed' : 'nextDate',
                 courtId: matter.courtId,
                 stageId: lists.stage[stage]?.id,
             }
