@@ -1,5 +1,12 @@
 import type { Exported } from '@advocate-diary/domain/exportFiles'
-import { DEFAULT_SETTINGS, type Fields, type Firm, type Member } from '@advocate-diary/domain/model'
+import {
+    DEFAULT_SETTINGS,
+    type Entity,
+    type Fields,
+    type Firm,
+    type Member,
+    type Rows,
+} from '@advocate-diary/domain/model'
 import type { Operation, Stamped } from '@advocate-diary/domain/operations/operation'
 import type { SettledRow } from '@advocate-diary/domain/operations/settle'
 import { undo, undoStepsOf } from '@advocate-diary/domain/operations/undo'
@@ -80,6 +87,11 @@ export class Diary {
 
     get settings(): Fields<'settings'> {
         return this.rows.get('settings', this.userId) ?? DEFAULT_SETTINGS
+    }
+
+    /** A row as the backend has it, without the waiting edits. */
+    syncedRow<E extends Entity>(entity: E, id: string): Rows[E] | undefined {
+        return this.replica.copy.backendRow(entity, id)
     }
 
     /** As of the last sync, so that neither a wrong clock nor a day without signal stops anyone recording. */
