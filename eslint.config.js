@@ -34,7 +34,7 @@ const LAYERS = [
     ['kit'],
     ['sync'],
     ['firm', 'export', 'reminders'],
-    ['dates'],
+    ['dates', 'recovery'],
     ['lists', 'fees'],
     ['clients', 'closures', 'deadlines'],
     ['hearings', 'messages'],

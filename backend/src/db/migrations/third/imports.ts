@@ -1,1 +1,1 @@
-export const imports: string[] = []
+export const imports = ['alter table cases add column "undoneAt" text']
