@@ -13,9 +13,14 @@ function freshPhone() {
         files: new Map<string, Buffer>(),
         printed: [],
         shared: [],
+        sharedTexts: [],
+        /** Whether the user closes the system's share and print sheets without choosing. */
+        dismissesSheets: false,
         /** What the user picks next in the document picker: `{ name, content }`, or null to cancel. */
         nextDocument: null,
         connected: true,
+        /** The modals that iOS shows, each of which swallows the taps meant for what is under it. */
+        modals: [],
     }
 }
 

@@ -6,6 +6,8 @@ import { resetPhone } from './phone'
 jest.mock('@react-native-async-storage/async-storage', () =>
     jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./fakes/modal'))
+jest.mock('react-native/Libraries/Share/Share', () => jest.requireActual('./fakes/shareSheet'))
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'))
 jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('./fakes/timePicker'))
 jest.mock('react-native-reorderable-list', () => jest.requireActual('./fakes/dragList'))

@@ -2,7 +2,7 @@ export const space = { hair: 2, xs: 4, sm: 8, md: 12, gutter: 16, section: 24, x
 
 export const corner = { control: 8, group: 12, panel: 20, round: 999 } as const
 
-export const size = { target: 48, header: 56, tablet: 768, content: 760, dialog: 480 } as const
+export const size = { target: 44, header: 56, tablet: 768, content: 760, dialog: 480 } as const
 
 export const textStyles = {
     title: { fontSize: 24, lineHeight: 30, fontWeight: '700' },

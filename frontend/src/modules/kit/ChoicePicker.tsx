@@ -10,6 +10,7 @@ import { FieldButton } from './FieldButton'
 import { Icon } from './Icon'
 import { Panel } from './Panel'
 import type { Choice } from './Segments'
+import { useEcho } from './useEcho'
 
 type Props<Id extends string> = FieldProps & {
     choices: readonly Choice<Id>[]
@@ -32,15 +33,16 @@ export function ChoicePicker<Id extends string>({
     const [open, setOpen] = useState(false)
     const chosen = choices.find((choice) => choice.id === (value ?? ''))
     const items = chosen ? choices : [{ id: '', label: placeholder ?? t('kit.choose') }, ...choices]
+    const [selected, select] = useEcho(chosen?.id ?? '', (id: string) => {
+        const picked = choices.find((choice) => choice.id === id)
+        if (picked) onChange(picked.id)
+    })
     const picker = (
         <Picker<string>
             aria-label={field.label}
             accessibilityLabel={field.label}
-            selectedValue={chosen?.id ?? ''}
-            onValueChange={(id) => {
-                const picked = choices.find((choice) => choice.id === id)
-                if (picked) onChange(picked.id)
-            }}
+            selectedValue={selected}
+            onValueChange={select}
             dropdownIconColor={palette.secondary}
             itemStyle={{ color: palette.text }}
             style={

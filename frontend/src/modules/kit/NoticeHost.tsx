@@ -42,7 +42,7 @@ const views = {
 
 /** Toasts sit below the header, and every tap but one on their action passes through. */
 export function NoticeHost(): ReactNode {
-    // A panel covers the app's host and so has its own. A notice outlives the panel that showed it.
+    // In a browser a panel covers the app's host, and so has its own. A notice outlives the panel that showed it.
     useEffect(() => () => void setTimeout(showLatest), [])
     return <Toast config={views} swipeable={false} topOffset={useSafeAreaInsets().top + size.header} />
 }

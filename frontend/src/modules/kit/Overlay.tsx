@@ -1,44 +1,16 @@
-import { type ReactNode, useEffect, useEffectEvent, useId, useSyncExternalStore } from 'react'
-import { KeyboardAvoidingView, Modal, Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
-import { Watched } from '@/src/data/watched'
+import type { ReactNode } from 'react'
+import { KeyboardAvoidingView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { usePalette } from './appearance'
-import { closeOnBack } from './browserExits'
-import { dropSecondTap } from './secondTap'
+import { Layer } from './Layer'
+import type { LayerProps } from './layerProps'
 
-type Props = { name: string; onClose: () => void; clear?: boolean; style: StyleProp<ViewStyle>; children: ReactNode }
+type Props = LayerProps & { clear?: boolean; style: StyleProp<ViewStyle> }
 
-const stack = new Watched<{ open: string[] }>({ open: [] })
-
-/** Whether a later overlay is open above this one. */
-function useCovered(): boolean {
-    const id = useId()
-    useEffect(() => {
-        stack.patch({ open: [...stack.get().open, id] })
-        return () => stack.patch({ open: stack.get().open.filter((other) => other !== id) })
-    }, [id])
-    return useSyncExternalStore(stack.subscribe, () => stack.get().open.slice(0, -1).includes(id))
-}
-
-/** The layer under panels, dialogs and menus. Escape, Back and a tap outside ask it to close. */
+/** The ground under panels, dialogs and menus. Escape, Back and a tap outside ask it to close. */
 export function Overlay({ name, onClose, clear, style, children }: Props): ReactNode {
     const palette = usePalette()
-    // On the web each is a dialog of its own, and a screen reader must find only the top one.
-    const hidden = useCovered() && Platform.OS === 'web'
-    const close = useEffectEvent(onClose)
-    useEffect(() => (Platform.OS === 'web' ? closeOnBack(() => close()) : undefined), [])
-    useEffect(() => (Platform.OS === 'web' ? dropSecondTap : undefined), [])
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={name}
-            aria-hidden={hidden || undefined}
-            // The web's modal takes the keyboard only once its animation has ended.
-            animationType={Platform.OS === 'web' || clear ? 'none' : 'fade'}
-            supportedOrientations={['portrait', 'landscape']}
-            onRequestClose={onClose}
-        >
+        <Layer name={name} onClose={onClose}>
             <View
                 onStartShouldSetResponder={() => true}
                 onResponderRelease={onClose}
@@ -49,7 +21,7 @@ export function Overlay({ name, onClose, clear, style, children }: Props): React
                     {children}
                 </View>
             </KeyboardAvoidingView>
-        </Modal>
+        </Layer>
     )
 }
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { corner, size, space } from '@/src/constants/metrics'
 import { AppText } from './AppText'
@@ -9,7 +9,6 @@ import { askToDiscard } from './ask'
 import { IconButton } from './IconButton'
 import { NoticeHost } from './NoticeHost'
 import { Overlay } from './Overlay'
-import { QuestionHost } from './QuestionHost'
 import { useWide } from './useWide'
 
 type Props = {
@@ -21,6 +20,8 @@ type Props = {
     dirty?: boolean
     /** Takes the full height and neither scrolls nor pads, for a list of its own. */
     fill?: boolean
+    /** Trims the frame, for content that needs all of a phone's height. */
+    tall?: boolean
     /** Each new value scrolls back to the first fields, so that an error there is seen. */
     faultAtTop?: object
     footer?: ReactNode
@@ -29,7 +30,7 @@ type Props = {
 
 /** Sits at the bottom on a phone, and is a centred dialog from tablet width. To stack two, put one inside the other. */
 export function Panel(props: Props): ReactNode {
-    const { visible = true, title, subtitle, onClose, dirty, fill, faultAtTop, footer, children } = props
+    const { visible = true, title, subtitle, onClose, dirty, fill, tall, faultAtTop, footer, children } = props
     const { t } = useTranslation()
     const palette = usePalette()
     const insets = useSafeAreaInsets()
@@ -47,17 +48,20 @@ export function Panel(props: Props): ReactNode {
         <Overlay
             name={title}
             onClose={close}
-            style={[wide ? styles.centre : styles.bottom, { paddingTop: insets.top + space.section }]}
+            style={[
+                wide ? styles.centre : styles.bottom,
+                { paddingTop: insets.top + (tall ? space.xs : space.section) },
+            ]}
         >
             <View style={[styles.panel, shape, fill && styles.fill, { backgroundColor: palette.surface }]}>
-                {!wide && <View style={[styles.grabber, { backgroundColor: palette.border }]} />}
+                {!wide && !tall && <View style={[styles.grabber, { backgroundColor: palette.border }]} />}
                 <View style={styles.header}>
                     <View style={styles.titles}>
                         <AppText role="heading" aria-level={2} variant="heading" numberOfLines={2}>
                             {title}
                         </AppText>
                         {!!subtitle && (
-                            <AppText variant="detail" tone="secondary" numberOfLines={2}>
+                            <AppText variant="detail" tone="secondary" numberOfLines={tall ? 1 : 2}>
                                 {subtitle}
                             </AppText>
                         )}
@@ -71,10 +75,13 @@ export function Panel(props: Props): ReactNode {
                         {children}
                     </ScrollView>
                 )}
-                {!!footer && <View style={[styles.footer, { borderColor: palette.hairline }]}>{footer}</View>}
+                {!!footer && (
+                    <View style={[styles.footer, tall && styles.slimFooter, { borderColor: palette.hairline }]}>
+                        {footer}
+                    </View>
+                )}
             </View>
-            <NoticeHost />
-            <QuestionHost />
+            {Platform.OS === 'web' && <NoticeHost />}
         </Overlay>
     )
 }
@@ -91,4 +98,5 @@ const styles = StyleSheet.create({
     titles: { flex: 1, paddingVertical: space.xs },
     content: { gap: space.gutter, padding: space.gutter, paddingTop: space.xs },
     footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md, borderTopWidth: 1 },
+    slimFooter: { paddingVertical: space.sm },
 })

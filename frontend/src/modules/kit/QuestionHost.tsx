@@ -1,20 +1,18 @@
-import { type ReactNode, useCallback, useId, useSyncExternalStore } from 'react'
+import { type ReactNode, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
 import { ActionButton } from './ActionButton'
 import { AppText } from './AppText'
 import { usePalette } from './appearance'
-import { addQuestionHost, questionFor } from './ask'
+import { asking } from './ask'
 import { Overlay } from './Overlay'
 
-/** Draws the dialog for `ask`. The root layout and every panel hold one. */
+/** Draws the dialog for `ask`. */
 export function QuestionHost(): ReactNode {
     const { t } = useTranslation()
     const palette = usePalette()
-    const host = useId()
-    const subscribe = useCallback((listener: () => void) => addQuestionHost(host, listener), [host])
-    const question = useSyncExternalStore(subscribe, () => questionFor(host))
+    const question = useSyncExternalStore(asking.subscribe, asking.get).open
     if (!question) return null
     const cancel = (): void => question.answer(null)
     return (

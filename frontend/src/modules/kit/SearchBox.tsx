@@ -1,11 +1,11 @@
 import type { ReactNode, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native'
+import { StyleSheet, type TextInput, type TextInputProps, View } from 'react-native'
 import { size, space } from '@/src/constants/metrics'
-import { usePalette } from './appearance'
 import { useInputLook } from './Field'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
+import { TextBox } from './TextBox'
 
 type Props = Omit<TextInputProps, 'style'> & {
     label: string
@@ -16,15 +16,13 @@ type Props = Omit<TextInputProps, 'style'> & {
 
 export function SearchBox({ label, ...input }: Props): ReactNode {
     const { t } = useTranslation()
-    const palette = usePalette()
     const { paddingHorizontal, ...look } = useInputLook()
     return (
         <View style={styles.box}>
-            <TextInput
+            <TextBox
                 role="searchbox"
                 aria-label={label}
                 placeholder={label}
-                placeholderTextColor={palette.secondary}
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"

@@ -1,20 +1,18 @@
 import type { ReactNode, Ref } from 'react'
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native'
 import { space } from '@/src/constants/metrics'
-import { usePalette } from './appearance'
 import { Field, type FieldProps, useInputLook } from './Field'
+import { TextBox } from './TextBox'
 
 type Props = FieldProps & TextInputProps & { ref?: Ref<TextInput> }
 
 export function TextField({ label, error, hint, style, ...input }: Props): ReactNode {
-    const palette = usePalette()
     const look = useInputLook(error)
     return (
         <Field label={label} error={error} hint={hint}>
-            <TextInput
+            <TextBox
                 aria-label={label}
                 aria-invalid={!!error}
-                placeholderTextColor={palette.secondary}
                 {...input}
                 style={[look, input.multiline && styles.multiline, style]}
             />

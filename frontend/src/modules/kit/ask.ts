@@ -11,17 +11,17 @@ export type Question<Id extends string = string> = {
 
 type OpenQuestion = Question & { answer: (id: string | null) => void }
 
-const state = new Watched<{ open: OpenQuestion | null; hosts: string[] }>({ open: null, hosts: [] })
+export const asking = new Watched<{ open: OpenQuestion | null }>({ open: null })
 
 /** Resolves to the chosen id, or to null when the user cancels. */
 export function ask<const Id extends string>(question: Question<Id>): Promise<Id | null> {
-    state.get().open?.answer(null)
+    asking.get().open?.answer(null)
     return new Promise((resolve) => {
         const answer = (id: string | null): void => {
-            state.patch({ open: null })
+            asking.patch({ open: null })
             resolve(id as Id | null)
         }
-        state.patch({ open: { ...question, answer } })
+        asking.patch({ open: { ...question, answer } })
     })
 }
 
@@ -37,19 +37,4 @@ export function askToDiscard(): Promise<boolean> {
         message: i18n.t('kit.discardMessage'),
         cancelLabel: i18n.t('kit.keepEditing'),
     })
-}
-
-export function addQuestionHost(host: string, listener: () => void): () => void {
-    const stop = state.subscribe(listener)
-    state.patch({ hosts: [...state.get().hosts, host] })
-    return () => {
-        stop()
-        state.patch({ hosts: state.get().hosts.filter((other) => other !== host) })
-    }
-}
-
-/** Only the newest host shows the question: iOS presents a modal only from the one on top. */
-export function questionFor(host: string): OpenQuestion | null {
-    const { open, hosts } = state.get()
-    return hosts.at(-1) === host ? open : null
 }

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar'
 import { type ReactNode, useEffect } from 'react'
 import { runSession } from '@/src/data/device'
 import { AppearanceRoot, useAppearance, usePalette } from '@/src/modules/kit/appearance'
+import { LayerHost } from '@/src/modules/kit/Layer'
 import { NoticeHost } from '@/src/modules/kit/NoticeHost'
 import { QuestionHost } from '@/src/modules/kit/QuestionHost'
 
@@ -22,8 +23,10 @@ export function AppFrame(): ReactNode {
     useEffect(() => runSession(), [])
     return (
         <AppearanceRoot>
-            <QuestionHost />
-            <RootStack />
+            <LayerHost>
+                <RootStack />
+                <QuestionHost />
+            </LayerHost>
             <NoticeHost />
         </AppearanceRoot>
     )
