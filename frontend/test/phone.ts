@@ -11,13 +11,15 @@ function freshPhone() {
         secrets: new Map<string, string>(),
         /** Contents by URI. A printed PDF holds its HTML. */
         files: new Map<string, Buffer>(),
+        readOnlyFiles: new Set<string>(),
         printed: [],
         shared: [],
         sharedTexts: [],
         /** Whether the user closes the system's share and print sheets without choosing. */
         dismissesSheets: false,
-        /** What the user picks next in the document picker: `{ name, content }`, or null to cancel. */
+        /** What the user picks next in the document picker: `{ name, content, readOnly? }`, or null to cancel. */
         nextDocument: null,
+        picking: false,
         connected: true,
         /** The modals that iOS shows, each of which swallows the taps meant for what is under it. */
         modals: [],

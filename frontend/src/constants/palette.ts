@@ -14,6 +14,8 @@ const light = {
     warning: '#8A5A00',
     /** Shades a public holiday, and carries the main text colour only. */
     holiday: '#F0C36D59',
+    /** Shades a day of leave, likewise. */
+    leave: '#1565C029',
     border: '#E0E0E0',
     hairline: '#00000014',
     fill: '#0000000D',
@@ -39,6 +41,7 @@ const dark: Palette = {
     info: '#64B5F6',
     warning: '#F0C36D',
     holiday: '#F0C36D33',
+    leave: '#64B5F633',
     border: '#404040',
     hairline: '#FFFFFF14',
     fill: '#FFFFFF0D',

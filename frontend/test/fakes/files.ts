@@ -2,6 +2,8 @@ import { phone } from '../phone'
 
 export const Paths = { cache: { uri: 'file:///cache' }, document: { uri: 'file:///documents' } }
 
+export const FileMode = { ReadOnly: 'r', ReadWrite: 'rw' }
+
 export function contentOf(uri) {
     const content = phone.files.get(uri)
     if (!content) throw new Error(`There is no file at ${uri}`)
@@ -15,6 +17,10 @@ export class File {
 
     get exists() {
         return phone.files.has(this.uri)
+    }
+
+    get name() {
+        return this.uri.split('/').at(-1)
     }
 
     get size() {
@@ -38,7 +44,8 @@ export class File {
         return new Uint8Array(contentOf(this.uri))
     }
 
-    open() {
+    open(mode = FileMode.ReadWrite) {
+        if (mode !== FileMode.ReadOnly && phone.readOnlyFiles.has(this.uri)) throw new Error(`${this.uri} is read-only`)
         const content = contentOf(this.uri)
         return { size: content.length, readBytes: (length) => new Uint8Array(content.subarray(0, length)), close() {} }
     }
@@ -62,8 +69,12 @@ export class Directory {
         return this.contents.length > 0
     }
 
-    delete() {
+    list() {
         if (!this.exists) throw new Error(`There is no folder at ${this.uri}`)
-        for (const uri of this.contents) phone.files.delete(uri)
+        return this.contents.map((uri) => new File(uri))
+    }
+
+    delete() {
+        for (const file of this.list()) file.delete()
     }
 }

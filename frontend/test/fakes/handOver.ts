@@ -13,9 +13,15 @@ export async function printToFileAsync(options) {
 }
 
 export async function getDocumentAsync() {
+    if (phone.picking) throw new Error('Different document picking in progress')
+    phone.picking = true
+    await new Promise(process.nextTick)
+    phone.picking = false
     if (!phone.nextDocument) return { canceled: true, assets: null }
-    const { name, content } = phone.nextDocument
+    const { name, content, readOnly } = phone.nextDocument
     const file = new File(Paths.cache, name)
     file.write(content)
+    // The copy keeps the original's permissions.
+    if (readOnly) phone.readOnlyFiles.add(file.uri)
     return { canceled: false, assets: [{ name, uri: file.uri, size: file.size }] }
 }

@@ -6,14 +6,14 @@ import { useWide } from './useWide'
 /** A page beside its list has no Back button and leaves the document's title alone. */
 export const BesideList = createContext(false)
 
-/** The list alone on a phone; the list beside its detail from tablet width. */
+/** The list alone on a phone; the list beside its detail, if it has one, from tablet width. */
 export function TwoPane({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactNode {
     const palette = usePalette()
-    const wide = useWide()
+    const split = useWide() && detail !== null
     return (
         <View style={[styles.panes, { backgroundColor: palette.page }]}>
-            <View style={wide ? [styles.list, { borderColor: palette.border }] : styles.fill}>{list}</View>
-            {wide && (
+            <View style={split ? [styles.list, { borderColor: palette.border }] : styles.fill}>{list}</View>
+            {split && (
                 <View style={styles.fill}>
                     <BesideList value={true}>{detail}</BesideList>
                 </View>

@@ -8,12 +8,13 @@ import { LayerHost } from '../Layer'
 import { Panel } from '../Panel'
 import { TextField } from '../TextField'
 
-const press = async (name) => fireEvent.press(await screen.findByLabelText(name))
-const gone = (text) => waitFor(() => expect(screen.queryByText(text, { includeHiddenElements: true })).toBeNull())
+const press = async (name) => void fireEvent.press(await screen.findByLabelText(name))
+const gone = (text) =>
+    waitFor(() => expect(screen.queryAllByText(text, { includeHiddenElements: true }).length).toBe(0))
 const close = () =>
     Platform.OS === 'android'
         ? act(async () => DeviceEventEmitter.emit('hardwareBackPress'))
-        : fireEvent.press(screen.getAllByLabelText('Close').at(-1))
+        : void fireEvent.press(screen.getAllByLabelText('Close').at(-1))
 
 test('panels and questions that close together leave nothing over the screen', async () => {
     await openApp({ path: '/cases/new' })
@@ -30,7 +31,7 @@ test('panels and questions that close together leave nothing over the screen', a
     // A screen reader finds only the top panel.
     expect(screen.queryByLabelText('Case number')).toBeNull()
     expect(screen.getAllByLabelText('Close')).toHaveLength(1)
-    await press('Save')
+    await press('Add client')
     await gone('Address')
     expect(phone.modals).toEqual([])
     expect(screen.getByText('Irfan')).toBeTruthy()
