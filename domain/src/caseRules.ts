@@ -1,4 +1,4 @@
-import type { Case, Hearing } from './model'
+import type { Case, Hearing, Rows } from './model'
 import type { Reader } from './operations/operation'
 
 /** A finished case stays among those loaded first for this long after its last hearing. */
@@ -31,9 +31,16 @@ export function gapsOf(matter: Case, hearings: readonly Hearing[]): Gap[] {
     return gaps
 }
 
-/** The fields of a case that follow from its other fields and its hearings. */
-export function derivedFields(matter: Case, hearings: readonly Hearing[]): Pick<Case, 'incomplete' | 'activeUntil'> {
-    const running = matter.status === 'open' || hearings.some(isScheduled)
+/** The fields of a case that follow from its other fields, its hearings and its deadlines. */
+export function derivedFields(
+    matter: Case,
+    hearings: readonly Hearing[],
+    deadlines: readonly Rows['deadlines'][] = [],
+): Pick<Case, 'incomplete' | 'activeUntil'> {
+    const running =
+        matter.status === 'open' ||
+        hearings.some(isScheduled) ||
+        deadlines.some(({ done, deletedAt }) => !done && !deletedAt)
     const lastDate = hearings.reduce((last, { date }) => (date > last ? date : last), '0001-01-01')
     return { incomplete: gapsOf(matter, hearings).length > 0, activeUntil: running ? '9999-12-31' : lastDate }
 }

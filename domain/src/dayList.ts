@@ -1,7 +1,7 @@
 import { isRecorded, isStanding } from './caseRules'
 import { isInDiaryOf, isListed, type Listed, type ListedRows, tentativeHearings } from './hearings/listed'
 import { endingOf, nextDateOf } from './hearings/timeline'
-import { byListOrder, itemOf } from './lists/keeper'
+import { byCourtOrder, complexOf, itemOf } from './lists/keeper'
 import type { Case, Ending, Hearing, ListItem } from './model'
 import { plainText } from './text/labelKey'
 
@@ -78,12 +78,6 @@ function inCallingOrder(entries: DayEntry[]): DayEntry[] {
     return keyed.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ entry }) => entry)
 }
 
-/** A list's own order, with no item last. */
-function inListOrder(a: ListItem | undefined, b: ListItem | undefined): number {
-    if (a === b) return 0
-    return a && b ? byListOrder(a, b) : a ? -1 : 1
-}
-
 /** A day's hearings under their courts: by complex, then by court, then by time, then by item number. */
 export function dayList(rows: DayRows, date: string, userId: string | null): CourtDay[] {
     const byCourt = new Map<ListItem | undefined, DayEntry[]>()
@@ -93,11 +87,12 @@ export function dayList(rows: DayRows, date: string, userId: string | null): Cou
         if (entries) entries.push(entry)
         else byCourt.set(entry.court, [entry])
     }
+    const inOrder = byCourtOrder(rows)
     return [...byCourt]
         .map(([court, entries]) => ({
-            complex: itemOf(rows, court?.complexId),
+            complex: complexOf(rows, court),
             court,
             entries: inCallingOrder(entries),
         }))
-        .sort((a, b) => inListOrder(a.complex, b.complex) || inListOrder(a.court, b.court))
+        .sort((a, b) => (a.court && b.court ? inOrder(a.court, b.court) : a.court ? -1 : 1))
 }

@@ -1,81 +1,61 @@
-import { LIMITS } from '../limits'
-import { itemOf } from '../lists/keeper'
-import { CASE_LIST_FIELDS, type Case, type Hearing, type ListItem, type ListKind } from '../model'
-import { invalid, unknownId } from '../refusal'
-import { labelKey } from '../text/labelKey'
+import type { AnyRow, Entity, Hearing, ListKind, Report } from '../model'
+import { LIST_LINKS } from '../records/table'
+import { notYours, unknownId } from '../refusal'
 import type { Draft } from './draft'
-import { type Actor, named, type Reader } from './operation'
+import { checkLists } from './lists/checks'
+import { named, type Reader } from './operation'
+import { REPORTED_FIELDS } from './reports/reported'
 
 // What holds after every operation, whichever wrote the rows. Only the values that changed are checked.
 
-/** Refuses an id that is not an item of this list. */
-export function checkListLink(rows: Reader, kind: ListKind, id: string | null | undefined, field: string): void {
-    if (id && rows.get('listItems', id)?.kind !== kind) throw unknownId(field)
+const LINKED_PARTS = ['hearings', 'clashes', 'reports'] as const
+
+function valueIn(row: AnyRow | undefined, field: string): string | null | undefined {
+    return (row as Record<string, string | null> | undefined)?.[field]
 }
 
-function checkCase(draft: Draft, before: Case | undefined, row: Case, actor: Actor): void {
-    for (const [kind, field] of Object.entries(CASE_LIST_FIELDS)) {
-        if (row[field] !== before?.[field]) checkListLink(draft, kind as ListKind, row[field], field)
-    }
-    if (row.clientId && row.clientId !== before?.clientId) named(draft, 'clients', row.clientId, actor, 'clientId')
+/** An item that the case's stored rows name needs no loading to be carried to another of them. */
+function isNamedInCase(stored: Reader, caseId: string, kind: ListKind, id: string): boolean {
+    const names = (entity: Entity, row: AnyRow | undefined): boolean =>
+        LIST_LINKS[entity].some(([field, list]) => list === kind && valueIn(row, field) === id)
+    return (
+        names('cases', stored.get('cases', caseId)) ||
+        LINKED_PARTS.some((part) => stored.partsOf(part, caseId).some((row) => names(part, row)))
+    )
 }
 
-function checkHearing(draft: Draft, before: Hearing | undefined, row: Hearing, matter: Case | undefined): void {
-    for (const kind of ['court', 'stage'] as const) {
-        const field = CASE_LIST_FIELDS[kind]
-        if (row[field] !== before?.[field] && row[field] !== matter?.[field]) {
-            checkListLink(draft, kind, row[field], field)
+function checkListLinks(draft: Draft, entity: 'cases' | (typeof LINKED_PARTS)[number]): void {
+    for (const { before, row } of draft.rowsOf(entity)) {
+        for (const [field, kind] of LIST_LINKS[entity]) {
+            const id = valueIn(row, field)
+            if (!id || id === valueIn(before, field) || draft.get('listItems', id)?.kind === kind) continue
+            if (!isNamedInCase(draft.base, 'caseId' in row ? row.caseId : row.id, kind, id)) throw unknownId(field)
         }
     }
-    const carried = draft.hearingsOf(row.caseId).some((other) => other !== row && other.purposeId === row.purposeId)
-    if (row.purposeId !== before?.purposeId && !(carried && !before)) {
-        checkListLink(draft, 'purpose', row.purposeId, 'purposeId')
-    }
-    if (row.nextHearingId && row.nextHearingId !== before?.nextHearingId) {
-        if (draft.get('hearings', row.nextHearingId)?.caseId !== row.caseId) throw unknownId('nextHearingId')
+}
+
+function checkHearing(draft: Draft, before: Hearing | undefined, row: Hearing): void {
+    for (const field of ['nextHearingId', 'joinedToId'] as const) {
+        const id = row[field]
+        if (id && id !== before?.[field] && draft.get('hearings', id)?.caseId !== row.caseId) throw unknownId(field)
     }
 }
 
-function checkMerge(draft: Draft, row: ListItem): void {
-    checkListLink(draft, row.kind, row.mergedIntoId, 'mergedIntoId')
-    if (itemOf(draft, row.id)?.mergedIntoId) {
-        throw invalid('mergedIntoId', 'These two have since been merged the other way.')
-    }
+/** Its reporter alone corrects or withdraws a report, while it is open. The case's owner alone answers it. */
+function checkReport(before: Report, row: Report, userId: string): void {
+    const corrected = REPORTED_FIELDS.some((field) => row[field] !== before[field])
+    if (corrected && (userId !== row.reporterId || before.status !== 'open')) throw notYours()
+    const withdrawn = before.status === 'open' && row.status === 'withdrawn'
+    if (row.status !== before.status && userId !== row.ownerId && !withdrawn) throw notYours()
 }
 
-function checkLabels(draft: Draft, kind: ListKind, claims: readonly ListItem[]): void {
-    const items = draft.listOf(kind).filter((item) => !item.mergedIntoId)
-    if (items.length > LIMITS.listItems) {
-        throw invalid('label', `A list holds at most ${LIMITS.listItems.toLocaleString('en')} items.`, 'list_full')
+export function checkIntegrity(draft: Draft): void {
+    const { actor } = draft
+    for (const entity of ['cases', ...LINKED_PARTS] as const) checkListLinks(draft, entity)
+    for (const { before, row } of draft.rowsOf('cases')) {
+        if (row.clientId && row.clientId !== before?.clientId) named(draft, 'clients', row.clientId, actor, 'clientId')
     }
-    const claimed = new Map(claims.map((item) => [labelKey(item.label), item.id]))
-    const rival = items.find((item) => (claimed.get(labelKey(item.label)) ?? item.id) !== item.id)
-    if (rival) throw invalid('label', `The list already has “${rival.label}”.`, 'label_taken')
-}
-
-function checkLists(draft: Draft): void {
-    const claims: ListItem[] = []
-    for (const { before, row } of draft.rowsOf('listItems')) {
-        if (row.mergedIntoId) {
-            if (row.mergedIntoId !== before?.mergedIntoId) checkMerge(draft, row)
-        } else if (row.label !== before?.label || before.mergedIntoId) {
-            claims.push(row)
-        }
-    }
-    for (const kind of new Set(claims.map((item) => item.kind))) {
-        checkLabels(
-            draft,
-            kind,
-            claims.filter((item) => item.kind === kind),
-        )
-    }
-}
-
-export function checkIntegrity(draft: Draft, actor: Actor): void {
-    const earlierCases = new Map(draft.rowsOf('cases').map(({ before, row }) => [row.id, before]))
-    for (const { before, row } of draft.rowsOf('cases')) checkCase(draft, before, row, actor)
-    for (const { before, row } of draft.rowsOf('hearings')) {
-        checkHearing(draft, before, row, earlierCases.get(row.caseId) ?? draft.get('cases', row.caseId))
-    }
+    for (const { before, row } of draft.rowsOf('hearings')) checkHearing(draft, before, row)
+    for (const { before, row } of draft.rowsOf('reports')) if (before) checkReport(before, row, actor.userId)
     checkLists(draft)
 }

@@ -1,7 +1,8 @@
-import type { ZodType } from 'zod'
-import type { Case, Entity, Fields, Hearing, ListItem, ListKind, NewFields, Rows } from '../model'
+import type { ZodObject, ZodType } from 'zod'
+import type { Case, Entity, Fields, Hearing, ListItem, ListKind, Member, NewFields, Rows } from '../model'
 import { type CasePart, RECORDS } from '../records/table'
 import { notFound, notYours, unknownId } from '../refusal'
+import type { Precedence } from './precedence'
 import type { Shapes } from './shapes'
 
 /** When each field of a row was last written, in milliseconds. `*` covers the fields not named. */
@@ -19,8 +20,11 @@ export interface Reader {
     /** Every item of a list, archived and merged ones too, in no order. */
     listOf(kind: ListKind): readonly ListItem[]
     casesOfClient(clientId: string): readonly Case[]
+    all(entity: 'members'): readonly Member[]
     /** Only the backend keeps stamps. On a device, its own waiting edits always show. */
     stampsOf?(entity: Entity, id: string): Stamps | undefined
+    /** Set while an edit is being settled. */
+    precedence?: Precedence
 }
 
 type Ids = readonly (string | null | undefined)[]
@@ -50,11 +54,15 @@ export interface Write {
     /** Undefined values are left out. */
     fields: Record<string, unknown>
     /** `force` skips the stamp check, for an operation that has settled the conflict itself. */
-    mode: 'create' | 'update' | 'force'
+    mode: 'create' | 'update' | 'force' | 'clash'
 }
 
 export interface Stamped {
     updatedAt: string
+    /** What its device had seen, as `witness` gives it. An edit without this is ordered by `updatedAt` alone. */
+    seen?: string
+    /** Set by `asReceived`: the stamp that the caller gave, or null for none. */
+    claimedAt?: string | null
 }
 
 /** One edit, written once: the device applies it at once, and the backend applies it in a transaction. */
@@ -67,6 +75,8 @@ export interface Operation<Input extends Stamped = Stamped, Typed = unknown> {
     path: string
     /** Takes the shapes as an argument, so that applying a stored operation does not load zod. */
     input(shapes: Shapes): ZodType<Input, Typed>
+    /** What a device adds to the input from the rows that it shows, so that no screen has to. */
+    shown?(input: Input, rows: Reader): NoInfer<Partial<Input>>
     reads(input: Input): Reads
     apply(input: Input, rows: Reader, actor: Actor): Write[]
     /** The reply's body, from the rows as they are after the write. Without it the reply is `{}`. */
@@ -77,10 +87,13 @@ export interface Operation<Input extends Stamped = Stamped, Typed = unknown> {
     whenRemoved?(input: Input): boolean
 }
 
+/** Every operation's input also takes `seen`. */
 export function defineOperation<Input extends Stamped, Typed>(
     operation: Operation<Input, Typed>,
 ): Operation<Input, Typed> {
-    return operation
+    const input = (s: Shapes): ZodType<Input, Typed> =>
+        (operation.input(s) as unknown as ZodObject).safeExtend({ seen: s.seen }) as unknown as ZodType<Input, Typed>
+    return { ...operation, input }
 }
 
 /** A new row. Fields left out get their defaults, and whatever the kind does not declare is dropped. */
@@ -99,9 +112,16 @@ export function force<E extends Entity>(entity: E, id: string, fields: Partial<F
     return { entity, id, fields, mode: 'force' }
 }
 
-/** Colleagues share the lists. Any other row is its owner's to change. */
+/** Keeps a date, an ending or notes that the diary does not take. `settle` gives it its id. */
+export function clash(given: NewFields<'clashes'>): Write {
+    return { ...create('clashes', '', given), mode: 'clash' }
+}
+
+/** Colleagues share the lists, and a report is also its reporter's. Any other row is its owner's to change. */
 function mayChange(row: Rows[Entity], actor: Actor): boolean {
-    return !('ownerId' in row) || row.ownerId === actor.userId
+    return (
+        !('ownerId' in row) || row.ownerId === actor.userId || ('reporterId' in row && row.reporterId === actor.userId)
+    )
 }
 
 /** The row that the path names: 404 if unseen, 403 if someone else's. */

@@ -10,6 +10,7 @@ export const shapes = {
     fieldsOf: shapeOfFields,
     /** An edit's stamp. Left out, it means now. */
     updatedAt: valueShapes.instant.default(() => new Date().toISOString()),
+    seen: z.string().optional().describe('Set by the app: what its device had seen. Leave it out'),
     listKind: z.enum(LIST_KINDS),
     caseFields: shapeOfFields('cases', ['typed']),
     hearingFields: shapeOfFields('hearings', ['typed']),

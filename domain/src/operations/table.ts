@@ -1,11 +1,14 @@
 import { caseOperations } from './cases/table'
+import { resolveClash } from './clashes/resolveClash'
 import { clientOperations } from './clients/table'
+import { closureOperations } from './closures/table'
 import { deadlineOperations } from './deadlines/table'
 import { feeOperations } from './fees/table'
 import { hearingOperations } from './hearings/table'
 import { listOperations } from './lists/table'
 import { renameMember } from './members/renameMember'
 import type { Operation } from './operation'
+import { reportOperations } from './reports/table'
 import { updateSettings } from './settings/updateSettings'
 import { undo } from './undo'
 
@@ -16,6 +19,9 @@ export const OPERATIONS: readonly Operation[] = [
     ...feeOperations,
     ...caseOperations,
     ...hearingOperations,
+    resolveClash,
+    ...reportOperations,
+    ...closureOperations,
     ...deadlineOperations,
     ...listOperations,
     updateSettings,

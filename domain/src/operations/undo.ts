@@ -1,11 +1,15 @@
 import type { core, ZodType } from 'zod'
 import { hasLaterOutcome, isRecorded } from '../caseRules'
 import { LIMITS } from '../limits'
-import type { Entity, Hearing } from '../model'
+import type { AnyRow, Entity, Hearing } from '../model'
+import { COURT_LISTS } from '../records/listKinds'
 import { ENTITIES, LIST_LINKS, RECORDS } from '../records/table'
-import { laterOutcome, newerOutcome, outcomeIsNewer } from './hearings/nextHearing'
-import { defineOperation, named, type Reader, type Write } from './operation'
+import { reached } from './hearings/reached'
+import { laterOutcome, newerOutcome, outcomeIsNewer } from './hearings/rivalOutcomes'
+import { defineOperation, force, named, type Reader, update, type Write } from './operation'
+import { precedenceOf } from './precedence'
 import { changedFields, type SettledRow, sameValue } from './settle'
+import type { Shapes } from './shapes'
 
 type Values = Record<string, unknown>
 
@@ -35,15 +39,6 @@ export function undoStepsOf(settled: readonly SettledRow[]): UndoStep[] {
     })
 }
 
-/** An outcome is undone whole or not at all: half of one would lose a date. */
-function checkOutcomeStands(hearing: Hearing, step: UndoStep, actionAt: string, rows: Reader): void {
-    if (outcomeIsNewer(hearing, actionAt)) throw newerOutcome()
-    const undoesResult = 'state' in step.before || 'nextHearingId' in step.before
-    if (undoesResult && isRecorded(hearing) && hasLaterOutcome(hearing, rows.hearingsOf(hearing.caseId))) {
-        throw laterOutcome()
-    }
-}
-
 function idsIn(steps: readonly UndoStep[], entity: UndoStep['entity']): string[] {
     return steps.filter((step) => step.entity === entity).map(({ id }) => id)
 }
@@ -52,31 +47,68 @@ function linksIn(steps: readonly UndoStep[], fieldsOf: (entity: Entity) => strin
     return steps.flatMap(({ entity, before }) => fieldsOf(entity).map((name) => before[name] as string | null))
 }
 
+export function undoStepsShape(s: Shapes): ZodType<UndoStep[], UndoStep[]> {
+    const step = (entity: Entity): ZodType<UndoStep, UndoStep> & core.$ZodTypeDiscriminable => {
+        const values = s.z.object(s.fieldsOf(entity, PUT_BACK).shape as core.$ZodShape).partial()
+        return s.z.object({ entity: s.z.literal(entity), id: s.id, wrote: values, before: values })
+    }
+    return s.many(s.z.discriminatedUnion('entity', UNDOABLE.map(step) as [ReturnType<typeof step>]), 3 * LIMITS.batch)
+}
+
+/** The earlier values of the fields that still hold what the action wrote. */
+function intactIn(row: AnyRow, { before, wrote }: UndoStep): Values {
+    const now = pick(row, Object.keys(before))
+    return pick(
+        before,
+        Object.keys(now).filter((field) => sameValue(now[field], wrote[field])),
+    )
+}
+
+/** An outcome is undone whole or not at all: half of one would lose a date. */
+function checkOutcomeStands(hearing: Hearing, step: UndoStep, rows: Reader): void {
+    const parts = ['state', 'ending', 'nextHearingId'].filter((field) => field in step.before)
+    if (parts.length === 0 || !isRecorded(hearing)) return
+    if (hasLaterOutcome(hearing, rows.hearingsOf(hearing.caseId))) throw laterOutcome()
+    const intact = intactIn(hearing, step)
+    if (parts.some((field) => field !== 'nextHearingId' && !(field in intact))) throw newerOutcome()
+}
+
+function undoHearing(made: Hearing, step: UndoStep, undone: ReadonlySet<string>, rows: Reader): Write[] {
+    if (step.before.hidden && 'joinedToId' in step.before) {
+        // Undoing the second of two joined hearings leaves the first, and so does another outcome's need of it.
+        if (made.joinedToId) return [force('hearings', made.id, { joinedToId: null })]
+        if (rows.hearingsOf(made.caseId).some((one) => one.nextHearingId === made.id && !undone.has(one.id))) return []
+    }
+    const ownMove = 'joinedToId' in step.before || step.wrote.date === made.date
+    const hearing = ownMove ? made : reached(made, rows)
+    checkOutcomeStands(hearing, step, rows)
+    return [update('hearings', hearing.id, intactIn(hearing, step))]
+}
+
 export const undo = defineOperation({
     name: 'undo',
     summary: 'Undo an action: put back each earlier value where the field still holds what the action wrote',
     method: 'POST',
     path: '/undo',
-    input(s) {
-        const step = (entity: Entity): ZodType<UndoStep, UndoStep> & core.$ZodTypeDiscriminable => {
-            const values = s.z.object(s.fieldsOf(entity, PUT_BACK).shape as core.$ZodShape).partial()
-            return s.z.object({ entity: s.z.literal(entity), id: s.id, wrote: values, before: values })
-        }
-        const steps = s.z.discriminatedUnion('entity', UNDOABLE.map(step) as [ReturnType<typeof step>])
-        return s.z.object({ steps: s.many(steps, 3 * LIMITS.batch), actionAt: s.instant, updatedAt: s.updatedAt })
-    },
+    input: (s) => s.z.object({ steps: undoStepsShape(s), actionAt: s.instant, updatedAt: s.updatedAt }),
     reads: ({ steps }) => ({
         ...Object.fromEntries(UNDOABLE.map((entity) => [entity, idsIn(steps, entity)])),
+        lists: steps.some(({ entity }) => entity === 'listItems') ? COURT_LISTS : [],
         listsOf: idsIn(steps, 'listItems'),
         clients: [...idsIn(steps, 'clients'), ...linksIn(steps, () => ['clientId'])],
         listItems: linksIn(steps, (entity) => LIST_LINKS[entity].map(([name]) => name)),
+        users: linksIn(steps, () => ['attendingId']),
     }),
-    apply: ({ steps, actionAt }, rows, actor) =>
-        steps.map((step: UndoStep): Write => {
+    apply({ steps, actionAt, updatedAt }, rows, actor) {
+        const precedence = precedenceOf(rows, updatedAt)
+        const undone = new Set(
+            idsIn(steps, 'hearings').flatMap((id) => [id, rows.get('hearings', id)?.joinedToId ?? id]),
+        )
+        return steps.flatMap((step): Write[] => {
             const row = named(rows, step.entity, step.id, actor, 'steps')
-            if (step.entity === 'hearings') checkOutcomeStands(row as Hearing, step, actionAt, rows)
-            const now = pick(row, Object.keys(step.before))
-            const intact = Object.keys(now).filter((field) => sameValue(now[field], step.wrote[field]))
-            return { entity: step.entity, id: step.id, fields: pick(step.before, intact), mode: 'update' }
-        }),
+            if (step.entity !== 'hearings') return [update(step.entity, step.id, intactIn(row, step))]
+            if (outcomeIsNewer(row as Hearing, precedence, Date.parse(actionAt))) throw newerOutcome()
+            return undoHearing(row as Hearing, step, undone, rows)
+        })
+    },
 })

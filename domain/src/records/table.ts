@@ -2,6 +2,7 @@ import type { Field, Source } from './fields'
 import { cases } from './kinds/cases'
 import { clashes } from './kinds/clashes'
 import { clients } from './kinds/clients'
+import { closures, leaves } from './kinds/closures'
 import { deadlines } from './kinds/deadlines'
 import { feeAgreements, feePayments } from './kinds/fees'
 import { firms } from './kinds/firms'
@@ -20,6 +21,8 @@ const KINDS = {
     members,
     settings,
     listItems,
+    closures,
+    leaves,
     clients,
     cases,
     hearings,

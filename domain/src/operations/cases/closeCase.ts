@@ -1,33 +1,39 @@
 import { isScheduled } from '../../caseRules'
-import { defineOperation, type Reader, update, type Write, writtenAt } from '../operation'
+import { dateClash } from '../hearings/reschedule'
+import { defineOperation, type Reader, update, type Write } from '../operation'
+import { type Precedence, precedenceOf } from '../precedence'
 
-/** Cancels those of the case's scheduled hearings that the user was shown, and no others. */
-export function cancelShown(rows: Reader, caseId: string, shownIds: readonly string[], updatedAt: string): Write[] {
-    // A case that a later edit keeps open keeps its hearings, as nothing would offer them back.
-    const decidedLater = writtenAt(rows.stampsOf?.('cases', caseId), 'status') > Date.parse(updatedAt)
-    if (decidedLater && rows.get('cases', caseId)?.status === 'open') return []
+/** A call without `seen` may name the hearings that its user was shown. The case's other dates are kept as clashes. */
+export function unshownDates(
+    rows: Reader,
+    caseId: string,
+    shownIds: readonly string[] | undefined,
+    precedence: Precedence,
+): Write[] {
+    if (!shownIds || precedence.informed) return []
+    const shown = new Set(shownIds)
     return rows
         .hearingsOf(caseId)
-        .filter((hearing) => isScheduled(hearing) && shownIds.includes(hearing.id))
-        .map(({ id }) => update('hearings', id, { state: 'cancelled', cancelledWithCase: true }))
+        .filter((hearing) => isScheduled(hearing) && !shown.has(hearing.id))
+        .map(dateClash)
 }
 
 export const closeCase = defineOperation({
     name: 'closeCase',
-    summary: 'Close or dispose of a case, cancelling the hearings named',
+    summary: 'Close or dispose of a case, cancelling its scheduled hearings',
     method: 'POST',
     path: '/cases/:id/close',
     input: (s) =>
         s.z.object({
             id: s.id,
             status: s.z.enum(['closed', 'disposed']).default('closed'),
-            cancelHearingIds: s.many(s.id).default([]),
+            cancelHearingIds: s.many(s.id).optional().describe('If given, the dates of any others are kept as clashes'),
             updatedAt: s.updatedAt,
         }),
     reads: ({ id }) => ({ cases: [id] }),
     apply: ({ id, status, cancelHearingIds, updatedAt }, rows) => [
         update('cases', id, { status }),
-        ...cancelShown(rows, id, cancelHearingIds, updatedAt),
+        ...unshownDates(rows, id, cancelHearingIds, precedenceOf(rows, updatedAt)),
     ],
     reply: ({ id }, rows) => rows.get('cases', id),
 })

@@ -1,4 +1,4 @@
-import { checkListLink } from '../integrity'
+import { checkListLink } from '../lists/checks'
 import { defineOperation, named, update } from '../operation'
 
 export const transferCases = defineOperation({

@@ -1,9 +1,16 @@
 import { isScheduled } from '../../caseRules'
 import { LIMITS } from '../../limits'
-import { defineOperation, named, type Reader, type Write } from '../operation'
-import { settleWrites } from '../settle'
-import { outcomeIsNewer } from './nextHearing'
-import { outcomeWrites } from './outcome'
+import type { Hearing } from '../../model'
+import { defineOperation, named, type Write } from '../operation'
+import { precedenceOf } from '../precedence'
+import { outcomeWrites, shownOf } from './outcome'
+import { shownShapes } from './outcomeShapes'
+import { reached, reachedBy } from './reached'
+import { outcomeIsNewer } from './rivalOutcomes'
+
+function isScheduledOn(hearing: Hearing, date: string): boolean {
+    return isScheduled(hearing) && hearing.date === date
+}
 
 export const adjournHearings = defineOperation({
     name: 'adjournHearings',
@@ -13,38 +20,33 @@ export const adjournHearings = defineOperation({
     input: (s) =>
         s.z.object({
             date: s.date,
-            hearings: s.many(
-                s.z.object({
-                    id: s.id,
-                    heardCourtId: s.id.optional(),
-                    heardStageId: s.orEmpty(s.id).optional(),
-                    nextHearingId: s.id.optional(),
-                }),
-            ),
+            hearings: s.many(s.z.object({ id: s.id, ...shownShapes(s), nextHearingId: s.id.optional() })),
             nextDate: s.orEmpty(s.date).optional(),
             outcome: s.orEmpty(s.text(LIMITS.title)).optional(),
             updatedAt: s.updatedAt,
         }),
+    shown: ({ date, hearings }, rows) => ({
+        hearings: hearings.flatMap((entry) => {
+            const hearing = reachedBy(entry.id, rows)
+            const { heardOn: _, ...shown } = shownOf(hearing, entry, rows)
+            return hearing && !isScheduledOn(hearing, date) ? [] : { ...entry, ...shown }
+        }),
+    }),
     reads: ({ hearings }) => ({
         hearings: hearings.map(({ id }) => id),
         listItems: hearings.flatMap(({ heardCourtId, heardStageId }) => [heardCourtId, heardStageId]),
     }),
     apply({ date, hearings, nextDate, outcome, updatedAt }, rows, actor) {
-        const byCase = new Map<string, Write[]>()
-        for (const { id, ...seen } of hearings) {
-            const { caseId } = named(rows, 'hearings', id, actor, 'hearings')
-            // A case listed twice that day gets one next hearing, so its second sees what its first wrote.
-            const earlier = byCase.get(caseId) ?? []
-            const now: Reader = earlier.length > 0 ? settleWrites(earlier, updatedAt, rows, actor).after : rows
-            const hearing = named(now, 'hearings', id, actor, 'hearings')
-            if (!isScheduled(hearing) || hearing.date !== date || outcomeIsNewer(hearing, updatedAt)) continue
-            const nextHearingId = earlier.length > 0 ? undefined : seen.nextHearingId
-            const given = { ...seen, nextHearingId, state: 'adjourned' as const, nextDate, outcome, updatedAt }
-            byCase.set(caseId, [
-                ...earlier,
-                ...outcomeWrites(given, hearing, named(now, 'cases', caseId, actor, 'hearings'), now),
-            ])
-        }
-        return [...byCase.values()].flat()
+        const precedence = precedenceOf(rows, updatedAt)
+        const result = { state: 'adjourned', ending: nextDate ? 'nextDate' : 'awaited' } as const
+        const byHearing = new Map(
+            hearings.map((entry) => [reached(named(rows, 'hearings', entry.id, actor, 'hearings'), rows), entry]),
+        )
+        return [...byHearing].flatMap(([hearing, entry]): Write[] => {
+            // Where the device had seen it waiting, what has happened since is a rival like any other.
+            if (!precedence.judged && (!isScheduledOn(hearing, date) || outcomeIsNewer(hearing, precedence))) return []
+            const given = { ...entry, ...result, heardOn: date, nextDate, outcome, updatedAt }
+            return outcomeWrites(given, hearing, named(rows, 'cases', hearing.caseId, actor, 'hearings'), rows)
+        })
     },
 })

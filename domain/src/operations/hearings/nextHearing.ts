@@ -1,110 +1,104 @@
-import { v5 } from 'uuid'
-import { isRecorded, isScheduled } from '../../caseRules'
-import type { Hearing } from '../../model'
-import { Refusal, unknownId } from '../../refusal'
+import { isScheduled, isStanding } from '../../caseRules'
+import { isDerivedId, soleNextOf } from '../../hearings/otherDates'
+import { endingOf } from '../../hearings/timeline'
+import type { Ending, Hearing } from '../../model'
+import { derivedId, freeId } from '../derivedId'
 import { force, type Reader, update, type Write } from '../operation'
+import type { Precedence } from '../precedence'
 import { newHearing } from './newHearing'
+import { reachedBy } from './reached'
+import { hearingToMove, reschedule } from './reschedule'
 
-const NAMESPACE = '8f0c6c3e-5a54-4d0b-9f43-6d1b7e2a9c15'
+/** A stored outcome, notes aside. */
+export interface Result {
+    state: 'done' | 'adjourned'
+    ending: Ending
+    /** The hearing that it led to, unless that was cancelled. */
+    next: Hearing | undefined
+}
+
+export interface NextDate {
+    /** The id by which the caller knows the recorded hearing. */
+    id: string
+    nextDate: string
+    nextPurposeId?: string | null
+    moveHearingId?: string
+}
 
 /** The id of the hearing that this one's outcome makes. A retry or a second device arrives at the same id. */
 export function derivedHearingId(hearingId: string): string {
-    return v5(hearingId, NAMESPACE)
+    return derivedId(hearingId)
 }
 
-/** Whether this hearing's stored outcome disposed of its case. */
-export function disposedAt(hearing: Hearing, rows: Reader): boolean {
-    return isRecorded(hearing) && !hearing.nextHearingId && rows.get('cases', hearing.caseId)?.status === 'disposed'
+/** @deprecated The backend works this out. */
+export function nextHearingIdFor(hearing: Hearing, _nextDate: string, _rows: Reader): string {
+    return derivedId(hearing.id)
 }
 
-function cancelledBy(hearing: Hearing, rows: Reader): Hearing[] {
-    return disposedAt(hearing, rows) ? rows.hearingsOf(hearing.caseId).filter((one) => one.cancelledWithCase) : []
+export function resultOf(hearing: Hearing, rows: Reader): Result | undefined {
+    const matter = rows.get('cases', hearing.caseId)
+    const ending = matter && endingOf(hearing, matter, rows.hearingsOf(matter.id))
+    const next = reachedBy(hearing.nextHearingId, rows)
+    if (!ending) return undefined
+    return { state: hearing.state as Result['state'], ending, next: next && isStanding(next) ? next : undefined }
 }
 
-/** Schedules again what this hearing's disposal cancelled. */
-export function restoreCancelled(hearing: Hearing, rows: Reader): Write[] {
-    return cancelledBy(hearing, rows).map(({ id }) =>
-        update('hearings', id, { state: 'scheduled', cancelledWithCase: false }),
-    )
+/** The scheduled hearing that this one's outcome made, which a correction moves or drops. */
+export function ownNextOf(hearing: Hearing, rows: Reader): Hearing | undefined {
+    const next = soleNextOf(hearing, rows.hearingsOf(hearing.caseId))
+    return next && isDerivedId(next.id) ? next : undefined
 }
 
-/** The id that an outcome gives its next hearing: one that the case already has on that date, or the derived one. */
-export function nextHearingIdFor(hearing: Hearing, nextDate: string, rows: Reader): string {
-    const derivedId = derivedHearingId(hearing.id)
-    const standing = rows.hearingsOf(hearing.caseId).filter((one) => one.state !== 'cancelled')
-    const sameDay = [...standing, ...cancelledBy(hearing, rows)].filter((one) => one.date === nextDate)
-    return (sameDay.find(({ id }) => id === derivedId) ?? sameDay[0])?.id ?? derivedId
+/** Takes the stored outcome's next date away. One that the edit had not seen goes too, and so becomes a clash. */
+export function dropNext(hearing: Hearing, rows: Reader, precedence: Precedence): Write[] {
+    const next = soleNextOf(hearing, rows.hearingsOf(hearing.caseId))
+    if (!next) return []
+    const unseen = precedence.missed('hearings', hearing.id, 'ending') && precedence.missed('hearings', next.id, 'date')
+    if (!isDerivedId(next.id) && !unseen) return []
+    return [(precedence.judged ? force : update)('hearings', next.id, { state: 'cancelled', hidden: true })]
 }
 
-/** The hearing that the device chose, unless it has since been moved or cancelled. */
-export function chosenNextId(hearing: Hearing, nextDate: string, seenId: string | undefined, rows: Reader): string {
-    if (seenId === derivedHearingId(hearing.id)) return seenId
-    const seen = seenId ? rows.get('hearings', seenId) : undefined
-    if (seenId && seen?.caseId !== hearing.caseId) throw unknownId('nextHearingId')
-    return seen?.date === nextDate && seen.state !== 'cancelled' ? seen.id : nextHearingIdFor(hearing, nextDate, rows)
-}
-
-function othersLeadingTo(nextId: string, hearing: Hearing, rows: Reader): Hearing[] {
-    return rows.hearingsOf(hearing.caseId).filter((one) => one.id !== hearing.id && one.nextHearingId === nextId)
-}
-
-/** Before the derived hearing moves, gives other outcomes that lead to it a hearing of their own on its day. */
-export function keepOthersDate(hearing: Hearing, date: string, rows: Reader): Write[] {
-    const derived = rows.get('hearings', derivedHearingId(hearing.id))
-    if (!derived || !isScheduled(derived) || derived.date === date) return []
-    const others = othersLeadingTo(derived.id, hearing, rows).sort((a, b) => (a.id < b.id ? -1 : 1))
-    const [first] = others
-    if (!first) return []
+/** Reopens a case that this hearing's stored outcome disposed of, with the hearings that were cancelled then. */
+export function undoDisposal(hearing: Hearing, rows: Reader): Write[] {
+    const { caseId } = hearing
+    if (resultOf(hearing, rows)?.ending !== 'disposed' || rows.get('cases', caseId)?.status !== 'disposed') return []
+    const cancelled = rows.hearingsOf(caseId).filter((one) => one.cancelledWithCase)
     return [
-        ...scheduleDerived(first, derived.date, undefined, rows),
-        ...others.map(({ id }) => force('hearings', id, { nextHearingId: derivedHearingId(first.id) })),
+        force('cases', caseId, { status: 'open' }),
+        ...cancelled.map(({ id }) => force('hearings', id, { state: 'scheduled' })),
     ]
 }
 
-/** Cancels the hearing that this one's outcome made, unless another outcome leads to it too. */
-export function dropDerived(hearing: Hearing, rows: Reader): Write[] {
-    const derived = rows.get('hearings', derivedHearingId(hearing.id))
-    if (!derived || derived.id !== hearing.nextHearingId || !isScheduled(derived)) return []
-    const needed = othersLeadingTo(derived.id, hearing, rows).length > 0
-    return needed ? [] : [update('hearings', derived.id, { state: 'cancelled' })]
+/** Makes or revives a hearing of the outcome's own. If the case has that day already, it joins the one there. */
+function makeNext(given: NextDate, hearing: Hearing, rows: Reader): Write {
+    const { nextDate: date, nextPurposeId: purposeId = hearing.purposeId } = given
+    const id = freeId(given.id, (each) => {
+        const taken = rows.get('hearings', each)
+        return taken !== undefined && isStanding(taken) && taken.date !== date
+    })
+    const earlier = rows.get('hearings', id)
+    if (!earlier) return newHearing(id, { caseId: hearing.caseId, date, purposeId })
+    if (isStanding(earlier)) return force('hearings', id, { date })
+    const blank = earlier.date === date ? {} : { time: null, itemNumber: null, attendingId: null, movedFrom: [] }
+    return force('hearings', id, { ...blank, date, purposeId, state: 'scheduled' })
 }
 
-/** Makes, moves or revives the derived hearing. An undefined purpose is carried forward. */
-export function scheduleDerived(
+/** Gives the case an outcome's next date, and says which hearing has it. */
+export function scheduleNext(
+    given: NextDate,
     hearing: Hearing,
-    date: string,
-    purposeId: string | null | undefined,
     rows: Reader,
-): Write[] {
-    const id = derivedHearingId(hearing.id)
-    const derived = rows.get('hearings', id)
-    const purpose = purposeId === undefined ? hearing.purposeId : purposeId
-    if (!derived) return [newHearing(id, { caseId: hearing.caseId, date, purposeId: purpose })]
-    if (isRecorded(derived)) {
-        if (derived.date === date) return []
-        throw laterOutcome()
-    }
-    // An item number belongs to one day's list.
-    const fields = { date, purposeId, itemNumber: derived.date === date ? undefined : null }
-    // An outcome with a next date must leave a scheduled hearing, whatever cancelled this one.
-    return isScheduled(derived)
-        ? [update('hearings', id, { ...fields, state: 'scheduled' })]
-        : [force('hearings', id, { ...fields, state: 'scheduled', cancelledWithCase: false })]
-}
-
-export function laterOutcome(): Refusal {
-    return new Refusal(422, 'later_outcome', 'A later hearing has an outcome, so only this one’s notes can change.')
-}
-
-export function newerOutcome(): Refusal {
-    return new Refusal(
-        409,
-        'newer_outcome',
-        'This hearing’s outcome was changed later on another device, and that stands.',
-    )
-}
-
-/** Whether the stored outcome was recorded or removed after `stamp`. */
-export function outcomeIsNewer(hearing: Hearing, stamp: string): boolean {
-    return hearing.outcomeAt !== null && Date.parse(hearing.outcomeAt) > Date.parse(stamp)
+    precedence: Precedence,
+): { nextId: string; writes: Write[] } {
+    const chosen = hearingToMove(given.moveHearingId, hearing.caseId, rows, precedence)
+    // Later edits from the same device name the id that it derived, so that one must come to exist.
+    const own = rows.get('hearings', derivedHearingId(given.id)) && ownNextOf(hearing, rows)
+    const moved = chosen && chosen.id !== hearing.id ? chosen : own
+    const writes = moved
+        ? reschedule(moved, { date: given.nextDate, purposeId: given.nextPurposeId }, precedence)
+        : [makeNext(given, hearing, rows)]
+    const nextId = moved?.id ?? (writes[0] as Write).id
+    const linked = reachedBy(hearing.nextHearingId, rows)
+    const stays = linked && isScheduled(linked) && (linked.id === nextId || linked.date === given.nextDate)
+    return { nextId, writes: stays ? writes : [...dropNext(hearing, rows, precedence), ...writes] }
 }

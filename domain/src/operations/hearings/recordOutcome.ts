@@ -1,5 +1,22 @@
-import { defineOperation, target } from '../operation'
-import { outcomeWrites } from './outcome'
+import type { Case, Hearing } from '../../model'
+import { RECORDED_STATES } from '../../records/kinds/hearings'
+import { checkListLink } from '../lists/checks'
+import { defineOperation, type Reader, target } from '../operation'
+import { outcomeWrites, shownOf } from './outcome'
+import { resultShapes, shownShapes } from './outcomeShapes'
+import { reached, reachedBy } from './reached'
+
+export function outcomeReply(
+    hearingId: string | undefined,
+    rows: Reader,
+): { hearing: Hearing | null; nextHearing: Hearing | null; case: Case | null } {
+    const hearing = reachedBy(hearingId, rows)
+    return {
+        hearing: hearing ?? null,
+        nextHearing: reachedBy(hearing?.nextHearingId, rows) ?? null,
+        case: (hearing && rows.get('cases', hearing.caseId)) ?? null,
+    }
+}
 
 export const recordOutcome = defineOperation({
     name: 'recordOutcome',
@@ -9,33 +26,24 @@ export const recordOutcome = defineOperation({
     input: (s) =>
         s.z.object({
             id: s.id,
-            state: s.z.enum(['done', 'adjourned']).default('done'),
-            outcome: s.hearingFields.shape.outcome.optional(),
-            stageId: s.orEmpty(s.id).optional(),
-            nextDate: s.orEmpty(s.date).optional(),
-            nextPurposeId: s.orEmpty(s.id).optional(),
-            disposed: s.z.boolean().optional(),
+            state: s.z.enum(RECORDED_STATES).default('done'),
+            ...resultShapes(s),
+            ...shownShapes(s),
             heardOn: s.date.optional(),
-            heardCourtId: s.id.optional(),
-            heardStageId: s.orEmpty(s.id).optional(),
             nextHearingId: s.id.optional(),
             cancelHearingIds: s.many(s.id).optional(),
             updatedAt: s.updatedAt,
         }),
+    shown: (input, rows) => shownOf(reachedBy(input.id, rows), input, rows),
     reads: (input) => ({
         hearings: [input.id],
         listItems: [input.stageId, input.nextPurposeId, input.heardCourtId, input.heardStageId],
     }),
     apply(input, rows, actor) {
-        const hearing = target(rows, 'hearings', input.id, actor)
+        const hearing = reached(target(rows, 'hearings', input.id, actor), rows)
+        checkListLink(rows, 'purpose', input.nextPurposeId, 'nextPurposeId')
+        checkListLink(rows, 'stage', input.stageId, 'stageId')
         return outcomeWrites(input, hearing, target(rows, 'cases', hearing.caseId, actor), rows)
     },
-    reply({ id }, rows) {
-        const hearing = rows.get('hearings', id)
-        return {
-            hearing: hearing ?? null,
-            nextHearing: (hearing?.nextHearingId && rows.get('hearings', hearing.nextHearingId)) || null,
-            case: (hearing && rows.get('cases', hearing.caseId)) ?? null,
-        }
-    },
+    reply: ({ id }, rows) => outcomeReply(id, rows),
 })

@@ -1,4 +1,5 @@
 import { adjournHearings } from './adjournHearings'
+import { assignHearings } from './assignHearings'
 import { cancelHearing } from './cancelHearing'
 import { createHearing } from './createHearing'
 import { recordOutcome } from './recordOutcome'
@@ -7,6 +8,7 @@ import { updateHearing } from './updateHearing'
 
 export const hearingOperations = [
     adjournHearings,
+    assignHearings,
     cancelHearing,
     createHearing,
     recordOutcome,

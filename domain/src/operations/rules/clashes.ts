@@ -1,0 +1,98 @@
+import { isScheduled, isStanding } from '../../caseRules'
+import { isListed } from '../../hearings/listed'
+import type { Fields } from '../../model'
+import { derivedId } from '../derivedId'
+import type { Draft } from '../draft'
+import { reached } from '../hearings/reached'
+import { dateClash } from '../hearings/reschedule'
+import { clash, create, force, type Write } from '../operation'
+import { wasGiven } from './status'
+
+type Loss = Fields<'clashes'>
+
+/** The dates that this edit took away unseen, or gave to a deleted case. */
+function lostDates(draft: Draft): Write[] {
+    const { precedence } = draft
+    const unseen = draft
+        .rowsOf('hearings')
+        .flatMap(({ before }) => (before && isScheduled(before) ? before : []))
+        .filter(({ id }) => precedence.missed('hearings', id, 'state'))
+    const hidden = draft.casesTouched().flatMap(({ id, deletedAt }) => {
+        if (!deletedAt) return []
+        const deletedNow = !draft.base.get('cases', id)?.deletedAt
+        return draft
+            .hearingsOf(id)
+            .filter(isScheduled)
+            .filter((one) => (deletedNow ? precedence.missed('hearings', one.id, 'state') : wasGiven(draft, one)))
+    })
+    return [...unseen, ...hidden].map(dateClash)
+}
+
+/** The notes that this edit wrote in vain, and those that it replaced unseen. */
+function lostNotes(draft: Draft, writes: readonly Write[]): Write[] {
+    const { precedence } = draft
+    if (!precedence.judged) return []
+    const ofCase = (id: string, notes: unknown): Write[] =>
+        notes && notes !== draft.get('cases', id)?.notes ? [clash({ caseId: id, notes: notes as string })] : []
+    const ofHearing = (id: string, notes: unknown): Write[] => {
+        const written = draft.get('hearings', id)
+        const hearing = written && reached(written, draft)
+        if (!hearing || !notes || (notes === hearing.outcome && !hearing.hidden)) return []
+        return [clash({ caseId: hearing.caseId, hearingId: hearing.id, notes: notes as string })]
+    }
+    return [
+        ...writes.flatMap(({ entity, id, fields }) => (entity === 'cases' ? ofCase(id, fields.notes) : [])),
+        ...writes.flatMap(({ entity, id, fields }) => (entity === 'hearings' ? ofHearing(id, fields.outcome) : [])),
+        ...draft
+            .rowsOf('cases')
+            .flatMap(({ before, row }) =>
+                precedence.missed('cases', row.id, 'notes') ? ofCase(row.id, before?.notes) : [],
+            ),
+        ...draft
+            .rowsOf('hearings')
+            .flatMap(({ before, row }) =>
+                precedence.missed('hearings', row.id, 'outcome') ? ofHearing(row.id, before?.outcome) : [],
+            ),
+    ]
+}
+
+/** Whether the diary lacks this date or ending. */
+function differs({ caseId, hearingId, date, ending }: Loss, draft: Draft): boolean {
+    if (date) return !draft.hearingsOf(caseId).some((one) => one.date === date && isListed(one, draft))
+    const hearing = hearingId ? draft.get('hearings', hearingId) : undefined
+    if (!ending || ending === 'nextDate') return false
+    if (!hearing) return draft.get('cases', caseId)?.status === 'open'
+    return ending === 'cancelled' ? isStanding(hearing) : ending !== hearing.ending
+}
+
+/** One clash for each date and ending, with the notes of the same hearing beside it. */
+function gathered(losses: readonly Loss[], draft: Draft): Loss[] {
+    const results = new Map<string, Loss>()
+    const texts = new Map<string, Loss>()
+    for (const loss of losses) {
+        const key = `${loss.caseId} ${loss.date ?? `${loss.hearingId} ${loss.ending}`}`
+        if (loss.notes) texts.set(`${loss.caseId} ${loss.hearingId} ${loss.notes}`, loss)
+        else if (!results.has(key) && differs(loss, draft)) results.set(key, { ...loss })
+    }
+    const outcomes = new Map([...results.values()].flatMap((loss) => (loss.state ? [[loss.hearingId, loss]] : [])))
+    const alone = [...texts.values()].filter(({ hearingId, notes }) => {
+        const outcome = outcomes.get(hearingId)
+        if (outcome) outcome.notes = notes
+        return !outcomes.delete(hearingId)
+    })
+    return [...results.values(), ...alone]
+}
+
+/** Stores whatever gave way as clashes, and closes those that the diary has come to agree with. */
+export function keepClashes(draft: Draft, writes: readonly Write[]): void {
+    for (const write of [...lostDates(draft), ...lostNotes(draft, writes)]) draft.write(write)
+    for (const open of draft.casesTouched().flatMap(({ id }) => draft.partsOf('clashes', id))) {
+        if (open.status !== 'open' || open.notes || differs(open, draft)) continue
+        draft.write(force('clashes', open.id, { status: 'withdrawn' }))
+    }
+    for (const loss of gathered(draft.losses, draft)) {
+        const { caseId, hearingId, ending, date, notes, status } = loss
+        const id = derivedId(JSON.stringify([caseId, hearingId, ending, date, notes]))
+        draft.write(draft.get('clashes', id) ? force('clashes', id, { status }) : create('clashes', id, loss))
+    }
+}
