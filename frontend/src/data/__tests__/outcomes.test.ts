@@ -56,7 +56,8 @@ test('a closing that loses to a later next date cancels no hearing', async () =>
 test('a correction that would move a hearing to which another outcome leads keeps both dates', async () => {
     const { phone, id, caseId, settledDates } = await twoHearings()
     const second = phone.diary.newId()
-    await phone.diary.perform(createHearing, { id: second, caseId, date: TODAY })
+    await phone.diary.perform(updateHearing, { id, time: '10:30' })
+    await phone.diary.perform(createHearing, { id: second, caseId, date: TODAY, time: '14:00' })
     await phone.diary.perform(recordOutcome, { id, nextDate: '2027-03-20' })
     await phone.diary.perform(recordOutcome, { id: second, nextDate: '2027-03-20' })
     await phone.diary.perform(recordOutcome, { id, nextDate: '2027-03-25' })
