@@ -3,6 +3,7 @@ import { LIMITS } from '@advocate-diary/domain/limits'
 import compress from '@fastify/compress'
 import rateLimit from '@fastify/rate-limit'
 import Fastify, { type FastifyInstance } from 'fastify'
+import { openWaitingRoom } from './feed/waitingRoom'
 import { readJsonBodies } from './http/bodies'
 import { errorHandler } from './http/errors'
 import { describeRoutes } from './http/openApi'
@@ -52,6 +53,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
         reply.code(404).header('cache-control', 'no-store')
         return reply.send({ code: 'not_found', message: 'There is nothing at this address.' })
     })
+    await openWaitingRoom(app, services)
     await app.register((api) => serveApi(api, services), { prefix: '/api' })
     if (options.webDir) await serveWebApp(app, options.webDir)
     return app

@@ -29,9 +29,10 @@ async function addRows({ owner, addCase }) {
     const mail = { caseId, clientId: client, channel: 'email', to: 'someone@example.com', body: MARKER }
     const failure = { state: 'failed', error: 'Refused', providerId: null, createdAt: '2027-03-01T00:00:00.000Z' }
     await owner.write([create('messages', message, { ...mail, ...failure })])
+    const deadline = (await owner.add('/deadlines', { caseId, dueOn: '2027-03-20', text: MARKER })).id
     const member = (await owner.ok('GET', '/me')).member.id
     const ids = { caseType, stage, purpose, 'court|list|into': court, client, hearing: nextHearing.id, payment, member }
-    const named = Object.entries({ ...ids, message, 'case|agreement': caseId })
+    const named = Object.entries({ ...ids, deadline, message, 'case|agreement': caseId })
     const any = fc.oneof(fc.uuid({ version: 4 }), fc.constantFrom(...named.map(([, id]) => id)))
     return (name) => {
         const meant = named.find(([words]) => new RegExp(words, 'i').test(name))?.[1]
@@ -51,6 +52,11 @@ async function invitationTo({ owner }, email) {
     return id
 }
 
+async function invitee(firm) {
+    const caller = await newcomer(firm)
+    return { caller, given: { id: await invitationTo(firm, caller.user.email) } }
+}
+
 async function planLink({ owner }) {
     return { given: { token: (await owner.ok('POST', '/plan-link')).url.split('/').at(-1), plan: 'Yearly' } }
 }
@@ -62,10 +68,11 @@ const NEEDS = {
         await backend.call(null, 'POST', '/auth/code', { email })
         return { given: { email, code: backend.lastCode(email) } }
     },
-    'post /invitations/{id}/accept': async (firm) => {
-        const caller = await newcomer(firm)
-        return { caller, given: { id: await invitationTo(firm, caller.user.email) } }
-    },
+    'post /invitations/{id}/accept': invitee,
+    'post /invitations/{id}/decline': invitee,
+    'post /firms/leave': async ({ backend, owner }) => ({
+        caller: await backend.addColleague('leaver@example.com', owner.firm),
+    }),
     'delete /members/{id}': async ({ colleague }) => ({ given: { id: (await colleague.ok('GET', '/me')).member.id } }),
     'delete /clients/{id}': async ({ owner }) => ({
         given: { id: (await owner.add('/clients', { name: MARKER })).id },

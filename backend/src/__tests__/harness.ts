@@ -4,6 +4,7 @@ import { settleWrites } from '@advocate-diary/domain/operations/settle'
 import { ENTITIES } from '@advocate-diary/domain/records/table'
 import pg from 'pg'
 import { expect, onTestFinished } from 'vitest'
+import { purgeCases } from '../jobs/purgeCases'
 import { startStandIn } from '../standIn'
 import { withLedger } from '../store/ledger'
 import { loadReads } from '../store/loadedRows'
@@ -11,7 +12,7 @@ import { Scope } from '../store/scope'
 
 export const DAY = 24 * 60 * 60 * 1000
 
-async function runOnPostgres(statement) {
+export async function runOnPostgres(statement) {
     const client = new pg.Client(process.env.TEST_DATABASE_URL)
     await client.connect()
     await client.query(statement).finally(() => client.end())
@@ -34,6 +35,15 @@ export async function openBackend(options = {}) {
     const backend = await startStandIn({ ...(await freshDatabase()), now: () => clock.now, ...options })
     onTestFinished(() => backend.close())
     return { ...backend, clock }
+}
+
+/** Lets days pass on a running server, one at a time. */
+export async function passDays({ services, clock }, days) {
+    await purgeCases(services)
+    for (let day = 0; day < days; day++) {
+        clock.now += DAY
+        await purgeCases(services)
+    }
 }
 
 /** One user's calls. `ok` expects success and gives the body. */

@@ -4,10 +4,9 @@ import { createServer } from 'node:net'
 import { create } from '@advocate-diary/domain/operations/operation'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { mailReminders } from '../jobs/mailReminders'
-import { purgeCases } from '../jobs/purgeCases'
 import { startJobs } from '../jobs/startJobs'
 import { smtpSender } from '../mail'
-import { DAY } from './harness'
+import { passDays } from './harness'
 import { localMailServer, twoBackends } from './senders'
 
 /** At 11:30 on 10 March in Kolkata, with a hearing on the 12th and reminders at 08:00. */
@@ -88,8 +87,7 @@ test('a deleted case is purged after 30 days with all that hangs on it, and only
     ])
     await owner.ok('DELETE', `/cases/${caseId}`)
     const [own, theirs] = [await owner.sync(), await colleague.sync()]
-    clock.now += 30 * DAY
-    await purgeCases(backend.services)
+    await passDays(backend, 30)
     expect((await owner.sync(own.cursor)).changes).toEqual([])
     clock.now += 1
     const stop = startJobs(backend.services)

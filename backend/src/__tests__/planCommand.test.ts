@@ -11,7 +11,7 @@ const run = ({ db }, ...args) => plan.run(['owner@example.com', ...args], { data
 test('a choice of plan is confirmed once, and does not come back after a late payment', async () => {
     const { backend, owner } = await openFirm()
     await owner.ok('POST', '/plan-link')
-    await backend.db.updateTable('planChoices').set({ chosen: 'Monthly' }).execute()
+    await backend.db.updateTable('firms').set({ chosenPlan: 'Monthly' }).execute()
     await run(backend, '--state', 'active')
     expect(await owner.ok('GET', '/entitlement')).toMatchObject({ plan: 'Monthly', state: 'active' })
     await run(backend, '--state', 'active', '--plan', 'Yearly')

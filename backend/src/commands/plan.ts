@@ -26,20 +26,13 @@ async function setPlan(db: Db, email: string, subscriptionState: SubscriptionSta
             .selectAll()
             .where('id', '=', owner.firmId)
             .executeTakeFirstOrThrow()
-        const choice = await ledger.db
-            .selectFrom('planChoices')
-            .select('chosen')
-            .where('firmId', '=', firm.id)
-            .executeTakeFirst()
-        const plan = name ?? (subscriptionState === 'active' ? choice?.chosen : null) ?? firm.plan
+        const plan = name ?? (subscriptionState === 'active' ? firm.chosenPlan : null) ?? firm.plan
         if (entitlementOf({ ...firm, subscriptionState }, Date.now()).state !== subscriptionState) {
             throw new Error(`The trial of ${email} ended on ${firm.trialEndsAt}. Use --state active instead.`)
         }
         // A choice that has been answered must not replace the plan at a later confirmation.
-        if (subscriptionState === 'active') {
-            await ledger.db.updateTable('planChoices').set({ chosen: null }).where('firmId', '=', firm.id).execute()
-        }
-        await ledger.store([revised('firms', firm, { subscriptionState, plan }, Date.now())])
+        const chosenPlan = subscriptionState === 'active' ? null : firm.chosenPlan
+        await ledger.store([revised('firms', firm, { subscriptionState, plan, chosenPlan }, Date.now())])
         return `The firm of ${email} is now ${subscriptionState}, on the plan ${plan}.`
     })
 }

@@ -1,20 +1,11 @@
-import { randomUUID } from 'node:crypto'
 import { existsSync, renameSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 import { snapshotSqlite, withDraftOf, writeBackup } from '../backup/backupFile'
 import { copyTables, holdsRows, tablesOf } from '../backup/copyTables'
 import { withDatabase } from '../db/open'
 import { refuseIfOpen } from '../db/sqlite'
-import type { Db } from '../db/tables'
+import { startEpoch } from '../recovery/restores'
 import { type Command, fileArgument } from './command'
-
-/** Makes every device send its recent edits again, and ends the tokens, codes and links that a backup would revive. */
-async function startEpoch(db: Db): Promise<void> {
-    await db.updateTable('installation').set({ epoch: randomUUID() }).execute()
-    await db.deleteFrom('tokens').execute()
-    await db.updateTable('signInCodes').set({ hash: null }).execute()
-    await db.updateTable('planChoices').set({ linkExpiresAt: 0 }).execute()
-}
 
 /** The present file is moved and not read, as it may be the damage that the restore is for. */
 function replaceSqlite(draft: string, file: string, kept: string): void {
@@ -53,7 +44,7 @@ export const restore: Command = {
         })
         console.log(`Restored ${backup}.`)
         if (existsSync(kept)) console.log(`What the database held until now is kept in ${kept}`)
-        console.log('Everyone must sign in again. Each device then sends its own edits of the last 35 days again.')
-        console.log('Warning: members removed after the backup was made are members again. Remove them again.')
+        console.log('Everyone must sign in again. Each device then puts back what the backup lacks.')
+        console.log('Nobody sees a colleague’s cases until that colleague has checked them and resumed sharing.')
     },
 }

@@ -11,12 +11,14 @@ export interface DbLocation {
     file?: string
     /** Refuses a database that another process has open, and keeps others out until it is closed. */
     alone?: boolean
+    /** Opens a PostgreSQL database that is not UTF8, so that it can be backed up. */
+    anyEncoding?: boolean
 }
 
 /** The database, migrated. */
-export async function openDatabase({ databaseUrl, file, alone = false }: DbLocation): Promise<Db> {
+export async function openDatabase({ databaseUrl, file, alone = false, anyEncoding = false }: DbLocation): Promise<Db> {
     try {
-        return await (databaseUrl ? openPostgres(databaseUrl, alone) : openSqlite(file, alone))
+        return await (databaseUrl ? openPostgres(databaseUrl, alone, anyEncoding) : openSqlite(file, alone))
     } catch (cause) {
         if (cause instanceof InUse) throw cause
         const { message, code } = cause as NodeJS.ErrnoException

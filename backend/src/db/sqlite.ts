@@ -34,6 +34,15 @@ function fixQueryPlans(sqlite: Sqlite.Database): void {
     sqlite.exec('analyze sqlite_schema')
 }
 
+/** For a write without which the diary can still be read. */
+function unlessDiskIsFull(write: () => void): void {
+    try {
+        write()
+    } catch (error) {
+        if (!(error instanceof Sqlite.SqliteError && /^SQLITE_(FULL|IOERR_WRITE)$/.test(error.code))) throw error
+    }
+}
+
 /** In WAL mode every open connection holds a shared lock on the file, even while it is idle. */
 function keepOthersOut(sqlite: Sqlite.Database): void {
     try {
@@ -64,9 +73,11 @@ export async function openSqlite(file: string | undefined, alone: boolean): Prom
         if (alone) keepOthersOut(sqlite)
         sqlite.pragma('journal_mode = WAL')
         sqlite.pragma('synchronous = FULL')
+        // A large sort must not need room on a full disk.
+        sqlite.pragma('temp_store = MEMORY')
         const db: Db = new Kysely({ dialect: new SqliteDialect({ database: keepingStatements(sqlite) }) })
         await migrate(db)
-        sqlite.transaction(fixQueryPlans).immediate(sqlite)
+        unlessDiskIsFull(() => sqlite.transaction(fixQueryPlans).immediate(sqlite))
         return db
     } catch (error) {
         sqlite.close()

@@ -1,5 +1,5 @@
 import type { Entity, Rows } from '@advocate-diary/domain/model'
-import type { Kysely } from 'kysely'
+import type { Generated, Kysely } from 'kysely'
 
 type Cell<T> = T extends boolean ? number : T extends object ? string : T
 
@@ -8,10 +8,25 @@ type EntityTables = {
 }
 
 interface Tables extends EntityTables {
-    /** One row. */
-    installation: { version: number; epoch: string }
-    /** The last number given out in each firm's change feed. */
-    feeds: { firmId: string; position: number }
+    /** One row. `run` changes each time that a server starts. */
+    installation: { version: number; epoch: string; cursorKey: Generated<string>; run: Generated<string> }
+    feeds: {
+        firmId: string
+        /** The last number given out in the firm's change feed, and that commit's mark. */
+        position: number
+        mark: Generated<string>
+        /** Follows the installation's in the firm's epoch, and changes at each restore. */
+        epoch: Generated<string>
+        /** The position at the last restore, and at the last start of a server. */
+        restoredAt: Generated<number>
+        startedAt: Generated<number>
+    }
+    commits: { firmId: string; position: number; mark: string }
+    /** The histories that have been counted as restores. */
+    lostEpochs: { firmId: string; epoch: string }
+    revisions: Revision
+    /** On how many days the server has seen a case deleted, after the first. */
+    deletions: { caseId: string; deletedAt: string; seenOn: string; days: number }
     removals: { firmId: string; seq: number; entity: Entity; id: string; ownerId: string; audience: Audience }
     users: { id: string; email: string; createdAt: string }
     /** One for each device that is signed in. */
@@ -24,13 +39,25 @@ interface Tables extends EntityTables {
     trialSms: { day: string; tries: number }
     /** One row an address. `sentAt` is a JSON array of the times of the last day's codes. */
     signInCodes: { email: string; hash: string | null; expiresAt: number; tries: number; sentAt: string }
-    /** The plan that an owner chose, and their latest link to the plan page. */
-    planChoices: { firmId: string; chosen: string | null; linkHash: string; linkExpiresAt: number }
+    /** An owner's latest link to the plan page. */
+    planChoices: { firmId: string; linkHash: string; linkExpiresAt: number }
     idempotencyKeys: { userId: string; key: string }
     /** A turn is one reminder e-mail, or a day's reminder time as a whole. Until `heldUntil` no process takes it. */
     reminderTurns: { userId: string; turn: string; done: number; heldUntil: number }
     /** The messages that count against a firm's limit for the day. */
     messagesOfDay: { firmId: string; day: string; messageId: string }
+}
+
+/** A change to a stored row since the firm's last restore. */
+export interface Revision {
+    firmId: string
+    id: string
+    seq: number
+    entity: Entity
+    /** The fields that an edit changed, with commas between them. Null where a device's copy was put back. */
+    fields: string | null
+    /** The `updatedAt` that the edit replaced, or that of the copy. */
+    version: string
 }
 
 /** Who is told that a row has gone. */

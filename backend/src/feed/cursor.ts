@@ -1,54 +1,94 @@
+import { createHmac, timingSafeEqual } from 'node:crypto'
 import { Refusal } from '@advocate-diary/domain/refusal'
-import { z } from 'zod'
 import type { Caller } from '../auth/findSession'
-import { packCursor, unpackCursor } from '../http/opaque'
+import type { Db } from '../db/tables'
+import { packCursor } from '../http/opaque'
+import { type HistoryProof, isInHistory, noticeRestore } from '../recovery/restores'
 
-const count = z.int().min(0)
-
-const FIRST_SYNC = z.object({
-    phase: z.enum(['current', 'history']),
-    after: count,
+export interface FirstSync {
+    phase: 'current' | 'history'
+    after: number
     /** The feed's position when the sync began. Rows with later numbers are in neither phase. */
-    start: count,
+    start: number
     /** A case is current if it is active until this day or later. */
-    cutoff: z.iso.date(),
+    cutoff: string
     /** Rows to come in this phase, once counted. */
-    remaining: count.optional(),
+    remaining?: number
     /** How far the changes since `start` have been sent, between pages of history. */
-    told: count.optional(),
+    told?: number
     /** The last page was of such changes, so this one is history's. */
-    yielded: z.boolean().optional(),
-})
+    yielded?: boolean
+}
 
-const PLACE = z.discriminatedUnion('phase', [FIRST_SYNC, z.object({ phase: z.literal('live'), after: count })])
-const CURSOR = z.tuple([z.string(), z.string(), PLACE])
+export type Place = FirstSync | { phase: 'live'; after: number }
 
-export type FirstSync = z.output<typeof FIRST_SYNC>
-export type Place = z.output<typeof PLACE>
+interface Cursor extends HistoryProof, Pick<Caller, 'userId' | 'status'> {
+    place: Place
+}
 
-function scopeOf({ firmId, userId, status }: Caller): string {
-    return `${firmId} ${userId} ${status}`
+function signed(content: string, key: string): string {
+    return `${content}.${createHmac('sha256', key).update(content).digest('base64url')}`
 }
 
 export function writeCursor(place: Place, caller: Caller): string {
-    return packCursor([caller.epoch, scopeOf(caller), place])
+    const { firmId, userId, status, epoch, run, position, mark } = caller
+    const cursor: Cursor = { firmId, userId, status, epoch, run, position, mark, place }
+    return signed(packCursor(cursor), caller.cursorKey)
+}
+
+function verified(text: string, key: string): Cursor | undefined {
+    const [content = ''] = text.split('.', 1)
+    const [given, expected] = [Buffer.from(text), Buffer.from(signed(content, key))]
+    const isGenuine = given.length === expected.length && timingSafeEqual(given, expected)
+    return isGenuine ? JSON.parse(Buffer.from(content, 'base64url').toString()) : undefined
+}
+
+export function scopeChanged(): Refusal {
+    return new Refusal(410, 'scope_changed', 'Your place in the firm has changed, so the diary must be loaded again.')
+}
+
+/** Whether the database has lost the cursor's history. The first such cursor makes that a restore. */
+async function isLost(db: Db, cursor: Cursor): Promise<boolean> {
+    if (await isInHistory(db, cursor)) return false
+    await noticeRestore(db, cursor)
+    return true
+}
+
+async function refuseIfStale(db: Db, cursor: Cursor, caller: Caller): Promise<void> {
+    const sameFirm = cursor.firmId === caller.firmId
+    const isLatest = sameFirm && cursor.epoch === caller.epoch && cursor.mark === caller.mark
+    if (!isLatest && (await isLost(db, cursor))) {
+        throw new Refusal(410, 'new_epoch', 'The server was restored from a backup, so the diary must be loaded again.')
+    }
+    if (!sameFirm || cursor.userId !== caller.userId || cursor.status !== caller.status) throw scopeChanged()
 }
 
 /** The place in the feed, or 410 if what the device holds no longer follows from this feed. */
-export function readCursor(text: string, caller: Caller): Place {
-    const [epoch, scope, place] = unpackCursor(text, CURSOR)
-    const sameScope = scope === scopeOf(caller)
-    // A cursor ahead of the feed means that an older copy of the database was put back by hand.
-    const ahead = sameScope && (place.phase === 'live' ? place.after : (place.told ?? place.start)) > caller.position
-    if (epoch !== caller.epoch || ahead) {
-        throw new Refusal(410, 'new_epoch', 'The server was restored from a backup, so the diary must be loaded again.')
-    }
-    if (!sameScope) {
+export async function readCursor(db: Db, text: string, caller: Caller): Promise<Place> {
+    const cursor = verified(text, caller.cursorKey)
+    if (!cursor) {
         throw new Refusal(
             410,
-            'scope_changed',
-            'Your place in the firm has changed, so the diary must be loaded again.',
+            'unknown_cursor',
+            'This server did not give that cursor, so the diary must be loaded again.',
         )
     }
-    return place
+    await refuseIfStale(db, cursor, caller)
+    return cursor.place
+}
+
+/** As `readCursor`, but a cursor that proves nothing does not stop a write. */
+export async function checkWriteCursor(db: Db, text: string, caller: Caller): Promise<void> {
+    const cursor = verified(text, caller.cursorKey)
+    if (cursor) await refuseIfStale(db, cursor, caller)
+}
+
+async function cursorKeyOf(db: Db): Promise<string> {
+    return (await db.selectFrom('installation').select('cursorKey').executeTakeFirstOrThrow()).cursorKey
+}
+
+/** A user whom the database knows in no firm may be the first to prove that it has lost some of its history. */
+export async function checkStrangersCursor(db: Db, text: string): Promise<void> {
+    const cursor = verified(text, await cursorKeyOf(db))
+    if (cursor) await isLost(db, cursor)
 }

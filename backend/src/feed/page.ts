@@ -112,9 +112,9 @@ export async function feedPage(
     { cursor, entities, limit }: { cursor?: string } & Omit<Reading, 'scope'>,
     now: number,
 ): Promise<FeedPage> {
-    const { position, epoch } = caller
+    const { position, epoch, invitations } = caller
     const place: Place = cursor
-        ? readCursor(cursor, caller)
+        ? await readCursor(scope.db, cursor, caller)
         : {
               phase: 'current',
               after: 0,
@@ -130,6 +130,7 @@ export async function feedPage(
         position: positionOf(next),
         remaining,
         epoch,
+        invitations,
         serverTime: new Date(now).toISOString(),
     }
 }

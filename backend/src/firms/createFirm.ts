@@ -2,45 +2,20 @@ import { randomUUID } from 'node:crypto'
 import { defaultTimeZone } from '@advocate-diary/domain/countries'
 import { addDays, dateIn } from '@advocate-diary/domain/dates/days'
 import { starterItems } from '@advocate-diary/domain/lists/starter'
-import { DEFAULT_SETTINGS, type Firm, type Member } from '@advocate-diary/domain/model'
+import type { Firm } from '@advocate-diary/domain/model'
 import { additionWrites } from '@advocate-diary/domain/operations/lists/addListItems'
-import { create, type Write } from '@advocate-diary/domain/operations/operation'
-import { type SettledRow, settleWrites } from '@advocate-diary/domain/operations/settle'
+import type { Write } from '@advocate-diary/domain/operations/operation'
+import { settleWrites } from '@advocate-diary/domain/operations/settle'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { TRIAL_DAYS } from '@advocate-diary/domain/subscription'
 import type { NewFirm, User } from '@advocate-diary/domain/wire'
 import type { Db } from '../db/tables'
 import type { Services } from '../services'
-import { withLedger } from '../store/ledger'
+import { withLedgers } from '../store/ledger'
 import { LoadedRows } from '../store/loadedRows'
+import { enterFirm, lockPlaces } from './enterFirm'
 
-function newRows(writes: readonly Write[], user: User, firmId: string, now: string): SettledRow[] {
-    return settleWrites(writes, now, new LoadedRows(), { userId: user.id, firmId, now }).rows
-}
-
-/** The rows that make a user an active member: their place in the firm, and their settings there. */
-export function membershipRows(
-    user: User,
-    firmId: string,
-    role: Member['role'],
-    now: string,
-    name?: string | null,
-): SettledRow[] {
-    const displayName = name ?? user.email.slice(0, user.email.indexOf('@'))
-    const member = create('members', randomUUID(), {
-        userId: user.id,
-        email: user.email,
-        displayName,
-        role,
-        status: 'active',
-    })
-    return newRows([member, create('settings', user.id, DEFAULT_SETTINGS)], user, firmId, now)
-}
-
-/** Makes the user's other requests wait for this transaction, so that two at once end in one firm. */
-export async function lockUser(trx: Db, { id, email }: User): Promise<void> {
-    await trx.updateTable('users').set({ email }).where('id', '=', id).execute()
-}
+export { membershipRows } from './enterFirm'
 
 /** Courts are left out: each advocate appears in a few of thousands. */
 function starterWrites(countryCode: string): Write[] {
@@ -50,37 +25,49 @@ function starterWrites(countryCode: string): Write[] {
     })
 }
 
+/** An address gets one trial, so a later firm of theirs has what is left of it. */
+async function endOfEarlierTrial(db: Db, ownerId: string): Promise<string | undefined> {
+    const owned = db
+        .selectFrom('members')
+        .innerJoin('firms', 'firms.id', 'members.firmId')
+        .select('trialEndsAt')
+        .where('userId', '=', ownerId)
+        .where('role', '=', 'owner')
+    return (await owned.orderBy('trialEndsAt').executeTakeFirst())?.trialEndsAt
+}
+
 export function createFirm({ db, now }: Services, user: User, given: NewFirm): Promise<Firm> {
     const time = now()
     const createdAt = new Date(time).toISOString()
-    const { name, countryCode } = given
+    const { name, countryCode, displayName, starterLists = true } = given
     const timeZone = given.timeZone ?? defaultTimeZone(countryCode)
-    const firm: Firm = {
-        id: randomUUID(),
-        seq: 0,
-        updatedAt: createdAt,
-        name,
-        countryCode,
-        timeZone,
-        ownerId: user.id,
-        plan: 'trial',
-        subscriptionState: 'trial',
-        trialEndsAt: addDays(dateIn(timeZone, time), TRIAL_DAYS),
-        createdAt,
-    }
-    return withLedger(db, firm.id, async (ledger) => {
-        await lockUser(ledger.db, user)
-        const active = ledger.db
-            .selectFrom('members')
-            .select('id')
-            .where('userId', '=', user.id)
-            .where('status', '=', 'active')
-        if (await active.executeTakeFirst()) throw new Refusal(409, 'already_in_firm', 'You are already in a firm.')
+    return withLedgers(db, async (lock, trx) => {
+        const places = await lockPlaces(trx, lock, user)
+        if (places.some(({ status }) => status === 'active')) {
+            throw new Refusal(409, 'already_in_firm', 'You are already in a firm.')
+        }
+        const firm: Firm = {
+            id: randomUUID(),
+            seq: 0,
+            updatedAt: createdAt,
+            name,
+            countryCode,
+            timeZone,
+            ownerId: user.id,
+            plan: 'trial',
+            subscriptionState: 'trial',
+            chosenPlan: null,
+            trialEndsAt: (await endOfEarlierTrial(trx, user.id)) ?? addDays(dateIn(timeZone, time), TRIAL_DAYS),
+            createdAt,
+        }
+        const actor = { userId: user.id, firmId: firm.id, now: createdAt }
+        const lists = settleWrites(starterLists ? starterWrites(countryCode) : [], createdAt, new LoadedRows(), actor)
+        const ledger = await lock(firm.id)
         await ledger.store([
             { entity: 'firms', before: undefined, row: firm, stamps: { '*': time }, changed: true },
-            ...membershipRows(user, firm.id, 'owner', createdAt, given.displayName),
-            ...newRows(starterWrites(countryCode), user, firm.id, createdAt),
+            ...lists.rows,
         ])
+        await enterFirm(lock, places, { user, firmId: firm.id, role: 'owner', name: displayName }, time)
         return firm
     })
 }

@@ -19,14 +19,18 @@ function logLine(error: FastifyError, request: FastifyRequest): string {
     return [`${request.method} ${request.routeOptions.url} failed: ${error.code ?? error.name}`, ...frames].join('\n')
 }
 
-export function errorHandler({
-    log,
-}: Services): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
+/** What the caller is told of an error. One that is the server's own fault is logged. */
+export function refusalFor(error: Error, request: FastifyRequest, { log }: Services): Refusal {
+    const refusal = refusalOf(error as FastifyError)
+    if (!refusal) log(logLine(error as FastifyError, request))
+    return refusal ?? new Refusal(500, 'server_fault', 'The server could not do this. Try again shortly.')
+}
+
+export function errorHandler(
+    services: Services,
+): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
     return (error, request, reply) => {
-        const refusal = refusalOf(error)
-        if (!refusal) log(logLine(error, request))
-        const { status, code, message, fields } =
-            refusal ?? new Refusal(500, 'server_fault', 'The server could not do this. Try again shortly.')
+        const { status, code, message, fields } = refusalFor(error, request, services)
         // Fastify would hang up, and a caller that is still sending would get a broken pipe in place of the reason.
         if (status === 413) reply.removeHeader('connection')
         reply.code(status).send({ code, message, fields })

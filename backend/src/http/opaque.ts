@@ -1,7 +1,7 @@
 import { invalid } from '@advocate-diary/domain/refusal'
 import type { ZodType } from 'zod'
 
-// Cursors need no signature: a forged one moves only within what its sender may see.
+// A list's cursor needs no signature: a forged one moves only within what its sender may see.
 
 export function packCursor(value: unknown): string {
     return Buffer.from(JSON.stringify(value)).toString('base64url')

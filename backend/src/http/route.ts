@@ -14,7 +14,7 @@ interface PublicCall {
     reply: FastifyReply
 }
 
-interface UserCall extends PublicCall {
+export interface UserCall extends PublicCall {
     session: Session
 }
 
@@ -40,6 +40,10 @@ export interface Route<Input = unknown, Access extends keyof Calls = keyof Calls
 
 export function defineRoute<Input, Access extends keyof Calls>(route: Route<Input, Access>): Route {
     return route as Route
+}
+
+export function noFirm(): Refusal {
+    return new Refusal(403, 'no_firm', 'Create or join a firm first.')
 }
 
 function inputOf({ method, input }: Route, request: FastifyRequest): unknown {
@@ -70,8 +74,7 @@ export function addRoutes(app: FastifyInstance, services: Services, routes: read
             handler(request, reply) {
                 const session = request.getDecorator<Session | null>('session')
                 const caller = session?.caller
-                if (route.access === 'member' && !caller)
-                    throw new Refusal(403, 'no_firm', 'Create or join a firm first.')
+                if (route.access === 'member' && !caller) throw noFirm()
                 const scope = caller && new Scope(services.db, caller)
                 return route.handle(inputOf(route, request), {
                     services,

@@ -54,7 +54,7 @@ export const accountRoutes = [
     defineRoute({
         method: 'POST',
         path: '/firms',
-        summary: 'Create a firm on trial, with starter case types, stages and purposes',
+        summary: 'Create a firm, on what is left of the user’s one trial. Their cases come along, private',
         access: 'user',
         input: z.object({
             name: shapes.filled(LIMITS.label),
@@ -66,6 +66,7 @@ export const accountRoutes = [
             timeZone: shapes
                 .orEmpty(shapes.text(LIMITS.label).refine(isTimeZone, 'Give a time zone, as Asia/Kolkata.'))
                 .optional(),
+            starterLists: z.boolean().optional().describe('False for a firm whose own lists are about to be put back'),
         }),
         output: rowShape('firms'),
         async handle(input, { services, session }) {

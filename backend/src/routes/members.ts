@@ -1,6 +1,8 @@
+import { LIMITS } from '@advocate-diary/domain/limits'
 import { shapes } from '@advocate-diary/domain/operations/shapes'
 import { z } from 'zod'
-import { acceptInvitation, invite, removeMember } from '../firms/members'
+import { declineInvitation, invite } from '../firms/invitations'
+import { acceptInvitation, leaveFirm, removeMember } from '../firms/members'
 import { rowShape } from '../http/openApi'
 import { defineRoute, type Route } from '../http/route'
 import { commitRequest } from '../store/commitRequest'
@@ -9,23 +11,12 @@ function inviteRoute(path: string): Route {
     return defineRoute({
         method: 'POST',
         path,
-        summary: 'Invite a colleague by e-mail. For the firm’s owner',
+        summary: 'Invite a colleague by e-mail, or send again a mail that did not go. For the firm’s owner',
         access: 'member',
         input: z.object({ email: shapes.userEmail }),
         output: rowShape('members'),
         config: { rateLimit: { max: 60, timeWindow: '1 minute' } },
-        async handle({ email }, call) {
-            const { member, fresh } = await commitRequest(call, {}, (commit) => invite(commit, email))
-            const { sendMail, publicUrl, log } = call.services
-            const firm = await call.scope.get('firms', call.caller.firmId)
-            const text = `${call.session.user.email} has invited you to ${firm?.name} on Advocate Diary.\n\nSign in with this address${publicUrl ? ` at ${publicUrl}` : ''}, and you will be asked whether to join.`
-            // The invitation waits at sign-in whether or not the mail arrives.
-            if (fresh)
-                await sendMail?.({ to: email, subject: 'An invitation to Advocate Diary', text }).catch(() =>
-                    log('The mail server did not take an invitation.'),
-                )
-            return member
-        },
+        handle: ({ email }, call) => invite(call, email),
     })
 }
 
@@ -35,11 +26,26 @@ export const memberRoutes = [
     defineRoute({
         method: 'POST',
         path: '/invitations/:id/accept',
-        summary: 'Join the firm that sent this invitation',
+        summary: 'Join the firm that sent this invitation. The user’s cases come along, private',
+        access: 'user',
+        input: z.object({
+            id: shapes.id,
+            displayName: shapes.orEmpty(shapes.text(LIMITS.label)).optional(),
+            leave: z.boolean().optional().describe('Leave the present firm for it'),
+        }),
+        output: rowShape('members'),
+        handle: (input, { services, session }) => acceptInvitation(services, session.user, input),
+    }),
+    defineRoute({
+        method: 'POST',
+        path: '/invitations/:id/decline',
+        summary: 'Turn an invitation down',
         access: 'user',
         input: z.object({ id: shapes.id }),
-        output: rowShape('members'),
-        handle: ({ id }, { services, session }) => acceptInvitation(services, session.user, id),
+        async handle({ id }, { services, session }) {
+            await declineInvitation(services, session.user, id)
+            return {}
+        },
     }),
     defineRoute({
         method: 'DELETE',
@@ -50,6 +56,17 @@ export const memberRoutes = [
         handle: ({ id }, call) =>
             commitRequest(call, { whenExpired: true }, async (commit) => {
                 if (!commit.repeat) await removeMember(commit, id)
+                return {}
+            }),
+    }),
+    defineRoute({
+        method: 'POST',
+        path: '/firms/leave',
+        summary: 'Leave the firm. For any member but its owner, on an expired plan too',
+        access: 'member',
+        handle: (_input, call) =>
+            commitRequest(call, { whenExpired: true, whenRemoved: true }, async (commit) => {
+                if (!commit.repeat) await leaveFirm(commit)
                 return {}
             }),
     }),

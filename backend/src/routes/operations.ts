@@ -1,24 +1,15 @@
 import type { Operation } from '@advocate-diary/domain/operations/operation'
-import { settle } from '@advocate-diary/domain/operations/settle'
 import { shapes } from '@advocate-diary/domain/operations/shapes'
 import { OPERATIONS } from '@advocate-diary/domain/operations/table'
 import { HEADERS } from '@advocate-diary/domain/wire'
-import type { FastifyRequest } from 'fastify'
 import { z } from 'zod'
 import { defineRoute, type Route } from '../http/route'
-import { commitRequest } from '../store/commitRequest'
-import { loadReads } from '../store/loadedRows'
+import { applyOperation, exemptionsOf } from '../store/applyOperation'
+import { CURSOR_HEADER, commitRequest } from '../store/commitRequest'
 
-const WRITE_HEADERS = z.object({
+const WRITE_HEADERS = CURSOR_HEADER.extend({
     [HEADERS.idempotencyKey]: z.string().optional().describe('A repeat with the same key succeeds and changes nothing'),
-    [HEADERS.cursor]: z.string().optional().describe('The device’s cursor: 410 if its feed has been replaced'),
 })
-
-/** An edit is stamped no later than the server's clock, and with that clock if it brought no stamp. */
-function stampOf(updatedAt: string, request: FastifyRequest, now: string): string {
-    const stamped = [request.body, request.query].some((part) => Object.hasOwn(part ?? {}, 'updatedAt'))
-    return stamped && Date.parse(updatedAt) < Date.parse(now) ? new Date(updatedAt).toISOString() : now
-}
 
 function routeOf(operation: Operation): Route {
     const { method, path, summary } = operation
@@ -29,19 +20,14 @@ function routeOf(operation: Operation): Route {
         access: 'member',
         input: operation.input(shapes),
         headers: WRITE_HEADERS,
-        handle: (given, call) =>
-            commitRequest(
-                call,
-                { whenExpired: operation.whenExpired?.(given), whenRemoved: operation.whenRemoved?.(given) },
-                async ({ ledger, scope, actor, repeat }) => {
-                    const input = { ...given, updatedAt: stampOf(given.updatedAt, call.request, actor.now) }
-                    const loaded = await loadReads(scope, operation.reads(input))
-                    if (repeat) return operation.reply?.(input, loaded, actor) ?? {}
-                    const { rows, after } = settle(operation, input, loaded, actor)
-                    await ledger.store(rows)
-                    return operation.reply?.(input, after, actor) ?? {}
-                },
-            ),
+        handle(given, call) {
+            const stamped = [call.request.body, call.request.query].some((part) =>
+                Object.hasOwn(part ?? {}, 'updatedAt'),
+            )
+            return commitRequest(call, exemptionsOf(operation, given), (commit) =>
+                applyOperation(commit, operation, given, stamped),
+            )
+        },
     })
 }
 

@@ -3,11 +3,13 @@ import { entitlementOf } from '@advocate-diary/domain/subscription'
 import type { FastifyReply } from 'fastify'
 import { z } from 'zod'
 import { hashOf } from '../auth/secrets'
-import { requireOwner } from '../firms/members'
 import { LAPSED_PAGE, planPage } from '../firms/planPage'
 import { readPlans } from '../firms/plans'
+import { requireOwner } from '../firms/requireOwner'
 import { defineRoute } from '../http/route'
 import type { Services } from '../services'
+import { withLedger } from '../store/ledger'
+import { revised } from '../store/revised'
 
 const LINK_MS = 15 * 60_000
 
@@ -23,7 +25,7 @@ async function showPlans(
         .selectFrom('planChoices')
         .innerJoin('firms', 'firms.id', 'planChoices.firmId')
         .innerJoin('users', 'users.id', 'firms.ownerId')
-        .select(['firmId', 'chosen', 'name', 'email', 'plan', 'subscriptionState', 'trialEndsAt', 'timeZone'])
+        .select(['firmId', 'chosenPlan', 'name', 'email', 'plan', 'subscriptionState', 'trialEndsAt', 'timeZone'])
         .where('linkHash', '=', hashOf(token))
         .where('linkExpiresAt', '>', now())
         .executeTakeFirst()
@@ -31,12 +33,21 @@ async function showPlans(
         reply.code(404)
         return LAPSED_PAGE
     }
-    const chosen = plans.find(({ name }) => name === choice)?.name ?? firm.chosen
-    if (chosen !== firm.chosen) {
-        await db.updateTable('planChoices').set({ chosen }).where('firmId', '=', firm.firmId).execute()
-        log(`${firm.email} chose the plan ${chosen}. Confirm it with: advocate-diary plan <e-mail> --state active`)
+    const entitlement = entitlementOf(firm, now())
+    const named = plans.find(({ name }) => name === choice)?.name
+    // Choosing the plan that is running takes back an earlier choice.
+    const chosen = entitlement.state === 'active' && named === firm.plan ? null : (named ?? firm.chosenPlan)
+    if (chosen !== firm.chosenPlan) {
+        await withLedger(db, firm.firmId, async (ledger) => {
+            const record = ledger.db.selectFrom('firms').selectAll().where('id', '=', firm.firmId)
+            await ledger.store([
+                revised('firms', await record.executeTakeFirstOrThrow(), { chosenPlan: chosen }, now()),
+            ])
+        })
+        const confirm = 'Confirm it with: advocate-diary plan <e-mail> --state active'
+        log(chosen ? `${firm.email} chose the plan ${chosen}. ${confirm}` : `${firm.email} keeps the plan ${named}.`)
     }
-    return planPage({ token, firmName: firm.name, entitlement: entitlementOf(firm, now()), plans, chosen })
+    return planPage({ token, firmName: firm.name, entitlement, plans, chosen })
 }
 
 export const planRoutes = [
@@ -53,7 +64,7 @@ export const planRoutes = [
             const link = { linkHash: hashOf(token), linkExpiresAt: now() + LINK_MS }
             await db
                 .insertInto('planChoices')
-                .values({ firmId, chosen: null, ...link })
+                .values({ firmId, ...link })
                 .onConflict((conflict) => conflict.column('firmId').doUpdateSet(link))
                 .execute()
             return { url: `/api/plan-page/${token}` }

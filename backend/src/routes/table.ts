@@ -2,6 +2,7 @@ import type { Route } from '../http/route'
 import { accountRoutes } from './account'
 import { lastBackupRoute } from './backups'
 import { deviceRoutes } from './devices'
+import { editsRoute } from './edits'
 import { exportRoute } from './export'
 import { holidaysRoute } from './holidays'
 import { memberRoutes } from './members'
@@ -9,6 +10,7 @@ import { messageRoutes } from './messages'
 import { operationRoutes } from './operations'
 import { planRoutes } from './plans'
 import { recordRoutes } from './records'
+import { recoveryRoutes } from './recovery'
 import { serviceRoutes } from './service'
 import { signInRoutes } from './signIn'
 import { syncRoute } from './sync'
@@ -26,6 +28,8 @@ export const ROUTES: readonly Route[] = [
     ...planRoutes,
     ...messageRoutes,
     syncRoute,
+    editsRoute,
+    ...recoveryRoutes,
     exportRoute,
     holidaysRoute,
 ]

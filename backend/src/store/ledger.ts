@@ -1,33 +1,21 @@
-import { isShared } from '@advocate-diary/domain/caseRules'
-import type { Case, Entity } from '@advocate-diary/domain/model'
-import type { SettledRow } from '@advocate-diary/domain/operations/settle'
-import { CASE_PARTS, ENTITIES, perEntity, RECORDS } from '@advocate-diary/domain/records/table'
+import { randomUUID } from 'node:crypto'
+import type { Entity } from '@advocate-diary/domain/model'
+import { changedFields, type SettledRow } from '@advocate-diary/domain/operations/settle'
+import { ENTITIES, RECORDS } from '@advocate-diary/domain/records/table'
 import { unknownId } from '@advocate-diary/domain/refusal'
-import { type RawBuilder, sql } from 'kysely'
-import { COLUMN_NAMES, toRecord } from '../db/columns'
-import { SEARCH_KEYS } from '../db/searchKeys'
-import { type Audience, batchesOf, type Db } from '../db/tables'
+import { sql } from 'kysely'
+import { newsOf } from '../db/news'
+import { type Audience, batchesOf, type Db, type Revision } from '../db/tables'
+import { followSharing } from './followSharing'
+import type { Condition } from './visibility'
+import { insertRows, overwriteRows } from './writeRows'
 
 const OWN_IDS = ENTITIES.filter((entity) => !RECORDS[entity].parentsId)
-const SHARED_PARTS = CASE_PARTS.filter((entity) => RECORDS[entity].seenBy === 'caseReaders')
 
-const WRITTEN = perEntity((entity) => [
-    ...COLUMN_NAMES[entity],
-    'stamps',
-    ...(SEARCH_KEYS[entity] ? ['searchKey'] : []),
-])
-
-const OVERWRITE = perEntity((entity) => {
-    // A row that goes by its user's id exists once in each firm that they have been in.
-    const { parent, parentsId } = RECORDS[entity]
-    const key = parentsId && parent === 'user' ? '"firmId", id' : 'id'
-    const columns = WRITTEN[entity].filter((name) => name !== 'id' && name !== 'firmId')
-    return sql.raw(`(${key}) do update set ${columns.map((name) => `"${name}" = excluded."${name}"`).join(', ')}`)
-})
-
-function valuesOf({ entity, row, stamps }: SettledRow): unknown[] {
-    const keyOf = SEARCH_KEYS[entity]
-    return [...Object.values(toRecord(entity, row)), JSON.stringify(stamps), ...(keyOf ? [keyOf(row)] : [])]
+/** `updatedAt` rises with every change, whatever any clock says, so the later of two copies of a row is the newer. */
+function advanceVersion({ before, row }: SettledRow): void {
+    const least = before ? Date.parse(before.updatedAt) + 1 : 0
+    if (before && Date.parse(row.updatedAt) < least) row.updatedAt = new Date(least).toISOString()
 }
 
 /** The only way to change a firm's rows: it holds the firm's lock, and numbers each change for the feed. */
@@ -37,40 +25,47 @@ export class Ledger {
     readonly firmId: string
     /** The last number given out. */
     position: number
+    /** Whose waiting requests hear of the commit: the firm's, and those of any address added. */
+    readonly topics: Set<string>
+    private readonly lockedAt: number
 
-    private constructor(db: Db, firmId: string, position: number) {
+    constructor(db: Db, firmId: string, position: number) {
         this.db = db
         this.firmId = firmId
         this.position = position
-    }
-
-    /** Waits for the firm's other writes. The lock lasts until the transaction ends. */
-    static async lock(trx: Db, firmId: string): Promise<Ledger> {
-        const { position } = await trx
-            .insertInto('feeds')
-            .values({ firmId, position: 0 })
-            .onConflict((conflict) => conflict.column('firmId').doUpdateSet({ position: sql`feeds.position` }))
-            .returning('position')
-            .executeTakeFirstOrThrow()
-        return new Ledger(trx, firmId, position)
+        this.lockedAt = position
+        this.topics = new Set([firmId])
     }
 
     /** Stores settled rows, setting `seq` on those that changed, and tells colleagues what sharing gave or took. */
     async store(settled: readonly SettledRow[]): Promise<void> {
-        await this.refuseTakenIds(settled)
-        for (const entity of ENTITIES) {
-            const rows = settled.filter((each) => each.entity === entity)
-            for (const { row, changed } of rows) if (changed) row.seq = ++this.position
-            const made = rows.filter(({ before }) => !before)
-            if ((await this.insert(entity, made, sql`do nothing`)) < made.length) throw unknownId('id')
-            await this.insert(
-                entity,
-                rows.filter(({ before }) => before),
-                OVERWRITE[entity],
+        const made = settled.filter(({ entity, before }) => !before && OWN_IDS.includes(entity))
+        if ((await this.takenIds(made.map(({ row }) => row.id))).length > 0) throw unknownId('id')
+        await this.write(settled, ({ before, row }) => ({
+            fields: changedFields(before, row).join(),
+            version: (before ?? row).updatedAt,
+        }))
+    }
+
+    /** As `store`, for rows that are no edits but copies, from a device or another firm. The caller checks their ids. */
+    storeCopies(settled: readonly SettledRow[]): Promise<void> {
+        return this.write(settled, ({ row }) => ({ fields: null, version: row.updatedAt }))
+    }
+
+    /** The rows of any kind and firm that have one of these ids. An id names one thing. */
+    async takenIds(ids: readonly string[]): Promise<{ entity: Entity; id: string }[]> {
+        const taken = []
+        for (const batch of batchesOf(ids)) {
+            const lookups = OWN_IDS.map(
+                (entity) => `select '${entity}' as entity, w.id from wanted w
+                    where (select 1 from "${entity}" r where r.id = w.id limit 1) is not null`,
             )
+            const found = await sql<{ entity: Entity; id: string }>`
+                with wanted (id) as (values (${sql.join(batch, sql`), (`)}))
+                ${sql.raw(lookups.join(' union all '))}`.execute(this.db)
+            taken.push(...found.rows)
         }
-        await this.followSharing(settled.filter(({ before, changed }) => before && changed))
-        await this.savePosition()
+        return taken
     }
 
     /** Puts bare ids in the feed. The caller deletes or hides the rows themselves. */
@@ -80,88 +75,98 @@ export class Ledger {
         audience: Audience,
     ): Promise<void> {
         const { firmId } = this
-        for (const batch of batchesOf(rows)) {
-            const removals = batch.map(({ id, ownerId }) => ({
-                firmId,
-                seq: ++this.position,
-                entity,
-                id,
-                ownerId,
-                audience,
-            }))
-            await this.db.insertInto('removals').values(removals).execute()
-            await this.savePosition()
-        }
+        const removals = rows.map(({ id, ownerId }) => ({
+            firmId,
+            seq: ++this.position,
+            entity,
+            id,
+            ownerId,
+            audience,
+        }))
+        for (const batch of batchesOf(removals)) await this.db.insertInto('removals').values(batch).execute()
     }
 
-    /** An id names one thing, so a new row may not take the id of a row of another kind. */
-    private async refuseTakenIds(settled: readonly SettledRow[]): Promise<void> {
-        const made = settled.filter(({ entity, before }) => !before && OWN_IDS.includes(entity))
-        for (const ids of batchesOf(made.map(({ row }) => row.id))) {
-            const lookups = OWN_IDS.map(
-                (entity) => sql`select id from ${sql.id(entity)} where id in (${sql.join(ids)})`,
-            )
-            const taken = await sql.join(lookups, sql` union all `).execute(this.db)
-            if (taken.rows.length > 0) throw unknownId('id')
-        }
+    /** Puts the matching rows `r` in this firm's feed, unchanged and in their order, whichever firm had them. */
+    async renumber(entity: Entity, matching: Condition): Promise<void> {
+        const table = sql.id(entity)
+        const { numAffectedRows } = await sql`
+            update ${table} set "firmId" = ${this.firmId}, seq = cast(${this.position} as bigint) + n.place
+            from (select r.id, row_number() over (order by r.seq) as place from ${table} r where ${matching}) n
+            where ${table}.id = n.id`.execute(this.db)
+        this.position += Number(numAffectedRows)
     }
 
-    private async savePosition(): Promise<void> {
-        await this.db.updateTable('feeds').set({ position: this.position }).where('firmId', '=', this.firmId).execute()
+    /** Gives the commit a random mark, by which a cursor proves its history. False if the feed has not moved. */
+    async seal(): Promise<boolean> {
+        const { db, firmId, position } = this
+        if (position === this.lockedAt) return false
+        const mark = randomUUID().slice(-12)
+        await db.updateTable('feeds').set({ position, mark }).where('firmId', '=', firmId).execute()
+        await db.insertInto('commits').values({ firmId, position, mark }).execute()
+        return true
     }
 
-    private async insert(
-        entity: Entity,
-        rows: readonly SettledRow[],
-        onConflict: RawBuilder<unknown>,
-    ): Promise<number> {
-        let stored = 0
-        for (const batch of batchesOf(rows)) {
-            const columns = sql.raw(WRITTEN[entity].map((name) => `"${name}"`).join(', '))
-            const values = batch.map((each) => sql`(${sql.join(valuesOf(each))})`)
-            const result = await sql`insert into ${sql.id(entity)} (${columns}) values ${sql.join(values)}
-                on conflict ${onConflict}`.execute(this.db)
-            stored += Number(result.numAffectedRows)
-        }
-        return stored
-    }
-
-    private async followSharing(edits: readonly SettledRow[]): Promise<void> {
-        const turned = edits.flatMap(({ entity, before, row }) =>
-            entity === 'cases' && isShared(before as Case) !== isShared(row as Case) ? (row as Case) : [],
-        )
-        await this.announceRemoval(
-            'cases',
-            turned.filter((matter) => !isShared(matter)),
-            'colleagues',
-        )
-        for (const caseIds of batchesOf(turned.filter(isShared).map(({ id }) => id))) {
-            for (const part of SHARED_PARTS) {
-                const history = this.db.selectFrom(part).select('id').where('caseId', 'in', caseIds)
-                await this.renumber(part, await history.execute())
+    private async write(
+        settled: readonly SettledRow[],
+        revisionOf: (change: SettledRow) => Pick<Revision, 'fields' | 'version'>,
+    ): Promise<void> {
+        const { db, firmId } = this
+        const revisions: Revision[] = []
+        for (const entity of ENTITIES) {
+            const rows = settled.filter((each) => each.entity === entity)
+            for (const change of rows.filter(({ changed }) => changed)) {
+                const seq = ++this.position
+                if (change.before) revisions.push({ firmId, id: change.row.id, seq, entity, ...revisionOf(change) })
+                change.row.seq = seq
+                advanceVersion(change)
             }
+            const made = rows.filter(({ before }) => !before)
+            if ((await insertRows(db, entity, made)) < made.length) throw unknownId('id')
+            await overwriteRows(
+                db,
+                entity,
+                rows.filter(({ before }) => before),
+            )
         }
-        // Colleagues get a client only as the card on a shared case.
-        for (const clientIds of batchesOf(
-            edits.filter(({ entity }) => entity === 'clients').map(({ row }) => row.id),
-        )) {
-            const cases = this.db.selectFrom('cases').select(['id', 'visibility', 'deletedAt'])
-            await this.renumber('cases', (await cases.where('clientId', 'in', clientIds).execute()).filter(isShared))
-        }
+        for (const batch of batchesOf(revisions)) await db.insertInto('revisions').values(batch).execute()
+        await followSharing(
+            this,
+            settled.filter(({ before, changed }) => before && changed),
+        )
     }
+}
 
-    private async renumber(entity: Entity, rows: readonly { id: string }[]): Promise<void> {
-        for (const { id } of rows) {
-            await this.db
-                .updateTable(entity)
-                .set({ seq: ++this.position })
-                .where('id', '=', id)
-                .execute()
-        }
-    }
+/** Waits for the firm's other writes. The lock lasts until the transaction ends. */
+export type LockFirm = (firmId: string) => Promise<Ledger>
+
+async function lockFirm(trx: Db, firmId: string): Promise<Ledger> {
+    const { position } = await trx
+        .insertInto('feeds')
+        .values({ firmId, position: 0 })
+        .onConflict((conflict) => conflict.column('firmId').doUpdateSet({ position: sql`feeds.position` }))
+        .returning('position')
+        .executeTakeFirstOrThrow()
+    return new Ledger(trx, firmId, position)
+}
+
+/** Runs a write to several firms in one transaction. Lock them in the order of their ids. */
+export async function withLedgers<T>(db: Db, work: (lock: LockFirm, trx: Db) => Promise<T>): Promise<T> {
+    const topics: string[] = []
+    const done = await db.transaction().execute(async (trx) => {
+        const ledgers = new Map<string, Ledger>()
+        const result = await work(async (firmId) => {
+            const ledger = ledgers.get(firmId) ?? (await lockFirm(trx, firmId))
+            ledgers.set(firmId, ledger)
+            return ledger
+        }, trx)
+        for (const ledger of ledgers.values()) if (await ledger.seal()) topics.push(...ledger.topics)
+        return result
+    })
+    for (const topic of topics) await newsOf(db).publish(topic)
+    return done
 }
 
 /** Runs a write in one transaction under the firm's lock. A member's own request goes through `commitRequest`. */
 export function withLedger<T>(db: Db, firmId: string, work: (ledger: Ledger) => Promise<T>): Promise<T> {
-    return db.transaction().execute(async (trx) => work(await Ledger.lock(trx, firmId)))
+    return withLedgers(db, async (lock) => work(await lock(firmId)))
 }

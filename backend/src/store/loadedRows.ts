@@ -1,5 +1,6 @@
 import type { AnyRow, Case, Entity, Hearing, ListItem, ListKind, Rows } from '@advocate-diary/domain/model'
 import type { Reader, Reads, Stamps } from '@advocate-diary/domain/operations/operation'
+import type { SettledRow } from '@advocate-diary/domain/operations/settle'
 import {
     CASE_PARTS,
     type CasePart,
@@ -57,6 +58,13 @@ export class LoadedRows implements Reader {
                 if (isCasePart(entity)) this.file(entity, row as Rows[CasePart])
             }
         }
+    }
+
+    /** Takes in a row that has been stored since. */
+    put({ entity, row, stamps }: SettledRow): void {
+        const known = this.rows[entity].get(row.id)?.row
+        this.rows[entity].set(row.id, { row: known ? Object.assign(known, row) : row, stamps: JSON.stringify(stamps) })
+        if (!known && isCasePart(entity)) this.file(entity, row as Rows[CasePart])
     }
 
     private file(entity: CasePart, row: Rows[CasePart]): void {

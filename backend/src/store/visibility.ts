@@ -15,9 +15,16 @@ export interface Viewer {
     memberSeq: number
 }
 
-/** The domain's `isShared`, in SQL. */
-function shared(alias: 'r' | 'c'): Condition {
-    return sql.raw(`(${alias}.visibility = 'firm' and ${alias}."deletedAt" is null)`)
+/** The users whose cases no colleague sees, as they have not resumed sharing since a restore. */
+export function pausedMembers(firmId: string): RawBuilder<{ userId: string }> {
+    return sql`select p."userId" from members p where p."firmId" = ${firmId} and p."sharingPaused" = 1`
+}
+
+/** The cases that colleagues see: the domain's `isShared`, unless their owner's sharing is paused. */
+export function sharedIn(firmId: string, alias: 'r' | 'c'): Condition {
+    const row = sql.raw(alias)
+    return sql`(${row}.visibility = 'firm' and ${row}."deletedAt" is null
+        and ${row}."ownerId" not in (${pausedMembers(firmId)}))`
 }
 
 export function ownedBy({ userId, firmId }: Viewer, alias: 'r' | 'c'): Condition {
@@ -27,27 +34,35 @@ export function ownedBy({ userId, firmId }: Viewer, alias: 'r' | 'c'): Condition
 export function caseVisibleTo(viewer: Viewer, alias: 'r' | 'c'): Condition {
     if (viewer.status === 'removed') return ownedBy(viewer, alias)
     const row = sql.raw(alias)
-    return sql`${row}."firmId" = ${viewer.firmId} and (${row}."ownerId" = ${viewer.userId} or ${shared(alias)})`
+    return sql`${row}."firmId" = ${viewer.firmId} and (${row}."ownerId" = ${viewer.userId} or ${sharedIn(viewer.firmId, alias)})`
 }
 
-/** A removed member keeps the lists as they left them, and whichever items label their own cases. */
-function listItemKeptBy(viewer: Viewer): Condition {
+/** The list items whose ids these queries give, with the items that those are merged into and their complexes. */
+export function withKeepers(firmId: string, queries: readonly Condition[]): Condition {
+    return sql`r.id in (
+        with recursive used (id) as (
+            ${sql.join(queries, sql` union `)}
+            union select case link.name when 'keeper' then l."mergedIntoId" else l."complexId" end
+            from used join "listItems" l on l.id = used.id and l."firmId" = ${firmId}
+            cross join (select 'keeper' as name union all select 'complex') link)
+        select id from used)`
+}
+
+/** The list items that the user's own rows need. */
+export function labelsOf(viewer: Viewer): Condition {
     const used = ENTITIES.filter(isOwned).flatMap((table) =>
         LIST_LINKS[table].map(
             ([name]) => sql`select c.${sql.id(name)} from ${sql.id(table)} c where ${ownedBy(viewer, 'c')}`,
         ),
     )
-    return sql`(r.seq <= ${viewer.memberSeq} or r.id in (
-        with recursive used (id) as (
-            ${sql.join(used, sql` union `)}
-            union select l."mergedIntoId" from "listItems" l join used on used.id = l.id)
-        select id from used))`
+    return withKeepers(viewer.firmId, used)
 }
 
-/** What a removed member still sees of the rows that the whole firm shares. */
+/** What a removed member still sees of the rows that the whole firm shares: as they left them, and their labels. */
 function keptBy(viewer: Viewer, entity: Entity): Condition {
     if (entity === 'members') return sql`r.id = ${viewer.memberId}`
-    return entity === 'listItems' ? listItemKeptBy(viewer) : sql`r.seq <= ${viewer.memberSeq}`
+    const asLeft = sql`r.seq <= ${viewer.memberSeq}`
+    return entity === 'listItems' ? sql`(${asLeft} or ${labelsOf(viewer)})` : asLeft
 }
 
 /** The rows of an entity that the viewer may see, their own deleted ones included. */
@@ -62,7 +77,7 @@ export function visibleTo(viewer: Viewer, entity: Entity): Condition {
         case 'caseReaders':
             if (parent !== 'case' || !active) return caseVisibleTo(viewer, 'r')
             return sql`${inFirm} and (r."ownerId" = ${viewer.userId}
-                or exists (select 1 from cases c where c.id = r."caseId" and ${shared('c')}))`
+                or exists (select 1 from cases c where c.id = r."caseId" and ${sharedIn(viewer.firmId, 'c')}))`
         case 'owner':
             return ownedBy(viewer, 'r')
     }

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits'
-import { choice, lasting, text } from '../fields'
+import { choice, lasting, optional, text } from '../fields'
 import { defineRecord } from '../record'
 
 export const SUBSCRIPTION_STATES = ['trial', 'active', 'past_due', 'expired'] as const
@@ -14,6 +14,8 @@ export const firms = defineRecord({
         ownerId: lasting(text((s) => s.id)),
         plan: lasting(text((s) => s.filled(LIMITS.label))),
         subscriptionState: lasting(choice(SUBSCRIPTION_STATES)),
+        /** The plan that the owner has chosen, until whoever runs the server confirms it. */
+        chosenPlan: lasting(optional((s) => s.text(LIMITS.label))),
         /** The trial's last day. */
         trialEndsAt: lasting(text((s) => s.date)),
         createdAt: lasting(text((s) => s.instant)),

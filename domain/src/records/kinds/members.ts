@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits'
-import { choice, lasting, optional, text } from '../fields'
+import { choice, flag, lasting, optional, text } from '../fields'
 import { defineRecord } from '../record'
 
 export const members = defineRecord({
@@ -11,6 +11,10 @@ export const members = defineRecord({
         displayName: text((s) => s.filled(LIMITS.label)),
         role: lasting(choice(['owner', 'member'])),
         status: lasting(choice(['invited', 'active', 'removed'])),
+        /** Since a restore, no colleague sees this member's cases. Only they can resume sharing. */
+        sharingPaused: lasting(flag(false)),
+        /** An invitation whose e-mail has not gone. */
+        unmailed: lasting(flag(false)),
     },
     unmade: null,
     listed: { orderBy: ['email'] },

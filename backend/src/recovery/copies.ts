@@ -1,0 +1,77 @@
+import type { AnyRow, Entity } from '@advocate-diary/domain/model'
+import type { Actor } from '@advocate-diary/domain/operations/operation'
+import { parseOrRefuse, shapes } from '@advocate-diary/domain/operations/shapes'
+import { DEFAULTS, perEntity } from '@advocate-diary/domain/records/table'
+import { batchesOf, type Revision } from '../db/tables'
+import type { Ledger } from '../store/ledger'
+
+/** A row as a device holds it, without what the server decides: its firm, owner, number and derived fields. */
+export interface Copy {
+    /** Its place in the request. */
+    index: number
+    entity: Entity
+    id: string
+    /** Its `updatedAt`, which rose with each change that the lost feed made to it. */
+    version: number
+    fields: Record<string, unknown>
+    /** The server lost the row and has made it afresh with defaults, so the stored row's date says nothing. */
+    remade: boolean
+}
+
+const SHAPES = perEntity((entity) =>
+    shapes.fieldsOf(entity, ['typed', 'managed', 'lasting']).extend({ id: shapes.id, updatedAt: shapes.instant }),
+)
+
+/** Refuses a row that breaks its kind's rules. */
+export function readCopy(index: number, entity: Entity, row: Record<string, unknown>, { userId, firmId }: Actor): Copy {
+    const { id, updatedAt, ...fields } = parseOrRefuse(SHAPES[entity], { ...DEFAULTS[entity], ...row })
+    // Settings go by their user's id, which is a new one on a server that has lost its users.
+    const remade = entity === 'settings' && (id !== userId || row.firmId !== firmId)
+    return { index, entity, id: remade ? userId : id, version: Date.parse(updatedAt), fields, remade }
+}
+
+/** What has happened to some rows since the firm's last restore. */
+export class Revisions {
+    private readonly ofRow = new Map<string, Revision[]>()
+
+    static async load({ db, firmId }: Ledger, ids: readonly string[]): Promise<Revisions> {
+        const revisions = new Revisions()
+        for (const batch of batchesOf([...new Set(ids)])) {
+            const query = db.selectFrom('revisions').selectAll().where('firmId', '=', firmId).where('id', 'in', batch)
+            for (const revision of await query.orderBy('seq').execute()) {
+                const known = revisions.of(revision)
+                known.push(revision)
+                revisions.ofRow.set(`${revision.entity}/${revision.id}`, known)
+            }
+        }
+        return revisions
+    }
+
+    /** The version of the newest copy that a device has put back over the stored row, or 0. */
+    lastPutBack(copy: Copy): number {
+        const putBack = this.of(copy).filter(({ fields }) => fields === null)
+        return Math.max(0, ...putBack.map(({ version }) => Date.parse(version)))
+    }
+
+    /** The stored row's version, but for the edits made since the restore. */
+    restoredVersion(copy: Copy, stored: AnyRow): number {
+        return Math.max(Date.parse(this.of(copy)[0]?.version ?? stored.updatedAt), this.lastPutBack(copy))
+    }
+
+    edited(row: Pick<Copy, 'entity' | 'id'>): Set<string> {
+        return new Set(this.of(row).flatMap(({ fields }) => fields?.split(',') ?? []))
+    }
+
+    /** The copy without the fields that have been edited since the restore, as those edits stand. */
+    withoutEdited(copy: Copy): Copy {
+        const edited = this.edited(copy)
+        return {
+            ...copy,
+            fields: Object.fromEntries(Object.entries(copy.fields).filter(([name]) => !edited.has(name))),
+        }
+    }
+
+    private of({ entity, id }: Pick<Copy, 'entity' | 'id'>): Revision[] {
+        return this.ofRow.get(`${entity}/${id}`) ?? []
+    }
+}

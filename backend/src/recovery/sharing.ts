@@ -1,0 +1,42 @@
+import { isShared } from '@advocate-diary/domain/caseRules'
+import type { Case } from '@advocate-diary/domain/model'
+import type { SettledRow } from '@advocate-diary/domain/operations/settle'
+import { batchesOf } from '../db/tables'
+import { reviseMember } from '../firms/reviseMember'
+import type { Commit } from '../store/commitRequest'
+import { sendParts, sharedCasesOf } from '../store/followSharing'
+import { oneOf } from '../store/scope'
+import { unshareCases } from '../store/unshareCases'
+
+/**
+ * Keeps rows that are being put back from sharing a case. One that the server has as private stays so. Any other keeps
+ * its mark only under a pause, which begins now if the user shares nothing yet, so that they are shown it first.
+ */
+export async function keepUnshared({ ledger, scope, actor }: Commit, settled: readonly SettledRow[]): Promise<void> {
+    const cases = settled.filter(({ entity }) => entity === 'cases') as { before?: Case; row: Case }[]
+    for (const { before, row } of cases) if (before?.visibility === 'private') row.visibility = 'private'
+    const opening = cases.filter(({ before, row }) => isShared(row) && !(before && isShared(before)))
+    const { memberId } = scope.viewer
+    if (opening.length === 0 || (await scope.get('members', memberId))?.sharingPaused) return
+    if ((await sharedCasesOf(ledger, actor.userId)).length > 0) {
+        for (const { row } of opening) row.visibility = 'private'
+    } else await reviseMember(ledger, memberId, { sharingPaused: true }, Date.parse(actor.now))
+}
+
+/** Shares again the cases that the user has been shown and keeps. Their other shared cases turn private. */
+export async function resumeSharing({ ledger, scope, actor }: Commit, caseIds: readonly string[]): Promise<void> {
+    const { memberId } = scope.viewer
+    if (!(await scope.get('members', memberId))?.sharingPaused) return
+    const chosen = new Set(caseIds)
+    const shared = (await sharedCasesOf(ledger, actor.userId)).map(({ id }) => id)
+    const kept = shared.filter((id) => chosen.has(id))
+    await unshareCases(
+        ledger,
+        scope,
+        shared.filter((id) => !chosen.has(id)),
+        actor.now,
+    )
+    await reviseMember(ledger, memberId, { sharingPaused: false }, Date.parse(actor.now))
+    for (const batch of batchesOf(kept)) await ledger.renumber('cases', oneOf('id', batch))
+    await sendParts(ledger, kept)
+}
