@@ -4,7 +4,9 @@ import courtWords from '../data/courtWords.json'
 import { numberIn, type Term, termsOf } from './terms'
 
 const IN_FULL = new Map(
-    Object.entries(table).flatMap(([phrase, forms]) => forms.map((form) => [form, phrase.split(' ')] as const)),
+    Object.entries({ ...table.words, ...table.phrases }).flatMap(([phrase, forms]) =>
+        forms.map((form) => [form, phrase.split(' ')] as const),
+    ),
 )
 const TRADE_WORDS = new Set([...IN_FULL.keys(), ...[...IN_FULL.values()].flat(), ...courtWords])
 const FILLERS = new Set(['and', 'at', 'for', 'of', 'the'])
