@@ -30,9 +30,12 @@ async function addRows({ owner, addCase }) {
     const failure = { state: 'failed', error: 'Refused', providerId: null, createdAt: '2027-03-01T00:00:00.000Z' }
     await owner.write([create('messages', message, { ...mail, ...failure })])
     const deadline = (await owner.add('/deadlines', { caseId, dueOn: '2027-03-20', text: MARKER })).id
+    const clash = randomUUID()
+    await owner.write([create('clashes', clash, { caseId, date: '2027-04-01' })])
+    const report = (await owner.ok('POST', `/hearings/${nextHearing.id}/report`, { nextDate: '2027-06-01' })).id
     const member = (await owner.ok('GET', '/me')).member.id
     const ids = { caseType, stage, purpose, 'court|list|into': court, client, hearing: nextHearing.id, payment, member }
-    const named = Object.entries({ ...ids, deadline, message, 'case|agreement': caseId })
+    const named = Object.entries({ ...ids, deadline, clash, report, message, 'case|agreement': caseId })
     const any = fc.oneof(fc.uuid({ version: 4 }), fc.constantFrom(...named.map(([, id]) => id)))
     return (name) => {
         const meant = named.find(([words]) => new RegExp(words, 'i').test(name))?.[1]

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { derivedHearingId } from '@advocate-diary/domain/operations/hearings/nextHearing'
+import { derivedId } from '@advocate-diary/domain/operations/derivedId'
 import { describe, expect, test } from 'vitest'
 import { seedPractice } from '../../../demo/seedPractice'
 import { DAY, passDays } from './harness'
@@ -194,7 +194,7 @@ test('putting back shares nothing, takes no other’s row or id, sets no plan an
         ...[
             { id: randomUUID(), caseId: shared.id },
             { id: randomUUID(), caseId: secret.id },
-            { id: derivedHearingId(shared.hearingId) },
+            { id: derivedId(shared.hearingId) },
             { id: randomUUID(), date: '2027-02-30' },
             { id: randomUUID(), purposeId: office.court.id },
         ].map((fields) => ({ entity: 'hearings', row: { ...hearing.row, ...fields } })),

@@ -6,7 +6,8 @@ export async function endAttending(ledger: Ledger, userId: string, now: number):
     const hearings = await ledger.db
         .selectFrom('hearings')
         .selectAll()
-        .where((row) => row.and({ attendingId: userId, firmId: ledger.firmId, state: 'scheduled' }))
+        .where((row) => row.and({ attendingId: userId, firmId: ledger.firmId }))
+        .where('state', 'in', ['scheduled', 'cancelled'])
         .execute()
     const ended = { attendingId: null, formerAttendingId: userId }
     await ledger.store(hearings.map((record) => revised('hearings', record, ended, now)))

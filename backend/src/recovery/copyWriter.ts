@@ -6,7 +6,7 @@ import { type Arrival, joinLists } from '../store/joinLists'
 import type { LoadedRows } from '../store/loadedRows'
 import type { Copy } from './copies'
 import { attempt, settleCopies } from './settleCopies'
-import { keepUnshared } from './sharing'
+import { endStrayAttending, keepUnshared } from './sharing'
 
 /** A case, and then its parts from the latest back, as each hearing points at its next. */
 function byDependence(a: Copy, b: Copy): number {
@@ -79,6 +79,7 @@ export class CopyWriter {
         const keys = new Set(copies.map(({ entity, id }) => `${entity}/${id}`))
         const isCopy = ({ entity, row }: SettledRow): boolean => keys.has(`${entity}/${row.id}`)
         await keepUnshared(this.commit, settled)
+        await endStrayAttending(this.commit, settled, this.rows)
         await ledger.storeCopies(settled.filter(isCopy))
         await ledger.store(settled.filter((each) => !isCopy(each)))
         for (const each of settled) this.rows.put(each)

@@ -1,10 +1,11 @@
 import { derivedFields } from '@advocate-diary/domain/caseRules'
 import type { AnyRow } from '@advocate-diary/domain/model'
 import { Draft } from '@advocate-diary/domain/operations/draft'
-import { checkIntegrity, checkListLink } from '@advocate-diary/domain/operations/integrity'
+import { checkIntegrity } from '@advocate-diary/domain/operations/integrity'
 import { type Actor, named, type Reader } from '@advocate-diary/domain/operations/operation'
+import { precedenceOf } from '@advocate-diary/domain/operations/precedence'
 import { type SettledRow, sameValue } from '@advocate-diary/domain/operations/settle'
-import { isCasePart, isOwned, LIST_LINKS, RECORDS } from '@advocate-diary/domain/records/table'
+import { isCasePart, LIST_LINKS, RECORDS } from '@advocate-diary/domain/records/table'
 import { Refusal, unknownId } from '@advocate-diary/domain/refusal'
 import type { Copy } from './copies'
 
@@ -13,24 +14,21 @@ export function caseIdOf({ entity, id, fields }: Copy): string | undefined {
     return entity === 'cases' ? id : isCasePart(entity) ? (fields.caseId as string) : undefined
 }
 
-function lay(draft: Draft, { entity, id, version, fields }: Copy, actor: Actor): void {
-    const { firmId, userId } = actor
-    const updatedAt = new Date(version).toISOString()
-    if (!draft.get(entity, id)) {
-        const owner = isOwned(entity) && { ownerId: userId }
-        draft.add(entity, { ...fields, ...owner, id, firmId, seq: 0, updatedAt } as AnyRow, version)
-        return
-    }
-    const { row, stamps } = draft.open(entity, named(draft, entity, id, actor, 'id'))
+function lay(draft: Draft, { entity, id, version, fields }: Copy): void {
+    if (!draft.get(entity, id)) draft.write({ entity, id, fields, mode: 'create' })
+    const { before, row, stamps } = draft.open(entity, named(draft, entity, id, draft.actor, 'id'))
     if ('caseId' in row && row.caseId !== fields.caseId) throw unknownId('caseId')
+    if (!before) stamps['*'] = version
     for (const name in fields) if (!sameValue(row[name as keyof AnyRow], fields[name])) stamps[name] = version
-    Object.assign(row, fields, { updatedAt })
+    Object.assign(row, fields, { updatedAt: new Date(version).toISOString() })
 }
 
-function checkLinks(draft: Draft, { entity, id, fields }: Copy, actor: Actor): void {
-    for (const [name, list] of LIST_LINKS[entity]) checkListLink(draft, list, fields[name] as string | null, name)
+function checkLinks(draft: Draft, { entity, id, fields }: Copy): void {
+    for (const [name, list] of LIST_LINKS[entity]) {
+        if (fields[name] && draft.get('listItems', fields[name] as string)?.kind !== list) throw unknownId(name)
+    }
     if (!isCasePart(entity)) return
-    const matter = named(draft, 'cases', fields.caseId as string, actor, 'caseId')
+    const matter = named(draft, 'cases', fields.caseId as string, draft.actor, 'caseId')
     if (RECORDS[entity].parentsId && id !== matter.id) throw unknownId('id')
 }
 
@@ -39,13 +37,16 @@ function checkLinks(draft: Draft, { entity, id, fields }: Copy, actor: Actor): v
  * of the rules that an edit does, since the lost server has already applied those.
  */
 export function settleCopies(copies: readonly Copy[], rows: Reader, actor: Actor): SettledRow[] {
-    const draft = new Draft(rows)
-    for (const copy of copies) lay(draft, copy, actor)
-    for (const copy of copies) checkLinks(draft, copy, actor)
-    checkIntegrity(draft, actor)
+    const draft = new Draft(rows, actor, precedenceOf(rows, actor.now))
+    const isReport = ({ entity }: Copy): boolean => entity === 'reports'
+    for (const copy of copies) if (!isReport(copy)) lay(draft, copy)
+    checkIntegrity(draft)
+    // That check would take a colleague's correction of a report for the owner's own.
+    for (const copy of copies.filter(isReport)) lay(draft, copy)
+    for (const copy of copies) checkLinks(draft, copy)
     for (const caseId of new Set(copies.flatMap((copy) => caseIdOf(copy) ?? []))) {
         const matter = named(draft, 'cases', caseId, actor, 'caseId')
-        const derived = derivedFields(matter, draft.hearingsOf(caseId))
+        const derived = derivedFields(matter, draft.hearingsOf(caseId), draft.partsOf('deadlines', caseId))
         const isStale = Object.entries(derived).some(([name, value]) => matter[name as keyof typeof derived] !== value)
         if (isStale) Object.assign(draft.open('cases', matter).row, derived)
     }

@@ -1,5 +1,6 @@
-import { isShared } from '@advocate-diary/domain/caseRules'
-import type { Case } from '@advocate-diary/domain/model'
+import { isRecorded, isShared } from '@advocate-diary/domain/caseRules'
+import type { Case, Hearing } from '@advocate-diary/domain/model'
+import type { Reader } from '@advocate-diary/domain/operations/operation'
 import type { SettledRow } from '@advocate-diary/domain/operations/settle'
 import { batchesOf } from '../db/tables'
 import { reviseMember } from '../firms/reviseMember'
@@ -21,6 +22,24 @@ export async function keepUnshared({ ledger, scope, actor }: Commit, settled: re
     if ((await sharedCasesOf(ledger, actor.userId)).length > 0) {
         for (const { row } of opening) row.visibility = 'private'
     } else await reviseMember(ledger, memberId, { sharingPaused: true }, Date.parse(actor.now))
+}
+
+/** Takes off the hearings that are being put back whoever could no longer see them, which tells their owner. */
+export async function endStrayAttending(
+    { scope }: Commit,
+    settled: readonly SettledRow[],
+    stored: Reader,
+): Promise<void> {
+    const hearings = settled.flatMap(({ entity, row }) => (entity === 'hearings' ? (row as Hearing) : []))
+    const attended = hearings.filter((hearing) => hearing.attendingId && !isRecorded(hearing))
+    if (attended.length === 0) return
+    const cases = new Map(settled.flatMap(({ entity, row }) => (entity === 'cases' ? [[row.id, row as Case]] : [])))
+    const members = (await scope.select('members')).filter(({ status }) => status === 'active')
+    for (const hearing of attended) {
+        const matter = cases.get(hearing.caseId) ?? stored.get('cases', hearing.caseId)
+        if (matter && isShared(matter) && members.some(({ userId }) => userId === hearing.attendingId)) continue
+        Object.assign(hearing, { attendingId: null, formerAttendingId: hearing.attendingId })
+    }
 }
 
 /** Shares again the cases that the user has been shown and keeps. Their other shared cases turn private. */

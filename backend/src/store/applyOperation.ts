@@ -1,4 +1,5 @@
 import type { Operation, Reads, Stamped } from '@advocate-diary/domain/operations/operation'
+import { asReceived } from '@advocate-diary/domain/operations/precedence'
 import { settle } from '@advocate-diary/domain/operations/settle'
 import { bringNamedLabels } from '../firms/bringLabels'
 import type { Commit, Exemptions } from './commitRequest'
@@ -22,8 +23,7 @@ export async function applyOperation(
     stamped: boolean,
 ): Promise<unknown> {
     const { ledger, actor, repeat } = commit
-    const isEarlier = stamped && Date.parse(given.updatedAt) < Date.parse(actor.now)
-    const input = { ...given, updatedAt: isEarlier ? new Date(given.updatedAt).toISOString() : actor.now }
+    const input = asReceived(given, stamped, actor.now)
     const loaded = await loadFor(commit, operation.reads(input))
     if (repeat) return operation.reply?.(input, loaded, actor) ?? {}
     const { rows, after } = settle(operation, input, loaded, actor)

@@ -9,7 +9,7 @@ import type { Scope } from './scope'
 export async function unshareCases(ledger: Ledger, scope: Scope, ids: readonly string[], now: string): Promise<void> {
     const actor = { userId: scope.viewer.userId, firmId: ledger.firmId, now }
     for (const batch of batchesOf(ids)) {
-        const writes = batch.map((id) => force('cases', id, { visibility: 'private', madePrivateAt: now }))
+        const writes = batch.map((id) => force('cases', id, { visibility: 'private' }))
         const { rows } = settleWrites(writes, now, await loadReads(scope, { cases: batch }), actor)
         // Their versions barely move, so that a newer copy which a device has yet to put back is still the newer.
         for (const { before, row } of rows) row.updatedAt = (before ?? row).updatedAt
