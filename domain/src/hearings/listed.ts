@@ -10,6 +10,8 @@ export interface Listed extends Hearing {
 
 export interface ListedRows extends Pick<Reader, 'get' | 'hearingsOf'> {
     all<E extends 'clashes' | 'reports'>(entity: E): readonly Rows[E][]
+    /** A device's index, which spares reading years of answered reports. */
+    rowsWith?<E extends 'clashes' | 'reports'>(entity: E, field: 'status', key: 'open'): readonly Rows[E][]
 }
 
 export interface LooseEnds {
@@ -33,7 +35,7 @@ export function isListed(hearing: Listed, rows: Pick<Reader, 'get'>): boolean {
 }
 
 function stillOpen<E extends 'clashes' | 'reports'>(rows: ListedRows, entity: E): readonly Rows[E][] {
-    return rows.all(entity).filter(({ status }) => status === 'open')
+    return rows.rowsWith?.(entity, 'status', 'open') ?? rows.all(entity).filter(({ status }) => status === 'open')
 }
 
 function standIn({ id, seq, updatedAt, firmId, ownerId, caseId }: Clash | Report, fields: Partial<Listed>): Listed {

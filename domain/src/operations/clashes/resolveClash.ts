@@ -27,10 +27,10 @@ export function hearingOfClash({ hearingId }: Clash, rows: Pick<Reader, 'get'>):
     return hearing?.hidden ? undefined : hearing
 }
 
-/** Whether choosing a clash records it as its hearing's outcome. */
-export function takesOutcome(clash: Clash, hearing: Hearing, hearings: readonly Hearing[]): boolean {
-    const follows = clash.date ? clash.date > hearing.date : clash.state !== null
-    return follows && (clash.state !== null || isRecorded(hearing)) && !hasLaterOutcome(hearing, hearings)
+/** Whether a clash's date, once chosen, is the next date in its hearing's outcome. */
+export function isNextDate({ date, state }: Clash, hearing: Hearing, hearings: readonly Hearing[]): boolean {
+    const follows = date !== null && date > hearing.date
+    return follows && (state !== null || isRecorded(hearing)) && !hasLaterOutcome(hearing, hearings)
 }
 
 function notesWrites({ clash, matter, hearing, both }: Choosing): Write[] {
@@ -61,10 +61,12 @@ function asOutcome({ clash, matter, updatedAt, rows }: Choosing, hearing: Hearin
 function dateWrites(choosing: Choosing, date: string): Write[] {
     const { clash, matter, hearing, both, updatedAt, rows } = choosing
     const place = { date, time: clash.time ?? undefined, purposeId: clash.purposeId ?? undefined }
-    const rival = both || matter.status !== 'open' || matter.deletedAt ? undefined : hearing
-    if (rival && takesOutcome(clash, rival, rows.hearingsOf(matter.id))) return asOutcome(choosing, rival)
-    if (hearing && !clash.state && !isRecorded(hearing) && (rival || !isScheduled(hearing))) {
-        return reschedule(hearing, place, precedenceOf(rows, updatedAt))
+    const precedence = precedenceOf(rows, updatedAt)
+    const next = reachedBy(hearing?.nextHearingId, rows)
+    if (next?.date === date) return reschedule(next, place, precedence)
+    if (hearing && !both && isNextDate(clash, hearing, rows.hearingsOf(matter.id))) return asOutcome(choosing, hearing)
+    if (hearing && !clash.state && !isRecorded(hearing) && !(both && isScheduled(hearing))) {
+        return reschedule(hearing, place, precedence)
     }
     const id = freeId(clash.id, (each) => rows.get('hearings', each) !== undefined)
     return [newHearing(id, { ...place, caseId: matter.id })]

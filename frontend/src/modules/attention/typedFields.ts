@@ -1,4 +1,4 @@
-import type { Case, ListKind } from '@advocate-diary/domain/model'
+import type { Case, Hearing, ListKind } from '@advocate-diary/domain/model'
 import type { Edit } from '@/src/data/edits/editQueue'
 import type { DiaryRows } from '@/src/data/rows/tables'
 
@@ -30,6 +30,8 @@ const FIELD_KINDS = {
     amountMinor: 'money',
     receivedOn: 'date',
     mode: 'text',
+    dueOn: 'date',
+    text: 'text',
     outcome: 'text',
     note: 'text',
     notes: 'text',
@@ -51,4 +53,8 @@ export function typedFields(input: Record<string, unknown>): TypedField[] {
 export function caseOf({ subjects }: Edit, rows: DiaryRows): Case | undefined {
     const cases = subjects.flatMap((id) => rows.get('cases', id) ?? [])
     return cases.length === 1 ? cases[0] : undefined
+}
+
+export function hearingOf({ input }: Edit, rows: DiaryRows): Hearing | undefined {
+    return rows.get('hearings', String(input.hearingId ?? input.id))
 }
