@@ -1,10 +1,9 @@
-import type { AnyRow, Entity, Hearing, ListKind, Report } from '../model'
+import type { AnyRow, Entity, Hearing, ListKind } from '../model'
 import { LIST_LINKS } from '../records/table'
-import { notYours, unknownId } from '../refusal'
+import { unknownId } from '../refusal'
 import type { Draft } from './draft'
 import { checkLists } from './lists/checks'
 import { named, type Reader } from './operation'
-import { REPORTED_FIELDS } from './reports/reported'
 
 // What holds after every operation, whichever wrote the rows. Only the values that changed are checked.
 
@@ -41,14 +40,6 @@ function checkHearing(draft: Draft, before: Hearing | undefined, row: Hearing): 
     }
 }
 
-/** Its reporter alone corrects or withdraws a report, while it is open. The case's owner alone answers it. */
-function checkReport(before: Report, row: Report, userId: string): void {
-    const corrected = REPORTED_FIELDS.some((field) => row[field] !== before[field])
-    if (corrected && (userId !== row.reporterId || before.status !== 'open')) throw notYours()
-    const withdrawn = before.status === 'open' && row.status === 'withdrawn'
-    if (row.status !== before.status && userId !== row.ownerId && !withdrawn) throw notYours()
-}
-
 export function checkIntegrity(draft: Draft): void {
     const { actor } = draft
     for (const entity of ['cases', ...LINKED_PARTS] as const) checkListLinks(draft, entity)
@@ -56,6 +47,5 @@ export function checkIntegrity(draft: Draft): void {
         if (row.clientId && row.clientId !== before?.clientId) named(draft, 'clients', row.clientId, actor, 'clientId')
     }
     for (const { before, row } of draft.rowsOf('hearings')) checkHearing(draft, before, row)
-    for (const { before, row } of draft.rowsOf('reports')) if (before) checkReport(before, row, actor.userId)
     checkLists(draft)
 }

@@ -7,6 +7,7 @@ import { type Actor, force, type Operation, type Reader, type Stamped, type Writ
 import { Precedence, precedenceOf } from './precedence'
 import { keepClashes } from './rules/clashes'
 import { joinHearings } from './rules/joining'
+import { checkReporters } from './rules/reports'
 import { endAttending, keepPrivate } from './rules/sharing'
 import { alignStatus } from './rules/status'
 import { tidyHearings } from './rules/tidying'
@@ -54,6 +55,7 @@ function deriveCases(draft: Draft): void {
 /** What follows any operation's writes, in this order. */
 const RULES: readonly ((draft: Draft, writes: readonly Write[]) => void)[] = [
     checkIntegrity,
+    checkReporters,
     restoreLinkedClients,
     tidyHearings,
     joinHearings,

@@ -14,7 +14,6 @@ import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { ask } from '@/src/modules/kit/ask'
 import { ChoicePicker } from '@/src/modules/kit/ChoicePicker'
 import { joinFacts } from '@/src/modules/kit/facts'
-import { Group } from '@/src/modules/kit/Group'
 import { Panel } from '@/src/modules/kit/Panel'
 import { PanelRows } from '@/src/modules/kit/PanelRows'
 import { Row } from '@/src/modules/kit/Row'
@@ -125,17 +124,15 @@ export function AttendingPanel({ date, hearingIds, onClose }: Props): ReactNode 
             />
             {[...shelvedBy(courts, ({ complex }) => complex)].map(([complex, inComplex]) => (
                 <PanelRows key={complex?.id ?? ''}>
-                    <Group>
-                        {inComplex.length > 1 &&
-                            placeRow(
-                                complex,
-                                inComplex.flatMap(({ entries }) => entries),
-                            )}
-                        {inComplex.flatMap(({ court, entries }) => [
-                            entries.length > 1 && placeRow(court, entries),
-                            ...entries.map(hearingRow),
-                        ])}
-                    </Group>
+                    {inComplex.length > 1 &&
+                        placeRow(
+                            complex,
+                            inComplex.flatMap(({ entries }) => entries),
+                        )}
+                    {inComplex.flatMap(({ court, entries }) => [
+                        entries.length > 1 && placeRow(court, entries),
+                        ...entries.map(hearingRow),
+                    ])}
                 </PanelRows>
             ))}
         </Panel>

@@ -2,10 +2,10 @@ import { isRecorded } from '@advocate-diary/domain/caseRules'
 import type { Hearing } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
-import { nameOfUser } from '@/src/modules/firm/members'
+import { advocateName } from '@/src/modules/firm/members'
 
 export function colleagueName(diary: Diary, userId: string): string {
-    return nameOfUser(diary, userId) ?? i18n.t('colleagues.formerColleague')
+    return advocateName(diary, userId) ?? i18n.t('colleagues.formerColleague')
 }
 
 /** Who attends a hearing, or for whom this user attends it. Empty where its owner goes. */
