@@ -28,10 +28,10 @@ export function isInDiaryOf(hearing: Pick<Hearing, 'ownerId' | 'attendingId'>, u
     return hearing.ownerId === userId || hearing.attendingId === userId
 }
 
-/** Whether days' lists and reminders show it. A date in a clash shows even though its case was deleted. */
+/** Whether days' lists and reminders show it. A tentative date shows even though its case was deleted. */
 export function isListed(hearing: Listed, rows: Pick<Reader, 'get'>): boolean {
     const matter = isStanding(hearing) ? rows.get('cases', hearing.caseId) : undefined
-    return matter !== undefined && (matter.deletedAt === null || hearing.tentative === 'clash')
+    return matter !== undefined && (matter.deletedAt === null || hearing.tentative !== undefined)
 }
 
 function stillOpen<E extends 'clashes' | 'reports'>(rows: ListedRows, entity: E): readonly Rows[E][] {
@@ -66,9 +66,7 @@ export function looseEndsOf(
     today: string,
 ): LooseEnds {
     const isOwn = ({ ownerId }: { ownerId: string }): boolean => ownerId === userId
-    const reports = stillOpen(rows, 'reports').filter(
-        (report) => isOwn(report) && rows.get('cases', report.caseId)?.deletedAt === null,
-    )
+    const reports = stillOpen(rows, 'reports').filter((report) => isOwn(report) && rows.get('cases', report.caseId))
     const reported = new Set(reports.map(({ hearingId }) => hearingId))
     const scheduledWhere = (test: (hearing: Hearing) => unknown): Hearing[] =>
         rows.scheduledHearings().filter((hearing) => test(hearing) && isOwn(hearing) && isListed(hearing, rows))

@@ -41,7 +41,7 @@ export function simulatedDates({ diary, pick, chance, today, mark, id, mine }) {
                 onHearing(chance(0.7) ? isScheduled : Boolean, (hearing) =>
                     pick([
                         { itemNumber: '7', passedOver: chance(0.5) },
-                        { date: someDay(hearing.date) },
+                        { date: someDay(hearing.date), state: isScheduled(hearing) ? undefined : 'scheduled' },
                         { date: someDay(today), state: 'scheduled' },
                         { outcome: mark() },
                     ]),
