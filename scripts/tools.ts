@@ -3,11 +3,13 @@ import { once } from 'node:events'
 import { readFileSync } from 'node:fs'
 import { resolve } from 'node:path'
 
-const PACKAGE_OF: Record<string, string> = { biome: '@biomejs/biome', tsc: 'typescript' }
+// TypeScript 7 checks several times as fast. ESLint and Expo still need the API of version 6.
+const PACKAGE_OF: Record<string, string> = { biome: '@biomejs/biome', tsc: 'typescript-native' }
 
 interface ToolOptions {
     cwd?: string
     env?: Record<string, string>
+    signal?: AbortSignal
 }
 
 /** The script itself, as the links in node_modules/.bin need a shell on Windows. */
@@ -18,12 +20,13 @@ function scriptOf(tool: string): string {
 }
 
 /** Runs an installed tool on this terminal, and says whether it succeeded. */
-export async function runTool(tool: string, args: string[], { cwd, env }: ToolOptions = {}): Promise<boolean> {
+export async function runTool(tool: string, args: string[], { cwd, env, signal }: ToolOptions = {}): Promise<boolean> {
     const child = spawn(process.execPath, [scriptOf(tool), ...args], {
         cwd,
         env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
         stdio: 'inherit',
     })
+    signal?.addEventListener('abort', () => child.kill())
     const [status] = await once(child, 'exit')
     return status === 0
 }

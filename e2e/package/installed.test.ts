@@ -1,8 +1,17 @@
 import { execFile } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
-import { existsSync, mkdtempSync, readdirSync, realpathSync, rmSync, writeFileSync } from 'node:fs'
+import {
+    existsSync,
+    mkdirSync,
+    mkdtempSync,
+    readdirSync,
+    readFileSync,
+    realpathSync,
+    rmSync,
+    writeFileSync,
+} from 'node:fs'
 import { tmpdir } from 'node:os'
-import { join } from 'node:path'
+import { delimiter, join } from 'node:path'
 import { promisify } from 'node:util'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { version } from '../../package.json'
@@ -18,7 +27,8 @@ const folder = realpathSync(mkdtempSync(join(tmpdir(), 'diary-package-')))
 const command = join(folder, 'node_modules/.bin/advocate-diary')
 const tarball = join(folder, `advocate-diary-${version}.tgz`)
 
-const npm = (args: string[], cwd = '.') => promisify(execFile)('npm', args, { cwd, maxBuffer: 2 ** 26 })
+const npm = (args: string[], cwd = '.', env = {}) =>
+    promisify(execFile)('npm', args, { cwd, env: { ...process.env, ...env }, maxBuffer: 2 ** 26 })
 const newData = () => ({ DATA_DIR: join(folder, randomUUID()) })
 
 async function register(server) {
@@ -29,12 +39,17 @@ async function register(server) {
     return token
 }
 
+/** As the manual has it. Strict, so that a package which needs any other install script fails here. */
+async function installIn(place: string, env = {}) {
+    const allowScripts = { 'better-sqlite3': true, [`file:${tarball}`]: false }
+    mkdirSync(place, { recursive: true })
+    writeFileSync(join(place, 'package.json'), JSON.stringify({ allowScripts }))
+    await npm(['install', '--strict-allow-scripts', '--prefer-offline', tarball], place, env)
+}
+
 beforeAll(async () => {
     await npm(['pack', '--pack-destination', folder])
-    // As the manual has it. Strict, so that a package which needs any other install script fails here.
-    const allowScripts = { 'better-sqlite3': true, [`file:${tarball}`]: false }
-    writeFileSync(join(folder, 'package.json'), JSON.stringify({ allowScripts }))
-    await npm(['install', '--strict-allow-scripts', '--prefer-offline', tarball], folder)
+    await installIn(folder)
 }, 1_200_000)
 
 afterAll(() => rmSync(folder, { recursive: true }))
@@ -43,6 +58,30 @@ test('the package holds the whole build, and brings no build tools', () => {
     const installed = join(folder, 'node_modules/advocate-diary')
     expect(filesUnder('dist').filter((file) => !existsSync(join(installed, file)))).toEqual([])
     expect(readdirSync(join(folder, 'node_modules')).filter((name) => /^@?(expo|react|esbuild)/.test(name))).toEqual([])
+})
+
+test('it carries the notices of the libraries and the font that it bundles, and of no build tool', () => {
+    const notices = readFileSync(join(folder, 'node_modules/advocate-diary/dist/NOTICES.txt'), 'utf8')
+    const names = notices.split(/^={80}\n\n/m).map((notice) => notice.split(/ \d/)[0])
+    expect(names).toEqual(expect.arrayContaining(['Font Awesome', 'fastify', 'react', 'jszip', 'workbox-core']))
+    expect(names).not.toContain('esbuild')
+    expect(notices).toContain('SIL OPEN FONT LICENSE')
+})
+
+test.runIf(process.env.NODE_24)('it installs and serves on Node 24', { timeout: 1_200_000 }, async () => {
+    const { NODE_24 } = process.env
+    const PATH = join(NODE_24, 'bin') + delimiter + process.env.PATH
+    expect((await runCommand('node', ['--version'], { PATH })).out).toMatch(/^v24\./)
+    const place = join(folder, 'node-24')
+    await installIn(place, { PATH, npm_config_nodedir: NODE_24 })
+
+    const server = await serveCommand(join(place, 'node_modules/.bin/advocate-diary'), { ...newData(), PATH })
+    const api = apiFor(server, await register(server))
+    const { cases } = await seedCourtDay(api)
+    expect(await hearingsOf(api, cases[0])).toEqual([`${DAY} scheduled`])
+    expect(await (await fetch(server.url)).text()).toContain('Advocate Diary')
+    await expect.poll(async () => (await api.get('/backups/latest')).madeAt).not.toBeNull()
+    expect(await server.stop()).toMatchObject({ status: 0, err: '' })
 })
 
 test('an advocate signs in with the printed code, and the outcome that they record outlives a restart', async () => {

@@ -6,8 +6,8 @@ import { filesUnder, hashOf } from './files'
 const NOT_PRECACHED = /\/icon-\d+\.png$/
 const NAMED_BY_CONTENT = /^\/(_expo|assets)\//
 
-/** Tells the exported page its version and its lazy chunks, and writes the service worker that stores them all. */
-export async function addOfflineShell(folder: string): Promise<void> {
+/** Tells the page its version and lazy chunks, and writes the service worker that stores them. Gives its sources. */
+export async function addOfflineShell(folder: string): Promise<string[]> {
     const files = filesUnder(folder, NOT_PRECACHED)
     const urlOf = (file: string): string => file.slice(folder.length)
 
@@ -21,7 +21,8 @@ export async function addOfflineShell(folder: string): Promise<void> {
         url: urlOf(file),
         revision: NAMED_BY_CONTENT.test(urlOf(file)) ? null : hashOf([file]),
     }))
-    await build({
+    const { metafile } = await build({
+        metafile: true,
         entryPoints: ['frontend/serviceWorker.ts'],
         outfile: `${folder}/service-worker.js`,
         bundle: true,
@@ -30,4 +31,5 @@ export async function addOfflineShell(folder: string): Promise<void> {
         define: { PRECACHE: JSON.stringify(precache), 'process.env.NODE_ENV': '"production"' },
         logLevel: 'silent',
     })
+    return Object.keys(metafile.inputs)
 }

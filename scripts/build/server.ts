@@ -2,9 +2,10 @@ import { build } from 'esbuild'
 
 export const SERVER_FILE = 'dist/cli.js'
 
-/** One file, so that the installed product needs no package but the native SQLite addon. */
-export async function buildServer(outfile: string = SERVER_FILE): Promise<void> {
-    await build({
+/** One file, so that the installed product needs no package but the native SQLite addon. Gives its sources. */
+export async function buildServer(outfile: string = SERVER_FILE): Promise<string[]> {
+    const { metafile } = await build({
+        metafile: true,
         entryPoints: ['backend/src/cli.ts'],
         outfile,
         bundle: true,
@@ -18,4 +19,5 @@ export async function buildServer(outfile: string = SERVER_FILE): Promise<void> 
         },
         logLevel: 'silent',
     })
+    return Object.keys(metafile.inputs)
 }
