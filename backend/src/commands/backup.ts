@@ -14,7 +14,9 @@ export const backup: Command = {
             writeBackup(source, file).catch((cause: Error) => {
                 throw new Error(`No backup was made: ${cause.message}`, { cause })
             })
-        await (database.databaseUrl ? withDatabase(database, write) : write(existingFile(database.file)))
+        await (database.databaseUrl
+            ? withDatabase({ ...database, anyEncoding: true }, write)
+            : write(existingFile(database.file)))
         console.log(`Backed up to ${file}. It holds every case unencrypted, so keep it private.`)
     },
 }
