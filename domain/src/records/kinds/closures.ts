@@ -1,10 +1,8 @@
 import { LIMITS } from '../../limits'
-import { field, flag, managed, optional, optionalListItem, text, withDefault } from '../fields'
+import { deletedAt, field, flag, optional, optionalListItem, text, withDefault } from '../fields'
 import { defineRecord } from '../record'
 
 const reason = optional((s) => s.text(LIMITS.label))
-/** Undo puts a removed one back. */
-const deletedAt = managed(optional((s) => s.instant))
 
 /** Days on which courts do not sit: a weekday, a range of dates, or a weekday within a range. */
 export const closures = defineRecord({
