@@ -3,20 +3,17 @@ import { cutKeepingNumbers } from '../text/cut'
 import { labelKey } from '../text/labelKey'
 import { complexOf, itemOf, readerOf } from './keeper'
 import { shelvedBy } from './shelves'
-import { proposedCodes, townIn } from './shortCodes'
+import { townIn } from './shortCodes'
 
 export interface ShownName {
     /** The label, with the complex where another court has that label too. */
     full: string
     /** For narrow rows: the code, or else the label cut around its numbers. It is told apart in the same way. */
     short: string
-    /** For a column of courts: as `short`, but a long label gives way to the code that would be proposed for it. */
-    brief: string
 }
 
-const NARROW = 36
-const BRIEF = 14
-const UNKNOWN: ShownName = { full: '', short: '', brief: '' }
+const NARROW = 30
+const UNKNOWN: ShownName = { full: '', short: '' }
 
 function shortened({ code, label }: ListItem): string {
     return code ?? cutKeepingNumbers(label, NARROW)
@@ -40,9 +37,8 @@ export function shownNames(items: readonly ListItem[]): (id: string | null | und
     const sameLabel = namesakes(courts, ({ label }) => label)
     const sameShort = namesakes(courts, shortened)
     const names = new Map<ListItem, ShownName>()
-    let proposals: Map<string, string> | undefined
 
-    function toldApart(item: ListItem): Omit<ShownName, 'brief'> {
+    function nameOf(item: ListItem): ShownName {
         if (item.kind !== 'court') return { full: item.label, short: shortened(item) }
         const complex = complexOf(rows, item)
         const full = complex && sameLabel(item).length > 0 ? `${item.label} (${complex.label})` : item.label
@@ -51,19 +47,6 @@ export function shownNames(items: readonly ListItem[]): (id: string | null | und
         if (!complex || elsewhere.length === 0) return { full, short: shortened(item) }
         const oneTown = elsewhere.some((other) => other && labelKey(townOf(other)) === labelKey(townOf(complex)))
         return { full, short: `${shortened(item)} (${oneTown ? complex.label : townOf(complex)})` }
-    }
-
-    function nameOf(item: ListItem): ShownName {
-        const { full, short } = toldApart(item)
-        return {
-            full,
-            short,
-            // Proposing reads every court, and most screens never ask.
-            get brief(): string {
-                proposals ??= proposedCodes(courts, items)
-                return (short.length > BRIEF && proposals.get(item.id)) || short
-            },
-        }
     }
 
     return (id) => {

@@ -27,11 +27,6 @@ export function shortLabelOf(rows: DiaryRows, id: Id): string {
     return shownName(rows, id).short
 }
 
-/** For a column of courts: the code, or the one that would be proposed. */
-export function briefLabelOf(rows: DiaryRows, id: Id): string {
-    return shownName(rows, id).brief
-}
-
 /** A list's unmerged items in order, archived ones included. */
 export function itemsOf(rows: DiaryRows, kind: ListKind): ListItem[] {
     return standingItems(rows.listOf(kind))

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, type TextInputKeyPressEvent, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
-import { useRows } from '@/src/data/hooks/useDiary'
+import { useDiary, useRows } from '@/src/data/hooks/useDiary'
 import { AppText } from '../../kit/AppText'
 import { EmptyLine } from '../../kit/EmptyLine'
 import { joinFacts } from '../../kit/facts'
@@ -12,6 +12,7 @@ import { Row } from '../../kit/Row'
 import { SearchBox } from '../../kit/SearchBox'
 import { useCanEdit } from '../../sync/useCanEdit'
 import { useSave } from '../../sync/useSave'
+import { labelOf } from '../listItems'
 import { FindRow } from './FindRow'
 import { judgeOf, LISTS } from './prepared'
 import { useAddLabel } from './useAddLabel'
@@ -36,6 +37,7 @@ const STEPS: Partial<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 }
 
 export function FindPanel({ kind, onChoose, onClose, excludeIds, group = null }: Props): ReactNode {
     const { t } = useTranslation()
+    const { rows } = useDiary()
     const [{ typed, active, limit }, setPlace] = useState({ typed: '', active: 0, limit: MORE_MATCHES })
     const query = typed.trim()
     const { matches: all, recent } = useMatches(kind, query, group)
@@ -97,7 +99,7 @@ export function FindPanel({ kind, onChoose, onClose, excludeIds, group = null }:
                     <FindRow
                         key={place}
                         label={item.label}
-                        detail={joinFacts(item.code, item.note)}
+                        detail={joinFacts(item.code, labelOf(rows, item.complexId), item.note)}
                         value={recent.includes(item) ? t('listField.recent') : null}
                         highlighted={place === active}
                         onPress={() => onChoose(item.id)}

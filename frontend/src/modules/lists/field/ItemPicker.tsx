@@ -1,7 +1,9 @@
 import type { ListItem } from '@advocate-diary/domain/model'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { ChoicePicker } from '../../kit/ChoicePicker'
+import { labelOf } from '../listItems'
 
 type Props = {
     label: string
@@ -15,14 +17,16 @@ type Props = {
 /** Memoised, so that typing elsewhere in a form does not draw a long list's options again. */
 export const ItemPicker = memo(function ItemPicker({ items, current, required, onChoose, ...field }: Props): ReactNode {
     const { t } = useTranslation()
+    const { rows } = useDiary()
+    const offered = items.map(({ id }) => ({ id, label: labelOf(rows, id) }))
     const none = required ? [] : [{ id: '', label: t('listField.none') }]
     const archived = current?.archived
-        ? [{ id: current.id, label: t('listField.archivedLabel', { label: current.label }) }]
+        ? [{ id: current.id, label: t('listField.archivedLabel', { label: labelOf(rows, current.id) }) }]
         : []
     return (
         <ChoicePicker
             {...field}
-            choices={[...none, ...archived, ...items]}
+            choices={[...none, ...archived, ...offered]}
             value={current?.id ?? null}
             onChange={(id) => onChoose(id || null)}
         />

@@ -1,6 +1,6 @@
 import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
-import { type ReactNode, useCallback, useLayoutEffect, useRef, useState } from 'react'
+import { type ReactNode, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { corner, size, space } from '@/src/constants/metrics'
@@ -12,6 +12,7 @@ import { Icon } from '../../kit/Icon'
 import { Pill, PillRow } from '../../kit/Pill'
 import { Tappable } from '../../kit/Tappable'
 import { useWide } from '../../kit/useWide'
+import { labelOf } from '../listItems'
 import { SeriesPanel } from '../setup/SeriesPanel'
 import { FindPanel } from './FindPanel'
 import { ItemPicker } from './ItemPicker'
@@ -32,7 +33,7 @@ function standingItem({ rows }: Diary, id: string | null | undefined): ListItem 
     return itemOf(rows, id)
 }
 
-/** The field for a court, case type, stage or purpose in every form. */
+/** The field for a list's item in every form. */
 export function ListField({ kind, label, value, onChange, required, error, ...clues }: Props): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
@@ -43,21 +44,29 @@ export function ListField({ kind, label, value, onChange, required, error, ...cl
     const group = kind === 'stage' || kind === 'purpose' ? (type?.group ?? null) : null
     const items = useRows(LISTS, offeredItems, kind, group)
     const suggestions = useSuggestions(kind, value, clues)
-    const needsSetUp = items.length === 0
+    const needsSetUp = items.length === 0 && kind !== 'complex'
 
-    const latest = useRef({ onChange, current })
+    const latest = useRef({ onChange, current, value })
     useLayoutEffect(() => {
-        latest.current = { onChange, current }
+        latest.current = { onChange, current, value }
     })
+    const lastChange = useRef<{ from: string | null; to: string | null }>(null)
     const choose = useCallback(
         (id: string | null): void => {
             setPanel(null)
             if (id) void recentChoicesOf(diary).note(kind, id)
             // Choosing what is already shown keeps the stored id, which may be that of a merged item.
-            if (id !== (latest.current.current?.id ?? null)) latest.current.onChange(id)
+            if (id === (latest.current.current?.id ?? null)) return
+            lastChange.current = { from: latest.current.value, to: id }
+            latest.current.onChange(id)
         },
         [diary, kind],
     )
+    // Undoing the addition of what was just chosen brings the earlier choice back.
+    const undoneId = current?.undone ? current.id : undefined
+    useEffect(() => {
+        if (undoneId && lastChange.current?.to === undoneId) latest.current.onChange(lastChange.current.from)
+    }, [undoneId])
     const close = (): void => setPanel(null)
 
     return (
@@ -89,8 +98,8 @@ export function ListField({ kind, label, value, onChange, required, error, ...cl
                     {suggestions.map((item) => (
                         <Pill
                             key={item.id}
-                            label={item.label}
-                            name={t('listField.suggestion', { field: label, label: item.label })}
+                            label={labelOf(diary.rows, item.id)}
+                            name={t('listField.suggestion', { field: label, label: labelOf(diary.rows, item.id) })}
                             selected={item === current}
                             onPress={() => choose(item.id)}
                         />

@@ -2,11 +2,12 @@ import { itemOf } from '@advocate-diary/domain/lists/keeper'
 import type { ListKind } from '@advocate-diary/domain/model'
 import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiaryValue, useRows } from '@/src/data/hooks/useDiary'
+import { useDiary, useDiaryValue, useRows } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '../../kit/ActionButton'
 import { joinFacts } from '../../kit/facts'
 import { Panel } from '../../kit/Panel'
 import { SearchedChoices } from '../../kit/SearchedChoices'
+import { labelOf } from '../listItems'
 import { LISTS, wholeFinderOf } from './prepared'
 
 type Props = {
@@ -18,6 +19,7 @@ type Props = {
 
 export function ListFilterPanel({ kind, value, onChoose, onClose }: Props): ReactNode {
     const { t } = useTranslation()
+    const { rows } = useDiary()
     const find = useRows(LISTS, wholeFinderOf, kind)
     const chosenId = useDiaryValue((_, diary) => itemOf(diary.rows, value)?.id)
     const [text, setText] = useState('')
@@ -36,9 +38,9 @@ export function ListFilterPanel({ kind, value, onChoose, onClose }: Props): Reac
                 text={text}
                 onChangeText={setText}
                 items={items}
-                describe={({ label, code, archived }) => ({
+                describe={({ label, code, complexId, archived }) => ({
                     label,
-                    detail: joinFacts(code, archived && t('cases.archived')),
+                    detail: joinFacts(code, labelOf(rows, complexId), archived && t('cases.archived')),
                 })}
                 value={chosenId}
                 empty={t('cases.noItem')}

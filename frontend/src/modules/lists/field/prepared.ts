@@ -2,6 +2,7 @@ import { additionJudge } from '@advocate-diary/domain/lists/addition'
 import { caseTypeSuggester } from '@advocate-diary/domain/lists/caseTypes'
 import { activeItems } from '@advocate-diary/domain/lists/choices'
 import { listFinder } from '@advocate-diary/domain/lists/find'
+import { byCourtOrder } from '@advocate-diary/domain/lists/keeper'
 import { rankByGroup } from '@advocate-diary/domain/lists/suggestions'
 import type { Entity, ListKind } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
@@ -29,7 +30,7 @@ export const LISTS = ['listItems'] as const
 
 /** What the picker offers: list order, with the items of other groups than the case type's last. */
 export const offeredItems = oncePerChange(LISTS, ({ rows }, kind: ListKind, group: string | null) =>
-    rankByGroup(activeItems(rows.listOf(kind)), group),
+    rankByGroup(activeItems(rows.listOf(kind)).sort(byCourtOrder(rows)), group),
 )
 
 export const finderOf = oncePerChange(LISTS, ({ rows }, kind: ListKind) =>

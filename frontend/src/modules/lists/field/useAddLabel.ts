@@ -10,9 +10,14 @@ import { judgeOf } from './prepared'
 
 const AS_NEW = 'new'
 
-async function add(diary: Diary, kind: ListKind, label: string): Promise<string> {
+type Addition = { kind: ListKind; label: string; complexId?: string | null }
+
+async function add(diary: Diary, addition: Addition): Promise<string> {
     const id = diary.newId()
-    reportDone(i18n.t('listField.added', { label }), await diary.perform(addListItem, { id, kind, label }))
+    reportDone(
+        i18n.t('listField.added', { label: addition.label }),
+        await diary.perform(addListItem, { id, ...addition }),
+    )
     return id
 }
 
@@ -32,10 +37,10 @@ function askToRestore({ label }: ListItem): Promise<string | null> {
     })
 }
 
-function askWhichWasMeant(typed: string, items: readonly ListItem[]): Promise<string | null> {
-    const known = items.map(({ id, label, archived }) => ({
+function askWhichWasMeant({ rows }: Diary, typed: string, items: readonly ListItem[]): Promise<string | null> {
+    const known = items.map(({ id, archived }) => ({
         id,
-        label: i18n.t(archived ? 'listField.restoreLabel' : 'listField.use', { label }),
+        label: i18n.t(archived ? 'listField.restoreLabel' : 'listField.use', { label: labelOf(rows, id) }),
     }))
     return ask({
         title: i18n.t(items.length > 1 ? 'listField.didYouMeanOne' : 'listField.didYouMean', {
@@ -46,14 +51,14 @@ function askWhichWasMeant(typed: string, items: readonly ListItem[]): Promise<st
     })
 }
 
-async function addLabel(diary: Diary, kind: ListKind, label: string): Promise<string | undefined> {
-    const found = judgeOf(diary, kind)(label)
+async function addLabel(diary: Diary, addition: Addition): Promise<string | undefined> {
+    const found = judgeOf(diary, addition.kind)(addition.label, addition.complexId)
     if ('item' in found) {
         return !found.item.archived || (await askToRestore(found.item)) ? take(diary, found.item) : undefined
     }
-    if (!('items' in found)) return add(diary, kind, label)
-    const answer = await askWhichWasMeant(label, found.items)
-    if (answer === AS_NEW) return add(diary, kind, label)
+    if (!('items' in found)) return add(diary, addition)
+    const answer = await askWhichWasMeant(diary, addition.label, found.items)
+    if (answer === AS_NEW) return add(diary, addition)
     const meant = found.items.find(({ id }) => id === answer)
     return meant && take(diary, meant)
 }
@@ -62,7 +67,7 @@ async function addLabel(diary: Diary, kind: ListKind, label: string): Promise<st
  * Gives the id of the item that a typed label stands for, adding or restoring it as the user decides, or undefined
  * if they cancel. A label that cannot be stored rejects with a `Refusal`.
  */
-export function useAddLabel(kind: ListKind): (label: string) => Promise<string | undefined> {
+export function useAddLabel(kind: ListKind): (label: string, complexId?: string | null) => Promise<string | undefined> {
     const diary = useDiary()
-    return (label) => addLabel(diary, kind, label.trim())
+    return (label, complexId) => addLabel(diary, { kind, label: label.trim(), complexId })
 }

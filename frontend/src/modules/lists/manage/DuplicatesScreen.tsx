@@ -23,7 +23,7 @@ export function DuplicatesScreen(): ReactNode {
 }
 
 function groupsOf({ rows }: Diary, kind: ListKind): ListItem[][] {
-    return likelyGroups(rows.listOf(kind))
+    return likelyGroups(rows.listOf(kind), rows.listOf('complex'))
 }
 
 function DuplicatesOfKind({ kind }: { kind: ListKind }): ReactNode {

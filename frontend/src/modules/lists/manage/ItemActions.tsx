@@ -8,6 +8,7 @@ import { Row } from '../../kit/Row'
 import { useCanEdit } from '../../sync/useCanEdit'
 import { useSave } from '../../sync/useSave'
 import { FindPanel } from '../field/FindPanel'
+import { itemsOf } from '../listItems'
 import type { ItemPartProps } from './itemForm'
 import { MergePanel } from './MergePanel'
 import { TransferPanel } from './TransferPanel'
@@ -32,7 +33,8 @@ export function ItemActions({ item, mayLeave, onDone }: ItemPartProps): ReactNod
         />
     )
     const moveToTop = async (): Promise<void> => {
-        if (await save(() => diary.perform(reorderList, { kind, ids: [id] }), t('lists.didMove', { label }))) onDone()
+        const ids = [...new Set([id, ...itemsOf(diary.rows, kind).map((each) => each.id)])]
+        if (await save(() => diary.perform(reorderList, { kind, ids }), t('lists.didMove', { label }))) onDone()
     }
     const shelve = async (): Promise<void> => {
         if (await setArchived([item], !archived)) onDone()

@@ -6,6 +6,7 @@ import { space } from '@/src/constants/metrics'
 import { useDiary } from '@/src/data/hooks/useDiary'
 import { Pill, PillRow } from '../../kit/Pill'
 import { TextField } from '../../kit/TextField'
+import { ComplexField } from '../field/ComplexField'
 import { groupsFor, type ItemTexts } from './itemForm'
 
 const OFFERED_GROUPS = 8
@@ -34,6 +35,13 @@ export function ItemFields({ item, texts, errors, editable, onChange, onSubmit }
     return (
         <>
             <TextField {...field('label')} onSubmitEditing={onSubmit} />
+            {item.kind === 'court' && (
+                <ComplexField
+                    value={texts.complexId}
+                    error={errors.complexId}
+                    onChange={(id) => editable && onChange({ ...texts, complexId: id ?? '' })}
+                />
+            )}
             <View>
                 <View style={styles.pair}>
                     <View style={styles.half}>
@@ -66,7 +74,7 @@ export function ItemFields({ item, texts, errors, editable, onChange, onSubmit }
                 {...field('aliases')}
                 multiline
                 autoCorrect={false}
-                hint={t('lists.aliasesHint')}
+                hint={t(item.kind === 'complex' ? 'lists.complexAliasesHint' : 'lists.aliasesHint')}
                 style={styles.aliases}
             />
         </>

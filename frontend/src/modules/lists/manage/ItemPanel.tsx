@@ -32,7 +32,7 @@ function ItemEditor({ item, onClose }: { item: ListItem; onClose: () => void }):
     const dirty = Object.keys(changes).length > 0
 
     const submit = async (): Promise<void> => {
-        const holder = changes.label ? holderOf(diary.rows, item, changes.label) : undefined
+        const holder = dirty ? holderOf(diary.rows, { ...item, ...changes }) : undefined
         if (holder) {
             setErrors({ label: t('lists.taken', { label: holder.label }) })
             setMerging([holder.id, item.id])

@@ -5,12 +5,22 @@ import { AppText } from '../../kit/AppText'
 import { joinFacts, spokenFacts } from '../../kit/facts'
 import { Row } from '../../kit/Row'
 import type { Mark } from '../../kit/RowMark'
+import { useLabel } from '../useLabel'
 
-type Props = { item: ListItem; usage: string; mark: Mark; checked?: boolean; onPress: (id: string) => void }
+type Props = {
+    item: ListItem
+    usage: string
+    mark: Mark
+    checked?: boolean
+    /** Its complex is the row above, and need not be named. */
+    underComplex?: boolean
+    onPress: (id: string) => void
+}
 
-export const ItemRow = memo(function ItemRow({ item, usage, onPress, ...marking }: Props): ReactNode {
+export const ItemRow = memo(function ItemRow({ item, usage, underComplex, onPress, ...marking }: Props): ReactNode {
     const { t } = useTranslation()
-    const facts = joinFacts(item.archived && t('lists.archived'), item.code, item.group, usage)
+    const complex = useLabel(underComplex ? null : item.complexId)
+    const facts = joinFacts(item.archived && t('lists.archived'), item.code, complex, item.group, usage)
     return (
         <Row
             {...marking}

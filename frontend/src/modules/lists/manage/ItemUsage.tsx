@@ -19,7 +19,7 @@ export function ItemUsage({ item, mayLeave, onDone }: ItemPartProps): ReactNode 
         router.push({ pathname: '/cases', params: { status, [LIST_FILTERS[item.kind]]: item.id } })
     }
     return (
-        <PanelRows heading={t('lists.usage')} footnote={<UsageNote />}>
+        <PanelRows heading={t('lists.usage')} footnote={<UsageNote kind={item.kind} />}>
             {usage ? (
                 CASE_STATUSES.filter((status) => usage[status] > 0).map((status) => (
                     <Row

@@ -6,20 +6,22 @@ import { SeriesPanel } from '../setup/SeriesPanel'
 import { AddItemPanel } from './AddItemPanel'
 import { ItemPanel } from './ItemPanel'
 import { MergePanel } from './MergePanel'
+import { MoveCourtsPanel } from './MoveCourtsPanel'
+import { ShortCodesPanel } from './ShortCodesPanel'
 
 export type OpenPanel =
-    | { name: 'starter' | 'series' | 'many' }
+    | { name: 'starter' | 'series' | 'many' | 'codes' }
     | { name: 'add'; label: string }
     | { name: 'edit'; id: string }
-    | { name: 'merge'; ids: string[] }
+    | { name: 'merge' | 'move'; ids: string[] }
 
-type Props = { kind: ListKind; panel: OpenPanel; open: (panel: null) => void; onMerged: () => void }
+type Props = { kind: ListKind; panel: OpenPanel; open: (panel: null) => void; onDone: () => void }
 
-export function ListPanels({ kind, panel, open, onMerged }: Props): ReactNode {
+export function ListPanels({ kind, panel, open, onDone }: Props): ReactNode {
     const close = (): void => open(null)
-    const merged = (): void => {
+    const finish = (): void => {
         close()
-        onMerged()
+        onDone()
     }
     switch (panel.name) {
         case 'starter':
@@ -33,6 +35,10 @@ export function ListPanels({ kind, panel, open, onMerged }: Props): ReactNode {
         case 'edit':
             return <ItemPanel id={panel.id} onClose={close} />
         case 'merge':
-            return <MergePanel kind={kind} ids={panel.ids} onClose={close} onMerged={merged} />
+            return <MergePanel kind={kind} ids={panel.ids} onClose={close} onMerged={finish} />
+        case 'move':
+            return <MoveCourtsPanel ids={panel.ids} onClose={close} onMoved={finish} />
+        case 'codes':
+            return <ShortCodesPanel onClose={close} />
     }
 }

@@ -1,10 +1,9 @@
-import type { ListItem, ListKind } from '@advocate-diary/domain/model'
-import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useRef, useState } from 'react'
+import type { ListKind } from '@advocate-diary/domain/model'
+import { type ReactNode, useCallback, useDeferredValue, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { type FlatList, StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import { EmptyLine } from '../../kit/EmptyLine'
-import { GroupItem } from '../../kit/Group'
 import { Page } from '../../kit/Page'
 import { SearchBox } from '../../kit/SearchBox'
 import { Segments } from '../../kit/Segments'
@@ -12,11 +11,10 @@ import { useTicks } from '../../kit/useTicks'
 import { useCanEdit } from '../../sync/useCanEdit'
 import { EmptyList } from './EmptyList'
 import { ForKind } from './ForKind'
-import { ItemRow } from './ItemRow'
+import { ItemList, type Line } from './ItemList'
 import { ListPanels, type OpenPanel } from './ListPanels'
 import { SelectionBar } from './SelectionBar'
-import { UsageNote } from './UsageNote'
-import { mostUsedFirst, usageText, useUsage } from './usage'
+import { mostUsedFirst, useUsage } from './usage'
 import { useListMenu } from './useListMenu'
 import { useShownItems } from './useShownItems'
 
@@ -32,11 +30,11 @@ function ListOfKind({ kind }: { kind: ListKind }): ReactNode {
     const [selecting, setSelecting] = useState(false)
     const { ticked, toggle, tickOnly } = useTicks()
     const sought = useDeferredValue(query).trim()
-    const { active, archived, shown, shelf, setShelf } = useShownItems(kind, sought)
     const usage = useUsage(kind)
+    const { active, archived, shown, shelf, setShelf } = useShownItems(kind, sought, usage)
     const { setUp, menu } = useListMenu(kind, { active, archived, open: setPanel, select: () => setSelecting(true) })
 
-    const list = useRef<FlatList<ListItem>>(null)
+    const list = useRef<FlatList<Line>>(null)
     const search = (text: string): void => {
         setQuery(text)
         list.current?.scrollToOffset({ offset: 0, animated: false })
@@ -79,6 +77,7 @@ function ListOfKind({ kind }: { kind: ListKind }): ReactNode {
             allTicked={allTicked}
             onTickAll={() => tickOnly(allTicked ? [] : [...ticked, ...shown.map(({ id }) => id)])}
             onMerge={merge}
+            onMove={kind === 'court' ? () => setPanel({ name: 'move', ids: selected.map(({ id }) => id) }) : undefined}
             onDone={endSelecting}
         />
     )
@@ -90,43 +89,31 @@ function ListOfKind({ kind }: { kind: ListKind }): ReactNode {
     ) : (
         <EmptyList kind={kind} ways={setUp} />
     )
-    const renderItem = ({ item, index }: { item: ListItem; index: number }): ReactElement => (
-        <GroupItem first={index === 0} last={index === shown.length - 1}>
-            <ItemRow
-                item={item}
-                usage={usageText(usage.get(item.id))}
-                mark={selecting ? 'checkbox' : 'chevron'}
-                checked={ticked.has(item.id)}
-                onPress={selecting ? toggle : edit}
-            />
-        </GroupItem>
-    )
 
     return (
-        <Page fill title={t(`lists.title.${kind}`)} back="/settings" top={top} footer={footer} {...header}>
-            <FlatList
-                ref={list}
+        <Page
+            fill
+            title={t(`lists.title.${kind}`)}
+            back={kind === 'complex' ? '/settings/lists/court' : '/settings'}
+            top={top}
+            footer={footer}
+            {...header}
+        >
+            <ItemList
                 key={shelf}
-                // Keyed by place, so that a keystroke rewrites the rows on screen and mounts none.
-                keyExtractor={(_, place) => String(place)}
-                testID="list-items"
-                data={shown}
-                renderItem={renderItem}
-                initialNumToRender={16}
-                windowSize={5}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.list}
-                ListHeaderComponent={shown.length > 0 ? <UsageNote /> : null}
-                ListHeaderComponentStyle={styles.note}
-                ListEmptyComponent={empty}
+                kind={kind}
+                items={shown}
+                grouped={kind === 'court' && shelf === 'active' && !sought}
+                usage={usage}
+                ticked={selecting ? ticked : null}
+                empty={empty}
+                listRef={list}
+                onTick={toggle}
+                onEdit={edit}
             />
-            {panel && <ListPanels kind={kind} panel={panel} open={setPanel} onMerged={endSelecting} />}
+            {panel && <ListPanels kind={kind} panel={panel} open={setPanel} onDone={endSelecting} />}
         </Page>
     )
 }
 
-const styles = StyleSheet.create({
-    top: { gap: space.sm },
-    list: { paddingHorizontal: space.gutter, paddingBottom: space.section },
-    note: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
-})
+const styles = StyleSheet.create({ top: { gap: space.sm } })

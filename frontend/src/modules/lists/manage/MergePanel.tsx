@@ -1,3 +1,4 @@
+import { blanksFilled } from '@advocate-diary/domain/lists/blanks'
 import type { ListKind } from '@advocate-diary/domain/model'
 import { mergeListItems } from '@advocate-diary/domain/operations/lists/mergeListItems'
 import { type ReactNode, useState } from 'react'
@@ -5,10 +6,12 @@ import { useTranslation } from 'react-i18next'
 import { useDiary } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '../../kit/ActionButton'
 import { AppText } from '../../kit/AppText'
+import { joinFacts } from '../../kit/facts'
 import { Panel } from '../../kit/Panel'
 import { PanelRows } from '../../kit/PanelRows'
 import { Row } from '../../kit/Row'
 import { useSave } from '../../sync/useSave'
+import { labelOf } from '../listItems'
 import { ItemRow } from './ItemRow'
 import { UsageNote } from './UsageNote'
 import { usageText, useUsage } from './usage'
@@ -39,11 +42,16 @@ export function MergePanel({ kind, ids, reason, onClose, onMerged }: Props): Rea
     if (!kept || !first) return null
 
     const others = items.filter((item) => item !== kept)
-    const names = { count: others.length, label: others[0]?.label, kept: kept.label }
+    const names = {
+        count: others.length,
+        label: labelOf(diary.rows, others[0]?.id),
+        kept: labelOf(diary.rows, kept.id),
+    }
     const merge = async (): Promise<void> => {
         const write = () => diary.perform(mergeListItems, { ids: others.map(({ id }) => id), mergedIntoId: kept.id })
         if (await save(write, t('lists.didMerge', names))) onMerged()
     }
+    const { code, group, note } = { ...kept, ...blanksFilled(kept, others) }
     const [error] = Object.values(errors)
     return (
         <Panel
@@ -67,10 +75,12 @@ export function MergePanel({ kind, ids, reason, onClose, onMerged }: Props): Rea
                     <Row tone="secondary" label={t('lists.andMore', { count: items.length - LISTED })} />
                 )}
             </PanelRows>
-            <PanelRows heading={t('lists.afterMerge')} footnote={<UsageNote />}>
-                <Row label={kept.label} detail={usageText(after.get(first))} />
+            <PanelRows heading={t('lists.afterMerge')} footnote={<UsageNote kind={kind} />}>
+                <Row label={names.kept} detail={joinFacts(code, group, note, usageText(after.get(first)))} />
             </PanelRows>
-            <AppText variant="detail">{t('lists.mergeEffect', names)}</AppText>
+            <AppText variant="detail">
+                {t(kind === 'complex' ? 'lists.mergeComplexes' : 'lists.mergeEffect', names)}
+            </AppText>
             {!!error && (
                 <AppText role="alert" variant="detail" tone="error">
                     {error}

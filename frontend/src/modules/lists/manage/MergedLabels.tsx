@@ -11,13 +11,14 @@ import { PanelRows } from '../../kit/PanelRows'
 import { Row } from '../../kit/Row'
 import { useCanEdit } from '../../sync/useCanEdit'
 import { useSave } from '../../sync/useSave'
+import { labelOf } from '../listItems'
 import { holderOf, type ItemPartProps } from './itemForm'
 
 /** The items that were merged into this one. A repeated label whose adding was undone is left out. */
 function mergedInto({ rows }: Diary, item: ListItem): ListItem[] {
     return rows
         .listOf(item.kind)
-        .filter((other) => other.mergedIntoId && !(other.mergedOnAdd && other.archived))
+        .filter((other) => other.mergedIntoId && !other.undone && !(other.mergedOnAdd && other.archived))
         .filter((other) => itemOf(rows, other.id)?.id === item.id)
 }
 
@@ -36,7 +37,7 @@ export function MergedLabels({ item, mayLeave, onDone }: ItemPartProps): ReactNo
     }
     const begin = async (other: ListItem): Promise<void> => {
         if (!(await mayLeave())) return
-        if (holderOf(diary.rows, other, other.label)) setRenaming(other)
+        if (holderOf(diary.rows, other)) setRenaming(other)
         else await unmerge(other)
     }
     return (
@@ -46,7 +47,10 @@ export function MergedLabels({ item, mayLeave, onDone }: ItemPartProps): ReactNo
                     <Row
                         key={other.id}
                         label={other.label}
-                        detail={other.mergedOnAdd ? t('lists.addedTwice') : other.code}
+                        detail={joinFacts(
+                            other.mergedOnAdd ? t('lists.addedTwice') : other.code,
+                            labelOf(diary.rows, other.complexId),
+                        )}
                         trailing={
                             <ActionButton
                                 kind="text"

@@ -1,15 +1,16 @@
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { reorderList } from '@advocate-diary/domain/operations/lists/reorderList'
-import { sortNaturally } from '@advocate-diary/domain/text/naturalOrder'
-import { type ReactNode, useMemo, useState } from 'react'
+import { sortLabels } from '@advocate-diary/domain/text/naturalOrder'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, type FlatList, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list'
 import { space } from '@/src/constants/metrics'
-import { useDiary, useRows } from '@/src/data/hooks/useDiary'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '../../kit/ActionButton'
 import { AppText } from '../../kit/AppText'
+import { ChoicePicker } from '../../kit/ChoicePicker'
 import { GroupItem } from '../../kit/Group'
 import { Page } from '../../kit/Page'
 import { useBack } from '../../kit/useBack'
@@ -19,18 +20,11 @@ import { useSave } from '../../sync/useSave'
 import { ButtonBar } from './ButtonBar'
 import { ForKind } from './ForKind'
 import { MovableRow } from './MovableRow'
-import { shelvesOf } from './useShownItems'
+import { useArrangement } from './useArrangement'
 
 /** A route of its own, so that the gesture libraries load only here. */
 export function ReorderScreen(): ReactNode {
     return <ForKind Screen={ReorderOfKind} />
-}
-
-/** The items in the order of `ids`. Those that a sync has brought since come last. */
-function arranged(items: ListItem[], ids: readonly string[]): ListItem[] {
-    const places = new Map(ids.map((id, place) => [id, place]))
-    const placeOf = ({ id }: ListItem): number => places.get(id) ?? ids.length
-    return [...items].sort((a, b) => placeOf(a) - placeOf(b))
 }
 
 function ReorderOfKind({ kind }: { kind: ListKind }): ReactNode {
@@ -39,16 +33,12 @@ function ReorderOfKind({ kind }: { kind: ListKind }): ReactNode {
     const canEdit = useCanEdit()
     const { save, busy } = useSave()
     const [list, setList] = useState<FlatList<ListItem> | null>(null)
-    const { active } = useRows(['listItems'], shelvesOf, kind)
-    const [order, setOrder] = useState<string[]>([])
+    const { items, ids, dirty, arrange, ...complexes } = useArrangement(kind)
     const [pickedId, setPickedId] = useState<string>()
-    const items = useMemo(() => arranged(active, order), [active, order])
-    const dirty = items.some((item, place) => item !== active[place])
     const release = useLeaveGuard(dirty)
     const listPath = `/settings/lists/${kind}` as const
     const goBack = useBack(listPath)
 
-    const arrange = (next: readonly ListItem[]): void => setOrder(next.map(({ id }) => id))
     const picked = items.findIndex(({ id }) => id === pickedId)
     const moveTo = (index: number): void => {
         arrange(reorderItems(items, picked, index))
@@ -56,7 +46,7 @@ function ReorderOfKind({ kind }: { kind: ListKind }): ReactNode {
         AccessibilityInfo.announceForAccessibility(t('lists.place', { place: index + 1, total: items.length }))
     }
     const finish = async (): Promise<void> => {
-        const write = () => diary.perform(reorderList, { kind, ids: items.map(({ id }) => id) })
+        const write = () => diary.perform(reorderList, { kind, ids })
         if (dirty && !(await save(write, t('lists.didReorder')))) return
         release()
         goBack()
@@ -64,15 +54,16 @@ function ReorderOfKind({ kind }: { kind: ListKind }): ReactNode {
 
     const top = (
         <View style={styles.top}>
+            {complexes.choices.length > 1 && (
+                <View style={styles.complex}>
+                    <ChoicePicker label={t('lists.complex')} {...complexes} />
+                </View>
+            )}
             <AppText variant="caption" tone="secondary" style={styles.fill}>
                 {t('lists.reorderHint')}
-                {kind === 'court' && ` ${t('lists.courtOrderNote')}`}
+                {(kind === 'court' || kind === 'complex') && ` ${t('lists.courtOrderNote')}`}
             </AppText>
-            <ActionButton
-                kind="plain"
-                label={t('lists.sort')}
-                onPress={() => arrange(sortNaturally(items, ({ label }) => label))}
-            />
+            <ActionButton kind="plain" label={t('lists.sort')} onPress={() => arrange(sortLabels(items))} />
         </View>
     )
     const targets = [
@@ -128,6 +119,7 @@ function ReorderOfKind({ kind }: { kind: ListKind }): ReactNode {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    complex: { width: '100%' },
+    top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
     list: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
 })

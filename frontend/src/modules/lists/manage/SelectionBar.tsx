@@ -9,10 +9,12 @@ type Props = {
     allTicked: boolean
     onTickAll: () => void
     onMerge: () => void
+    /** Only courts move. */
+    onMove?: () => void
     onDone: () => void
 }
 
-export function SelectionBar({ selected, allTicked, onTickAll, onMerge, onDone }: Props): ReactNode {
+export function SelectionBar({ selected, allTicked, onTickAll, onMerge, onMove, onDone }: Props): ReactNode {
     const { t } = useTranslation()
     const setArchived = useArchive()
     const active = selected.filter((item) => !item.archived)
@@ -25,6 +27,16 @@ export function SelectionBar({ selected, allTicked, onTickAll, onMerge, onDone }
             actions={[
                 { label: t(allTicked ? 'lists.selectNone' : 'lists.selectAll'), onPress: onTickAll },
                 { label: t('lists.merge'), onPress: onMerge, disabled: selected.length < 2 },
+                ...(onMove
+                    ? [
+                          {
+                              label: t('lists.move'),
+                              name: t('lists.moveTitle'),
+                              onPress: onMove,
+                              disabled: !selected.length,
+                          },
+                      ]
+                    : []),
                 {
                     label: t(restoring ? 'lists.restore' : 'lists.archive'),
                     onPress: shelve,

@@ -18,6 +18,7 @@ import { Row } from '../../kit/Row'
 import { useTicks } from '../../kit/useTicks'
 import { useSave } from '../../sync/useSave'
 import { ListField } from '../field/ListField'
+import { labelOf } from '../listItems'
 
 function ownOpenCases(diary: Diary, courtId: string): Case[] {
     return sortNaturally(
@@ -38,7 +39,11 @@ export function TransferPanel({ court, onClose, onMoved }: Props): ReactNode {
     const [courtId, setCourtId] = useState<string | null>(null)
     const caseIds = allIds.filter((id) => ticked.has(id))
     const count = caseIds.length
-    const frame = { title: t('lists.transferOpen'), subtitle: t('lists.transferFrom', { label: court.label }), onClose }
+    const frame = {
+        title: t('lists.transferOpen'),
+        subtitle: t('lists.transferFrom', { label: labelOf(diary.rows, court.id) }),
+        onClose,
+    }
     if (cases.length === 0) {
         return (
             <Panel {...frame}>
@@ -51,7 +56,7 @@ export function TransferPanel({ court, onClose, onMoved }: Props): ReactNode {
         const to = itemOf(diary.rows, courtId)
         if (!to || to.id === court.id) return setErrors({ courtId: t('lists.pickOtherCourt') })
         const write = () => diary.perform(transferCases, { caseIds, courtId: to.id })
-        if (await save(write, t('lists.didTransfer', { count, label: to.label }))) onMoved()
+        if (await save(write, t('lists.didTransfer', { count, label: labelOf(diary.rows, to.id) }))) onMoved()
     }
     const choose = (id: string | null): void => {
         setCourtId(id)

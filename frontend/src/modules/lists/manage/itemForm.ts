@@ -1,16 +1,23 @@
 import type { ListDraft, ListItem } from '@advocate-diary/domain/model'
-import { labelKey } from '@advocate-diary/domain/text/labelKey'
+import { uniqueKey } from '@advocate-diary/domain/operations/lists/checks'
 import type { DiaryRows } from '@/src/data/rows/tables'
 import { itemsOf } from '../listItems'
 
-export type ItemTexts = Record<keyof ListDraft, string>
+export type ItemTexts = Record<keyof ListDraft | 'complexId', string>
 
-export function textsOf({ label, code, note, group, aliases }: ListItem): ItemTexts {
-    return { label, code: code ?? '', note: note ?? '', group: group ?? '', aliases: aliases.join('\n') }
+export function textsOf({ label, code, note, group, aliases, complexId }: ListItem): ItemTexts {
+    return {
+        label,
+        code: code ?? '',
+        note: note ?? '',
+        group: group ?? '',
+        aliases: aliases.join('\n'),
+        complexId: complexId ?? '',
+    }
 }
 
 /** Only what the user changed, so that a colleague's edit to another field stands. */
-export function changesOf(initial: ItemTexts, typed: ItemTexts): Partial<ListDraft> {
+export function changesOf(initial: ItemTexts, typed: ItemTexts): Partial<ListDraft & { complexId: string }> {
     const changed = Object.entries(typed).filter(([field, text]) => text !== initial[field as keyof ItemTexts])
     const { aliases, ...plain }: Partial<ItemTexts> = Object.fromEntries(changed)
     if (aliases === undefined) return plain
@@ -18,10 +25,10 @@ export function changesOf(initial: ItemTexts, typed: ItemTexts): Partial<ListDra
     return { ...plain, aliases: [...new Set(lines.filter(Boolean))] }
 }
 
-/** The other unmerged item of the list that has this label. */
-export function holderOf(rows: DiaryRows, item: ListItem, label: string): ListItem | undefined {
-    const key = labelKey(label)
-    return itemsOf(rows, item.kind).find((other) => other.id !== item.id && labelKey(other.label) === key)
+/** The other unmerged item of the list that has this one's label, and for a court its complex. */
+export function holderOf(rows: DiaryRows, item: ListItem): ListItem | undefined {
+    const key = uniqueKey(rows, item)
+    return itemsOf(rows, item.kind).find((other) => other.id !== item.id && uniqueKey(rows, other) === key)
 }
 
 /** The groups worth offering: the list's own, and for stages and purposes those of case types, which rank them. */

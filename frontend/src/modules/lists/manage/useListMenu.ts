@@ -29,10 +29,14 @@ export function useListMenu(kind: ListKind, screen: Screen): { setUp: MenuItem[]
     })
     const exportCsv = async (): Promise<void> => {
         const { listCsv } = await import('@/src/data/csvTools')
-        await shareFile(t(`lists.file.${kind}`), 'text/csv', listCsv(diary.rows.listOf(kind)))
+        await shareFile(
+            t(`lists.file.${kind}`),
+            'text/csv',
+            listCsv(diary.rows.listOf(kind), diary.rows.listOf('complex')),
+        )
     }
     const setUp = [
-        entry('starter', 'book', () => open({ name: 'starter' })),
+        ...(kind === 'complex' ? [] : [entry('starter', 'book', () => open({ name: 'starter' }))]),
         ...(kind === 'court' ? [entry('series', 'list-ol', () => open({ name: 'series' }))] : []),
         entry('many', 'clipboard', () => open({ name: 'many' })),
     ]
@@ -43,5 +47,9 @@ export function useListMenu(kind: ListKind, screen: Screen): { setUp: MenuItem[]
         entry('duplicates', 'clone', () => router.push(`/settings/lists/${kind}/duplicates`), canCompare),
         entry('export', 'download', () => void save(exportCsv), total > 0),
     ]
-    return { setUp, menu: [...setUp, ...tidy] }
+    const forCourts = [
+        entry('complexes', 'building-o', () => router.push('/settings/lists/complex'), true),
+        entry('codes', 'tags', () => open({ name: 'codes' }), canEdit && active.length > 0),
+    ]
+    return { setUp, menu: [...setUp, ...tidy, ...(kind === 'court' ? forCourts : [])] }
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@advocate-diary/domain/limits'
 import type { ImportOptions } from '@advocate-diary/domain/lists/import/layout'
 import type { ListKind } from '@advocate-diary/domain/model'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { pickFile } from '@/src/platform/pickFile'
@@ -10,6 +10,8 @@ import { Banner } from '../../kit/Banner'
 import { Panel } from '../../kit/Panel'
 import { ProgressBar } from '../../kit/ProgressBar'
 import { TextField } from '../../kit/TextField'
+import { ComplexField } from '../field/ComplexField'
+import { useLabel } from '../useLabel'
 import { AddFooter } from './AddFooter'
 import { chosenDrafts, NO_CHOICES } from './importChoices'
 import { PreviewSections } from './PreviewSections'
@@ -26,11 +28,18 @@ export function AddManyPanel({ kind, onClose }: { kind: ListKind; onClose: () =>
     const [unreadable, setUnreadable] = useState(false)
     const [options, setOptions] = useState<ImportOptions>({})
     const [choices, setChoices] = useState(NO_CHOICES)
+    const [complexId, setComplexId] = useState<string | null>(null)
+    const complex = useLabel(complexId) || null
+    const readAs = useMemo(
+        () => (kind === 'court' ? { ...options, courtsIn: complex } : options),
+        [kind, options, complex],
+    )
     const { add, ...adding } = useAddDrafts(kind, onClose)
     const source = file?.bytes ?? (text.trim() ? text : null)
-    const { reading, preview, problem, progress } = useImportPreview(kind, source, options)
+    const { reading, preview, problem, progress } = useImportPreview(kind, source, readAs)
     const ready = reading && preview && progress === undefined
     const { drafts, fits } = ready ? chosenDrafts(reading.drafts, preview, choices) : { drafts: [], fits: true }
+    const fillings = ready ? preview.existing.filter(({ fills }) => Object.keys(fills).length > 0) : []
 
     const startWith = (next: PickedFile): void => {
         setFile(next)
@@ -57,8 +66,9 @@ export function AddManyPanel({ kind, onClose }: { kind: ListKind; onClose: () =>
             <AddFooter
                 {...adding}
                 count={drafts.length}
-                disabled={drafts.length === 0 || !fits}
-                onPress={() => add(drafts)}
+                filled={fillings.length}
+                disabled={drafts.length + fillings.length === 0 || !fits}
+                onPress={() => add(drafts, fillings)}
             />
         </>
     )
@@ -84,6 +94,7 @@ export function AddManyPanel({ kind, onClose }: { kind: ListKind; onClose: () =>
             {source === null && (
                 <ActionButton kind="plain" icon="file-text-o" label={t('listField.chooseFile')} onPress={chooseFile} />
             )}
+            {kind === 'court' && <ComplexField value={complexId} onChange={setComplexId} />}
             {unreadable && <Banner tone="error" message={t('listField.fileUnreadable')} />}
             {!!problem && <Banner tone="error" message={problem} />}
             {reading && (

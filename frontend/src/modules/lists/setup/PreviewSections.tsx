@@ -1,10 +1,11 @@
-import type { ImportPreview } from '@advocate-diary/domain/lists/import/preview'
+import { draftKey, type ImportPreview } from '@advocate-diary/domain/lists/import/preview'
 import type { ImportDraft } from '@advocate-diary/domain/lists/import/read'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { joinFacts } from '../../kit/facts'
 import { Row } from '../../kit/Row'
 import { toggled } from '../../kit/useTicks'
+import { ExistingRow } from './ExistingRow'
 import { type ImportChoices, restorableIn } from './importChoices'
 import { PreviewSection } from './PreviewSection'
 
@@ -14,20 +15,25 @@ export function PreviewSections({ preview, choices, onChange }: Props): ReactNod
     const { t } = useTranslation()
     const { fresh, similar, existing } = preview
     const restorable = restorableIn(preview).length
-    const allTicked = similar.every(({ draft }) => choices.similar.has(draft.label))
+    const allTicked = similar.every(({ draft }) => choices.similar.has(draftKey(draft)))
     const tickAll = (): void =>
-        onChange({ ...choices, similar: new Set(allTicked ? [] : similar.map(({ draft }) => draft.label)) })
-    const tick = (label: string): void => onChange({ ...choices, similar: toggled(choices.similar, label) })
+        onChange({ ...choices, similar: new Set(allTicked ? [] : similar.map(({ draft }) => draftKey(draft))) })
+    const tick = (key: string): void => onChange({ ...choices, similar: toggled(choices.similar, key) })
     return (
         <>
             <PreviewSection
                 heading={t('listField.fresh', { total: fresh.length })}
                 entries={fresh}
-                rowOf={({ label, code, note, archived }) => (
+                rowOf={(draft) => (
                     <Row
-                        key={label}
-                        label={label}
-                        detail={joinFacts(code, note, archived && t('listField.archived'))}
+                        key={draftKey(draft)}
+                        label={draft.label}
+                        detail={joinFacts(
+                            draft.code,
+                            draft.complex,
+                            draft.note,
+                            draft.archived && t('listField.archived'),
+                        )}
                     />
                 )}
             />
@@ -43,14 +49,14 @@ export function PreviewSections({ preview, choices, onChange }: Props): ReactNod
                         onPress={tickAll}
                     />
                 }
-                rowOf={({ draft: { label }, items }) => (
+                rowOf={({ draft, items }) => (
                     <Row
-                        key={label}
+                        key={draftKey(draft)}
                         mark="checkbox"
-                        label={label}
-                        detail={t('listField.like', { label: items[0]?.label })}
-                        checked={choices.similar.has(label)}
-                        onPress={() => tick(label)}
+                        label={draft.label}
+                        detail={joinFacts(draft.complex, t('listField.like', { label: items[0]?.label }))}
+                        checked={choices.similar.has(draftKey(draft))}
+                        onPress={() => tick(draftKey(draft))}
                     />
                 )}
             />
@@ -67,14 +73,7 @@ export function PreviewSections({ preview, choices, onChange }: Props): ReactNod
                         />
                     )
                 }
-                rowOf={({ draft: { label }, item }) => (
-                    <Row
-                        key={label}
-                        label={label}
-                        detail={item.label === label ? null : t('listField.listedAs', { label: item.label })}
-                        value={item.archived ? t('listField.archived') : null}
-                    />
-                )}
+                rowOf={(found) => <ExistingRow key={draftKey(found.draft)} {...found} />}
             />
         </>
     )

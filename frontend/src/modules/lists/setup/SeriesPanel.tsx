@@ -13,7 +13,9 @@ import { Pill, PillRow } from '../../kit/Pill'
 import { Row } from '../../kit/Row'
 import { Segments } from '../../kit/Segments'
 import { TextField } from '../../kit/TextField'
+import { ComplexField } from '../field/ComplexField'
 import { judgeOf, LISTS } from '../field/prepared'
+import { useLabel } from '../useLabel'
 import { AddFooter } from './AddFooter'
 import { PreviewSection } from './PreviewSection'
 import { standingOf } from './standingOf'
@@ -38,16 +40,18 @@ export function SeriesPanel({ onClose }: { onClose: () => void }): ReactNode {
     const { t } = useTranslation()
     const [typed, setTyped] = useState(BLANK)
     const [tried, setTried] = useState(false)
+    const [complexId, setComplexId] = useState<string | null>(null)
+    const complex = useLabel(complexId) || undefined
     const judge = useRows(LISTS, judgeOf, 'court')
     const { add, ...adding } = useAddDrafts('court', onClose)
     const { drafts, problems } = seriesOf(typed)
-    const judged = drafts.map((draft) => ({ draft, found: judge(draft.label) }))
+    const judged = drafts.map((draft) => ({ draft, found: judge(draft.label, complexId) }))
     const missing = judged.filter(({ found }) => found.verdict !== 'same')
     const listed = drafts.filter((_draft, at) => judged[at]?.found.verdict === 'same')
 
     const submit = (): void => {
         setTried(true)
-        if (missing.length > 0) add(missing.map(({ draft }) => draft))
+        if (missing.length > 0) add(missing.map(({ draft }) => ({ ...draft, complex })))
     }
     const input = (field: 'name' | 'from' | 'to' | 'place', label: string): ReactNode => (
         <TextField
@@ -86,6 +90,7 @@ export function SeriesPanel({ onClose }: { onClose: () => void }): ReactNode {
                 <View style={styles.number}>{input('to', t('listField.seriesTo'))}</View>
             </View>
             {input('place', t('listField.seriesPlace'))}
+            <ComplexField value={complexId} onChange={setComplexId} />
             <Field label={t('listField.seriesNumerals')}>
                 <Segments
                     label={t('listField.seriesNumerals')}

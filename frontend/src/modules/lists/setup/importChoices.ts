@@ -1,11 +1,11 @@
-import type { ImportPreview } from '@advocate-diary/domain/lists/import/preview'
+import { draftKey, type ImportPreview } from '@advocate-diary/domain/lists/import/preview'
 import type { ImportDraft } from '@advocate-diary/domain/lists/import/read'
 
 type Preview = ImportPreview<ImportDraft>
 
 /** What the user decided about the lines that are not simply new. */
 export interface ImportChoices {
-    /** The labels of similar lines to add all the same. */
+    /** The keys of similar lines to add all the same. */
     similar: ReadonlySet<string>
     restore: boolean
 }
@@ -22,7 +22,7 @@ export function chosenDrafts(
     preview: Preview,
     { similar, restore }: ImportChoices,
 ): { drafts: ImportDraft[]; fits: boolean } {
-    const ticked = preview.similar.map(({ draft }) => draft).filter(({ label }) => similar.has(label))
+    const ticked = preview.similar.map(({ draft }) => draft).filter((draft) => similar.has(draftKey(draft)))
     const chosen = new Set([...preview.fresh, ...ticked, ...(restore ? restorableIn(preview) : [])])
     return {
         drafts: drafts.filter((draft) => chosen.has(draft)),

@@ -1,6 +1,5 @@
-import type { ImportOptions } from '@advocate-diary/domain/lists/import/layout'
 import { type ImportPreview, previewImport } from '@advocate-diary/domain/lists/import/preview'
-import type { ImportDraft, ImportReading } from '@advocate-diary/domain/lists/import/read'
+import type { ImportDraft, ImportReading, ReadOptions } from '@advocate-diary/domain/lists/import/read'
 import type { ListItem, ListKind } from '@advocate-diary/domain/model'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { useEffect, useMemo, useState } from 'react'
@@ -14,8 +13,9 @@ type Source = string | Uint8Array
 
 interface Job {
     source: Source
-    options: ImportOptions
+    options: ReadOptions
     items: readonly ListItem[]
+    complexes: readonly ListItem[]
 }
 
 interface Findings {
@@ -38,14 +38,17 @@ function wholeList({ rows }: Diary, kind: ListKind): ListItem[] {
 }
 
 /** Works in slices that let the screen paint, until it is done or `report` answers false. */
-async function work({ source, options, items }: Job, report: (findings: Findings) => boolean): Promise<void> {
+async function work(
+    { source, options, items, complexes }: Job,
+    report: (findings: Findings) => boolean,
+): Promise<void> {
     const [{ readListFile, readPastedList }] = await Promise.all([
         import('@/src/data/csvTools'),
         pause(typeof source === 'string' ? TYPING_PAUSE_MS : 0),
     ])
     if (!report({ progress: 0 })) return
     const reading = typeof source === 'string' ? readPastedList(source, options) : readListFile(source, options)
-    const steps = previewImport(reading.drafts, items)
+    const steps = previewImport(reading.drafts, items, complexes)
     let progress = 0
     while (report({ reading, progress })) {
         await pause()
@@ -58,9 +61,13 @@ async function work({ source, options, items }: Job, report: (findings: Findings
 }
 
 /** The last reading and preview stay while newer ones are made; `progress` then says that they are out of date. */
-export function useImportPreview(kind: ListKind, source: Source | null, options: ImportOptions): Findings {
+export function useImportPreview(kind: ListKind, source: Source | null, options: ReadOptions): Findings {
     const items = useRows(LISTS, wholeList, kind)
-    const job = useMemo(() => (source === null ? null : { source, options, items }), [source, options, items])
+    const complexes = useRows(LISTS, wholeList, 'complex')
+    const job = useMemo(
+        () => (source === null ? null : { source, options, items, complexes }),
+        [source, options, items, complexes],
+    )
     const [found, setFound] = useState<Findings & { job?: Job }>({})
     useEffect(() => {
         if (!job) return
