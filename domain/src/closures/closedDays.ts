@@ -1,11 +1,13 @@
 import { weekdayOf } from '../dates/days'
 import { complexIdOf, complexOf, itemOf } from '../lists/keeper'
-import type { ListItem, Rows } from '../model'
+import type { Fields, ListItem, Rows } from '../model'
 import type { Reader } from '../operations/operation'
 import { closureName, weekOfMonth } from './names'
 
 export type Closure = Rows['closures']
 export type Leave = Rows['leaves']
+
+type ClosureFields = Fields<'closures'> & { id: string }
 
 /** The days that a closure or a leave names. */
 export type Days = Pick<Closure, 'startsOn' | 'endsOn'> & Partial<Pick<Closure, 'weekday' | 'weeks'>>
@@ -30,14 +32,16 @@ export function covers({ startsOn, endsOn, weekday = null, weeks = [] }: Days, d
 }
 
 /** Dates outweigh a weekly pattern, then a complex outweighs the firm, and then a working day a closed one. */
-function weightOf({ weekday, complexId, sitting }: Closure): number {
+function weightOf({ weekday, complexId, sitting }: ClosureFields): number {
     return 4 * Number(weekday === null) + 2 * Number(complexId !== null) + Number(sitting)
 }
 
 /** Prepares to find the closure or exception that decides a day in a complex. Null is for courts without one. */
-export function closureFinder(rows: ClosureRows): (date: string, complexId: string | null) => Closure | undefined {
-    const closures = rows
-        .all('closures')
+export function closureFinder(
+    rows: Pick<Reader, 'get'>,
+    all: readonly ClosureFields[],
+): (date: string, complexId: string | null) => ClosureFields | undefined {
+    const closures = all
         .filter(({ deletedAt }) => !deletedAt)
         .sort((a, b) => weightOf(b) - weightOf(a) || (a.id < b.id ? -1 : 1))
     return (date, complexId) =>
@@ -49,7 +53,7 @@ export function closureFinder(rows: ClosureRows): (date: string, complexId: stri
  * complex and the firm count. Without one, every complex does.
  */
 export function closedDays(rows: ClosureRows): (date: string, courtId?: string | null) => ClosedDay {
-    const deciding = closureFinder(rows)
+    const deciding = closureFinder(rows, rows.all('closures'))
     const leaves = rows.all('leaves').filter(({ deletedAt }) => !deletedAt)
     const everywhere = [...new Set([null, ...rows.all('closures').map((closure) => complexIdOf(rows, closure))])]
     return (date, courtId) => {

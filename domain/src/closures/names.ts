@@ -1,6 +1,6 @@
 import moment from 'moment'
 import { dayOfMonth } from '../dates/display'
-import type { Rows } from '../model'
+import type { Fields } from '../model'
 
 export const WEEK_NAMES = ['First', 'Second', 'Third', 'Fourth', 'Fifth']
 
@@ -17,7 +17,7 @@ export function patternName(weekday: number, weeks: readonly number[]): string {
 }
 
 /** Why a closure closes this date: its reason, or else the day's place in its pattern. */
-export function closureName({ reason, weekday, weeks }: Rows['closures'], date: string): string {
+export function closureName({ reason, weekday, weeks }: Fields<'closures'>, date: string): string {
     if (reason || weekday === null) return reason ?? 'Court holiday'
     return patternName(weekday, weeks.length > 0 ? [weekOfMonth(date)] : [])
 }

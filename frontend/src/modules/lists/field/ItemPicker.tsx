@@ -10,23 +10,31 @@ type Props = {
     items: readonly ListItem[]
     current: ListItem | undefined
     required?: boolean
+    none?: string
     error?: string | null
     onChoose: (id: string | null) => void
 }
 
 /** Memoised, so that typing elsewhere in a form does not draw a long list's options again. */
-export const ItemPicker = memo(function ItemPicker({ items, current, required, onChoose, ...field }: Props): ReactNode {
+export const ItemPicker = memo(function ItemPicker({
+    items,
+    current,
+    required,
+    none,
+    onChoose,
+    ...field
+}: Props): ReactNode {
     const { t } = useTranslation()
     const { rows } = useDiary()
     const offered = items.map(({ id }) => ({ id, label: labelOf(rows, id) }))
-    const none = required ? [] : [{ id: '', label: t('listField.none') }]
+    const blank = required ? [] : [{ id: '', label: none ?? t('listField.none') }]
     const archived = current?.archived
         ? [{ id: current.id, label: t('listField.archivedLabel', { label: labelOf(rows, current.id) }) }]
         : []
     return (
         <ChoicePicker
             {...field}
-            choices={[...none, ...archived, ...offered]}
+            choices={[...blank, ...archived, ...offered]}
             value={current?.id ?? null}
             onChange={(id) => onChoose(id || null)}
         />

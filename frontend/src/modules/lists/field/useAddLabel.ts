@@ -6,6 +6,7 @@ import { useDiary } from '@/src/data/hooks/useDiary'
 import { i18n } from '@/src/locales/i18n'
 import { ask } from '../../kit/ask'
 import { reportDone } from '../../sync/useSave'
+import { labelOf } from '../listItems'
 import { judgeOf } from './prepared'
 
 const AS_NEW = 'new'

@@ -1,0 +1,80 @@
+import { describe, expect, test } from 'vitest'
+import { COMPLEXES } from '../../../../demo/courts'
+import { labelKey } from '../../text/labelKey'
+import { likelyGroups } from '../duplicates'
+import { listFinder } from '../find'
+import { proposedCodes } from '../shortCodes'
+import { shownNames } from '../shownNames'
+import { listOf } from './listOf'
+import { readCourt, waysToType } from './waysToType'
+
+const complexes = listOf(...COMPLEXES.map(({ name, prefix }) => ({ label: name, kind: 'complex', aliases: [prefix] })))
+const courts = listOf(
+    ...COMPLEXES.flatMap(({ name, courts }) =>
+        courts.map((label) => ({ id: `${label}/${name}`, label, complexId: name })),
+    ),
+)
+const codes = proposedCodes(courts, complexes)
+const coded = courts.map((court) => ({ ...court, code: codes.get(court.id) }))
+const townOf = ({ complexId }) => complexId.split(', ').at(-1)
+
+describe.each([
+    ['without codes', courts],
+    ['with the proposed codes', coded],
+])('the city practice’s 210 courts, %s', (_, list) => {
+    const find = listFinder(list, { complexes })
+    const tries = waysToType(list, townOf, { seed: 14, count: Number(process.env.N ?? 100) }).map((way) => ({
+        ...way,
+        first: find(way.typed)[0],
+    }))
+
+    test('95 of 100 ways to type one put it first', () => {
+        const missed = tries.filter(({ court, first }) => first !== court)
+        console.log(
+            missed.length,
+            missed
+                .slice(0, 40)
+                .map(({ typed, court, first }) => `${typed} | ${court.id} | ${first?.id}`)
+                .join('\n'),
+        )
+        expect(missed.length, missed.map(({ typed }) => typed).join('\n')).toBeLessThanOrEqual(5)
+    })
+
+    test('Enter never takes one with another number, even once the right one has gone', () => {
+        for (const { court, typed } of tries) {
+            const { number } = readCourt(court.label)
+            const others = find(typed).map(({ label }) => readCourt(label).number ?? number)
+            if (number)
+                expect(
+                    others.filter((other) => other !== number),
+                    typed,
+                ).toEqual([])
+        }
+    })
+
+    test('no two show alike, and each short name has a number if its label has', () => {
+        const nameOf = shownNames([...list, ...complexes])
+        for (const form of ['full', 'short']) {
+            expect(new Set(list.map(({ id }) => labelKey(nameOf(id)[form]))).size).toBe(210)
+        }
+        for (const { id, label } of list) {
+            if (readCourt(label).number) expect(nameOf(id).short).toMatch(/\d|\b[IVXL]+\b/)
+        }
+    })
+
+    test('none is proposed as a duplicate', () => expect(likelyGroups(list, complexes)).toEqual([]))
+})
+
+test('each of them is proposed a code that finds it', () => {
+    const find = listFinder(coded, { complexes })
+    const nameOf = shownNames([...courts, ...complexes])
+    console.log(
+        coded
+            .filter((_, at) => at % 9 === 0 || (at > 105 && at < 128))
+            .map((c) => `${c.code} | ${nameOf(c.id).short} | ${c.label}`)
+            .join('\n'),
+    )
+    for (const court of coded) expect(find(court.code)[0], court.label).toBe(court)
+})
+
+test('none of its complexes is proposed as a duplicate', () => expect(likelyGroups(complexes)).toEqual([]))

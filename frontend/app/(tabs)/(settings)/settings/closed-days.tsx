@@ -1,0 +1,1 @@
+export { ClosedDaysScreen as default } from '@/src/modules/closures/ClosedDaysScreen'
