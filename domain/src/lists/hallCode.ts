@@ -8,10 +8,13 @@ export interface HallCode {
     number: string
 }
 
-/** The hall code that a court's name starts with, and the terms after it. */
+/** A court's hall code, and its other terms. Past the start of a name, only "…CH" is taken for one, as "Pune 4" is not. */
 export function splitHall(terms: readonly Term[]): { hall?: HallCode; rest: readonly Term[] } {
-    const [first, second] = terms
-    if (!first || first.number || !second?.number || !isNumberWord(second.word)) return { rest: terms }
-    const coded = /^[a-z]{2,5}$/.test(first.word) && !isTradeWord(first.word) && !isFiller(first.word)
-    return coded ? { hall: { letters: first.word, number: second.number }, rest: terms.slice(2) } : { rest: terms }
+    for (const [at, { word, number }] of terms.entries()) {
+        const next = terms[at + 1]
+        if (number || !next?.number || !isNumberWord(next.word) || isTradeWord(word) || isFiller(word)) continue
+        if (!(at === 0 ? /^[a-z]{2,5}$/ : /^[b-df-hj-np-tv-z]{0,3}ch$/).test(word)) continue
+        return { hall: { letters: word, number: next.number }, rest: [...terms.slice(0, at), ...terms.slice(at + 2)] }
+    }
+    return { rest: terms }
 }

@@ -1,31 +1,14 @@
 import type { ListItem } from '../model'
-import { inFull, isFiller, isTradeWord, labelTerms } from '../text/abbreviations'
-import { labelKey, wordsOf } from '../text/labelKey'
+import { inFull, isFiller, labelTerms } from '../text/abbreviations'
+import { labelKey } from '../text/labelKey'
 import { splitHall } from './hallCode'
 import { complexOf, readerOf } from './keeper'
 import { shelvedBy } from './shelves'
-
-/** The town that ends a label, as in "Family Court, Pune". */
-export function townIn(label: string): string | undefined {
-    const town =
-        label
-            .split(/,|\s[-–]\s/)
-            .slice(1)
-            .at(-1)
-            ?.trim() ?? ''
-    if (
-        wordsOf(town).every((word) => isTradeWord(word) || isFiller(word)) ||
-        labelTerms(town).some(({ number }) => number)
-    ) {
-        return undefined
-    }
-    return town.replace(/\B[A-Z]{3,}\b/g, (capitals) => capitals.toLowerCase())
-}
+import { placeOf, splitTown } from './towns'
 
 /** The hall code, or else initials and numbers, as advocates write them: "CCH 28", "ACJM 9", "SCJ&JMFC". */
 function codeFor(label: string): string {
-    const town = townIn(label)
-    const { hall, rest } = splitHall(labelTerms(town ? label.trim().slice(0, -town.length) : label))
+    const { hall, rest } = splitHall(labelTerms(splitTown(label).name))
     if (hall) return `${hall.letters.toUpperCase()} ${hall.number}`
     const words = rest.flatMap(({ word, number }) => (number ? [] : word))
     if (words.length > 3 && words.at(-1) === 'court') words.pop()
@@ -47,7 +30,7 @@ export function proposedCodes(courts: readonly ListItem[], complexes: readonly L
     ]
     const townOf = (court: ListItem): string => {
         const complex = complexOf(rows, court)
-        return townIn(court.label) ?? complex?.code ?? townIn(complex?.label ?? '') ?? complex?.label ?? ''
+        return splitTown(court.label).town ?? (complex ? placeOf(complex) : '')
     }
     const plain = courts.map((court) => ({ court, code: court.code ?? codeFor(court.label) }))
     const placed = byCode(plain).flatMap((same) =>

@@ -3,25 +3,24 @@ import { cutKeepingNumbers } from '../text/cut'
 import { labelKey } from '../text/labelKey'
 import { complexOf, itemOf, readerOf } from './keeper'
 import { shelvedBy } from './shelves'
-import { townIn } from './shortCodes'
+import { placeOf, splitTown } from './towns'
 
 export interface ShownName {
     /** The label, with the complex where another court has that label too. */
     full: string
-    /** For narrow rows: the code, or else the label cut around its numbers. It is told apart in the same way. */
+    /** For narrow rows: the code, or else the label cut around its numbers and town. It is told apart in the same way. */
     short: string
 }
 
 const NARROW = 30
+const NARROWEST = 20
 const UNKNOWN: ShownName = { full: '', short: '' }
 
-function shortened({ code, label }: ListItem): string {
-    return code ?? cutKeepingNumbers(label, NARROW)
-}
-
-/** A complex's code, or the town that ends its label. */
-function townOf({ code, label }: ListItem): string {
-    return code ?? townIn(label) ?? label
+function shortened({ kind, code, label }: ListItem): string {
+    if (code || label.length <= NARROW) return code ?? label
+    const { name, town } = splitTown(label)
+    if (!town || kind !== 'court') return cutKeepingNumbers(label, NARROW)
+    return `${cutKeepingNumbers(name, Math.max(NARROW - town.length, NARROWEST))}, ${town}`
 }
 
 /** Prepares to list the other courts that go by the same name as one. */
@@ -45,8 +44,8 @@ export function shownNames(items: readonly ListItem[]): (id: string | null | und
         const elsewhere = sameShort(item).map((other) => complexOf(rows, other))
         if (elsewhere.includes(complex)) return { full, short: full }
         if (!complex || elsewhere.length === 0) return { full, short: shortened(item) }
-        const oneTown = elsewhere.some((other) => other && labelKey(townOf(other)) === labelKey(townOf(complex)))
-        return { full, short: `${shortened(item)} (${oneTown ? complex.label : townOf(complex)})` }
+        const oneTown = elsewhere.some((other) => other && labelKey(placeOf(other)) === labelKey(placeOf(complex)))
+        return { full, short: `${shortened(item)} (${oneTown ? complex.label : placeOf(complex)})` }
     }
 
     return (id) => {

@@ -46,6 +46,7 @@ export function readCourt(label) {
     const [, letters, digits, rest = label] = /^([A-Z]*CH)\W*(\d+)\W*(.*)$/.exec(label) ?? []
     const pieces = rest
         .toLowerCase()
+        .replace(' i class', ' first class')
         .replace('&', ' and ')
         .match(/[a-z0-9]+/g)
         .filter((word) => !/^(th|st|nd|rd|no)$/.test(word))
@@ -87,13 +88,15 @@ function typeCourt({ hall, number, words }, town, pick) {
     return town ? `${numbered} ${town.toLowerCase()}` : numbered
 }
 
-/** Seeded ways to type one of these courts. The town is typed only where the label alone would fit several. */
+/** Seeded ways to type one of these courts. The town is typed where the label has it, or would fit several. */
 export function waysToType(courts, townOf, { seed, count }) {
     const sense = ({ label }) => JSON.stringify({ ...readCourt(label), hall: undefined })
     return fc.sample(fc.noBias(fc.infiniteStream(fc.nat())), { seed, numRuns: count }).map((numbers) => {
         const pick = (choices) => choices[numbers.next().value % choices.length]
         const court = pick(courts)
+        const town = townOf(court)
+        const [name, end] = court.label.split(new RegExp(`, (?=${town}$)`, 'i'))
         const several = courts.filter((other) => sense(other) === sense(court)).length > 1
-        return { court, typed: typeCourt(readCourt(court.label), several && townOf(court), pick) }
+        return { court, typed: typeCourt(readCourt(name), (several || end) && town, pick) }
     })
 }

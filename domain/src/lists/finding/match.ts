@@ -10,7 +10,7 @@ type Matcher = (entry: Entry) => number
 
 /** Initials may pass over two words at a time: `adj` for "Additional District and Sessions Judge". */
 export function initialsPattern(word: string): RegExp | null {
-    return /^[a-z]{2,12}$/.test(word) ? new RegExp([...word].join('.{0,2}?')) : null
+    return /^[a-z]{2,16}$/.test(word) ? new RegExp([...word].join('.{0,2}?')) : null
 }
 
 function wordMatcher(word: string): Matcher {

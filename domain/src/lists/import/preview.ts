@@ -73,10 +73,12 @@ export function* previewImport<Draft extends PlacedDraft>(
         // A court of this label that has no complex is put into the first that a line gives it.
         const unplaced = [index.holderOf(draft.label)].find((court) => court && !court.complexId && !taken.has(court))
         const item = 'item' in found ? found.item : unplaced
+        const alike =
+            'items' in found ? found.items.filter((other) => !complexId || other.complexId || !taken.has(other)) : []
         if (item) {
             taken.add(item)
             preview.existing.push(compared(draft, item))
-        } else if ('items' in found) preview.similar.push({ draft, items: found.items })
+        } else if (alike.length > 0) preview.similar.push({ draft, items: alike })
         else preview.fresh.push(draft)
         if (++done % SLICE === 0) yield done / total
     }
