@@ -20,7 +20,7 @@ function shortened({ kind, code, label }: ListItem): string {
     if (code || label.length <= NARROW) return code ?? label
     const { name, town } = splitTown(label)
     if (!town || kind !== 'court') return cutKeepingNumbers(label, NARROW)
-    return `${cutKeepingNumbers(name, Math.max(NARROW - town.length, NARROWEST))}, ${town}`
+    return `${cutKeepingNumbers(name, Math.max(NARROW - town.length, NARROWEST))}, ${town}`.replace('…,', '…')
 }
 
 /** Prepares to list the other courts that go by the same name as one. */

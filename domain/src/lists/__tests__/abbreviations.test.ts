@@ -110,7 +110,7 @@ describe('labels are alike', () => {
 })
 
 test('no abbreviation has two meanings', () => {
-    const forms = Object.values(table).flat()
+    const forms = Object.values({ ...table.words, ...table.phrases }).flat()
     expect(new Set(forms).size).toBe(forms.length)
 })
 

@@ -23,24 +23,17 @@ describe.each([
     ['with the proposed codes', coded],
 ])('the city practice’s 210 courts, %s', (_, list) => {
     const find = listFinder(list, { complexes })
-    const tries = waysToType(list, townOf, { seed: 14, count: Number(process.env.N ?? 100) }).map((way) => ({
+    const tries = waysToType(list, townOf, { seed: 14, count: 100 }).map((way) => ({
         ...way,
         first: find(way.typed)[0],
     }))
 
     test('95 of 100 ways to type one put it first', () => {
         const missed = tries.filter(({ court, first }) => first !== court)
-        console.log(
-            missed.length,
-            missed
-                .slice(0, 40)
-                .map(({ typed, court, first }) => `${typed} | ${court.id} | ${first?.id}`)
-                .join('\n'),
-        )
         expect(missed.length, missed.map(({ typed }) => typed).join('\n')).toBeLessThanOrEqual(5)
     })
 
-    test('Enter never takes one with another number, even once the right one has gone', () => {
+    test('Enter never takes one with another number, as none is listed', () => {
         for (const { court, typed } of tries) {
             const { number } = readCourt(court.label)
             const others = find(typed).map(({ label }) => readCourt(label).number ?? number)
@@ -67,13 +60,6 @@ describe.each([
 
 test('each of them is proposed a code that finds it', () => {
     const find = listFinder(coded, { complexes })
-    const nameOf = shownNames([...courts, ...complexes])
-    console.log(
-        coded
-            .filter((_, at) => at % 9 === 0 || (at > 105 && at < 128))
-            .map((c) => `${c.code} | ${nameOf(c.id).short} | ${c.label}`)
-            .join('\n'),
-    )
     for (const court of coded) expect(find(court.code)[0], court.label).toBe(court)
 })
 

@@ -76,7 +76,7 @@ export function entryOf(choice: ListChoice, town: string): Entry {
         item,
         ownKeys: barred(own.map(labelKey)),
         otherKeys: barred(others.map(labelKey)),
-        letters: barred(names.map((terms) => wordsIn(terms).join(''))),
+        letters: barred(parts.map(({ rest }) => wordsIn(rest).join(''))),
         words: spaced(new Set([...written, ...written.flatMap(inFull)])),
         initials: ['', ...parts.map(({ rest }) => initialLetters(tellingWords(rest))), ''].join('\n'),
         numbers: parts.flatMap(({ rest }) => rest.flatMap(({ number }) => number ?? [])),

@@ -3,7 +3,8 @@ import { standingItems } from '../../lists/choices'
 import { complexIdOf, itemOf } from '../../lists/keeper'
 import { COURT_LISTS } from '../../records/listKinds'
 import { labelKey } from '../../text/labelKey'
-import { defineOperation, update, writtenAt } from '../operation'
+import { defineOperation, update } from '../operation'
+import { precedenceOf } from '../precedence'
 import { checkListLink } from './checks'
 import { oneOfEach } from './consequences'
 
@@ -22,10 +23,8 @@ export const moveCourts = defineOperation({
         const named = new Set(ids.map((id) => itemOf(rows, id)?.id))
         const courts = standingItems(rows.listOf('court'))
         // A court that has since been moved elsewhere stays there, and so joins none here.
-        const moving = courts.filter(
-            ({ id }) =>
-                named.has(id) && writtenAt(rows.stampsOf?.('listItems', id), 'complexId') <= Date.parse(updatedAt),
-        )
+        const precedence = precedenceOf(rows, updatedAt)
+        const moving = courts.filter(({ id }) => named.has(id) && !precedence.losesTo('listItems', id, 'complexId'))
         const moves = moving.map(({ id }) => update('listItems', id, { complexId }))
         if (!complexId) return moves
         const there = courts.filter((court) => complexIdOf(rows, court) === complexIdOf(rows, { complexId }))

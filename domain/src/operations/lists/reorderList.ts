@@ -1,13 +1,11 @@
 import { LIMITS } from '../../limits'
 import { byListOrder, itemOf } from '../../lists/keeper'
-import { rearranged } from '../../lists/rearranged'
 import { defineOperation, update } from '../operation'
 import { checkListLink } from './checks'
 
 export const reorderList = defineOperation({
     name: 'reorderList',
-    summary:
-        'Put a list in this order. Items that are not named follow, in the order that they had, but archived ones keep their places',
+    summary: 'Put a list in this order. Items that are not named follow, in the order that they had',
     method: 'POST',
     path: '/list-items/reorder',
     input: (s) => s.z.object({ kind: s.listKind, ids: s.many(s.id, LIMITS.listItems), updatedAt: s.updatedAt }),
@@ -20,13 +18,8 @@ export const reorderList = defineOperation({
             const keeper = itemOf(rows, id)
             return keeper && !named.has(keeper.id) ? [keeper.id, id] : id
         })
-        const all = [...rows.listOf(kind)].sort(byListOrder)
-        const inUse = all.filter((item) => !item.archived && !item.mergedIntoId).map(({ id }) => id)
-        const ordered = rearranged(
-            all.map(({ id }) => id),
-            [...new Set([...placed, ...inUse])],
-        )
+        const all = [...rows.listOf(kind)].sort(byListOrder).map(({ id }) => id)
         // Every item is stamped, so of two reorders at once the later wins whole.
-        return ordered.map((id, order) => update('listItems', id, { order }))
+        return [...new Set([...placed, ...all])].map((id, order) => update('listItems', id, { order }))
     },
 })

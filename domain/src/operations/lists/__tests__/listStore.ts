@@ -27,9 +27,13 @@ export class ListStore implements Reader {
     stampsOf = (_: string, id: string): Stamps | undefined => this.stamps.get(id)
 
     run<Input extends Stamped, Typed>(operation: Operation<Input, Typed>, typed: Typed, second: number): SettledRow[] {
-        const now = new Date(second * 1000).toISOString()
-        const input = parseOrRefuse(operation.input(shapes), { ...typed, updatedAt: now })
-        const { rows } = settle(operation, input, this, { userId: 'user', firmId: 'firm', now })
+        const updatedAt = new Date(second * 1000).toISOString()
+        const input = parseOrRefuse(operation.input(shapes), { ...typed, updatedAt })
+        const { rows } = settle(operation, input, this, {
+            userId: 'user',
+            firmId: 'firm',
+            now: '2100-01-01T00:00:00.000Z',
+        })
         for (const { row, stamps } of rows) {
             this.items.set(row.id, row as ListItem)
             this.stamps.set(row.id, stamps)

@@ -11,6 +11,8 @@ import type { Diary } from '@/src/data/diary'
 import { DiaryContext } from '@/src/data/hooks/useDiary'
 import { startBackend } from '@/test/backend'
 import { phone } from '@/test/phone'
+import { LayerHost } from '../../../kit/Layer'
+import { QuestionHost } from '../../../kit/QuestionHost'
 import { itemsOf, labelOf } from '../../listItems'
 import { AddManyPanel } from '../../setup/AddManyPanel'
 import { ListField } from '../ListField'
@@ -49,7 +51,12 @@ function Form(props) {
 function show(element) {
     render(
         <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
-            <DiaryContext value={diary}>{element}</DiaryContext>
+            <DiaryContext value={diary}>
+                <LayerHost>
+                    {element}
+                    <QuestionHost />
+                </LayerHost>
+            </DiaryContext>
         </SafeAreaInsetsContext>,
     )
 }
