@@ -15,12 +15,13 @@ import { entitlementOf } from '@advocate-diary/domain/subscription'
 import { type Entitlement, HEADERS } from '@advocate-diary/domain/wire'
 import { type Edit, operationOf } from './edits/editQueue'
 import { retryEdit } from './edits/retryEdit'
+import type { DiaryState, HeldDiary } from './heldDiary'
 import { Holidays } from './holidays'
-import type { Host, TextStore } from './host'
-import { type DiaryState, Replica } from './replica'
+import type { TextStore } from './host'
+import { exportedFrom } from './recovery/ownRows'
 import type { DiaryRows } from './rows/tables'
 import type { Api } from './sync/api'
-import { SyncLoop } from './sync/syncLoop'
+import type { Syncing } from './sync/syncLoop'
 import type { Watched } from './watched'
 
 export interface Saved {
@@ -28,10 +29,11 @@ export interface Saved {
     undo(): Promise<void>
 }
 
-export interface Membership {
-    userId: string
+interface Membership {
     firm: Firm
     member: Member
+    /** The server no longer knows of it. */
+    lost?: boolean
 }
 
 /** The input rules, which bring zod and so load after the first screen. */
@@ -60,21 +62,21 @@ export class Diary {
     readonly holidays: Holidays
     /** For what a screen keeps on this device, such as a draft. Signing out clears it. */
     readonly store: TextStore
+    readonly syncing: Syncing
     private readonly membership: Membership
-    private readonly replica: Replica
-    private readonly loop: SyncLoop
+    private readonly held: HeldDiary
     private judged: { firm: Firm; heard: number; entitlement: Entitlement } | undefined
 
-    constructor(host: Host, api: Api, membership: Membership, refreshAccount: () => Promise<void>) {
-        this.userId = membership.userId
+    constructor(held: HeldDiary, api: Api, membership: Membership, syncing: Syncing) {
+        this.userId = held.owner.userId
         this.api = api
         this.membership = membership
-        this.replica = new Replica(host, { userId: membership.userId, firmId: membership.firm.id })
-        this.loop = new SyncLoop(this.replica, api, refreshAccount)
-        this.store = this.replica.store
+        this.held = held
+        this.syncing = syncing
+        this.store = this.held.store
         this.holidays = new Holidays(this.store, api, membership.firm.countryCode)
-        this.rows = this.replica.copy.tables
-        this.state = this.replica.state
+        this.rows = this.held.copy.tables
+        this.state = this.held.state
     }
 
     get firm(): Firm {
@@ -97,7 +99,7 @@ export class Diary {
     /** As of the last sync, so that neither a wrong clock nor a day without signal stops anyone recording. */
     get entitlement(): Entitlement {
         const { firm } = this
-        const { heard } = this.replica.clock
+        const { heard } = this.held.clock
         // Every row on screen asks at every change, and finding the date in a time zone is slow.
         if (this.judged?.firm !== firm || this.judged.heard !== heard) {
             this.judged = { firm, heard, entitlement: entitlementOf(firm, heard) }
@@ -107,53 +109,47 @@ export class Diary {
 
     /** Why nothing can be edited, if so. */
     get readOnly(): 'lost' | 'removed' | 'expired' | null {
+        if (this.membership.lost) return 'lost'
         if (this.member.status === 'removed') return 'removed'
         return this.entitlement.state === 'expired' ? 'expired' : null
     }
 
     newId(): string {
-        return this.replica.host.newId()
+        return this.held.host.newId()
     }
 
-    /** Reads what the store holds of the current tier. `sync` goes on to the history and the backend. */
-    load(): Promise<void> {
-        return this.replica.readCurrent()
-    }
-
-    /** Takes in what another tab has stored. */
-    async catchUp(): Promise<void> {
-        await this.replica.readCurrent()
-        await this.replica.readHistory()
+    /** Reads the history, and takes in what another tab has stored. */
+    catchUp(): Promise<void> {
+        return this.held.readWhole()
     }
 
     /** Never rejects: see `state` for how it went. */
     sync(): Promise<void> {
-        return this.loop.run()
+        return this.syncing.run()
     }
 
     /** A write that cannot wait in the queue. It is refused if the server has been restored since the last sync. */
     async writeNow(path: string, data: object): Promise<void> {
-        const headers = { [HEADERS.cursor]: this.replica.cache.place?.nextCursor }
-        await this.api.call('POST', path, { data, headers }).finally(() => this.sync())
+        await this.api.write(path, data, this.held.stored.place?.nextCursor).finally(() => this.sync())
     }
 
-    /** All of the user's own rows, for a file. */
-    exported(): Promise<Exported> {
-        return this.api.call<Exported>('GET', '/export', { timeout: 600_000 })
-    }
-
-    close(): void {
-        this.replica.open = false
+    /** All of the user's own rows, for a file: the device's where the server lacks some. */
+    async exported(): Promise<Exported> {
+        const { held } = this
+        if (held.state.get().serverLacks) return exportedFrom([held, ...held.earlier].map(({ copy }) => copy))
+        return this.api.call<Exported>('GET', '/export')
     }
 
     /** Checks an edit, stores it and shows it. Rejects with a `Refusal`, whose `fields` a form can show. */
     async perform<Input extends Stamped, Typed>(operation: Operation<Input, Typed>, typed: Typed): Promise<Saved> {
-        const { queue, copy, clock, host } = this.replica
+        const { queue, copy, clock, host } = this.held
         const check = await this.checker(operation)
         const { edit, rows } = await this.editQueue(async () => {
             const input = check(typed, clock.stamp(queue.edits))
             const { readOnly } = this
             const given = input as unknown as Input
+            if (readOnly === 'lost')
+                throw new Refusal(403, 'lost', 'This diary is read-only until it is back on the server.')
             if (readOnly === 'removed' && !operation.whenRemoved?.(given)) throw removedFromFirm()
             if (readOnly && !operation.whenExpired?.(given)) throw planExpired()
             const settled = copy.preview({ name: operation.name, input })
@@ -171,19 +167,19 @@ export class Diary {
 
     /** Sends a refused edit again as if it were made now, with `changes` laid over what was typed. */
     async retry(editId: string, changes: Record<string, unknown> = {}): Promise<void> {
-        const { queue, clock } = this.replica
+        const { queue, clock } = this.held
         const refused = queue.edits.find(({ id }) => id === editId)
         if (!refused) return
         const check = await this.checker(operationOf(refused))
         await this.editQueue(async () => {
             const input = check({ ...refused.input, ...changes }, clock.stamp(queue.edits))
-            await retryEdit(this.replica, refused, input).catch(storeRefused)
+            await retryEdit(this.held, refused, input).catch(storeRefused)
         })
     }
 
     /** Drops a refused edit. Those held behind it are then sent. */
     async discard(editId: string): Promise<void> {
-        await this.editQueue(() => this.replica.queue.remove([editId]).catch(storeRefused))
+        await this.editQueue(() => this.held.queue.remove([editId]).catch(storeRefused))
     }
 
     private async checker(operation: Operation): Promise<(typed: unknown, updatedAt: string) => Edit['input']> {
@@ -193,15 +189,15 @@ export class Diary {
     }
 
     private async editQueue<T>(work: () => Promise<T>): Promise<T> {
-        const attempt = (): Promise<T> => this.replica.holding('queue', work)
+        const attempt = (): Promise<T> => this.held.holding('queue', work)
         // History can be fetched again and an edit cannot, so a full store gives up the history first.
         const result = await attempt().catch(async (error: unknown) => {
-            if ((error as Refusal).code === NOT_STORED && (await this.replica.makeRoom())) return attempt()
+            if ((error as Refusal).code === NOT_STORED && (await this.held.makeRoom())) return attempt()
             throw error
         })
-        await this.replica.keepEdited()
-        this.replica.host.tabs.tell()
-        this.replica.host.defer(() => void this.sync())
+        await this.held.keepEdited()
+        this.held.host.tabs.tell()
+        this.held.host.defer(() => void this.sync())
         return result
     }
 }

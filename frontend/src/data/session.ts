@@ -1,7 +1,8 @@
 import type { Account, NewFirm, User } from '@advocate-diary/domain/wire'
-import { Diary } from './diary'
+import type { Diary } from './diary'
 import type { Host } from './host'
-import { storagePrefix } from './replica'
+import { OpenDiaries, type SessionLink } from './openDiaries'
+import { forgetDiaries, noteAddress } from './recovery/earlierDiaries'
 import { readJson } from './storage/stores'
 import { Api } from './sync/api'
 import { Watched } from './watched'
@@ -13,18 +14,32 @@ export interface SessionState {
     unreadable: boolean
     /** Null when nobody is signed in. */
     account: Account | null
-    /** Null until the account has a firm. */
+    /** Null until the account has a firm, unless the device holds a diary that the server has lost. */
     diary: Diary | null
+    /** The user signed this device out from another, and its copy has been cleared. */
+    signedOutElsewhere: boolean
 }
 
 const ACCOUNT = 'account'
 
 /** Who is signed in on this device, and their diary. */
 export class Session {
-    readonly state = new Watched<SessionState>({ started: false, unreadable: false, account: null, diary: null })
+    readonly state = new Watched<SessionState>({
+        started: false,
+        unreadable: false,
+        account: null,
+        diary: null,
+        signedOutElsewhere: false,
+    })
     private readonly host: Host
     private token: string | null = null
     private api: Api
+    private diaries: OpenDiaries | undefined
+    private readonly link: SessionLink = {
+        refresh: () => this.refreshAccount(),
+        invitations: () => this.state.get().account?.invitations.length ?? 0,
+        syncPresent: async () => this.diaries?.present?.sync(),
+    }
 
     constructor(host: Host) {
         this.host = host
@@ -78,10 +93,17 @@ export class Session {
         await this.refreshAccount()
     }
 
+    /** Edits that cannot be sent first wait, and go along into the next firm. */
     async leaveFirm(): Promise<void> {
-        await this.state.get().diary?.sync()
+        await this.link.syncPresent()
         await this.api.call('POST', '/firms/leave', { data: {} })
-        await this.state.get().diary?.sync()
+        await this.link.syncPresent()
+    }
+
+    /** Registers anew the firm of a diary that the server has lost, and sends it the diary. */
+    async putBack({ firm: { name, countryCode, timeZone }, member: { displayName } }: Diary): Promise<void> {
+        await this.createFirm({ name, countryCode, timeZone, displayName, starterLists: false })
+        await this.link.syncPresent()
     }
 
     async refreshAccount(): Promise<void> {
@@ -91,21 +113,14 @@ export class Session {
             if (token !== this.token || JSON.stringify(account) === JSON.stringify(this.state.get().account)) return
             await this.remember(account)
             await this.enter(token, account)
-            await this.forgetOtherFirms(account)
             this.host.tabs.tell()
         })
     }
 
-    /** Clears this user's copy and queue. The caller warns first if edits are waiting. */
+    /** Clears all that the device holds for this address. The caller warns first if the server lacks any of it. */
     async signOut(): Promise<void> {
-        const { api, host } = this
-        const userId = this.state.get().account?.user.id
-        await this.exclusively(async () => {
-            await host.tokens.write(null)
-            await this.enter(null, null)
-            host.tabs.tell()
-            await host.store.remove([ACCOUNT, ...(userId ? await host.store.keys(storagePrefix(userId)) : [])])
-        })
+        const { api } = this
+        await this.exclusively(() => this.clear())
         // Without a connection the token cannot be ended; it is gone from the device, and lapses unused.
         await api.call('POST', '/auth/sign-out', { data: {} }).catch(() => undefined)
     }
@@ -127,46 +142,62 @@ export class Session {
         await this.refreshAccount()
     }
 
-    /** After a 401 the copy and queue stay in the store, for when the same user signs in again. */
-    private async lapse(token: string): Promise<void> {
+    private async clear(): Promise<void> {
+        const { host } = this
+        const { account } = this.state.get()
+        await host.tokens.write(null)
+        await this.enter(null, null)
+        host.tabs.tell()
+        if (account) await forgetDiaries(host, account.user)
+        await host.store.remove([ACCOUNT])
+    }
+
+    /** After a 401 the copy and queue stay for when that address signs in again, unless its user ended the token. */
+    private async lapse(token: string, code: string): Promise<void> {
         await this.exclusively(async () => {
+            if (this.token === token && code === 'signed_out_elsewhere') {
+                await this.clear()
+                this.state.patch({ signedOutElsewhere: true })
+            }
             if (this.token === token) await this.enter(null, null)
             if ((await this.host.tokens.read()) === token) await this.host.tokens.write(null)
         })
     }
 
     private async enter(token: string | null, account: Account | null): Promise<void> {
-        const old = this.state.get().diary
-        const sameToken = token === this.token
-        if (!sameToken) this.api = this.apiFor(token)
-        this.token = token
-        let diary = sameToken && old?.firm.id === account?.firm?.id ? old : null
-        if (diary !== old) old?.close()
-        if (!diary && account?.firm && account.member) {
-            const membership = { userId: account.user.id, firm: account.firm, member: account.member }
-            diary = new Diary(this.host, this.api, membership, () => this.refreshAccount())
-            await diary.load()
+        if (token !== this.token || account?.firm?.id !== this.state.get().account?.firm?.id) {
+            this.diaries?.close()
+            this.diaries = undefined
         }
-        this.state.patch({ started: true, unreadable: false, account, diary })
+        if (token !== this.token) this.api = this.apiFor(token)
+        this.token = token
+        if (account && !this.diaries) {
+            const diaries = await OpenDiaries.open(this.host, this.api, account, this.link)
+            diaries.present?.state.subscribe(
+                () => this.diaries === diaries && this.state.patch({ diary: diaries.shown }),
+            )
+            this.diaries = diaries
+        }
+        const signedOutElsewhere = !account && this.state.get().signedOutElsewhere
+        this.state.patch({
+            started: true,
+            unreadable: false,
+            account,
+            diary: this.diaries?.shown ?? null,
+            signedOutElsewhere,
+        })
     }
 
     private apiFor(token: string | null): Api {
         // A dead token that the store fails to drop only earns another 401.
         return token
-            ? new Api(this.host, token, () => void this.lapse(token).catch(() => undefined))
+            ? new Api(this.host, token, (code) => void this.lapse(token, code).catch(() => undefined))
             : new Api(this.host)
     }
 
-    private remember(account: Account): Promise<void> {
-        return this.host.store.set(ACCOUNT, JSON.stringify(account))
-    }
-
-    /** An earlier firm's rows leave the device. Edits that never reached it stay until sign-out. */
-    private async forgetOtherFirms({ user, firm }: Account): Promise<void> {
-        const keys = await this.host.store.keys(storagePrefix(user.id))
-        const kept = (key: string): boolean =>
-            key.includes('/queue/') || (firm !== null && key.startsWith(storagePrefix(user.id, firm.id)))
-        await this.host.store.remove(keys.filter((key) => !kept(key)))
+    private async remember(account: Account): Promise<void> {
+        await noteAddress(this.host, account.user)
+        await this.host.store.set(ACCOUNT, JSON.stringify(account))
     }
 
     private exclusively(work: () => Promise<void>): Promise<void> {

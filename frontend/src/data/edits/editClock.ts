@@ -45,7 +45,11 @@ export class EditClock {
 
     /** Later than every stamp that this device has seen or made: the backend's are never past its own time. */
     stamp(queued: readonly Edit[]): string {
-        const newest = queued.reduce((latest, { input }) => Math.max(latest, Date.parse(input.updatedAt)), this.heard)
-        return new Date(Math.max(this.now(), newest + 1)).toISOString()
+        const heard = new Date(this.heard).toISOString()
+        const newest = queued.reduce(
+            (latest, { input }) => (input.updatedAt > latest ? input.updatedAt : latest),
+            heard,
+        )
+        return new Date(Math.max(this.now(), Date.parse(newest) + 1)).toISOString()
     }
 }

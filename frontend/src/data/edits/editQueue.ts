@@ -1,4 +1,3 @@
-import { DAY_MS } from '@advocate-diary/domain/dates/days'
 import type { Operation, Stamped } from '@advocate-diary/domain/operations/operation'
 import { OPERATIONS } from '@advocate-diary/domain/operations/table'
 import { Refusal } from '@advocate-diary/domain/refusal'
@@ -14,14 +13,17 @@ export interface Edit {
     input: Stamped & Record<string, unknown>
     /** The cases that it touches, or for other rows their own ids. A refused edit holds back later ones on these. */
     subjects: string[]
-    acknowledged?: { position: number; epoch: string }
+    /** The feed number that covers it. Never stored: after a restart the edit is sent again, and changes nothing. */
+    acknowledged?: { position: number }
+    /** It is urgent, and has been applied once ahead of earlier edits that still wait. */
+    sentAhead?: boolean
+    /** How often the backend has failed on it. */
+    failures?: number
     refusal?: Pick<Refusal, 'status' | 'code' | 'message' | 'fields'>
 }
 
 const WAITING = 'queue/'
-const SENT = 'sent/'
 const REVISION = 'revision'
-const KEEP_SENT_MS = 35 * DAY_MS
 const BY_NAME = new Map(OPERATIONS.map((operation) => [operation.name, operation]))
 
 export function unreadable(): Refusal {
@@ -41,6 +43,11 @@ export function isUrgent(edit: Edit): boolean {
 
 export function overlaps(edit: Edit, subjects: ReadonlySet<string>): boolean {
     return edit.subjects.some((subject) => subjects.has(subject))
+}
+
+/** Whether the backend's rows show the edit, as they stand at this place in the feed. */
+export function isPassed({ acknowledged }: Edit, place: { position: number } | undefined): boolean {
+    return acknowledged !== undefined && place !== undefined && acknowledged.position <= place.position
 }
 
 /** The edits that the backend does not have yet. */
@@ -76,8 +83,7 @@ export class EditQueue {
         const unread = new Set(keys)
         const known = revision === this.revision ? this.edits.filter(({ id }) => unread.delete(WAITING + id)) : []
         const stored = inOrder([...known, ...(await this.read([...unread]))])
-        const same = (edit: Edit, at: number): boolean =>
-            edit === this.edits[at] || JSON.stringify(edit) === JSON.stringify(this.edits[at])
+        const same = (edit: Edit, at: number): boolean => edit === this.edits[at]
         if (stored.length !== this.edits.length || !stored.every(same)) this.edits = stored
         this.revision = revision
     }
@@ -95,9 +101,18 @@ export class EditQueue {
         await this.put(edit)
     }
 
-    /** Notes the backend's answer. If the store refuses, a restart only sends the edit once more. */
-    async answer(edit: Edit): Promise<void> {
-        await this.rewrite(edit).catch(() => this.keep(edit))
+    /** Takes the edits as the backend answered them, unless they were changed or discarded meanwhile. */
+    async noteAnswers(answered: readonly Edit[]): Promise<void> {
+        const byId = new Map(answered.map((edit) => [edit.id, edit]))
+        const refused: Edit[] = []
+        this.change((edit) => {
+            const answer = byId.get(edit.id)
+            if (answer?.input.updatedAt !== edit.input.updatedAt) return edit
+            if (answer.refusal && answer.refusal !== edit.refusal) refused.push(answer)
+            return answer
+        })
+        // If the store refuses, a restart only sends the edit once more.
+        for (const edit of refused) await this.rewrite(edit).catch(() => undefined)
     }
 
     async remove(ids: readonly string[]): Promise<void> {
@@ -106,36 +121,22 @@ export class EditQueue {
         this.edits = this.edits.filter(({ id }) => !gone.has(id))
     }
 
-    /** The edits that the backend's rows show, as they stand at this position. */
-    passedAt(position: number, epoch: string): Edit[] {
-        const unfinished = new Set<string>()
-        return this.edits.filter((edit) => {
-            const passed = edit.acknowledged?.epoch === epoch && edit.acknowledged.position <= position
-            // An edit that overtook an earlier one stays, so that the earlier one does not show over it.
-            if (passed && !overlaps(edit, unfinished)) return true
-            for (const subject of edit.subjects) unfinished.add(subject)
-            return false
-        })
+    /** Lets go of the edits that the stored cursor has passed. */
+    async retire(place: { position: number } | undefined): Promise<void> {
+        const done = this.edits.filter((edit) => isPassed(edit, place))
+        if (done.length > 0) await this.remove(done.map(({ id }) => id))
     }
 
-    /** Lets go of the edits that the stored cursor has passed, keeping a copy in case a backup is restored. */
-    async retire(position: number, epoch: string, now: number): Promise<void> {
-        const done = this.passedAt(position, epoch)
-        if (done.length === 0) return
-        for (const edit of done) {
-            await this.store.set(`${SENT}${now}/${epoch}/${edit.id}`, JSON.stringify(edit)).catch(() => undefined)
-        }
-        await this.remove(done.map(({ id }) => id))
-        const keys = await this.store.keys(SENT)
-        await this.store.remove(keys.filter((key) => Number(key.split('/')[1]) < now - KEEP_SENT_MS))
+    /** Has each acknowledged edit sent again, unless this place has passed it. */
+    forgetAcknowledged(place?: { position: number }): void {
+        this.change((edit) =>
+            !edit.acknowledged || isPassed(edit, place) ? edit : { ...edit, acknowledged: undefined },
+        )
     }
 
-    /** After a backup was restored, queues again whatever an epoch other than this one, if any, acknowledged. */
-    async requeueEarlierEpochs(epoch?: string): Promise<void> {
-        const keys = (await this.store.keys(SENT)).filter((key) => key.split('/')[2] !== epoch)
-        const earlier = this.edits.filter(({ acknowledged }) => acknowledged && acknowledged.epoch !== epoch)
-        for (const { acknowledged: _, ...edit } of [...(await this.read(keys)), ...earlier]) await this.rewrite(edit)
-        await this.store.remove(keys)
+    private change(changed: (edit: Edit) => Edit): void {
+        const edits = this.edits.map(changed)
+        if (edits.some((edit, at) => edit !== this.edits[at])) this.edits = edits
     }
 
     private keep(edit: Edit): void {
@@ -151,7 +152,8 @@ export class EditQueue {
 /** An edit that is damaged or of an unknown kind reads as refused. Its stored text stays as it is. */
 function editFrom(key: string, text: string): Edit {
     const edit = parsed<Edit>(text)
-    const whole = edit?.input?.updatedAt && Array.isArray(edit.subjects) ? edit : undefined
+    const whole =
+        edit?.input?.updatedAt && Array.isArray(edit.subjects) ? { ...edit, acknowledged: undefined } : undefined
     if (whole && BY_NAME.has(whole.name)) return whole
     const { status, code, message } = unreadable()
     const input = { updatedAt: new Date(0).toISOString() }

@@ -2,7 +2,7 @@ import type { Entity } from '@advocate-diary/domain/model'
 import { createContext, useContext, useMemo, useSyncExternalStore } from 'react'
 import { session } from '../device'
 import type { Diary } from '../diary'
-import type { DiaryState } from '../replica'
+import type { DiaryState } from '../heldDiary'
 import type { SessionState } from '../session'
 
 /** Provided around every signed-in screen, so that one never outlives its diary. */

@@ -1,4 +1,4 @@
-import type { AnyRow, Entity, Rows } from '@advocate-diary/domain/model'
+import type { AnyRow, Entity, Member, Rows } from '@advocate-diary/domain/model'
 import type { Actor } from '@advocate-diary/domain/operations/operation'
 import { type SettledRow, settle } from '@advocate-diary/domain/operations/settle'
 import { CASE_PARTS, ENTITIES } from '@advocate-diary/domain/records/table'
@@ -16,12 +16,23 @@ interface Covered {
 /** The backend's rows with the device's queued edits applied on top. */
 export class LocalCopy {
     readonly tables = new Tables()
+    readonly owner: Omit<Actor, 'now'>
     private readonly covered = new Map<string, Covered>()
-    private readonly owner: Omit<Actor, 'now'>
+    private readonly editsToShow: () => readonly Edit[]
     private edits: readonly Edit[] = []
 
-    constructor(owner: Omit<Actor, 'now'>) {
+    constructor(owner: Omit<Actor, 'now'>, editsToShow: () => readonly Edit[]) {
         this.owner = owner
+        this.editsToShow = editsToShow
+    }
+
+    get ownMember(): Member | undefined {
+        return this.tables.all('members').find(({ userId }) => userId === this.owner.userId)
+    }
+
+    /** How many rows the edits change. */
+    get editedCount(): number {
+        return this.covered.size
     }
 
     /** What an edit would write. Throws a `Refusal` if it cannot be done. */
@@ -41,11 +52,13 @@ export class LocalCopy {
                 this.tables.put(change.entity, change.row.id, change.row)
             }
         }
+        this.edits = this.editsToShow()
         this.cover(this.edits)
     }
 
-    /** Shows these edits. Where they only add to those shown, the earlier ones are not applied again. */
-    show(edits: readonly Edit[]): void {
+    /** Shows the edits as they now are. Where they only add to those shown, the earlier ones are not applied again. */
+    showEdits(): void {
+        const edits = this.editsToShow()
         if (edits === this.edits) return
         const extended = this.edits.every(
             ({ id, input }, at) => id === edits[at]?.id && input.updatedAt === edits[at].input.updatedAt,
@@ -67,7 +80,7 @@ export class LocalCopy {
         return covered ? (covered.row as Rows[E] | undefined) : this.tables.get(entity, id)
     }
 
-    /** The backend's rows alone, as the cache stores them. */
+    /** The backend's rows alone, as they are stored. */
     backendRows(): RowChange[] {
         return ENTITIES.flatMap((entity) =>
             this.tables.all(entity).flatMap(({ id }) => {

@@ -1,12 +1,14 @@
-import type { Change, RowChange } from '@advocate-diary/domain/wire'
+import type { RowChange } from '@advocate-diary/domain/wire'
 import type { TextStore } from '../host'
-import { known } from '../rows/knownRows'
+import { segmentRows, segmentText } from './columns'
 
 const PREFIX = 'rows/'
 const ROWS_PER_SEGMENT = 1_000
 
+export type RowTest = (change: RowChange) => boolean
+
 function versionOf({ entity, row }: RowChange): string {
-    return `${entity}/${row.id}/${row.seq}`
+    return `${entity}/${row.id}/${row.seq}/${row.updatedAt}`
 }
 
 /** Batches of rows, each written under a new key. */
@@ -21,17 +23,14 @@ export class Segments {
 
     /** Rejects if the segment is missing or damaged. */
     async read(key: string): Promise<RowChange[]> {
-        const changes: unknown = JSON.parse((await this.store.get(key)) ?? '')
-        if (!Array.isArray(changes)) throw new Error('A stored segment is damaged.')
-        return known(changes)
+        return segmentRows((await this.store.get(key)) ?? '')
     }
 
-    async write(changes: readonly Change[]): Promise<string[]> {
-        const rows = changes.filter((change) => 'row' in change)
+    async write(rows: readonly RowChange[]): Promise<string[]> {
         const keys: string[] = []
         for (let start = 0; start < rows.length; start += ROWS_PER_SEGMENT) {
             const key = PREFIX + this.newId()
-            await this.store.set(key, JSON.stringify(rows.slice(start, start + ROWS_PER_SEGMENT)))
+            await this.store.set(key, segmentText(rows.slice(start, start + ROWS_PER_SEGMENT)))
             keys.push(key)
         }
         return keys
@@ -47,9 +46,8 @@ export class Segments {
         return [...sought.values()]
     }
 
-    /** These segments, with new ones in place of those that held a removed row or a part of a removed case. */
-    async without(keys: readonly string[], ids: ReadonlySet<string>): Promise<string[]> {
-        const isGone = ({ row }: RowChange): boolean => ids.has(row.id) || ('caseId' in row && ids.has(row.caseId))
+    /** These segments, with new ones in place of those that held a row that has gone. */
+    async without(keys: readonly string[], isGone: RowTest): Promise<string[]> {
         const kept: string[] = []
         for (const key of keys) {
             const rest = await this.restOf(key, isGone)
@@ -59,10 +57,10 @@ export class Segments {
     }
 
     /** Takes rows out where they lie, for a store with no room for a second copy. */
-    async strikeOut(keys: readonly string[], isGone: (change: RowChange) => boolean): Promise<void> {
+    async strikeOut(keys: readonly string[], isGone: RowTest): Promise<void> {
         for (const key of keys) {
             const rest = await this.restOf(key, isGone)
-            if (rest) await this.store.set(key, JSON.stringify(rest))
+            if (rest) await this.store.set(key, segmentText(rest))
         }
     }
 
@@ -79,7 +77,7 @@ export class Segments {
     }
 
     /** Undefined where nothing of the segment has gone. */
-    private async restOf(key: string, isGone: (change: RowChange) => boolean): Promise<RowChange[] | undefined> {
+    private async restOf(key: string, isGone: RowTest): Promise<RowChange[] | undefined> {
         const rows = await this.read(key)
         const rest = rows.filter((change) => !isGone(change))
         return rest.length < rows.length ? rest : undefined

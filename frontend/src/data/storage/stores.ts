@@ -23,3 +23,13 @@ export function parsed<T>(text: string | undefined): T | undefined {
         return undefined
     }
 }
+
+export const DIARIES = 'diary/'
+
+export function storagePrefix(userId: string, firmId?: string): string {
+    return firmId ? `${DIARIES}${userId}/${firmId}/` : `${DIARIES}${userId}/`
+}
+
+export async function removeAll(store: TextStore, prefix: string): Promise<void> {
+    await store.remove(await store.keys(prefix))
+}

@@ -1,93 +1,80 @@
 import { LIMITS } from '@advocate-diary/domain/limits'
-import { ENTITIES } from '@advocate-diary/domain/records/table'
-import { Refusal } from '@advocate-diary/domain/refusal'
-import type { Change, FeedPage } from '@advocate-diary/domain/wire'
-import type { Replica } from '../replica'
-import { known } from '../rows/knownRows'
-import type { Place } from '../storage/cache'
+import type { FeedPage } from '@advocate-diary/domain/wire'
+import type { HeldDiary } from '../heldDiary'
+import type { SortedRows } from '../storage/currentRows'
+import type { Place } from '../storage/storedCopy'
 import type { Api } from './api'
 
-/** History is taken in this many pages at a time, so that screens redraw a few times and not once a page. */
-const HISTORY_PAGES = 10
+/** History is taken in this many rows at a time, so that screens redraw a few times and not once a page. */
+const HISTORY_ROWS = 10 * LIMITS.feedPage
+/** On a weak signal a batch takes minutes, and the app may be closed meanwhile. */
+const LONGEST_UNSTORED_MS = 5_000
 
-function placeOf({ nextCursor, phase, position, epoch }: FeedPage): Place {
-    return { nextCursor, phase, position, epoch }
+/** A first sync is whole only with the changes that were made while it ran. */
+export function placeOf({ nextCursor, phase, position, epoch, hasMore }: FeedPage, before?: Place): Place {
+    const loading = phase === 'live' && hasMore && before?.phase !== 'live'
+    return { nextCursor, phase: loading ? 'history' : phase, position, epoch }
 }
 
-/** The feed's pages from a cursor on. The next one is on its way while the caller stores this one. */
-async function* pagesFrom(
+/** The feed's pages from this one on. The next one is on its way while the caller stores this one. */
+export async function* pagesFrom(
     api: Api,
-    cursor: string | undefined,
+    first: FeedPage,
     until: (page: FeedPage) => boolean,
 ): AsyncGenerator<FeedPage> {
-    const ask = async (from: string | undefined): Promise<FeedPage> => {
-        const params = { cursor: from, limit: LIMITS.feedPage, entities: ENTITIES.join() }
-        const page = await api.call<FeedPage>('GET', '/sync', { params })
-        return { ...page, changes: known(page.changes) }
-    }
-    for (let coming: Promise<FeedPage> | undefined = ask(cursor); coming; ) {
-        const page: FeedPage = await coming
-        coming = page.hasMore && !until(page) ? ask(page.nextCursor) : undefined
+    for (let page: FeedPage | undefined = first; page; ) {
+        const coming: Promise<FeedPage> | undefined =
+            page.hasMore && !until(page) ? api.feed({ cursor: page.nextCursor }) : undefined
         // A failure surfaces at the next await; this keeps it from being reported as unhandled meanwhile.
         coming?.catch(() => undefined)
         yield page
+        page = await coming
     }
 }
 
 /** Counts a phase's rows into the progress that screens show. */
-function progressMeter(replica: Replica): (page: FeedPage) => void {
+export function progressMeter({ state }: HeldDiary): (page: FeedPage) => void {
     let received = 0
-    let total = 0
-    return ({ changes, remaining }) => {
+    return ({ changes, remaining = 0 }) => {
         received += changes.length
-        if (remaining !== undefined) total = received + remaining
-        if (total > 0) replica.state.patch({ progress: Math.min(1, received / total) })
+        if (received > 0) state.patch({ progress: received / (received + remaining) })
     }
 }
 
-/** Fetches the current rows and swaps them in at once, so an old copy serves until the new one is whole. */
-export async function loadAfresh(replica: Replica, api: Api): Promise<void> {
-    const changes: Change[] = []
-    const count = progressMeter(replica)
-    for await (const page of pagesFrom(api, undefined, ({ phase }) => phase !== 'current')) {
-        changes.push(...page.changes)
-        count(page)
-        if (page.phase === 'current') continue
-        if (changes.some((one) => one.entity === 'firms' && 'row' in one && one.row.id !== replica.owner.firmId)) {
-            throw new Refusal(410, 'scope_changed', 'This account has moved to another firm.')
-        }
-        await replica.holding('queue', () => replica.queue.requeueEarlierEpochs(page.epoch))
-        await replica.clock.hear(page.serverTime)
-        await replica.holding('cache', () => replica.cache.replace(changes, placeOf(page)))
-    }
-    replica.state.patch({ progress: null })
+function partOf({ remaining }: FeedPage): keyof SortedRows {
+    return remaining === undefined ? 'current' : 'history'
 }
 
 /** Follows the feed to its end. `between` runs after each stored batch of history, so that edits need not wait. */
-export async function pull(replica: Replica, api: Api, from: Place, between: () => Promise<void>): Promise<void> {
-    const count = progressMeter(replica)
-
+export async function pull(held: HeldDiary, api: Api, first: FeedPage, between: () => Promise<void>): Promise<void> {
+    const count = progressMeter(held)
     let unstored: FeedPage[] = []
-    const store = async (tier: 'current' | 'history'): Promise<void> => {
+    let since = held.host.now()
+    const store = async (): Promise<void> => {
         const last = unstored.at(-1)
         const changes = unstored.flatMap((page) => page.changes)
         unstored = []
-        if (last) await replica.holding('cache', () => replica.cache.append(changes, placeOf(last), tier))
+        if (last) await held.take(changes, placeOf(last, held.stored.place), partOf(last))
+        since = held.host.now()
     }
+    // Each batch makes the copy apply its waiting edits again, so a batch has at least as many rows as they do.
+    const isEnough = (page: FeedPage): boolean =>
+        held.host.now() - since > LONGEST_UNSTORED_MS ||
+        unstored.length * LIMITS.feedPage >=
+            Math.max(partOf(page) === 'history' ? HISTORY_ROWS : 0, held.copy.editedCount)
     try {
-        for await (const page of pagesFrom(api, from.nextCursor, () => !replica.open)) {
-            const tier = page.remaining === undefined ? 'current' : 'history'
-            if (tier === 'history') count(page)
-            else await store('history')
+        for await (const page of pagesFrom(api, first, () => !held.open)) {
+            if (unstored[0] && partOf(unstored[0]) !== partOf(page)) await store()
+            if (partOf(page) === 'history') count(page)
             unstored.push(page)
-            if (tier === 'history' && page.phase === 'history' && unstored.length < HISTORY_PAGES) continue
-            if (!page.hasMore) await replica.clock.hear(page.serverTime)
-            await store(tier)
+            if (page.hasMore && !isEnough(page)) continue
+            if (!page.hasMore) await held.clock.hear(page.serverTime)
+            await store()
             if (page.phase === 'history') await between()
         }
     } finally {
         // What arrived before the connection dropped is kept, or a weak signal would never finish the history.
-        await store('history')
+        await store()
     }
-    replica.state.patch({ progress: null })
+    held.state.patch({ progress: null })
 }
