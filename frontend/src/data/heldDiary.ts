@@ -6,8 +6,9 @@ import { unconfirmedStopgaps } from './recovery/ownRows'
 import { RecoveryNotes, type ServerLacks } from './recovery/recoveryNotes'
 import { LocalCopy } from './rows/localCopy'
 import type { SortedRows } from './storage/currentRows'
+import { storagePrefix } from './storage/keys'
 import { type Place, StoredCopy } from './storage/storedCopy'
-import { storagePrefix, storeWithin } from './storage/stores'
+import { storeWithin } from './storage/stores'
 import { Watched } from './watched'
 
 export interface Owner {

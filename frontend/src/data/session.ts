@@ -3,6 +3,7 @@ import type { Diary } from './diary'
 import type { Host } from './host'
 import { OpenDiaries, type SessionLink } from './openDiaries'
 import { forgetDiaries, noteAddress } from './recovery/earlierDiaries'
+import { ACCOUNT, WIPED } from './storage/keys'
 import { readJson } from './storage/stores'
 import { Api } from './sync/api'
 import { Watched } from './watched'
@@ -18,9 +19,9 @@ export interface SessionState {
     diary: Diary | null
     /** The user signed this device out from another, and its copy has been cleared. */
     signedOutElsewhere: boolean
+    /** The system wiped the store, so the diary has to load again. The user has not yet dismissed that news. */
+    wiped: boolean
 }
-
-const ACCOUNT = 'account'
 
 /** Who is signed in on this device, and their diary. */
 export class Session {
@@ -30,6 +31,7 @@ export class Session {
         account: null,
         diary: null,
         signedOutElsewhere: false,
+        wiped: false,
     })
     private readonly host: Host
     private token: string | null = null
@@ -55,11 +57,18 @@ export class Session {
                 readJson<Account>(this.host.store, ACCOUNT),
             ])
             // A token can outlive a reinstall, so it counts only together with its account.
-            await this.enter(account ? token : null, token ? (account ?? null) : null)
+            const entering = this.enter(account ? token : null, token ? (account ?? null) : null)
+            const [wiped] = await Promise.all([this.host.store.get(WIPED), entering])
+            this.state.patch({ wiped: wiped !== undefined })
         }).catch((error: unknown) => {
             if (this.state.get().started) throw error
             this.state.patch({ unreadable: true })
         })
+    }
+
+    async dismissWiped(): Promise<void> {
+        this.state.patch({ wiped: false })
+        await this.host.store.remove([WIPED])
     }
 
     async requestCode(email: string): Promise<void> {
@@ -149,7 +158,7 @@ export class Session {
         await this.enter(null, null)
         host.tabs.tell()
         if (account) await forgetDiaries(host, account.user)
-        await host.store.remove([ACCOUNT])
+        await host.store.remove([ACCOUNT, WIPED])
     }
 
     /** After a 401 the copy and queue stay for when that address signs in again, unless its user ended the token. */

@@ -2,6 +2,7 @@ import type { Operation, Stamped } from '@advocate-diary/domain/operations/opera
 import { OPERATIONS } from '@advocate-diary/domain/operations/table'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import type { TextStore } from '../host'
+import { WAITING } from '../storage/keys'
 import { parsed } from '../storage/stores'
 
 /** One operation that the user has saved. */
@@ -22,7 +23,6 @@ export interface Edit {
     refusal?: Pick<Refusal, 'status' | 'code' | 'message' | 'fields'>
 }
 
-const WAITING = 'queue/'
 const REVISION = 'revision'
 const BY_NAME = new Map(OPERATIONS.map((operation) => [operation.name, operation]))
 

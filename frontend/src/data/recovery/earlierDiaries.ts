@@ -2,13 +2,12 @@ import type { User } from '@advocate-diary/domain/wire'
 import type { Edit } from '../edits/editQueue'
 import { HeldDiary, type Owner } from '../heldDiary'
 import type { Host } from '../host'
-import { DIARIES, removeAll, storagePrefix } from '../storage/stores'
+import { ADDRESS, DIARIES, storagePrefix } from '../storage/keys'
+import { removeAll } from '../storage/stores'
 import type { Api } from '../sync/api'
 import { lacksRight, makeServerWhole } from './putBack'
 
 // A server that has lost its data gives a person a new id, so a device knows whose a diary is by the e-mail address.
-
-const ADDRESS = 'address'
 
 export function noteAddress({ store }: Host, { id, email }: User): Promise<void> {
     return store.set(storagePrefix(id) + ADDRESS, email)
@@ -89,7 +88,7 @@ function letGo(earlier: HeldDiary, held: HeldDiary): void {
 function carried({ refusal, ...edit }: Edit, from: HeldDiary, to: HeldDiary): Edit {
     const renamesSelf = edit.input.id !== undefined && edit.input.id === from.copy.ownMember?.id
     const input = renamesSelf ? { ...edit.input, id: to.copy.ownMember?.id } : edit.input
-    return { ...edit, input, ...(refusal && !['removed', 'unreadable'].includes(refusal.code) && { refusal }) }
+    return { ...edit, input, refusal: refusal?.code === 'removed' ? undefined : refusal }
 }
 
 /** Moves an earlier diary's waiting edits into the present one, and clears the rest of it. */

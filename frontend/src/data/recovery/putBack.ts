@@ -1,5 +1,5 @@
 import { Refusal } from '@advocate-diary/domain/refusal'
-import { type PutBackResult, SYNC_LIMITS } from '@advocate-diary/domain/wire'
+import { type Change, type PutBackResult, SYNC_LIMITS } from '@advocate-diary/domain/wire'
 import type { HeldDiary } from '../heldDiary'
 import type { Api } from '../sync/api'
 import { batchOf } from '../sync/batch'

@@ -24,12 +24,6 @@ export function parsed<T>(text: string | undefined): T | undefined {
     }
 }
 
-export const DIARIES = 'diary/'
-
-export function storagePrefix(userId: string, firmId?: string): string {
-    return firmId ? `${DIARIES}${userId}/${firmId}/` : `${DIARIES}${userId}/`
-}
-
 export async function removeAll(store: TextStore, prefix: string): Promise<void> {
     await store.remove(await store.keys(prefix))
 }

@@ -9,6 +9,7 @@ import { Page } from '../kit/Page'
 import { Spinner } from '../kit/Spinner'
 import { useReminders } from '../reminders/useReminders'
 import { LoadingProgress } from '../sync/LoadingProgress'
+import { WipedNotice } from '../sync/WipedNotice'
 import { Unstarted } from './Unstarted'
 
 /** Half a diary would read as a day without hearings, so nothing shows until the current rows are here. */
@@ -26,6 +27,7 @@ function WhenUsable({ children }: { children: ReactNode }): ReactNode {
     const retry = { label: t('sync.tryAgain'), busy: syncing, onPress: () => void diary.sync() }
     return (
         <Page title={t('kit.appName')} maxWidth={size.dialog}>
+            <WipedNotice />
             {reachable ? <Spinner /> : <EmptyLine message={t('sync.firstSyncOffline')} action={retry} />}
             <LoadingProgress />
         </Page>

@@ -28,7 +28,7 @@ function deviceCountry(): string | null {
 
 export function NewFirmScreen(): ReactNode {
     const { t } = useTranslation()
-    const { started, account } = useSessionState()
+    const { started, account, diary } = useSessionState()
     const { save, errors, busy } = useSave()
     const [name, setName] = useState('')
     const [ownName, setOwnName] = useState('')
@@ -45,7 +45,7 @@ export function NewFirmScreen(): ReactNode {
         setRegistering(await save(() => session.createFirm(firm)))
     }
     return (
-        <Page title={t('account.firmTitle')} maxWidth={size.dialog} back={account.member ? '/' : undefined}>
+        <Page title={t('account.firmTitle')} maxWidth={size.dialog} back={diary ? '/' : undefined}>
             <Invitations />
             <Group padded>
                 <TextField

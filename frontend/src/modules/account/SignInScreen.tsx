@@ -1,24 +1,29 @@
 import { Redirect } from 'expo-router'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { size } from '@/src/constants/metrics'
 import { session } from '@/src/data/device'
 import { useSessionState } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '../kit/ActionButton'
 import { AppText } from '../kit/AppText'
+import { Banner } from '../kit/Banner'
 import { Group } from '../kit/Group'
 import { Page } from '../kit/Page'
 import { TextField } from '../kit/TextField'
-import { useSave } from '../sync/useSave'
+import { reportFailure, useSave } from '../sync/useSave'
+import { clearTraces } from './clearTraces'
 import { Unstarted } from './Unstarted'
 
 export function SignInScreen(): ReactNode {
     const { t } = useTranslation()
-    const { started, account } = useSessionState()
+    const { started, account, signedOutElsewhere } = useSessionState()
     const { save, errors, busy } = useSave()
     const [email, setEmail] = useState('')
     const [sentTo, setSentTo] = useState<string>()
     const [code, setCode] = useState('')
+    useEffect(() => {
+        if (signedOutElsewhere) clearTraces().catch(reportFailure)
+    }, [signedOutElsewhere])
     if (!started) return <Unstarted />
     if (account) return <Redirect href="/" />
     const address = email.trim()
@@ -34,6 +39,7 @@ export function SignInScreen(): ReactNode {
             <AppText tone="secondary" centred>
                 {t('account.signInLead')}
             </AppText>
+            {signedOutElsewhere && <Banner message={t('account.signedOutElsewhere')} />}
             <Group padded>
                 <TextField
                     label={t('account.email')}

@@ -6,13 +6,15 @@ import { useDiaryValue } from '@/src/data/hooks/useDiary'
 import { AppText } from '../kit/AppText'
 import { ProgressBar } from '../kit/ProgressBar'
 
-/** Shows while a tier of the diary is arriving. */
+/** Shows while part of the diary is arriving, or being put back. */
 export function LoadingProgress(): ReactNode {
     const { t } = useTranslation()
     const loading = useDiaryValue((state) => state.loading)
     const progress = useDiaryValue((state) => state.progress)
-    if (!loading || progress === null) return null
-    const label = t(loading === 'current' ? 'sync.loadingCurrent' : 'sync.loadingHistory')
+    const puttingBack = useDiaryValue((state) => state.serverLacks === 'unsent')
+    if (!(loading || puttingBack) || progress === null) return null
+    const arriving = loading === 'current' ? 'sync.loadingCurrent' : 'sync.loadingHistory'
+    const label = t(puttingBack ? 'sync.puttingBack' : arriving)
     return (
         <View style={styles.progress}>
             <AppText variant="caption" tone="secondary" centred>

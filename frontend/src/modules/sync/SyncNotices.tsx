@@ -5,6 +5,7 @@ import { useDiaryValue } from '@/src/data/hooks/useDiary'
 import { applyUpdate, offlineShell } from '@/src/platform/offlineShell'
 import { Banner } from '../kit/Banner'
 import { LoadingProgress } from './LoadingProgress'
+import { WipedNotice } from './WipedNotice'
 
 /** Whatever stands between the user and a diary that is whole, current and theirs to edit. */
 export function SyncNotices(): ReactNode {
@@ -22,6 +23,7 @@ export function SyncNotices(): ReactNode {
             {standing === 'expired' && <Banner tone="warning" message={t('sync.expired')} action={plans} />}
             {standing === 'past_due' && <Banner tone="warning" message={t('sync.pastDue')} action={plans} />}
             {standing === 'removed' && <Banner tone="warning" message={t('sync.removed')} action={newFirm} />}
+            <WipedNotice />
             {storageFull && <Banner tone="warning" message={t('sync.storageFull')} />}
             {reopensOffline === false && <Banner tone="warning" message={t('sync.noOfflineReload')} />}
             {updateReady && (
