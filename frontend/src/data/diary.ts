@@ -93,7 +93,7 @@ export class Diary {
 
     /** A row as the backend has it, without the waiting edits. */
     syncedRow<E extends Entity>(entity: E, id: string): Rows[E] | undefined {
-        return this.replica.copy.backendRow(entity, id)
+        return this.held.copy.backendRow(entity, id)
     }
 
     /** As of the last sync, so that neither a wrong clock nor a day without signal stops anyone recording. */

@@ -1,14 +1,22 @@
+import { randomUUID } from 'node:crypto'
 import { freshDatabase } from '@advocate-diary/backend/__tests__/harness'
 import { forkStandIn } from '@advocate-diary/backend/__tests__/processes'
 import { startStandIn } from '@advocate-diary/backend/standIn'
 import fc from 'fast-check'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { expectSoundAtRest } from './support/atRest'
+import { loseEverything } from './support/disasters'
 import { Simulation } from './support/simulation'
 
 // The full-size run is `SIMULATION_RUNS=700 npx vitest run simulation`.
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 8)
+const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1)
 const STEPS = 500
+
+vi.mock('node:crypto', async (original) => {
+    const crypto = await original()
+    return { ...crypto, randomUUID: vi.fn(crypto.randomUUID) }
+})
 
 function randomFrom(seed) {
     const numbers = fc.sample(fc.noBias(fc.infiniteStream(fc.noBias(fc.nat()))), { seed, numRuns: 1 })[0]
@@ -16,25 +24,34 @@ function randomFrom(seed) {
 }
 
 test('three users on five unreliable devices lose nothing and leak nothing', { timeout: RUNS * 120_000 }, async () => {
-    let operations = 0
-    const run = fc.asyncProperty(fc.noBias(fc.noShrink(fc.integer())), async (seed) => {
-        const clock = { time: Date.parse('2027-03-01T04:00:00Z') }
-        const options = { ...(await freshDatabase()), now: () => clock.time }
-        // On PostgreSQL, two backend processes share the database.
-        const servers = [await startStandIn(options)]
-        if (options.databaseUrl) servers.push(await forkStandIn(servers[0], options))
+    const clock = {}
+    const options = { ...(await freshDatabase()), now: () => clock.time ?? 0 }
+    // On PostgreSQL, two backend processes share the database.
+    const servers = [await startStandIn(options)]
+    if (options.databaseUrl) servers.push(await forkStandIn(servers[0], options))
+    onTestFinished(() => Promise.all(servers.map((server) => server.close())))
+    const spareBackups = []
+    const total = { operations: 0, losses: 0 }
+    for (let seed = FIRST_SEED; seed < FIRST_SEED + RUNS; seed++) {
+        Object.assign(clock, { time: Date.parse('2027-03-01T04:00:00Z'), fast: false })
+        await loseEverything(servers[0])
+        const simulation = new Simulation(servers, clock, randomFrom(seed), spareBackups)
+        // The backend's ids come from the seed too, so that a failure can be run again.
+        vi.mocked(randomUUID)
+            .mockClear()
+            .mockImplementation(new Simulation(servers, clock, randomFrom(-seed)).newId)
         try {
-            const simulation = new Simulation(servers, clock, randomFrom(seed))
             await simulation.open()
             for (let step = 0; step < STEPS; step++) await simulation.step()
             await simulation.rest()
             await expectSoundAtRest(simulation)
-            operations += simulation.operations
-        } finally {
-            await Promise.all(servers.map((server) => server.close()))
+        } catch (error) {
+            throw Object.assign(error, { message: `With SIMULATION_SEED=${seed}: ${error.message}` })
         }
-    })
-    await fc.assert(run, { seed: Number(process.env.SIMULATION_SEED ?? 1), numRuns: RUNS })
-    console.info(`${operations} saved operations in ${RUNS} runs`)
-    expect(operations).toBeGreaterThan(RUNS * 50)
+        spareBackups.push(...simulation.backups)
+        total.operations += simulation.operations
+        total.losses += simulation.losses.count
+    }
+    console.info(`${total.operations} saved operations and ${total.losses} lost histories in ${RUNS} runs`)
+    expect(total.operations).toBeGreaterThan(RUNS * 50)
 })

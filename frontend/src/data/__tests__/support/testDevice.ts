@@ -124,7 +124,7 @@ export class TestDevice {
         let reply = null
         for (let tries = fault === 'repeat' ? 2 : 1; tries > 0; tries--) {
             reply = await this.server.app.inject(request)
-            this.onReply(request, reply)
+            await this.onReply(request, reply)
         }
         if (fault === 'lose reply') throw new Error('timeout of 15000ms exceeded')
         return { status: reply.statusCode, data: reply.body, headers: reply.headers, config }
