@@ -80,7 +80,7 @@ test('after a 401, queued outcomes are sent for the same user and hidden from an
     await phone.signIn('colleague@example.com')
     expect(phone.edits).toEqual([])
     expect(phone.diary.rows.all('hearings')).toEqual([])
-    expect(phone.requests.filter(({ url }) => url.includes('outcome'))).toEqual([])
+    expect(phone.requests.filter(({ url }) => url.includes('/sync/edits'))).toEqual([])
 
     await phone.signIn(EMAIL)
     await laptop.signIn(EMAIL)

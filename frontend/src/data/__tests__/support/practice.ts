@@ -56,3 +56,12 @@ export async function addCase({ diary }, fields) {
 export async function syncAll(...devices) {
     for (const device of devices) await device.diary.sync()
 }
+
+/** The owner invites the device's user, who accepts. */
+export async function join(owner, device) {
+    const { session } = device
+    await owner.diary.api.call('POST', '/invitations', { data: { email: session.state.get().account.user.email } })
+    await session.refreshAccount()
+    await session.acceptInvitation(session.state.get().account.invitations[0].id)
+    await syncAll(device)
+}
