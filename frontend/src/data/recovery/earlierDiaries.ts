@@ -84,10 +84,10 @@ function letGo(earlier: HeldDiary, held: HeldDiary): void {
     held.earlier = held.earlier.filter((each) => each !== earlier)
 }
 
-/** An edit as the next firm must get it. One that was refused only because the user had left is tried again. */
+/** An edit for the next firm, with which it shares nothing. One refused only because the user had left goes again. */
 function carried({ refusal, ...edit }: Edit, from: HeldDiary, to: HeldDiary): Edit {
-    const renamesSelf = edit.input.id !== undefined && edit.input.id === from.copy.ownMember?.id
-    const input = renamesSelf ? { ...edit.input, id: to.copy.ownMember?.id } : edit.input
+    const input = JSON.parse(JSON.stringify(edit.input), (name, value) => (name === 'visibility' ? 'private' : value))
+    if (input.id && input.id === from.copy.ownMember?.id) input.id = to.copy.ownMember?.id
     return { ...edit, input, refusal: refusal?.code === 'removed' ? undefined : refusal }
 }
 
