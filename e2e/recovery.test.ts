@@ -56,7 +56,7 @@ test('after the server is lost, the owner saves the copy and puts it back, and a
 
 test('the next user finds no search words under Back, and is asked about an invitation on “Your firm”', async () => {
     const { page, server, api } = await openDiary({ path: '/cases', now })
-    await page.getByRole('searchbox').fill('zubeida')
+    await page.getByLabel('Search cases').fill('zubeida')
     await page.waitForURL(/\?/)
     await page.goto('/settings')
     await button(page, 'Sign out').click()
@@ -73,6 +73,6 @@ test('the next user finds no search words under Back, and is asked about an invi
     await button(page, 'Create firm').click()
     await page.waitForURL(/welcome/)
     while (!page.url().includes('/cases')) await page.goBack()
-    await page.getByRole('searchbox').waitFor()
-    expect([page.url().includes('zubeida'), await page.getByRole('searchbox').inputValue()]).toEqual([false, ''])
+    await page.getByLabel('Search cases').waitFor()
+    expect([page.url().includes('zubeida'), await page.getByLabel('Search cases').inputValue()]).toEqual([false, ''])
 })
