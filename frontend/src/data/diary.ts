@@ -10,6 +10,7 @@ import {
 import type { Operation, Stamped } from '@advocate-diary/domain/operations/operation'
 import type { SettledRow } from '@advocate-diary/domain/operations/settle'
 import { undo, undoStepsOf } from '@advocate-diary/domain/operations/undo'
+import { witness } from '@advocate-diary/domain/operations/witness'
 import { planExpired, Refusal, removedFromFirm } from '@advocate-diary/domain/refusal'
 import { entitlementOf } from '@advocate-diary/domain/subscription'
 import type { Entitlement } from '@advocate-diary/domain/wire'
@@ -47,6 +48,10 @@ function subjectsOf(rows: readonly SettledRow[], input: Edit['input']): string[]
 }
 
 const NOT_STORED = 'not_stored'
+
+function diaryLost(): Refusal {
+    return new Refusal(403, 'lost', 'This diary is read-only until it is back on the server.')
+}
 
 function storeRefused(): never {
     throw new Refusal(507, NOT_STORED, 'This device could not store the change. Free some space and save again.')
@@ -145,14 +150,19 @@ export class Diary {
         const { queue, copy, clock, host } = this.held
         const check = await this.checker(operation)
         const { edit, rows } = await this.editQueue(async () => {
-            const input = check(typed, clock.stamp(queue.edits))
+            const checked = check(typed, clock.stamp(queue.edits))
             const { readOnly } = this
-            const given = input as unknown as Input
-            if (readOnly === 'lost')
-                throw new Refusal(403, 'lost', 'This diary is read-only until it is back on the server.')
+            const given = checked as unknown as Input
+            if (readOnly === 'lost') throw diaryLost()
             if (readOnly === 'removed' && !operation.whenRemoved?.(given)) throw removedFromFirm()
             if (readOnly && !operation.whenExpired?.(given)) throw planExpired()
-            const settled = copy.preview({ name: operation.name, input })
+            const actor = { ...copy.owner, now: checked.updatedAt }
+            const { input, rows: settled } = witness(
+                operation as Operation as Operation<Edit['input']>,
+                checked,
+                copy.tables,
+                actor,
+            )
             const order = Math.max(clock.now(), (queue.edits.at(-1)?.order ?? 0) + 1)
             const made = { id: host.newId(), order, name: operation.name, input, subjects: subjectsOf(settled, input) }
             await queue.put(made).catch(storeRefused)

@@ -19,7 +19,6 @@ export async function retryEdit({ queue, host }: HeldDiary, refused: Edit, input
     const { refusal: _, ...edit } = refused
     // One that the backend fails on is still being sent, and if it got through, its key would pass for this change.
     const id = edit.failures ? host.newId() : edit.id
-    // The user has now been told of a hearing's new date, and still wants this outcome.
-    await queue.rewrite({ ...edit, id, input: { ...input, heardOn: undefined } })
+    await queue.rewrite({ ...edit, id, input: { ...input, seen: input.seen ?? '' } })
     if (id !== edit.id) await queue.remove([edit.id])
 }

@@ -87,6 +87,7 @@ function letGo(earlier: HeldDiary, held: HeldDiary): void {
 /** An edit for the next firm, with which it shares nothing. One refused only because the user had left goes again. */
 function carried({ refusal, ...edit }: Edit, from: HeldDiary, to: HeldDiary): Edit {
     const input = JSON.parse(JSON.stringify(edit.input), (name, value) => (name === 'visibility' ? 'private' : value))
+    input.shareCaseIds &&= []
     if (input.id && input.id === from.copy.ownMember?.id) input.id = to.copy.ownMember?.id
     return { ...edit, input, refusal: refusal?.code === 'removed' ? undefined : refusal }
 }

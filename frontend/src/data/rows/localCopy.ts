@@ -36,7 +36,7 @@ export class LocalCopy {
     }
 
     /** What an edit would write. Throws a `Refusal` if it cannot be done. */
-    preview(edit: Pick<Edit, 'name' | 'input'>): SettledRow[] {
+    private preview(edit: Pick<Edit, 'name' | 'input'>): SettledRow[] {
         const actor = { ...this.owner, now: edit.input.updatedAt }
         return settle(operationOf(edit), edit.input, this.tables, actor).rows.filter(({ changed }) => changed)
     }

@@ -53,7 +53,8 @@ function expectDeviceMatches({ diary, store }, stored) {
         expect(byId(held.filter((one) => one.entity === entity).map(({ row }) => row)), entity).toEqual(byId(rows))
     }
     const seen = byId(visible.cases)
-    const { text } = store
+    // A refused report stays with its reporter, and names its case.
+    const text = [...store.values].flatMap(([key, value]) => (key.includes('/queue/') ? [] : value)).join()
     const unseen = stored.cases.filter(({ id }) => !seen[id])
     expect(unseen.filter(({ id, title }) => text.includes(id) || text.includes(`"${title}"`))).toEqual([])
     expect(
@@ -66,7 +67,9 @@ function expectSoundRows(stored) {
     const hearings = byId(stored.hearings)
     const partsOf = (entity, id) => stored[entity].filter(({ caseId }) => caseId === id)
     for (const matter of stored.cases)
-        expect(matter).toMatchObject(derivedFields(matter, partsOf('hearings', matter.id)))
+        expect(matter).toMatchObject(
+            derivedFields(matter, partsOf('hearings', matter.id), partsOf('deadlines', matter.id)),
+        )
     for (const { caseId, nextHearingId } of stored.hearings) {
         if (nextHearingId) expect(hearings[nextHearingId].caseId).toBe(caseId)
     }

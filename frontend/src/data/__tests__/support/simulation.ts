@@ -93,7 +93,8 @@ export class Simulation {
             if (status >= 500) faults.push(`${edit.name}: ${status}`)
             if (status !== 200 || this.applied.get(edit.id)?.losses === losses.count) continue
             this.applied.set(edit.id, { edit, user: device.user, losses: losses.count })
-            if (JSON.stringify(edit.input).includes('"firm"')) losses.allowSharing(device.email, edit.subjects)
+            const text = JSON.stringify(edit.input)
+            if (/"firm"|shareCaseIds/.test(text)) losses.allowSharing(device.email, text.split('"'))
         }
     }
 
@@ -176,6 +177,7 @@ export class Simulation {
         for (const edit of diary?.state.get().edits ?? []) {
             if (before.has(edit.id) || this.saved.has(edit.id)) continue
             this.saved.set(edit.id, device)
+            this.losses.saved(edit)
             this.operations++
         }
     }
