@@ -1,3 +1,4 @@
+import { Refusal } from '@advocate-diary/domain/refusal'
 import type { User } from '@advocate-diary/domain/wire'
 import type { Edit } from '../edits/editQueue'
 import { HeldDiary, type Owner } from '../heldDiary'
@@ -60,7 +61,7 @@ export async function forgetDiaries(host: Host, user: User): Promise<void> {
     }
 }
 
-/** The earlier diaries whose rows the server now has. One that the user has no right to put back waits. */
+/** The earlier diaries whose rows the server now has. One that it cannot take waits, and holds up nothing. */
 export async function readyToPassOn(held: HeldDiary, api: Api): Promise<HeldDiary[]> {
     const ready: HeldDiary[] = []
     for (const earlier of held.earlier) {
@@ -73,7 +74,7 @@ export async function readyToPassOn(held: HeldDiary, api: Api): Promise<HeldDiar
             await makeServerWhole(earlier, api)
             ready.push(earlier)
         } catch (error) {
-            if (!lacksRight(error)) throw error
+            if (!lacksRight(error) && !(error instanceof Refusal && error.status >= 500)) throw error
         }
     }
     return ready

@@ -31,7 +31,8 @@ export function NewFirmScreen(): ReactNode {
     const { started, account, diary } = useSessionState()
     const { save, errors, busy } = useSave()
     const [name, setName] = useState('')
-    const [ownName, setOwnName] = useState('')
+    const [typedName, setOwnName] = useState<string>()
+    const ownName = typedName ?? diary?.member.displayName ?? ''
     const [country, setCountry] = useState(deviceCountry)
     const [registering, setRegistering] = useState(false)
     if (!started) return <Unstarted />
