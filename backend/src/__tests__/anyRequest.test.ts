@@ -4,7 +4,7 @@ import fc from 'fast-check'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { issueToken } from '../auth/tokens'
 import { arbitraryRequest } from './arbitraryRequests'
-import { openFirm } from './harness'
+import { actingAs, openFirm } from './harness'
 
 // Requests for each route. The full-size run is `REQUEST_RUNS=500 npx vitest run anyRequest`.
 const RUNS = Number(process.env.REQUEST_RUNS ?? 30)
@@ -30,12 +30,14 @@ async function addRows({ owner, addCase }) {
     const failure = { state: 'failed', error: 'Refused', providerId: null, createdAt: '2027-03-01T00:00:00.000Z' }
     await owner.write([create('messages', message, { ...mail, ...failure })])
     const deadline = (await owner.add('/deadlines', { caseId, dueOn: '2027-03-20', text: MARKER })).id
+    const days = { startsOn: '2027-05-01', endsOn: '2027-05-31' }
+    const [closure, leave] = [(await owner.add('/closures', days)).id, (await owner.add('/leaves', days)).id]
     const clash = randomUUID()
     await owner.write([create('clashes', clash, { caseId, date: '2027-04-01' })])
     const report = (await owner.ok('POST', `/hearings/${nextHearing.id}/report`, { nextDate: '2027-06-01' })).id
     const member = (await owner.ok('GET', '/me')).member.id
     const ids = { caseType, stage, purpose, 'court|list|into': court, client, hearing: nextHearing.id, payment, member }
-    const named = Object.entries({ ...ids, deadline, clash, report, message, 'case|agreement': caseId })
+    const named = Object.entries({ ...ids, deadline, closure, leave, clash, report, message, 'case|agreement': caseId })
     const any = fc.oneof(fc.uuid({ version: 4 }), fc.constantFrom(...named.map(([, id]) => id)))
     return (name) => {
         const meant = named.find(([words]) => new RegExp(words, 'i').test(name))?.[1]
@@ -77,6 +79,12 @@ const NEEDS = {
         caller: await backend.addColleague('leaver@example.com', owner.firm),
     }),
     'delete /members/{id}': async ({ colleague }) => ({ given: { id: (await colleague.ok('GET', '/me')).member.id } }),
+    'post /cases/copy': async ({ backend, owner, addCase, remove }) => {
+        const leaver = actingAs(backend, await backend.addColleague('gone@example.com', owner.firm))
+        const { id: caseId } = await addCase(leaver, { visibility: 'firm' })
+        await remove(leaver)
+        return { given: { leaverId: leaver.user.id, caseId } }
+    },
     'delete /clients/{id}': async ({ owner }) => ({
         given: { id: (await owner.add('/clients', { name: MARKER })).id },
     }),

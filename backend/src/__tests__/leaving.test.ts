@@ -10,7 +10,7 @@ async function withLeaver() {
     const complex = await junior.add('/list-items', { kind: 'complex', label: 'Mysuru' })
     const court = await junior.add('/list-items', { kind: 'court', label: 'Family Court', complexId: complex.id })
     const [stage] = (await junior.ok('GET', '/list-items?kind=stage')).items
-    const client = await junior.add('/clients', { name: 'Sita' })
+    const client = await junior.add('/clients', { name: 'Sita', notes: 'Confidential' })
     const fields = { courtId: court.id, stageId: stage.id, clientId: client.id, visibility: 'firm' }
     const matter = await office.addCase(junior, fields)
     const { nextHearing } = await junior.ok('POST', `/hearings/${matter.hearingId}/outcome`, { nextDate: '2027-03-10' })
@@ -76,6 +76,33 @@ test('a leaver stops attending, and sees nothing more of the firm’s cases', as
         formerAttendingId: junior.user.id,
     })
     expect(mentioned([id, hearingId], [await junior.sync(), await junior.ok('GET', '/export')])).toEqual([])
+})
+
+test('a colleague copies what they see of a leaver’s shared cases, and keeps it when the leaver moves on', async () => {
+    const { owner, junior, addCase, matter, ids } = await withLeaver()
+    const secret = await addCase(junior)
+    await junior.add('/deadlines', { caseId: matter.id, dueOn: '2027-03-20', text: 'File the reply' })
+    const [id, clientId] = [randomUUID(), randomUUID()]
+    const copy = async ({ id: caseId }) =>
+        (await owner.call('POST', '/cases/copy', { leaverId: junior.user.id, copies: [{ caseId, id, clientId }] }))
+            .status
+    expect(await copy(matter)).toBe(422)
+    await junior.ok('POST', '/firms/leave')
+    expect([await copy(secret), await copy(matter), await copy(matter)]).toEqual([422, 200, 200])
+    await junior.ok('POST', '/firms', { name: 'Own chambers', countryCode: 'IN' })
+
+    const own = await owner.ok('GET', '/export')
+    const [heard, next] = own.hearings.sort((a, b) => a.date.localeCompare(b.date))
+    expect(own).toMatchObject({
+        cases: [{ id, clientId, title: matter.title, courtId: matter.courtId, visibility: 'private' }],
+        hearings: [{ state: 'done', nextHearingId: next.id }, { date: '2027-03-10' }],
+        clients: [{ name: 'Sita', notes: '' }],
+        deadlines: [{ text: 'File the reply' }],
+        feePayments: [],
+    })
+    expect(mentioned([...ids, secret.id], [own, await owner.sync()])).toEqual([])
+    const corrected = await owner.ok('POST', `/hearings/${heard.id}/outcome`, { nextDate: '2027-04-01' })
+    expect(corrected.nextHearing.id).toBe(next.id)
 })
 
 test('an owner without colleagues can join a firm with their cases, and gets no second trial', async () => {

@@ -1,6 +1,6 @@
 import { isDerivedId } from '@advocate-diary/domain/hearings/otherDates'
 import type { Member } from '@advocate-diary/domain/model'
-import { derivedId } from '@advocate-diary/domain/operations/derivedId'
+import { freeId } from '@advocate-diary/domain/operations/derivedId'
 import type { Reader } from '@advocate-diary/domain/operations/operation'
 import { CASE_PARTS, isCasePart, RECORDS } from '@advocate-diary/domain/records/table'
 import type { Ledger } from '../store/ledger'
@@ -26,17 +26,13 @@ export function newerPart(given: Copy, rows: Reader, revisions: Revisions, self:
     return copy.version > version ? [revisions.withoutEdited(copy)] : []
 }
 
-/** Each derived id that a hearing may have, with the case in which it may. */
+/** The derived ids in use, each with the case of the row that it follows from. */
 function derivableIds(copies: readonly Copy[], rows: LoadedRows): Map<string, string | undefined> {
     const stored = CASE_PARTS.flatMap((part) => rows.all(part).map(({ id, caseId }) => ({ id, caseId })))
     const sources = [...stored, ...copies.map((copy) => ({ id: copy.id, caseId: caseIdOf(copy) }))]
     const used = new Set(sources.map(({ id }) => id))
     const derivable = new Map<string, string | undefined>()
-    for (const { id, caseId } of sources) {
-        // Where the first id is in use, an outcome takes the next.
-        for (let n = 2, next = derivedId(id); used.has(next); next = derivedId(`${id} ${n++}`))
-            derivable.set(next, caseId)
-    }
+    for (const { id, caseId } of sources) freeId(id, (next) => used.has(next) && Boolean(derivable.set(next, caseId)))
     return derivable
 }
 

@@ -1,19 +1,21 @@
-import type { Member } from '@advocate-diary/domain/model'
 import { renameMember } from '@advocate-diary/domain/operations/members/renameMember'
+import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { session } from '@/src/data/device'
 import { useDiary, useRows } from '@/src/data/hooks/useDiary'
-import { ActionButton } from '../kit/ActionButton'
 import { agreesTo } from '../kit/ask'
-import { joinFacts } from '../kit/facts'
 import { Group } from '../kit/Group'
 import { OneFieldPanel } from '../kit/OneFieldPanel'
 import { Page } from '../kit/Page'
 import { Row } from '../kit/Row'
 import { useCanEdit } from '../sync/useCanEdit'
 import { useSave } from '../sync/useSave'
+import { PausedSharing } from './FirmNotices'
 import { Invitations } from './Invitations'
-import { membersOf } from './members'
+import { MemberRow } from './MemberRow'
+import { membersOf, ownsFirm } from './members'
+import { sendInvitation } from './sendInvitation'
 
 export function FirmScreen(): ReactNode {
     const { t } = useTranslation()
@@ -23,58 +25,30 @@ export function FirmScreen(): ReactNode {
     const members = useRows(['members'], membersOf)
     const [open, setOpen] = useState<'invite' | 'name' | null>(null)
     const { firm, member: self } = diary
-    const owner = self.role === 'owner' && self.status === 'active'
+    const owner = ownsFirm(diary)
     const close = (): void => {
         setOpen(null)
         setErrors({})
     }
-    const online = async (method: string, path: string, data?: object): Promise<void> => {
-        await diary.api.call(method, path, { data })
-        await diary.sync()
-    }
-    const remove = async ({ id, displayName: name, status }: Member): Promise<void> => {
-        const question = { title: t('firm.removeTitle', { name }), message: t(`firm.removeMessage.${status}`) }
-        if (!(await agreesTo(t('firm.remove'), question))) return
-        await save(() => online('DELETE', `/members/${id}`), t('firm.removed', { name }))
-    }
     const invite = async (email: string): Promise<void> => {
-        if (await save(() => online('POST', '/invitations', { email }), t('firm.invitationMade'))) close()
+        if (await save(() => sendInvitation(diary, email))) close()
     }
-
     const rename = async (displayName: string): Promise<void> => {
         const write = async (): Promise<void> => void (await diary.perform(renameMember, { id: self.id, displayName }))
         if (await save(write, t('firm.saved'))) close()
     }
-
-    const row = (member: Member): ReactNode => {
-        const { id, displayName, email, role, status } = member
-        const removable = owner && role !== 'owner' && status !== 'removed'
-        const action = removable && (
-            <ActionButton
-                kind="text"
-                label={t('firm.remove')}
-                name={`${t('firm.remove')} ${displayName}`}
-                disabled={busy}
-                onPress={() => remove(member)}
-            />
-        )
-        return (
-            <Row
-                key={id}
-                label={displayName}
-                detail={joinFacts(
-                    email !== displayName && email,
-                    t(`firm.standing.${status === 'active' ? role : status}`),
-                )}
-                trailing={action}
-            />
-        )
+    const leave = async (): Promise<void> => {
+        const question = { title: t('firm.leaveTitle', { firm: firm.name }), message: t('firm.leaveMessage') }
+        if (await agreesTo(t('firm.leave'), question)) await save(() => session.leaveFirm(), t('firm.left'))
     }
     return (
         <Page title={t('firm.title')} subtitle={firm.name} back="/settings">
+            <PausedSharing />
             <Invitations />
             <Group heading={t('firm.members')} footnote={t(owner ? 'firm.sharingNote' : 'firm.ownerManages')}>
-                {members.map(row)}
+                {members.map((member) => (
+                    <MemberRow key={member.id} member={member} />
+                ))}
                 {owner && (
                     <Row
                         icon="plus"
@@ -93,6 +67,12 @@ export function FirmScreen(): ReactNode {
                     disabled={!canEdit}
                     onPress={() => setOpen('name')}
                 />
+                {self.status === 'removed' && (
+                    <Row label={t('sync.newFirm')} mark="chevron" onPress={() => router.push('/new-firm')} />
+                )}
+                {self.status === 'active' && !owner && (
+                    <Row tone="error" label={t('firm.leaveFirm')} disabled={busy} onPress={leave} />
+                )}
             </Group>
             {open === 'invite' && (
                 <OneFieldPanel

@@ -8,10 +8,10 @@ import { Row } from '../kit/Row'
 import { useSave } from '../sync/useSave'
 import type { BillingService } from './billing'
 
-type Props = { billing: BillingService; known: Entitlement; owner: boolean }
+type Props = { billing: BillingService; known: Entitlement; owner: boolean; chosen?: string | null }
 
 /** Shows `known` at once, and asks again whenever the user comes back from the plan page. */
-export function PlanSummary({ billing, known, owner }: Props): ReactNode {
+export function PlanSummary({ billing, known, owner, chosen }: Props): ReactNode {
     const { t } = useTranslation()
     const { save, busy } = useSave()
     const [{ plan, state, trialEndsAt }, setEntitlement] = useState(known)
@@ -21,11 +21,20 @@ export function PlanSummary({ billing, known, owner }: Props): ReactNode {
         const foreground = AppState.addEventListener('change', (now) => now === 'active' && read())
         return () => foreground.remove()
     }, [billing])
+    // A subscription can be activated without naming a plan, and is then no trial either.
+    const isTrial = state === 'trial' || (state === 'expired' && plan === 'trial')
+    const name = isTrial ? t('account.freeTrial') : plan === 'trial' ? t('firm.unnamedPlan') : plan
     return (
         <Group footnote={owner ? undefined : t('firm.ownerChoosesPlan')}>
-            <Row label={t('account.plan')} value={plan === 'trial' ? t('account.freeTrial') : plan} />
+            <Row label={t('account.plan')} value={name} />
             <Row label={t('account.state')} value={t(`account.state.${state}`)} />
-            <Row label={t('account.trialEnds')} value={shortDate(trialEndsAt)} />
+            {isTrial && (
+                <Row
+                    label={t(state === 'trial' ? 'account.trialEnds' : 'firm.trialEnded')}
+                    value={shortDate(trialEndsAt)}
+                />
+            )}
+            {!!chosen && <Row label={t('firm.chosenPlan')} detail={t('firm.chosenWaits')} value={chosen} />}
             {owner && (
                 <Row
                     icon="external-link"

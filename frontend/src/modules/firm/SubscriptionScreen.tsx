@@ -12,7 +12,13 @@ function FirmPlan(): ReactNode {
     const firm = useDiaryValue(() => diary.firm)
     const billing = useMemo(() => backendBilling(diary), [diary])
     return (
-        <PlanSummary key={firm.seq} billing={billing} known={diary.entitlement} owner={firm.ownerId === diary.userId} />
+        <PlanSummary
+            key={firm.seq}
+            billing={billing}
+            known={diary.entitlement}
+            chosen={firm.chosenPlan}
+            owner={firm.ownerId === diary.userId}
+        />
     )
 }
 

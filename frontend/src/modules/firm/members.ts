@@ -18,3 +18,7 @@ export function colleaguesOf(diary: Diary): Member[] {
 export function advocateName({ rows }: Diary, userId: string): string | undefined {
     return rows.all('members').find((member) => member.userId === userId)?.displayName
 }
+
+export function ownsFirm({ member }: Diary): boolean {
+    return member.role === 'owner' && member.status === 'active'
+}

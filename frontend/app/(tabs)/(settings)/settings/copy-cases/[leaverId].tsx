@@ -1,0 +1,1 @@
+export { CopyCasesScreen as default } from '@/src/modules/firm/CopyCasesScreen'

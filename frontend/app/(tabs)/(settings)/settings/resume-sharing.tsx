@@ -1,0 +1,1 @@
+export { ResumeSharingScreen as default } from '@/src/modules/firm/ResumeSharingScreen'
