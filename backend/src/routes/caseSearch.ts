@@ -1,23 +1,17 @@
-import { clientOf } from '@advocate-diary/domain/caseRules'
-import { itemOf } from '@advocate-diary/domain/lists/keeper'
-import type { Case, ListItem } from '@advocate-diary/domain/model'
-import {
-    byCaseOrder,
-    caseRanker,
-    courtKey,
-    searchPreparer,
-    termsSought,
-} from '@advocate-diary/domain/search/caseSearch'
+import type { Case } from '@advocate-diary/domain/model'
+import { byCaseOrder, RANK, rankOf } from '@advocate-diary/domain/search/caseSearch'
+import { courtNames, type Links, searchPreparer } from '@advocate-diary/domain/search/keys'
+import { type Match, matchesIn, SEARCHED_FIELDS } from '@advocate-diary/domain/search/matches'
+import { type Sought, soughtIn } from '@advocate-diary/domain/search/query'
 import { sql } from 'kysely'
 import { z } from 'zod'
 import { packCursor, unpackCursor } from '../http/opaque'
 import { inBatches } from '../store/inBatches'
-import { loadReads } from '../store/loadedRows'
-import type { Scope } from '../store/scope'
-import { oneOf } from '../store/scope'
+import { type LoadedRows, loadReads } from '../store/loadedRows'
+import { oneOf, type Scope } from '../store/scope'
 import type { Condition } from '../store/visibility'
 
-interface Found {
+interface Ranked {
     matter: Case
     rank: number
 }
@@ -25,12 +19,36 @@ interface Found {
 // More would add little, and each may name every court.
 const MOST_TERMS = 3
 
-/** Narrows the search in the database, to cases that hold the term in their own key, their client's or their court's. */
-function holding(term: string, courtIds: readonly string[]): Condition {
-    const part = `%${term}%`
-    const inCourt = courtIds.length > 0 ? sql`or ${oneOf('courtId', courtIds)}` : sql``
-    return sql`(r."searchKey" like ${part} ${inCourt}
-    or (select c."searchKey" from clients c where c.id = r."clientId") like ${part})`
+export const matchedShape = z
+    .array(z.object({ field: z.enum(SEARCHED_FIELDS), text: z.string(), similar: z.boolean() }))
+    .optional()
+    .describe('With `q`: the fields in which it was found')
+
+/** The cases that hold one of these pieces in their own key or their client's. */
+function holding(given: readonly string[]): Condition {
+    const all = [...new Set(given)].filter(Boolean)
+    const pieces = all.filter((piece) => !all.some((other) => other !== piece && piece.includes(other)))
+    const inKeyOf = (row: 'r' | 'c'): Condition =>
+        sql.join(
+            pieces.map((piece) => sql`${sql.raw(row)}."searchKey" like ${`%${piece}%`}`),
+            sql` or `,
+        )
+    return sql`${inKeyOf('r')} or (select ${inKeyOf('c')} from clients c where c.id = r."clientId")`
+}
+
+/** Narrows the search in the database. Every case that matches passes, and few others. */
+function narrowing({ terms, id }: Sought, lists: LoadedRows): Condition[] {
+    const courts = lists.listOf('court').map((court) => ({ id: court.id, names: courtNames(lists, court.id) }))
+    return terms.slice(0, MOST_TERMS).map((term) => {
+        const courtIds = courts.flatMap((court) => (term.namesCourt(court.names) ? court.id : []))
+        const inCourt = courtIds.length > 0 ? sql`${oneOf('courtId', courtIds)} or` : sql``
+        return sql`(${inCourt} ${holding([...term.parts, ...term.wholes, term.sound && `|${term.sound}|`, term.id, id])})`
+    })
+}
+
+async function linksOf(scope: Scope, lists: Links, cases: readonly Case[]): Promise<Links> {
+    const clients = await loadReads(scope, { clients: cases.map(({ clientId }) => clientId) })
+    return { get: (entity, id) => (entity === 'clients' ? clients : lists).get(entity, id) }
 }
 
 /** One page of the cases that the app's own search would find, in the same order. */
@@ -38,36 +56,28 @@ export async function searchPage(
     scope: Scope,
     where: readonly Condition[],
     { q, cursor, limit }: { q: string; cursor?: string; limit: number },
-): Promise<{ items: Case[]; nextCursor: string | null }> {
+): Promise<{ items: (Case & { matched: Match[] })[]; nextCursor: string | null }> {
     const start = cursor ? unpackCursor(cursor, z.int().min(0)) : 0
-    const lists = await loadReads(scope, { lists: ['court'] })
-    const court = (id: string): ListItem | undefined => itemOf(lists, id)
-    const courts = lists.listOf('court').map(({ id }) => ({ id, key: courtKey(court(id)) }))
-    const narrowed = termsSought(q)
-        .slice(0, MOST_TERMS)
-        .map((term) =>
-            holding(
-                term,
-                courts.flatMap(({ id, key }) => (key.includes(term) ? id : [])),
-            ),
-        )
-    const rankOf = caseRanker(q)
     const end = start + limit
+    const sought = soughtIn(q)
+    if (sought.terms.length === 0) return { items: [], nextCursor: null }
+    const lists = await loadReads(scope, { lists: ['court', 'complex'] })
     // Only the best are kept, with one more to tell whether a page follows.
-    let best: Found[] = []
-    for await (const cases of inBatches(scope, 'cases', [...where, ...narrowed])) {
-        const links = await loadReads(scope, { clients: cases.map(({ clientId }) => clientId) })
-        const prepare = searchPreparer({ clientName: (matter) => clientOf(links, matter)?.name, court })
+    let best: Ranked[] = []
+    for await (const cases of inBatches(scope, 'cases', [...where, ...narrowing(sought, lists)])) {
+        const prepare = searchPreparer(await linksOf(scope, lists, cases))
         // A case that is edited meanwhile is read twice, and counts once.
         const found = new Map(best.map((one) => [one.matter.id, one]))
         for (const matter of cases) {
-            const rank = rankOf(prepare(matter))
-            if (rank !== undefined) found.set(matter.id, { matter, rank })
+            const rank = rankOf(prepare(matter), sought)
+            if (rank < RANK.none) found.set(matter.id, { matter, rank })
         }
         best = [...found.values()].sort((a, b) => a.rank - b.rank || byCaseOrder(a.matter, b.matter)).slice(0, end + 1)
     }
+    const page = best.slice(start, end).map(({ matter }) => matter)
+    const links = await linksOf(scope, lists, page)
     return {
-        items: best.slice(start, end).map(({ matter }) => matter),
+        items: page.map((matter) => ({ ...matter, matched: matchesIn(matter, links, sought) })),
         nextCursor: end < best.length ? packCursor(end) : null,
     }
 }

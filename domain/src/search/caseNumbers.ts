@@ -6,7 +6,7 @@ import { isNumberWord, labelKey, withoutZeros, wordsOf } from '../text/labelKey'
 const FIRST_YEAR_OF_1900S = 50
 
 /** A case number's words, without "No.", "of" and leading zeros, and with two-digit years in full. */
-export function numberWords(caseNumber: string): string[] {
+function numberWords(caseNumber: string): string[] {
     const words = wordsOf(caseNumber).filter((word) => word !== 'no' && word !== 'of')
     const numbers = words.filter(isNumberWord).length
     return words.map((word, at) => {

@@ -1,31 +1,26 @@
-import type { Case, ListItem } from '../model'
-import { isNumberWord, labelKey, withoutZeros, wordsOf } from '../text/labelKey'
-import { numberWords } from './caseNumbers'
+import type { Case } from '../model'
+import { type Keys, nameKeys, type Searchable } from './keys'
+import { type Sought, type SoughtTerm, soughtIn } from './query'
 
-const SHORTEST_SEARCH = 2
-const FILLER = /no|of/i
+/** How well a case matches, best first. */
+export const RANK = {
+    sameNumber: 0,
+    likeNumber: 1,
+    phrase: 2,
+    hasNumbers: 3,
+    oneName: 4,
+    anywhere: 5,
+    notes: 6,
+    similar: 7,
+    none: 8,
+} as const
 
-/** What a search reads beyond the case's own fields. */
-export interface CaseLinks {
-    clientName(matter: Case): string | undefined
-    /** Through its merges. */
-    court(id: string): ListItem | undefined
-}
+const VERSUS = /\s(?:v|vs|v\/s|versus)\.?\s/i
 
-/** A case with the text that a search scans. */
-export interface Searchable {
-    matter: Case
-    key: string
-    /** The numbers in its case number, and its letters. */
-    numbers: string[]
-    letters: string
-}
-
-interface Sought {
-    /** Each must be part of the key. */
-    terms: string[]
-    numbers: string[]
-    letters: string
+/** `loose` cases match only in their notes or by a similar spelling. */
+export interface Found {
+    direct: Case[]
+    loose: Case[]
 }
 
 /** The order of All Cases: open cases first, then the latest changed. */
@@ -36,88 +31,57 @@ export function byCaseOrder(a: Case, b: Case): number {
     return a.id < b.id ? -1 : 1
 }
 
-/** A court's part of its cases' keys. */
-export function courtKey(court: ListItem | undefined, keyOf: (text: string) => string = labelKey): string {
-    return `${keyOf(court?.label ?? '')}|${keyOf(court?.code ?? '')}`
+function holdsOne(text: string, pieces: readonly string[]): boolean {
+    for (const piece of pieces) if (text.includes(piece)) return true
+    return false
 }
 
-/** Prepares cases for searching. Names recur, so each one's key is worked out once. */
-export function searchPreparer(links: CaseLinks): (matter: Case) => Searchable {
-    const keys = new Map<string, string>()
-    const keyOf = (text: string | null | undefined): string => {
-        if (!text) return ''
-        const key = keys.get(text) ?? labelKey(text)
-        keys.set(text, key)
-        return key
+/** `anywhere`, `notes`, `similar` or `none`. */
+export function rankOfTerm(term: SoughtTerm, keys: Keys): number {
+    if (holdsOne(keys.key, term.parts) || term.namesCourt(keys.court)) return RANK.anywhere
+    if (term.id && keys.ids.includes(term.id)) return RANK.anywhere
+    if (keys.notes && holdsOne(keys.notes, term.wholes)) return RANK.notes
+    return term.sound && keys.sounds.includes(term.sound) ? RANK.similar : RANK.none
+}
+
+function rankByNumber({ numbers, letters }: Searchable, sought: Sought): number {
+    const start = numbers.indexOf(sought.numbers[0] ?? '')
+    if (start < 0 || !sought.numbers.every((number) => numbers.includes(number))) return RANK.anywhere
+    const inOrder = sought.numbers.every((number, at) => numbers[start + at] === number)
+    if (!inOrder || !letters.includes(sought.letters)) return RANK.hasNumbers
+    return letters === sought.letters ? RANK.sameNumber : RANK.likeNumber
+}
+
+function rankByName({ key, court, matter }: Searchable, { terms, courtTerms, phrase }: Sought): number {
+    if (courtTerms.length > 1 && courtTerms.every((term) => term.namesCourt(court))) return RANK.phrase
+    if (!phrase) return RANK.anywhere
+    if (key.includes(phrase)) return RANK.phrase
+    const holdsAll = (name: string): boolean => terms.every(({ parts }) => holdsOne(name, parts))
+    if (!holdsAll(key)) return RANK.anywhere
+    // The title names two parties, which count apart.
+    const [title = '', ...names] = key.split('|')
+    if (holdsAll(title)) names.push(...matter.title.split(VERSUS).map((side) => nameKeys(side).key))
+    return names.some(holdsAll) ? RANK.oneName : RANK.anywhere
+}
+
+export function rankOf(entry: Searchable, sought: Sought): number {
+    if (sought.id && entry.ids.includes(sought.id)) return Math.min(RANK.phrase, rankByNumber(entry, sought))
+    let worst: number = sought.terms.length > 0 ? RANK.anywhere : RANK.none
+    for (const term of sought.terms) {
+        worst = Math.max(worst, rankOfTerm(term, entry))
+        if (worst === RANK.none) break
     }
-    return (matter) => {
-        const words = numberWords(matter.caseNumber)
-        const numbers = words.filter(isNumberWord)
-        const letters = words.filter((word) => !isNumberWord(word)).join('')
-        const names = [matter.opposingParty, links.clientName(matter), matter.opposingLawyerName].map(keyOf)
-        const court = courtKey(links.court(matter.courtId), keyOf)
-        // So that `O.S. No` finds its case before a digit has been typed.
-        const spelled = FILLER.test(matter.caseNumber) ? labelKey(matter.caseNumber) : ''
-        // Joining gives one flat string, which is far quicker to scan than a chain of pieces.
-        const key = [letters, numbers.join(' '), spelled, labelKey(matter.title), ...names, court].join('|')
-        return { matter, key, numbers, letters }
-    }
+    return worst > RANK.anywhere ? worst : Math.min(rankByNumber(entry, sought), rankByName(entry, sought))
 }
 
-function soughtIn(query: string): Sought {
-    const numbered = wordsOf(query).some(isNumberWord)
-    const terms = query.split(/[\s,;]+/).flatMap((piece) => {
-        const words = wordsOf(piece).filter((word) => !numbered || (word !== 'no' && word !== 'of'))
-        // Letters that only punctuation parts are one word, as in `W.P.(C)`.
-        return words
-            .map((word) => (isNumberWord(word) ? ` ${withoutZeros(word)} ` : word))
-            .join('')
-            .split(' ')
-    })
-    const words = numberWords(query)
-    return {
-        terms: [...new Set(terms)].filter(Boolean).sort((a, b) => b.length - a.length),
-        numbers: words.filter(isNumberWord),
-        letters: words.filter((word) => !isNumberWord(word)).join(''),
-    }
-}
-
-/** 0 for this very case number, 1 for its numbers under other letters, 2 for them in any order, 3 for the first, else 4. */
-function rankOf({ numbers, letters }: Searchable, sought: Sought): number {
-    if (sought.numbers.length === 0 || !numbers.includes(sought.numbers[0] as string)) return 4
-    if (!sought.numbers.every((number) => numbers.includes(number))) return 3
-    const start = numbers.indexOf(sought.numbers[0] as string)
-    if (!sought.numbers.every((number, at) => numbers[start + at] === number)) return 2
-    return letters === sought.letters ? 0 : 1
-}
-
-/** The pieces of text that a case's key must all hold. They have only letters and digits. */
-export function termsSought(query: string): string[] {
-    return soughtIn(query).terms
-}
-
-export function isSearch(query: string): boolean {
-    return query.trim().length >= SHORTEST_SEARCH
-}
-
-/** Gives a case's rank for the query, lower first, or undefined where it does not match. */
-export function caseRanker(query: string): (entry: Searchable) => number | undefined {
+/** The cases that hold every word of the query, by rank. Within one the order given stands. */
+export function searchCases(entries: readonly Searchable[], query: string): Found {
     const sought = soughtIn(query)
-    const { terms } = sought
-    return (entry) => {
-        for (const term of terms) if (!entry.key.includes(term)) return undefined
-        return terms.length > 0 ? rankOf(entry, sought) : undefined
-    }
-}
-
-/** The cases that hold every word of the query. Exact numbers come first, and otherwise the order given stands. */
-export function searchCases(entries: readonly Searchable[], query: string): Case[] {
-    const rank = caseRanker(query)
-    const [exact, ...others]: [Case[], ...Case[][]] = [[], [], [], [], []]
-    const ranks = [exact, ...others]
+    const ranks = Array.from({ length: RANK.none }, (): Case[] => [])
     for (const entry of entries) {
-        const found = rank(entry)
-        if (found !== undefined) ranks[found]?.push(entry.matter)
+        const rank = rankOf(entry, sought)
+        if (rank < RANK.none) ranks[rank]?.push(entry.matter)
     }
-    return exact.concat(...others)
+    const joined = (some: Case[][]): Case[] => ([] as Case[]).concat(...some)
+    return { direct: joined(ranks.slice(0, RANK.notes)), loose: joined(ranks.slice(RANK.notes)) }
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { numberKey } from '../caseNumbers'
+import { numberKey, otherNumbersAfter } from '../caseNumbers'
 
 test.each(['os 123 of 2024', 'O.S. No. 0123/2024', 'OS–१२३–2024'])('%s is the number O.S. 123/2024', (typed) => {
     expect(numberKey(typed)).toBe(numberKey('O.S. 123/2024'))
@@ -28,4 +28,11 @@ test('a number has one key however it is written, and any text has a key', () =>
         },
     )
     fc.assert(property, { seed: 4, numRuns: 1_000 })
+})
+
+test('a new number keeps the earlier one, once, and a respelling does not', () => {
+    const matter = { caseNumber: 'FR 9/2024', otherNumbers: ['FIR 2/2024', 'OS 5/2024'] }
+    expect(otherNumbersAfter(matter, { caseNumber: 'O.S. 5/24' })).toEqual(['FIR 2/2024', 'FR 9/2024'])
+    expect(otherNumbersAfter(matter, { caseNumber: 'CC 1/25', otherNumbers: ['fr 9/24'] })).toEqual(['FR 9/2024'])
+    expect(otherNumbersAfter(matter, { caseNumber: 'F.R. No. 9 of 2024' })).toBeUndefined()
 })

@@ -1,6 +1,9 @@
+import { fillSearchKeys } from '../../searchKeys'
+
 export const cases = [
     'alter table cases add column cnr text',
     `alter table cases add column "otherNumbers" text not null default '[]'`,
+    fillSearchKeys,
 
     `create table deadlines (
         id text not null primary key, "firmId" text not null references firms (id), seq bigint not null,

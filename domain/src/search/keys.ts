@@ -1,0 +1,115 @@
+import { clientOf } from '../caseRules'
+import { complexOf, itemOf } from '../lists/keeper'
+import type { Case } from '../model'
+import type { Reader } from '../operations/operation'
+import { spelledOut } from '../text/abbreviations'
+import { isNumberWord, labelKey, plainText, withoutZeros, wordsOf } from '../text/labelKey'
+import { numberParts } from './caseNumbers'
+import { soundOf } from './sounds'
+
+const FILLER = /no|of/i
+const INITIAL = /\b([a-z])\.(?=[a-z]\b)/gi
+
+/** One name of a court. */
+export interface CourtName {
+    key: string
+    /** With abbreviations spelled out, and without its numbers. */
+    words: string[]
+    numbers: string[]
+}
+
+/** Text as a search scans it. */
+export interface Keys {
+    /** Numbers and names, in which parts of words count. A bar ends a field, and a space starts a number. */
+    key: string
+    /** The CNR and phones, unspaced. */
+    ids: string
+    /** Whole words, with a space on each side. */
+    notes: string
+    /** Those of the names' words. */
+    sounds: string[]
+    court: readonly CourtName[]
+}
+
+export interface Searchable extends Keys {
+    matter: Case
+    /** The numbers in its case number, and its letters. */
+    numbers: string[]
+    letters: string
+}
+
+export type Links = Pick<Reader, 'get'>
+
+/** Remembers each answer, as names and courts recur. */
+export function once<Given, Result>(work: (given: Given) => Result): (given: Given) => Result {
+    const results = new Map<Given, Result>()
+    return (given) => {
+        const known = results.get(given)
+        if (known !== undefined) return known
+        const result = work(given)
+        results.set(given, result)
+        return result
+    }
+}
+
+export function nameKeys(name: string | null | undefined, sound = soundOf): Pick<Keys, 'key' | 'sounds'> {
+    const words = wordsOf(name ?? '')
+    let key = ''
+    for (const word of words) key += isNumberWord(word) ? ` ${withoutZeros(word)}` : word
+    return { key, sounds: words.map(sound) }
+}
+
+export function keyOfNumber(number: string, { letters, numbers } = numberParts(number)): string {
+    // So that `O.S. No` finds its case before a digit has been typed.
+    const spelled = FILLER.test(number) ? `|${labelKey(number)}` : ''
+    return `${letters} ${numbers.join(' ')}${spelled}`
+}
+
+export function idKey(id: string | null | undefined): string {
+    return id ? plainText(id).replace(/[^a-z\d+]/g, '') : ''
+}
+
+/** `F.I.R. 0212` and `FIR 212` give the same. */
+export function wholeWords(text: string): string {
+    return text && ` ${wordsOf(text.replace(INITIAL, '$1')).map(withoutZeros).join(' ')} `
+}
+
+/** A court goes by its label, its code, its other names and its complex. */
+export function courtNames(links: Links, courtId: string): CourtName[] {
+    const court = itemOf(links, courtId)
+    const names = [court?.label, court?.code, ...(court?.aliases ?? []), complexOf(links, court)?.label]
+    return names.flatMap((name) => {
+        if (!name) return []
+        const terms = spelledOut(name)
+        const words = terms.flatMap(({ word, number }) => (number ? [] : word))
+        return { key: labelKey(name), words, numbers: terms.flatMap(({ number }) => number ?? []) }
+    })
+}
+
+/** Prepares cases for searching. */
+export function searchPreparer(links: Links): (matter: Case) => Searchable {
+    const sound = once(soundOf)
+    const keysOf = once((name: string | null | undefined) => nameKeys(name, sound))
+    const courtOf = once((id: string) => courtNames(links, id))
+    return (matter) => {
+        const card = clientOf(links, matter)
+        const parts = numberParts(matter.caseNumber)
+        const title = nameKeys(matter.title, sound)
+        const party = keysOf(matter.opposingParty)
+        const client = keysOf(card?.name)
+        const lawyer = keysOf(matter.opposingLawyerName)
+        const fields = [title.key, party.key, client.key, lawyer.key, keyOfNumber(matter.caseNumber, parts)]
+        for (const number of matter.otherNumbers) fields.push(keyOfNumber(number))
+        return {
+            matter,
+            numbers: parts.numbers,
+            letters: parts.letters,
+            // Joining gives one flat string, which is far quicker to scan than a chain of pieces.
+            key: fields.join('|'),
+            ids: `${idKey(matter.cnr)}|${idKey(card?.phone)}|${idKey(matter.opposingLawyerPhone)}`,
+            notes: wholeWords(matter.notes),
+            sounds: title.sounds.concat(party.sounds, client.sounds, lawyer.sounds),
+            court: courtOf(matter.courtId),
+        }
+    }
+}
