@@ -1,45 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { openDevice, storedForOffline } from './support/browser'
-import { openDiary, signIn } from './support/diary'
-
-const NOW = '2027-03-10T10:00:00+05:30'
-
-const named = (role) => (page, name) => page.getByRole(role, { name, exact: true })
-const button = named('button')
-const box = named('textbox')
-const picker = named('combobox')
-const radio = named('radio')
-const text = (page, words) => page.getByText(words).filter({ visible: true }).first()
-const caseRows = (page) => page.getByRole('button', { name: /^O\.S\. \d+\/2026, / })
-const answer = (page, name) => button(page.getByRole('dialog').last(), name).click()
-
-async function addCase(api, courtId, fields = {}) {
-    return api.add('/cases', { caseNumber: 'O.S. 1/2026', title: 'Rao v. Mehta', courtId, ...fields })
-}
-
-/** A diary with one court and one case listed on 24 March, opened at `path`, where `:id` is that case. */
-async function openCase(path, { more, ...options } = {}) {
-    const diary = await openDiary({
-        now: NOW,
-        ...options,
-        seed: async (api, setting) => {
-            const court = await api.add('/list-items', { kind: 'court', label: 'District Court' })
-            const matter = await addCase(api, court.id, { nextHearing: { id: randomUUID(), date: '2027-03-24' } })
-            return { court, matter, ...(await more?.(api, { court, matter, ...setting })) }
-        },
-    })
-    const { api, page, seeded } = diary
-    await page.goto(path.replace(':id', seeded.matter.id))
-    return {
-        ...diary,
-        ...seeded,
-        stored: () => api.get(`/cases/${seeded.matter.id}`),
-        hearings: async (id = seeded.matter.id) =>
-            (await api.get(`/hearings?caseId=${id}`)).items.map(({ date, state }) => `${date} ${state}`).sort(),
-        caseNumbered: async (number) => (await api.get('/cases')).items.find((one) => one.caseNumber === number),
-    }
-}
+import { addCase, answer, box, button, caseRows, NOW, openCase, picker, radio, text } from './support/casePage'
+import { signIn } from './support/diary'
 
 function recordPatches(page) {
     const bodies = []
@@ -93,11 +56,17 @@ test('one form makes a complete case, with a new client and a next date', async 
     await box(page, 'Opposing lawyer').fill('P. Iyer')
     await box(page, 'Opposing lawyer’s phone').fill('+91 98765-43211')
     await box(page, 'Filing date').fill('5/12')
+    await box(page, 'CNR').fill('kabc01-001234-2026')
+    await box(page, 'Other numbers').fill('FIR 212/2025, File 7')
     await button(page, 'Save').click()
     await button(page, 'Call +91 98765 43210').waitFor()
+    await text(page, 'KABC010012342026').waitFor()
+    await text(page, 'FIR 212/2025 · File 7').waitFor()
     await expect
         .poll(() => caseNumbered('O.S. 2/2026'))
         .toMatchObject({
+            cnr: 'KABC010012342026',
+            otherNumbers: ['FIR 212/2025', 'File 7'],
             incomplete: false,
             clientSide: 'petitioner',
             opposingLawyerPhone: '+919876543211',
@@ -226,6 +195,7 @@ test('a hearing is moved, added, edited and cancelled', async () => {
     }
     await add('2/4', 'Move it')
     await expect.poll(hearings).toEqual(['2027-04-02 scheduled'])
+    await text(page, 'Moved from Wed 24 Mar 2027 to Fri 2 Apr').waitFor()
     await add('9/4', 'Keep both')
     await expect.poll(hearings).toEqual(['2027-04-02 scheduled', '2027-04-09 scheduled'])
     await page.getByRole('button', { name: /^Fri 9 Apr 2027/ }).click()
@@ -273,6 +243,7 @@ test('Delete asks first, and can be undone', async () => {
     await button(page, 'Delete case').click()
     await answer(page, 'Delete')
     await text(page, 'No cases yet').waitFor()
+    await button(page, 'Import cases').waitFor()
     await expect.poll(async () => (await api.get('/cases')).items).toEqual([])
     await button(page, 'Undo').click()
     await caseRows(page).waitFor()

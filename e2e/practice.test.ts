@@ -146,6 +146,7 @@ test('clients are added, edited and deleted, but not while a case is linked', as
     await field(page, 'Phone').fill('098765 43210')
     await confirm(page, 'Add client')
     await button(page, 'Asha Rao, +91 98765 43210').click()
+    await button(page, 'Edit').click()
     await field(page, 'Address').fill('Pune')
     await confirm(page, 'Save')
     await expect
@@ -154,8 +155,9 @@ test('clients are added, edited and deleted, but not while a case is linked', as
 
     const linkAndDelete = async (clientId) => {
         await api.patch(`/cases/${seeded.cases[0].id}`, { clientId })
-        await Promise.all([page.waitForResponse(/api\/sync/), page.reload()])
-        await button(page, /^Asha Rao/).click()
+        await page.reload()
+        await shown(page, clientId ? 'Rao v. Party 1' : 'No case has this client.')
+        await button(page, 'Edit').click()
         await confirm(page, 'Delete client')
     }
     await linkAndDelete((await api.get('/clients')).items[0].id)

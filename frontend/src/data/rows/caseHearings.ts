@@ -1,5 +1,7 @@
 import { isScheduled } from '@advocate-diary/domain/caseRules'
+import { daysBetween } from '@advocate-diary/domain/dates/days'
 import { shortDate } from '@advocate-diary/domain/dates/display'
+import { waitOf } from '@advocate-diary/domain/hearings/timeline'
 import type { Case, Hearing } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
@@ -30,12 +32,28 @@ export function nextHearingOf(diary: Source, caseId: string, today: string): Hea
     return nextHearingAmong(diary.rows.hearingsOf(caseId).filter(isScheduled).sort(soonestFirst), today)
 }
 
-/** Overdue cases first, then by next date. Those with none come last either way, and ties keep their order. */
+function placeOf(diary: Source, matter: Case, today: string): { tier: number; date: string } {
+    if (matter.status !== 'open') return { tier: 2, date: '' }
+    const next = nextHearingOf(diary, matter.id, today)
+    return next
+        ? { tier: 0, date: next.date }
+        : { tier: 1, date: waitOf(matter, diary.rows.hearingsOf(matter.id))?.since ?? today }
+}
+
+/** By next date. Either way, cases that wait for one follow, longest first, and then finished ones. */
 export function byNextDate(diary: Source, cases: readonly Case[], today: string, direction: 1 | -1 = 1): Case[] {
-    const dated = cases.map((matter) => ({ matter, date: nextHearingOf(diary, matter.id, today)?.date ?? '' }))
-    const tierOf = ({ matter, date }: (typeof dated)[number]): number => (date ? 0 : matter.status === 'open' ? 1 : 2)
-    dated.sort((a, b) => tierOf(a) - tierOf(b) || direction * (Number(a.date > b.date) - Number(a.date < b.date)))
+    const dated = cases.map((matter) => ({ matter, ...placeOf(diary, matter, today) }))
+    dated.sort(
+        (a, b) => a.tier - b.tier || (a.tier ? 1 : direction) * (Number(a.date > b.date) - Number(a.date < b.date)),
+    )
     return dated.map(({ matter }) => matter)
+}
+
+/** What an open case with no date waits for, and how long it has. */
+export function waitText(matter: Case, hearings: readonly Hearing[], today: string): string {
+    const { ending = 'awaited', since = today } = waitOf(matter, hearings) ?? {}
+    const what = i18n.t(`cases.ending.${ending}`)
+    return since < today ? i18n.t('cases.waited', { what, count: daysBetween(since, today) }) : what
 }
 
 /** A case's next date in a list, or why it has none. It is `pressing` if an open case has no date to come. */
@@ -43,7 +61,7 @@ export function standingOf(diary: Source, matter: Case, today: string): { text: 
     if (matter.status !== 'open') return { text: i18n.t(`cases.status.${matter.status}`), pressing: false }
     const date = nextHearingOf(diary, matter.id, today)?.date
     if (date) return { text: date === today ? i18n.t('cases.today') : shortDate(date, today), pressing: date < today }
-    return { text: i18n.t('cases.dateAwaited'), pressing: true }
+    return { text: waitText(matter, diary.rows.hearingsOf(matter.id), today), pressing: true }
 }
 
 /** The hearings that closing the case cancelled, which Reopen offers back. */

@@ -25,6 +25,7 @@ export interface DeadlineDraft extends Touched<Pick<Deadline, 'text' | 'dueOn'>>
 /** A deadline as it is being typed: a new one, or changes to `stored`. */
 export function useDeadlineDraft(from: string, stored?: Deadline): DeadlineDraft {
     const diary = useDiary()
+    const [id] = useState(() => diary.newId())
     const { values, changes, set } = useTouched({ text: stored?.text ?? '', dueOn: stored?.dueOn ?? '' })
     const [problem, setProblem] = useState<string | null>(null)
     const [errors, setErrors] = useState<FieldErrors>({})
@@ -50,7 +51,6 @@ export function useDeadlineDraft(from: string, stored?: Deadline): DeadlineDraft
         },
         async saveAfter(earlier, caseId) {
             if (!dirty) return earlier
-            const id = diary.newId()
             await performOrRestore(diary, createDeadline, { ...values, id, caseId })
             return {
                 async undo() {

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Saved } from '@/src/data/diary'
 import { useDiary } from '@/src/data/hooks/useDiary'
-import { cancelledByClosing, datesOf } from '@/src/data/rows/caseHearings'
+import { cancelledByClosing, datesOf, hearingsInOrder } from '@/src/data/rows/caseHearings'
 import { agreesTo, ask } from '../../kit/ask'
 import { Group } from '../../kit/Group'
 import { Row } from '../../kit/Row'
@@ -16,10 +16,6 @@ import { useCanEdit } from '../../sync/useCanEdit'
 import { useSave } from '../../sync/useSave'
 
 type Props = { matter: Case; hearings: readonly Hearing[]; onDeleted: () => void }
-
-function idsOf(hearings: readonly Hearing[]): string[] {
-    return hearings.map(({ id }) => id)
-}
 
 /** Close or Reopen, and Delete. Each acts on the hearings that its question named, and no others. */
 export function CaseActions({ matter, hearings, onDeleted }: Props): ReactNode {
@@ -30,7 +26,8 @@ export function CaseActions({ matter, hearings, onDeleted }: Props): ReactNode {
     const { id, caseNumber: number } = matter
 
     const close = async (): Promise<void> => {
-        const shown = hearings.filter(isScheduled)
+        const scheduled = (): Hearing[] => hearingsInOrder(diary, id).filter(isScheduled)
+        const shown = scheduled()
         const status = await ask({
             title: t('cases.closeTitle', { number }),
             message: t('cases.closeMessage', { count: shown.length, dates: datesOf(shown) }),
@@ -41,8 +38,9 @@ export function CaseActions({ matter, hearings, onDeleted }: Props): ReactNode {
             cancelLabel: t('cases.keepOpen'),
         })
         if (!status) return
-        const cancelHearingIds = idsOf(shown)
-        await save(() => diary.perform(closeCase, { id, status, cancelHearingIds }), t(`cases.now.${status}`))
+        // A date that arrived while the question was open has not been seen.
+        if (datesOf(scheduled()) !== datesOf(shown)) return close()
+        await save(() => diary.perform(closeCase, { id, status }), t(`cases.now.${status}`))
     }
     const reopen = async (): Promise<void> => {
         const offered = cancelledByClosing(hearings)
@@ -59,7 +57,7 @@ export function CaseActions({ matter, hearings, onDeleted }: Props): ReactNode {
                       ],
                   })
         if (!answer) return
-        const restoreHearingIds = answer === 'with' ? idsOf(offered) : []
+        const restoreHearingIds = answer === 'with' ? offered.map((hearing) => hearing.id) : []
         await save(() => diary.perform(reopenCase, { id, restoreHearingIds }), t('cases.now.open'))
     }
     const remove = async (): Promise<void> => {

@@ -24,11 +24,17 @@ function NumbersRow({ label, numbers }: { label: string; numbers: readonly strin
 export function CaseFacts({ matter }: { matter: Case }): ReactNode {
     const { t } = useTranslation()
     const court = useDiaryValue((_, diary) => itemOf(diary.rows, matter.courtId))
+    const courtName = useLabel(matter.courtId)
+    const complex = useLabel(court?.complexId)
     const caseType = useLabel(matter.caseTypeId)
     const stage = useLabel(matter.stageId)
     return (
         <Group>
-            <Row icon="university" label={court?.label ?? ''} detail={court?.note} />
+            <Row
+                icon="university"
+                label={courtName}
+                detail={joinFacts(!courtName.endsWith(`(${complex})`) && complex, court?.note)}
+            />
             {!!caseType && <Row label={t('cases.list.caseType')} value={caseType} />}
             {!!stage && <Row label={t('cases.list.stage')} value={stage} />}
             {!!matter.cnr && <NumbersRow label={t('cases.field.cnr')} numbers={[matter.cnr]} />}

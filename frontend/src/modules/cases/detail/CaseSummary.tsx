@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import { useDiary, useDiaryValue } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
-import { nextHearingAmong } from '@/src/data/rows/caseHearings'
+import { nextHearingAmong, waitText } from '@/src/data/rows/caseHearings'
 import { advocateName } from '../../firm/members'
 import { AppText } from '../../kit/AppText'
 import { Banner } from '../../kit/Banner'
@@ -27,7 +27,7 @@ function Standing({ matter, hearings }: Props): ReactNode {
     if (!next) {
         return (
             <AppText bold tone={ended ? 'secondary' : 'warning'}>
-                {ended || t('cases.dateAwaited')}
+                {ended || waitText(matter, hearings, today)}
             </AppText>
         )
     }

@@ -15,6 +15,7 @@ export function SharingSection({ matter }: { matter: Case }): ReactNode {
     const allowed = !readOnly || (readOnly === 'expired' && matter.visibility === 'firm')
     return (
         <SharingSwitch
+            caseId={matter.id}
             value={matter.visibility}
             disabled={!allowed}
             onChange={(visibility) =>

@@ -1,24 +1,49 @@
-import { isScheduled } from '@advocate-diary/domain/caseRules'
+import { isRecorded, isScheduled } from '@advocate-diary/domain/caseRules'
 import { clockTime, shortDate } from '@advocate-diary/domain/dates/display'
-import type { Case, Hearing } from '@advocate-diary/domain/model'
+import type { TimelineLine } from '@advocate-diary/domain/hearings/timeline'
+import type { Case } from '@advocate-diary/domain/model'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useDiaryValue } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
+import { advocateName } from '../../firm/members'
 import { ActionButton } from '../../kit/ActionButton'
 import { AppText } from '../../kit/AppText'
 import { joinFacts } from '../../kit/facts'
 import { Row } from '../../kit/Row'
 import { useLabel } from '../../lists/useLabel'
 
-type Props = { matter: Case; hearing: Hearing; editable: boolean; onEdit: () => void; onRecord: () => void }
+type HearingLine = Extract<TimelineLine, { kind: 'hearing' }>
 
-export function TimelineRow({ matter, hearing, editable, onEdit, onRecord }: Props): ReactNode {
+/** What the hearing was for, and what came of it. */
+function useFacts({ hearing, ending, nextDate }: HearingLine, matter: Case): string {
     const { t } = useTranslation()
-    const today = useToday()
+    const { time, itemNumber, attendingId, imported } = hearing
     const purpose = useLabel(hearing.purposeId)
     const stage = useLabel(hearing.stageId)
     const courtThen = useLabel(hearing.courtId)
     const courtNow = useLabel(matter.courtId)
+    const name = useDiaryValue((_, diary) => attendingId && advocateName(diary, attendingId))
+    return joinFacts(
+        time && clockTime(time),
+        itemNumber && t('cases.item', { number: itemNumber }),
+        purpose,
+        stage !== purpose && stage,
+        courtThen !== courtNow && courtThen,
+        ending && ending !== 'nextDate' && t(`cases.ending.${ending}`),
+        nextDate &&
+            t(ending === 'nextDate' ? 'cases.nextOn' : 'cases.thenListed', { date: shortDate(nextDate, hearing.date) }),
+        name && t(isRecorded(hearing) ? 'cases.attended' : 'cases.attends', { name }),
+        imported && t('cases.imported'),
+    )
+}
+
+type Props = { matter: Case; line: HearingLine; editable: boolean; onEdit: () => void; onRecord: () => void }
+
+export function TimelineRow({ matter, line, editable, onEdit, onRecord }: Props): ReactNode {
+    const { t } = useTranslation()
+    const { hearing } = line
+    const today = useToday()
     const date = shortDate(hearing.date)
     const due = editable && isScheduled(hearing) && hearing.date <= today
     const record = due && (
@@ -33,13 +58,7 @@ export function TimelineRow({ matter, hearing, editable, onEdit, onRecord }: Pro
         <Row
             label={date}
             tone={hearing.state === 'cancelled' ? 'secondary' : undefined}
-            detail={joinFacts(
-                hearing.time && clockTime(hearing.time),
-                hearing.itemNumber && t('cases.item', { number: hearing.itemNumber }),
-                purpose,
-                stage !== purpose && stage,
-                courtThen !== courtNow && courtThen,
-            )}
+            detail={useFacts(line, matter)}
             value={due ? null : t(`cases.state.${hearing.state}`)}
             mark={editable && !due ? 'chevron' : undefined}
             trailing={record}

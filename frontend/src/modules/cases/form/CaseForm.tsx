@@ -10,6 +10,7 @@ import { Page } from '../../kit/Page'
 import { useBack } from '../../kit/useBack'
 import { useLeaveGuard } from '../../kit/useLeaveGuard'
 import { useCanEdit } from '../../sync/useCanEdit'
+import { DeletedBanner } from '../MissingCase'
 import { CourtFields, NextDateFields, PartyFields, RecordFields } from './CaseFormGroups'
 import { type Carried, useCaseForm } from './useCaseForm'
 import { useErrorScroll } from './useErrorScroll'
@@ -48,7 +49,7 @@ export function CaseForm({ matter, carried, onAnother }: Props): ReactNode {
         >
             <View ref={contentRef} collapsable={false} style={styles.groups}>
                 {!canEdit && <Banner message={t('cases.cannotEdit')} />}
-                {!!matter?.deletedAt && <Banner tone="warning" message={t('cases.isDeleted')} />}
+                {!!matter?.deletedAt && <DeletedBanner matter={matter} />}
                 <CourtFields form={form} spot={spot} />
                 {form.values.status === 'open' && <NextDateFields form={form} spot={spot} />}
                 <PartyFields form={form} spot={spot} />

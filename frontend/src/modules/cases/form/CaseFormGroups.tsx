@@ -11,6 +11,7 @@ import { datesOf } from '@/src/data/rows/caseHearings'
 import { DateField } from '@/src/modules/dates/DateField'
 import { ClientField } from '../../clients/ClientField'
 import { PhoneField } from '../../clients/PhoneField'
+import { HearingDateField } from '../../dates/HearingDateField'
 import { Banner } from '../../kit/Banner'
 import { Field } from '../../kit/Field'
 import { Group } from '../../kit/Group'
@@ -33,34 +34,19 @@ function CaseText({
     ...input
 }: Props & TextInputProps & { field: TextName; hint?: string }): ReactNode {
     const { t } = useTranslation()
+    const ofPart = Object.entries(form.errors).find(([name]) => name.startsWith(`${field}.`))
     const blank = ['cnr', 'opposingParty', 'opposingLawyerName'].includes(field) ? null : ''
     return (
         <View ref={spot(field)}>
             <TextField
                 label={t(`cases.field.${field}`)}
                 value={form.values[field] ?? ''}
-                error={form.errors[field]}
+                error={form.errors[field] ?? ofPart?.[1]}
                 autoCapitalize="words"
                 autoComplete="off"
                 autoCorrect={false}
                 onChangeText={(text) => form.set(field, text || blank)}
                 {...input}
-            />
-        </View>
-    )
-}
-
-function CaseDate({ form, spot, field }: Props & { field: 'filingDate' | 'nextDate' }): ReactNode {
-    const { t } = useTranslation()
-    return (
-        <View ref={spot(field)}>
-            <DateField
-                label={t(`cases.field.${field}`)}
-                past={field === 'filingDate'}
-                value={form.values[field]}
-                error={form.errors[field] || null}
-                onChange={(date) => form.set(field, date)}
-                onProblem={(problem) => form.setProblem(field, problem)}
             />
         </View>
     )
@@ -117,22 +103,33 @@ export function CourtFields(props: Props): ReactNode {
 }
 
 /** What saving will do to the hearing that is already there, where that may surprise. */
-function useNextDateNote({ next, changes, values }: CaseDraft): string | undefined {
+function useNextDateNote({ next, due, changes }: CaseDraft): string | undefined {
     const { t } = useTranslation()
     const today = useToday()
-    if (!next || changes.nextDate === undefined) {
-        return values.nextDate && values.nextDate < today ? t('cases.nextDatePast') : undefined
-    }
+    if (!next) return undefined
+    if (changes.nextDate === undefined) return next.date < today ? t('cases.nextDatePast') : undefined
     const date = shortDate(next.date)
     if (changes.nextDate === null) return t('cases.savingCancels', { count: 1, dates: date })
-    return t(next.date <= today ? 'cases.savingMovesDue' : 'cases.savingMoves', { date })
+    return t(due ? 'cases.savingAdjourns' : 'cases.savingMoves', { date })
 }
 
 export function NextDateFields(props: Props): ReactNode {
     const { t } = useTranslation()
+    const { form, spot } = props
     return (
-        <Group padded heading={t('cases.nextHearing')} footnote={useNextDateNote(props.form)}>
-            <CaseDate {...props} field="nextDate" />
+        <Group padded heading={t('cases.nextHearing')} footnote={useNextDateNote(form)}>
+            <View ref={spot('nextDate')}>
+                <HearingDateField
+                    label={t('cases.field.nextDate')}
+                    caseId={form.matter?.id}
+                    courtId={form.values.courtId}
+                    hearing={form.next}
+                    value={form.values.nextDate}
+                    error={form.errors.nextDate || null}
+                    onChange={form.setNextDate}
+                    onProblem={(problem) => form.setProblem('nextDate', problem)}
+                />
+            </View>
             <CaseList {...props} field="nextPurposeId" />
         </Group>
     )
@@ -171,7 +168,8 @@ export function PartyFields(props: Props): ReactNode {
 
 export function RecordFields(props: Props): ReactNode {
     const { t } = useTranslation()
-    const { values, changes, hearings, set } = props.form
+    const { spot } = props
+    const { values, changes, errors, hearings, set, setProblem } = props.form
     const cancelled = changes.status && changes.status !== 'open' ? hearings.filter(isScheduled) : []
     return (
         <>
@@ -183,7 +181,16 @@ export function RecordFields(props: Props): ReactNode {
                     hint={t('cases.otherNumbersHint')}
                     autoCapitalize="characters"
                 />
-                <CaseDate {...props} field="filingDate" />
+                <View ref={spot('filingDate')}>
+                    <DateField
+                        past
+                        label={t('cases.field.filingDate')}
+                        value={values.filingDate}
+                        error={errors.filingDate || null}
+                        onChange={(date) => set('filingDate', date)}
+                        onProblem={(problem) => setProblem('filingDate', problem)}
+                    />
+                </View>
                 <Field label={t('cases.field.status')}>
                     <Segments
                         label={t('cases.field.status')}
@@ -200,7 +207,11 @@ export function RecordFields(props: Props): ReactNode {
                 )}
                 <CaseText {...props} field="notes" multiline autoCapitalize="sentences" autoCorrect />
             </Group>
-            <SharingSwitch value={values.visibility} onChange={(visibility) => set('visibility', visibility)} />
+            <SharingSwitch
+                caseId={props.form.matter?.id}
+                value={values.visibility}
+                onChange={(visibility) => set('visibility', visibility)}
+            />
         </>
     )
 }

@@ -1,4 +1,3 @@
-import { isScheduled } from '@advocate-diary/domain/caseRules'
 import type { Case, Hearing } from '@advocate-diary/domain/model'
 import { closeCase } from '@advocate-diary/domain/operations/cases/closeCase'
 import { createCase } from '@advocate-diary/domain/operations/cases/createCase'
@@ -8,6 +7,7 @@ import { cancelHearing } from '@advocate-diary/domain/operations/hearings/cancel
 import { createHearing } from '@advocate-diary/domain/operations/hearings/createHearing'
 import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
 import type { Diary, Saved } from '@/src/data/diary'
+import { performOrRestore, restoreCaseFirst } from '../../sync/restoring'
 import type { CaseValues } from './caseValues'
 
 export async function saveNewCase(diary: Diary, id: string, values: CaseValues): Promise<void> {
@@ -20,25 +20,33 @@ export async function saveNewCase(diary: Diary, id: string, values: CaseValues):
 /** What the form showed beside the user's changes. */
 export interface Shown {
     matter: Case
-    hearings: readonly Hearing[]
     next: Hearing | undefined
+    /** The next hearing is due and the typed date is later, so that date is a new hearing. */
+    due: boolean
+    /** The hearings that the user agreed to move, and to adjourn, to the typed date. */
+    move?: Hearing
+    follows?: Hearing
 }
 
 type Step = Promise<Saved> | undefined
 
-function saveStatus(diary: Diary, { matter, hearings, next }: Shown, { status }: Partial<CaseValues>): Step {
+function saveStatus(diary: Diary, { matter, next }: Shown, { status }: Partial<CaseValues>): Step {
     if (!status) return undefined
     if (status === 'open') return diary.perform(reopenCase, { id: matter.id, restoreHearingIds: next ? [next.id] : [] })
-    const cancelHearingIds = hearings.filter(isScheduled).map(({ id }) => id)
-    return diary.perform(closeCase, { id: matter.id, status, cancelHearingIds })
+    return diary.perform(closeCase, { id: matter.id, status })
 }
 
-function saveNextHearing(diary: Diary, { matter, next }: Shown, changes: Partial<CaseValues>): Step {
+function saveNextHearing(
+    diary: Diary,
+    { matter, next, due, move, follows }: Shown,
+    changes: Partial<CaseValues>,
+): Step {
     const { nextDate: date, nextPurposeId: purposeId, status = matter.status } = changes
     if (status !== 'open' || (date === undefined && purposeId === undefined)) return undefined
-    if (!next) {
+    if (!next || due) {
+        const others = { followsHearingId: follows?.id, moveHearingId: move?.id }
         return date
-            ? diary.perform(createHearing, { id: diary.newId(), caseId: matter.id, date, purposeId })
+            ? diary.perform(createHearing, { id: diary.newId(), caseId: matter.id, date, purposeId, ...others })
             : undefined
     }
     if (date === null) return diary.perform(cancelHearing, { id: next.id })
@@ -49,8 +57,10 @@ function saveNextHearing(diary: Diary, { matter, next }: Shown, changes: Partial
 export async function saveCaseChanges(diary: Diary, shown: Shown, changes: Partial<CaseValues>): Promise<Saved> {
     const { nextDate: _date, nextPurposeId: _purpose, status: _status, courtId, ...rest } = changes
     const fields = courtId ? { ...rest, courtId } : rest
+    await restoreCaseFirst(diary, shown.matter.id)
     const steps = [
-        Object.keys(fields).length > 0 && (await diary.perform(updateCase, { ...fields, id: shown.matter.id })),
+        Object.keys(fields).length > 0 &&
+            (await performOrRestore(diary, updateCase, { ...fields, id: shown.matter.id })),
         await saveStatus(diary, shown, changes),
         await saveNextHearing(diary, shown, changes),
     ].reverse()

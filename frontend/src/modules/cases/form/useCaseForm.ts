@@ -1,4 +1,5 @@
-import type { Case } from '@advocate-diary/domain/model'
+import { otherDatesOf } from '@advocate-diary/domain/hearings/otherDates'
+import type { Case, Hearing } from '@advocate-diary/domain/model'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,6 +7,7 @@ import { useDiary, useDiaryValue, useRows } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
 import { cancelledByClosing, hearingsInOrder, nextHearingAmong } from '@/src/data/rows/caseHearings'
 import { checkPhone } from '../../clients/checkPhone'
+import { askAboutDate } from '../../dates/askAboutDate'
 import { type Touched, useTouched } from '../../kit/useTouched'
 import { checkFields, type Problems } from '../../sync/checkFields'
 import { type FieldErrors, useSave } from '../../sync/useSave'
@@ -15,11 +17,13 @@ import { type Shown, saveCaseChanges, saveNewCase } from './saveCase'
 /** What "Save and add another" carries to the next case. */
 export type Carried = Partial<Pick<CaseValues, 'courtId' | 'nextDate'>>
 
-export interface CaseDraft extends Touched<CaseValues>, Omit<Shown, 'matter'> {
+export interface CaseDraft extends Touched<CaseValues>, Pick<Shown, 'next' | 'due'> {
+    hearings: readonly Hearing[]
     matter: Case | undefined
     errors: FieldErrors
     dirty: boolean
     busy: boolean
+    setNextDate(date: string | null, inferred: boolean): void
     /** Notes text that is not a date, which blocks the save. */
     setProblem(field: 'filingDate' | 'nextDate', problem: string | null): void
     /** Resolves to the case's id once it is stored. */
@@ -42,6 +46,10 @@ export function useCaseForm(
     const next = nextHearingAmong(hearings, today) ?? offered.find(({ date }) => date >= today)
     const touched = useTouched({ ...valuesOf(matter, next, visibility), ...carried })
     const { values, changes } = touched
+    const earlier = changes.nextDate ? otherDatesOf(hearings, changes.nextDate, today).due : undefined
+    const due = !!earlier && earlier.date === next?.date
+    const [id] = useState(() => matter?.id ?? diary.newId())
+    const [inferred, setInferred] = useState(false)
     const [problems, setProblems] = useState<Problems>({})
     const { save, errors, setErrors, busy } = useSave()
 
@@ -50,24 +58,33 @@ export function useCaseForm(
         const strayPurpose = !next && !values.nextDate && values.nextPurposeId
         return problems.nextDate ?? (strayPurpose ? t('cases.purposeNeedsDate') : null)
     }
-    const store = async (id: string): Promise<unknown> => {
+    /** The changes as they are to be stored. */
+    const checked = async (): Promise<Partial<CaseValues>> => {
         const { phone, problem } = await checkPhone(changes.opposingLawyerPhone, diary.firm.countryCode)
         const edits = 'opposingLawyerPhone' in changes ? { ...changes, opposingLawyerPhone: phone } : changes
-        const whole = { ...values, ...edits }
         const own = { ...problems, nextDate: nextDateProblem(), opposingLawyerPhone: problem }
-        await checkFields((shapes) => shapes.caseFields, whole, own)
-        return matter ? saveCaseChanges(diary, { matter, hearings, next }, edits) : saveNewCase(diary, id, whole)
+        await checkFields((shapes) => shapes.caseFields, { ...values, ...edits }, own).catch((error) => {
+            if (error instanceof Refusal) onFaults(Object.keys(error.fields ?? {}))
+            throw error
+        })
+        return edits
+    }
+    const store = async (agreed: Pick<Shown, 'move' | 'follows'>): Promise<unknown> => {
+        const edits = await checked()
+        return matter
+            ? saveCaseChanges(diary, { matter, next, due, ...agreed }, edits)
+            : saveNewCase(diary, id, { ...values, ...edits })
     }
     const dirty = Object.keys(changes).length > 0 || Object.values(problems).some(Boolean)
     const submit = async (): Promise<string | undefined> => {
-        if (matter && !dirty) return matter.id
-        const id = matter?.id ?? diary.newId()
-        const work = (): Promise<unknown> =>
-            store(id).catch((error) => {
-                if (error instanceof Refusal) onFaults(Object.keys(error.fields ?? {}))
-                throw error
-            })
-        return (await save(work, t('cases.saved', { number: values.caseNumber.trim() }))) ? id : undefined
+        if (matter && !dirty) return id
+        if (!(await save(checked))) return undefined
+        const date = values.status === 'open' && changes.nextDate
+        const agreed = date
+            ? await askAboutDate(diary, { date, inferred, caseId: matter?.id, hearing: due ? undefined : next })
+            : {}
+        const done = t('cases.saved', { number: values.caseNumber.trim() })
+        return agreed && (await save(() => store(agreed), done)) ? id : undefined
     }
     const clearError = (field: string): void => {
         if (errors[field]) setErrors({ ...errors, [field]: '' })
@@ -78,6 +95,7 @@ export function useCaseForm(
         matter,
         hearings,
         next,
+        due,
         errors,
         dirty,
         busy,
@@ -85,6 +103,11 @@ export function useCaseForm(
         set: (field, value) => {
             touched.set(field, value)
             clearError(field)
+        },
+        setNextDate: (date, lackedYear) => {
+            touched.set('nextDate', date)
+            setInferred(lackedYear)
+            clearError('nextDate')
         },
         setProblem: (field, problem) => {
             setProblems((earlier) => ({ ...earlier, [field]: problem }))

@@ -1,64 +1,103 @@
-import { shortDate } from '@advocate-diary/domain/dates/display'
 import type { Case } from '@advocate-diary/domain/model'
+import type { Sought } from '@advocate-diary/domain/search/query'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
-import { useDiary, useDiaryValue } from '@/src/data/hooks/useDiary'
-import { hearingsInOrder, nextHearingAmong } from '@/src/data/rows/caseHearings'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { AppText } from '../../kit/AppText'
 import { usePalette } from '../../kit/appearance'
 import { joinFacts, spokenFacts } from '../../kit/facts'
+import { RowMark } from '../../kit/RowMark'
 import { Tappable } from '../../kit/Tappable'
-import { shortLabelOf } from '../../lists/listItems'
-import { useLabel } from '../../lists/useLabel'
+import { TableCells } from './CaseTable'
+import { type CaseLine, useCaseLine } from './useCaseLine'
 
-type Props = { matter: Case; today: string; chosen: boolean; notSynced: boolean; onOpen: (id: string) => void }
-
-export const CaseRow = memo(function CaseRow({ matter, today, chosen, notSynced, onOpen }: Props): ReactNode {
-    const { t } = useTranslation()
-    const palette = usePalette()
-    const diary = useDiary()
-    const court = useDiaryValue(() => shortLabelOf(diary.rows, matter.courtId))
-    const stage = useLabel(matter.stageId)
-    const date = useDiaryValue(() => nextHearingAmong(hearingsInOrder(diary, matter.id), today)?.date)
-    const open = matter.status === 'open'
-    const dated = date && (date === today ? t('cases.today') : shortDate(date, today))
-    const standing = open ? (dated ?? t('cases.dateAwaited')) : t(`cases.status.${matter.status}`)
-    const facts = joinFacts(matter.ownerId !== diary.userId && t('cases.sharedWithYou'), court, stage)
+function StackedLines({ line }: { line: CaseLine }): ReactNode {
     return (
-        <Tappable
-            role="button"
-            testID="case-row"
-            name={spokenFacts(matter.caseNumber, standing, matter.title, facts, notSynced && t('cases.notSynced'))}
-            style={[styles.row, chosen && { backgroundColor: palette.wash }]}
-            onPress={() => onOpen(matter.id)}
-        >
-            <View style={styles.line}>
+        <>
+            <View style={styles.first}>
                 <AppText bold style={styles.number}>
-                    {matter.caseNumber}
+                    {line.number}
                 </AppText>
-                <AppText variant="detail" tone={open && (!date || date < today) ? 'warning' : 'secondary'}>
-                    {standing}
+                <AppText variant="detail" tone={line.pressing ? 'warning' : 'secondary'}>
+                    {line.standing}
                 </AppText>
             </View>
             <AppText variant="detail" numberOfLines={2}>
-                {matter.title}
+                {line.title}
             </AppText>
-            <AppText variant="detail" tone="secondary" numberOfLines={1}>
-                {facts}
+            <AppText variant="detail" tone="secondary">
+                {joinFacts(line.sharing, line.court, line.stage)}
             </AppText>
-            {notSynced && (
-                <AppText variant="label" tone="error">
-                    {t('cases.notSynced')}
-                </AppText>
+        </>
+    )
+}
+
+type Props = {
+    matter: Case
+    today: string
+    table: boolean
+    sought: Sought | undefined
+    chosen: boolean
+    /** Given while cases are being selected. */
+    ticked: boolean | undefined
+    notSynced: boolean
+    onPress: (id: string) => void
+}
+
+export const CaseRow = memo(function CaseRow(props: Props): ReactNode {
+    const { matter, today, table, sought, chosen, ticked, notSynced, onPress } = props
+    const { t } = useTranslation()
+    const palette = usePalette()
+    const own = useDiary().userId === matter.ownerId
+    const selecting = ticked !== undefined
+    const line = useCaseLine(matter, today, sought, selecting)
+    const facts = joinFacts(line.sharing, line.court, line.stage)
+    return (
+        <Tappable
+            role={selecting ? 'checkbox' : 'button'}
+            testID="case-row"
+            name={spokenFacts(
+                line.number,
+                line.standing,
+                line.title,
+                facts,
+                line.matched,
+                notSynced && t('cases.notSynced'),
             )}
+            checked={ticked}
+            disabled={selecting && !own}
+            style={[styles.row, chosen && { backgroundColor: palette.wash }]}
+            onPress={() => onPress(matter.id)}
+        >
+            <View style={styles.lines}>
+                {table ? <TableCells line={line} /> : <StackedLines line={line} />}
+                {!!line.matched && (
+                    <AppText variant="detail" tone="info" numberOfLines={2}>
+                        {line.matched}
+                    </AppText>
+                )}
+                {notSynced && (
+                    <AppText variant="label" tone="error">
+                        {t('cases.notSynced')}
+                    </AppText>
+                )}
+            </View>
+            {selecting && <RowMark mark="checkbox" checked={ticked} />}
         </Tappable>
     )
 })
 
 const styles = StyleSheet.create({
-    row: { gap: space.hair, paddingHorizontal: space.gutter, paddingVertical: 10 },
-    line: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
-    number: { flex: 1 },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        paddingHorizontal: space.gutter,
+        paddingVertical: 10,
+    },
+    lines: { flex: 1, gap: space.hair },
+    first: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
+    number: { flexGrow: 1, flexShrink: 1 },
 })

@@ -2,12 +2,13 @@ import { CASE_LISTS, CASE_STATUSES, type ListKind } from '@advocate-diary/domain
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiary, useRows } from '@/src/data/hooks/useDiary'
+import { useDiary, useDiaryValue, useRows } from '@/src/data/hooks/useDiary'
 import { type CaseFilters, COLLEAGUES, LIST_FILTERS } from '@/src/data/rows/caseFilters'
 import { colleaguesOf } from '../../firm/members'
 import { Pill, PillRow } from '../../kit/Pill'
 import { useWide } from '../../kit/useWide'
 import { ListFilterPanel } from '../../lists/field/ListFilterPanel'
+import { itemsOf } from '../../lists/listItems'
 import { useLabel } from '../../lists/useLabel'
 import { ChoicePill, FilterPill } from './ChoicePill'
 
@@ -28,6 +29,8 @@ export function FilterPills({ filters }: { filters: CaseFilters }): ReactNode {
     const { t } = useTranslation()
     const [open, setOpen] = useState<ListKind | null>(null)
     const wide = useWide()
+    const hasComplexes = useDiaryValue((_, { rows }) => itemsOf(rows, 'complex').length > 0)
+    const kinds = hasComplexes || filters.complexId ? (['complex', ...CASE_LISTS] as const) : CASE_LISTS
     const filtered = Object.values(filters).some(Boolean)
     const close = (): void => setOpen(null)
     const choose = (name: keyof CaseFilters, value: string | undefined): void => {
@@ -54,7 +57,7 @@ export function FilterPills({ filters }: { filters: CaseFilters }): ReactNode {
                     value={filters.status}
                     onChoose={(id) => choose('status', id)}
                 />
-                {CASE_LISTS.map((kind) => (
+                {kinds.map((kind) => (
                     <ListPill key={kind} kind={kind} id={filters[LIST_FILTERS[kind]]} onPress={() => setOpen(kind)} />
                 ))}
                 {colleagues.length > 0 && (

@@ -1,6 +1,7 @@
 import { LIMITS } from '@advocate-diary/domain/limits'
 import type { Case } from '@advocate-diary/domain/model'
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react'
+import { isSearch, soughtIn } from '@advocate-diary/domain/search/query'
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
 import { space } from '@/src/constants/metrics'
@@ -13,24 +14,41 @@ import { CaseRow } from './CaseRow'
 type Props = {
     cases: readonly Case[]
     /** When this changes, the list starts from its top. */
-    sought: string
+    listing: string
+    query: string
+    table: boolean
+    /** Given while cases are being selected. */
+    ticked?: ReadonlySet<string>
     chosenId?: string
     empty: ReactElement
-    onOpen: (id: string) => void
+    /** Follows the last page. */
+    ending: ReactElement | null
+    onPress: (id: string) => void
 }
 
 /** Shows a page of cases, and another as the end comes near or on request. */
-export function PagedCases({ cases, sought, chosenId, empty, onOpen }: Props): ReactNode {
+export function PagedCases({
+    cases,
+    listing,
+    query,
+    table,
+    ticked,
+    chosenId,
+    empty,
+    ending,
+    onPress,
+}: Props): ReactNode {
     const { t } = useTranslation()
     const today = useToday()
     const notSynced = useNotSynced()
+    const sought = useMemo(() => (isSearch(query) ? soughtIn(query) : undefined), [query])
     const list = useRef<FlatList<Case>>(null)
-    const [paged, setPaged] = useState<{ sought: string; limit: number }>()
-    const limit = paged?.sought === sought ? paged.limit : LIMITS.page
-    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [sought])
+    const [paged, setPaged] = useState<{ listing: string; limit: number }>()
+    const limit = paged?.listing === listing ? paged.limit : LIMITS.page
+    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listing])
     const shown = cases.slice(0, limit)
     const more = shown.length < cases.length
-    const showMore = (): void => setPaged({ sought, limit: limit + LIMITS.page })
+    const showMore = (): void => setPaged({ listing, limit: limit + LIMITS.page })
     return (
         <FlatList
             ref={list}
@@ -44,7 +62,7 @@ export function PagedCases({ cases, sought, chosenId, empty, onOpen }: Props): R
             onEndReachedThreshold={0.5}
             ListEmptyComponent={empty}
             ListFooterComponent={
-                more ? <ActionButton kind="text" label={t('cases.showMore')} onPress={showMore} /> : null
+                more ? <ActionButton kind="text" label={t('cases.showMore')} onPress={showMore} /> : ending
             }
             renderItem={({ item, index }) => (
                 <GroupItem first={index === 0} last={index === shown.length - 1}>
@@ -53,7 +71,8 @@ export function PagedCases({ cases, sought, chosenId, empty, onOpen }: Props): R
                         today={today}
                         chosen={item.id === chosenId}
                         notSynced={notSynced.has(item.id)}
-                        onOpen={onOpen}
+                        ticked={ticked?.has(item.id)}
+                        {...{ table, sought, onPress }}
                     />
                 </GroupItem>
             )}
