@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto'
 import { clientOf } from '@advocate-diary/domain/caseRules'
 import { exportFiles } from '@advocate-diary/domain/exportFiles'
 import { itemOf } from '@advocate-diary/domain/lists/keeper'
