@@ -6,6 +6,7 @@ import { deadlineOperations } from './deadlines/table'
 import { feeOperations } from './fees/table'
 import { hearingOperations } from './hearings/table'
 import { listOperations } from './lists/table'
+import { copyCases } from './members/copyCases'
 import { renameMember } from './members/renameMember'
 import type { Operation } from './operation'
 import { reportOperations } from './reports/table'
@@ -15,6 +16,7 @@ import { undo } from './undo'
 /** Every edit. The API's write routes, their OpenAPI entries and the edit queue's sender all come from here. */
 export const OPERATIONS: readonly Operation[] = [
     renameMember,
+    copyCases,
     ...clientOperations,
     ...feeOperations,
     ...caseOperations,

@@ -56,7 +56,7 @@ export function undoStepsShape(s: Shapes): ZodType<UndoStep[], UndoStep[]> {
 }
 
 /** The earlier values of the fields that still hold what the action wrote. */
-function intactIn(row: AnyRow, { before, wrote }: UndoStep): Values {
+export function intactIn(row: AnyRow, { before, wrote }: UndoStep): Values {
     const now = pick(row, Object.keys(before))
     return pick(
         before,

@@ -17,18 +17,15 @@ function marksOf(settled: readonly SettledRow[], rows: Reader): string[] {
     const mark = (entity: Entity, row: AnyRow | undefined, written: readonly string[] = []): void => {
         if (row) for (const field of [...written, ...(JUDGED_BY[entity] ?? [])]) marks.add(markOf(entity, row, field))
     }
-    const datedCaseIds = new Set<string>()
     for (const { entity, before, row, stamps } of settled) {
         // A device keeps no stamps, so these name the fields that this edit wrote.
         mark(entity, before, Object.keys(stamps))
-        if (entity === 'cases' && ('status' in stamps || 'deletedAt' in stamps)) datedCaseIds.add(row.id)
-        if (entity !== 'hearings') continue
-        datedCaseIds.add((row as Hearing).caseId)
-        mark(entity, rows.get(entity, (before as Hearing | undefined)?.nextHearingId ?? ''))
-    }
-    for (const caseId of datedCaseIds) {
-        mark('cases', rows.get('cases', caseId))
-        for (const hearing of rows.hearingsOf(caseId).filter(isScheduled)) mark('hearings', hearing)
+        if (entity === 'hearings') {
+            mark('cases', rows.get('cases', (row as Hearing).caseId))
+            mark(entity, rows.get(entity, (before as Hearing | undefined)?.nextHearingId ?? ''))
+        } else if (entity === 'cases' && 'deletedAt' in stamps) {
+            for (const hearing of rows.hearingsOf(row.id).filter(isScheduled)) mark('hearings', hearing)
+        }
     }
     return [...marks]
 }

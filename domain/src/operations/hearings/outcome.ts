@@ -105,7 +105,7 @@ function keptAside(recording: Recording): Write[] {
     const hidden = { state: 'cancelled', hidden: true, joinedToId: same ? hearing.nextHearingId : null } as const
     return [
         notesOf(recording),
-        ...(same ? [] : [clash({ caseId, hearingId: hearing.id, state, ending, date, purposeId })]),
+        clash({ caseId, hearingId: hearing.id, state, ending, date, purposeId }),
         ...(date && !rows.get('hearings', nextId) ? [create('hearings', nextId, { ...hidden, caseId, date })] : []),
         ...(superseded ? [] : [update('cases', caseId, { stageId: given.stageId })]),
     ]

@@ -11,8 +11,10 @@ const on = (row, input) => row && { id: row.id, ...input(row) }
 export function simulatedDates({ diary, pick, chance, today, mark, id, mine }) {
     const { rows, userId } = diary
     const someDay = (from) => addDays(from, pick([1, 7, 14, 30]))
+    // No screen dates a case that it knows to be deleted.
+    const live = (entity) => mine(entity).filter((row) => !rows.get('cases', row.caseId ?? row.id)?.deletedAt)
     // Devices must often meet on one hearing, so most edits go to a user's first two cases.
-    const busyCases = () => (chance(0.7) ? mine('cases').slice(0, 2) : mine('cases'))
+    const busyCases = () => (chance(0.7) ? live('cases').slice(0, 2) : live('cases'))
     const hearingsIn = (cases) => cases.flatMap((matter) => rows.hearingsOf(matter.id)).sort(byId)
     const onHearing = (test, input) =>
         on(pick(hearingsIn(busyCases()).filter((one) => !one.hidden && test(one))), input)
@@ -61,7 +63,7 @@ export function simulatedDates({ diary, pick, chance, today, mark, id, mine }) {
         adjournHearings: [
             2,
             () => {
-                const scheduled = mine('hearings').filter(isScheduled)
+                const scheduled = live('hearings').filter(isScheduled)
                 const date = pick(scheduled)?.date
                 const hearings = scheduled.flatMap((one) => (one.date === date ? { id: one.id } : []))
                 return date && { date, hearings, nextDate: chance(0.8) ? someDay(date) : null }
@@ -82,7 +84,7 @@ export function simulatedDates({ diary, pick, chance, today, mark, id, mine }) {
         assignHearings: [
             2,
             () => {
-                const hearings = mine('hearings').filter((one) => isScheduled(one) && chance(0.4))
+                const hearings = live('hearings').filter((one) => isScheduled(one) && chance(0.4))
                 const unshared = hearings.filter(({ caseId }) => !isShared(rows.get('cases', caseId)))
                 return {
                     hearingIds: hearings.map((one) => one.id),

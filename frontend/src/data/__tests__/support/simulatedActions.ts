@@ -23,7 +23,7 @@ export function simulatedEdits(setting) {
             .map(({ id }) => id)
             .sort()
     const on = (row, input) => row && { id: row.id, ...input(row) }
-    const onCase = (input) => on(pick(mine('cases')), input)
+    const onCase = (input) => on(pick(mine('cases').filter(({ deletedAt }) => !deletedAt)), input)
     const onCourt = (input) => on(rows.get('listItems', pick(courts())), input)
     const someDay = (from) => addDays(from, pick([1, 7, 14, 30]))
     const id = diary.newId()
@@ -87,6 +87,21 @@ export function simulatedEdits(setting) {
         createPayment: [2, () => ({ id, caseId: pick(mine('cases'))?.id, amountMinor: 100, receivedOn: today })],
         updatePayment: [1, () => on(pick(mine('feePayments')), () => ({ note: mark() }))],
         deletePayment: [1, () => on(pick(mine('feePayments')), () => ({}))],
+        copyCases: [
+            1,
+            () => {
+                const leavers = rows
+                    .all('members')
+                    .flatMap(({ userId, status }) => (status === 'removed' ? userId : []))
+                const left = rows
+                    .all('cases')
+                    .filter(({ ownerId }) => ownerId !== diary.userId && leavers.includes(ownerId))
+                const source = pick(left.sort((a, b) => (a.id < b.id ? -1 : 1)))
+                return (
+                    source && { leaverId: source.ownerId, copies: [{ caseId: source.id, id, clientId: diary.newId() }] }
+                )
+            },
+        ],
         renameMember: [1, () => ({ id: diary.member.id, displayName: pick(['Asha', 'Kiran']) })],
         addListItem: [2, () => ({ id, kind: 'court', label: pick(LABELS) })],
         addListItems: [
