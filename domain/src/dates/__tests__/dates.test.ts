@@ -1,8 +1,8 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { addDays, addMonths, dateIn, daysBetween, isDate, localDate, weekdayOf } from '../days'
-import { clockTime, longDate, monthAndYear, shortDate } from '../display'
-import { readTypedDate } from '../typed'
+import { clockTime, longDate, monthAndYear, shortDate, spanBetween } from '../display'
+import { lacksYear, nearestTo, readTypedDate } from '../typed'
 
 const india = { countryCode: 'IN', after: '2027-01-06' }
 
@@ -38,6 +38,12 @@ test.each([
     '14th of March, 2027',
     '2027-03-14',
     '१४/३',
+    '140327',
+    '14032027',
+    '20270314',
+    '1403',
+    '14.03.2027 (Sun)',
+    '14 March, Sunday',
 ])('%s is 14 March', (text) => expect(readTypedDate(text, india)).toEqual({ date: '2027-03-14' }))
 
 test.each([
@@ -52,6 +58,13 @@ test.each([
     ['3/14', 'noSuchDay'],
     ['29/2/27', 'noSuchDay'],
     ['Mon 14 Mar', 'wrongWeekday'],
+    ['14.03.2027 (Mon)', 'wrongWeekday'],
+    ['143', 'unreadable'],
+    ['14327', 'unreadable'],
+    ['+1403', 'unreadable'],
+    ['3104', 'noSuchDay'],
+    ['6w', 'unreadable'],
+    ['tomorrow', 'unreadable'],
 ])('%j is %s', (text, problem) => expect(readTypedDate(text, india)).toEqual({ problem }))
 
 test('the country and the direction settle what the text leaves open', () => {
@@ -63,6 +76,40 @@ test('the country and the direction settle what the text leaves open', () => {
         '2027-01-06',
         '2026-01-07',
         '1998-01-07',
+    ])
+})
+
+test.each([
+    ['6w', '2027-02-17'],
+    ['6 Weeks', '2027-02-17'],
+    ['within two weeks', '2027-01-20'],
+    ['+21', '2027-01-27'],
+    ['30 days', '2027-02-05'],
+    ['2m', '2027-03-06'],
+    ['+२ months', '2027-03-06'],
+    ['tomorrow', '2027-01-10'],
+    ['Today ', '2027-01-09'],
+    ['2 Mar', '2027-03-02'],
+])('three days after a hearing on 6 January, %j is %s', (text, date) =>
+    expect(readTypedDate(text, { ...india, today: '2027-01-09', periodsFrom: '2027-01-06' })).toEqual({ date }),
+)
+
+test('with nothing to follow, a date without a year is the nearest', () => {
+    const context = { countryCode: 'IN', ...nearestTo('2027-01-09') }
+    const read = (text) => readTypedDate(text, context).date
+    expect(['5/1', '20/12', '1/7', '1/8'].map(read)).toEqual(['2027-01-05', '2026-12-20', '2027-07-01', '2026-08-01'])
+    expect(readTypedDate('0314', { ...context, countryCode: 'US' }).date).toBe('2027-03-14')
+    expect(['5/1', '0501', 'Tue 5 Jan'].every((text) => lacksYear(text, 'IN'))).toBe(true)
+    expect(['5/1/27', '050127', '6w', '2 months', ''].some((text) => lacksYear(text, 'IN'))).toBe(false)
+})
+
+test('a distance is told in days, months or years', () => {
+    const told = (date) => Object.values(spanBetween('2027-01-07', date)).join(' ')
+    expect(['2026-12-01', '2027-08-01', '2028-01-07', '2072-03-14'].map(told)).toEqual([
+        '37 days',
+        '7 months',
+        '1 years',
+        '45 years',
     ])
 })
 
@@ -82,14 +129,14 @@ test('any text gives a real day or a problem, and a real time or none', () => {
     const number = fc.oneof(fc.nat(32), fc.constantFrom(2, 29, 30, 31, 60, 2027), fc.nat(9_999)).map(String)
     const word = fc.oneof(
         { arbitrary: number, weight: 6 },
-        fc.constantFrom('Feb', 'April', 'Mon', 'pm', '३१'),
+        fc.constantFrom('Feb', 'April', 'Mon', 'pm', 'w', 'months', '३१'),
         fc.string({ unit: 'binary' }),
     )
     const text = fc
         .tuple(fc.array(word, { maxLength: 4 }), fc.constantFrom(...'/-.: '))
         .map(([words, mark]) => words.join(mark))
     const property = fc.property(text, fc.constantFrom('IN', 'US'), (typed, countryCode) => {
-        const { date, problem } = readTypedDate(typed, { ...india, countryCode })
+        const { date, problem } = readTypedDate(typed, { ...india, countryCode, periodsFrom: india.after })
         expect(date ? isDate(date) : Boolean(problem)).toBe(true)
     })
     fc.assert(property, { seed: 3, numRuns: 3_000 })
