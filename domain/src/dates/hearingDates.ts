@@ -39,14 +39,3 @@ export function doubtAbout(
     if (ahead > FAR_AHEAD_DAYS) return 'far'
     return inferred && ahead < -LONG_PAST_DAYS ? 'past' : undefined
 }
-
-/**
- * The hearing that a new date may be meant to replace: the first one scheduled later than `dueUntil`.
- * There is none where the case is already listed on that date.
- */
-export function hearingToCome(hearings: readonly Hearing[], date: string, dueUntil: string): Hearing | undefined {
-    if (hearings.some((one) => one.date === date && one.state !== 'cancelled')) return undefined
-    return hearings
-        .filter((one) => isScheduled(one) && one.date > dueUntil)
-        .sort((a, b) => (a.date < b.date ? -1 : 1))[0]
-}

@@ -4,12 +4,14 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
-import { useHolidays } from '@/src/data/hooks/useHolidays'
 import { MonthGrid } from '@/src/modules/dates/MonthGrid'
 import { useAskedDate } from '@/src/modules/dates/useAskedDate'
+import { useCalendarDay } from '@/src/modules/dates/useCalendarDays'
 import { DayHearings } from '@/src/modules/day/DayHearings'
 import { EmptyDay } from '@/src/modules/day/EmptyDay'
 import { useDay } from '@/src/modules/day/useDay'
+import { useDayShortcuts } from '@/src/modules/day/useShortcuts'
+import { DayDeadlines } from '@/src/modules/deadlines/DayDeadlines'
 import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { AppText } from '@/src/modules/kit/AppText'
@@ -21,7 +23,12 @@ import { SyncChip } from '@/src/modules/sync/SyncChip'
 import { joinFacts } from '../kit/facts'
 
 const BESIDE_FROM = 900
-const WIDEST = 1200
+const NAMES_FROM = 1100
+const WIDEST = 1800
+/** A month of the fewest weeks, with its bar and the day's heading. */
+const LOWEST_MONTH = 300
+/** What stands above and below the weeks of a month that fills the window. */
+const AROUND_WEEKS = 190
 
 function openCase(id: string): void {
     router.push(`/cases/${id}`)
@@ -31,10 +38,13 @@ export function MonthScreen(): ReactNode {
     const { t } = useTranslation()
     const palette = usePalette()
     const { today, date, goTo } = useAskedDate()
+    useDayShortcuts(date, today, goTo)
     const ownerId = useShownOwner()
     const day = useDay(date)
-    const holiday = useHolidays(date)[date]
-    const beside = useWindowDimensions().width >= BESIDE_FROM
+    const { cases, remarks } = useCalendarDay(date, ownerId)
+    const count = cases.length
+    const { width, height, fontScale } = useWindowDimensions()
+    const beside = width / fontScale >= BESIDE_FROM
     // Today also turns the grid back when only the month has moved.
     const [returns, setReturns] = useState(0)
     const goToToday = (): void => {
@@ -42,14 +52,19 @@ export function MonthScreen(): ReactNode {
         goTo(today)
     }
 
-    const count = day.reduce((sum, { entries }) => sum + entries.length, 0)
     const month = (
         <View style={[styles.month, { backgroundColor: palette.surface }]}>
-            <MonthGrid key={returns} value={date} ownerId={ownerId} onChoose={goTo} />
+            <MonthGrid
+                key={returns}
+                value={date}
+                ownerId={ownerId}
+                height={width / fontScale >= NAMES_FROM ? height - AROUND_WEEKS : undefined}
+                onChoose={goTo}
+            />
         </View>
     )
     const header = (
-        <>
+        <View style={styles.header}>
             {!beside && month}
             <LoadingProgress />
             <View style={styles.day}>
@@ -58,12 +73,13 @@ export function MonthScreen(): ReactNode {
                         {longDate(date)}
                     </AppText>
                     <AppText variant="detail" tone="secondary">
-                        {joinFacts(count > 0 && t('hearings.count', { count }), holiday)}
+                        {joinFacts(count > 0 && t('hearings.count', { count }), ...remarks)}
                     </AppText>
                 </View>
                 <SyncChip />
             </View>
-        </>
+            <DayDeadlines date={date} ownerId={ownerId} onOpenCase={openCase} />
+        </View>
     )
     return (
         <Page
@@ -83,13 +99,14 @@ export function MonthScreen(): ReactNode {
         >
             <View style={styles.panes}>
                 {beside && <ScrollView style={styles.aside}>{month}</ScrollView>}
-                <View style={styles.fill}>
+                <View style={beside ? styles.list : styles.fill}>
                     <DayHearings
                         date={date}
                         day={day}
                         wide={false}
                         header={header}
-                        empty={<EmptyDay date={date} today={today} onGo={goTo} />}
+                        monthHeight={beside ? 0 : LOWEST_MONTH}
+                        footer={count === 0 && <EmptyDay date={date} today={today} onGo={goTo} />}
                         openCaseId={null}
                         onOpen={openCase}
                     />
@@ -102,7 +119,9 @@ export function MonthScreen(): ReactNode {
 const styles = StyleSheet.create({
     panes: { flex: 1, flexDirection: 'row' },
     fill: { flex: 1 },
-    aside: { flexGrow: 0, width: '44%', paddingHorizontal: space.gutter },
+    aside: { flex: 1, paddingHorizontal: space.gutter },
+    list: { width: 390 },
     month: { padding: space.xs, borderRadius: corner.group },
-    day: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm, paddingTop: space.sm },
+    header: { gap: space.sm, paddingHorizontal: space.sm },
+    day: { flexDirection: 'row', alignItems: 'center' },
 })

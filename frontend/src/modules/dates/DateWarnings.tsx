@@ -1,24 +1,26 @@
-import { weekdayOf } from '@advocate-diary/domain/dates/days'
 import { shortDate } from '@advocate-diary/domain/dates/display'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
-import { useHolidays } from '@/src/data/hooks/useHolidays'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { AppText } from '@/src/modules/kit/AppText'
 import { Icon } from '@/src/modules/kit/Icon'
 import { spanText } from './spanText'
+import { useCalendarDay } from './useCalendarDays'
 
 type Props = { date: string; today: string; courtId: string | undefined }
 
-/** Says when a hearing's date is past, or a day on which the court may not sit. It never blocks. */
-export function DateWarnings({ date, today }: Props): ReactNode {
+/** Says when a hearing's date is past, or one on which the court or the user may be away. It never blocks. */
+export function DateWarnings({ date, today, courtId }: Props): ReactNode {
     const { t } = useTranslation()
-    const name = useHolidays(date)[date]
+    const { holiday, sunday, closures, leave } = useCalendarDay(date, useDiary().userId, courtId)
     const warnings = [
         date < today && t('calendar.warnPast', { span: spanText(date, today) }),
-        name && t('calendar.warnHoliday', { date: shortDate(date), name }),
-        !name && weekdayOf(date) === 0 && t('calendar.warnSunday'),
+        holiday && t('calendar.warnHoliday', { date: shortDate(date), name: holiday }),
+        !holiday && sunday && t('calendar.warnSunday'),
+        !sunday && closures.length > 0 && t('calendar.warnClosed', { reasons: closures.join('; ') }),
+        leave && t('calendar.warnLeave'),
     ].filter(Boolean)
     if (warnings.length === 0) return null
     return (

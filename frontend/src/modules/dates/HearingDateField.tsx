@@ -9,6 +9,7 @@ import { useRows } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
 import { DateBox, type DateBoxProps } from './DateBox'
 import { DateWarnings } from './DateWarnings'
+import { DAY_ROWS } from './dayRows'
 import { QuickTile } from './QuickTile'
 import { type QuickDate, quickDates } from './quickDates'
 import { WeeksGrid } from './WeeksGrid'
@@ -41,7 +42,7 @@ export function HearingDateField({ caseId, courtId: court, hearing, fixed, open,
     const [asked, setAsked] = useState(false)
     const [picks, setPicks] = useState(0)
     const previous = useRows(['hearings'], previousOf, caseId ?? hearing?.caseId, today, hearing)
-    const { recent, periods } = useRows(['hearings', 'cases', 'listItems'], likelyAfter, after, courtId, fixed)
+    const { recent, periods } = useRows(DAY_ROWS, likelyAfter, after, courtId, fixed)
     const follows = after ?? previous
     const pick = (date: string): void => {
         setAsked(false)

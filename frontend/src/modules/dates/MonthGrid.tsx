@@ -4,25 +4,31 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDiary } from '@/src/data/hooks/useDiary'
-import { useHolidays } from '@/src/data/hooks/useHolidays'
 import { useToday } from '@/src/data/hooks/useToday'
 import { AppText } from '@/src/modules/kit/AppText'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { DayCell } from './DayCell'
-import { MonthHolidays } from './MonthHolidays'
-import { useCalendarWeeks } from './useCalendarWeeks'
+import { gridKeys } from './gridKeys'
+import { MonthRemarks } from './MonthRemarks'
+import { useCalendarDays } from './useCalendarDays'
 import { useSteady } from './useSteady'
 import { WeekdayNames } from './WeekdayNames'
+
+const SEVEN = [0, 1, 2, 3, 4, 5, 6]
+/** The height of a day that names three cases. */
+const LOWEST_NAMING = 76
 
 type Props = {
     value: string | null
     onChoose: (date: string) => void
     /** Whose hearings are counted: the user's by default, and with null the whole firm's. */
     ownerId?: string | null
+    /** The height for the weeks to fill. With it, each day names its cases. */
+    height?: number
 }
 
 /** A month, Monday first, with the number of hearings under each day and the closed days shaded. */
-export function MonthGrid({ value, onChoose, ownerId }: Props): ReactNode {
+export function MonthGrid({ value, onChoose, ownerId, height }: Props): ReactNode {
     const { t } = useTranslation()
     const today = useToday()
     const { userId } = useDiary()
@@ -30,12 +36,15 @@ export function MonthGrid({ value, onChoose, ownerId }: Props): ReactNode {
     const months = turned.from === value ? turned.months : 0
     const month = addMonths(value ?? today, months).slice(0, 7)
     const first = `${month}-01`
-    const monday = mondayOf(first)
-    const weeks = useCalendarWeeks({
-        monday,
-        weeks: Math.ceil(daysBetween(monday, addMonths(first, 1)) / 7),
+    const days = useCalendarDays({
+        first,
+        length: daysBetween(first, addMonths(first, 1)),
         ownerId: ownerId === undefined ? userId : ownerId,
     })
+    const blanks = daysBetween(mondayOf(first), first)
+    const weeks = SEVEN.slice(0, Math.ceil((blanks + days.length) / 7))
+    const dayHeight = height && Math.max(Math.floor(height / weeks.length), LOWEST_NAMING)
+    const tabStop = value?.startsWith(month) ? value : first
     const choose = useSteady(onChoose)
     const turn = (by: number): void => setTurned({ from: value, months: months + by })
     return (
@@ -48,24 +57,29 @@ export function MonthGrid({ value, onChoose, ownerId }: Props): ReactNode {
                 <IconButton icon="chevron-right" name={t('hearings.nextMonth')} onPress={() => turn(1)} />
             </View>
             <WeekdayNames />
-            {weeks.map((week) => (
-                <View key={week[0]?.date} style={styles.line}>
-                    {week.map((day) =>
-                        day.date.startsWith(month) ? (
-                            <DayCell
-                                key={day.date}
-                                day={day}
-                                chosen={day.date === value}
-                                today={day.date === today}
-                                onChoose={choose}
-                            />
-                        ) : (
-                            <View key={day.date} style={styles.share} />
-                        ),
-                    )}
-                </View>
-            ))}
-            <MonthHolidays month={month} holidays={useHolidays(month)} />
+            {/* Cells are keyed by their place, so that another month changes them and does not make them anew. */}
+            <View {...gridKeys}>
+                {weeks.map((week) => (
+                    <View key={week} style={styles.line}>
+                        {SEVEN.map((column) => {
+                            const day = days[week * 7 + column - blanks]
+                            if (!day) return <View key={column} style={styles.share} />
+                            return (
+                                <DayCell
+                                    key={column}
+                                    day={day}
+                                    chosen={day.date === value}
+                                    today={day.date === today}
+                                    tabStop={day.date === tabStop}
+                                    height={dayHeight}
+                                    onChoose={choose}
+                                />
+                            )
+                        })}
+                    </View>
+                ))}
+            </View>
+            <MonthRemarks days={days} />
         </View>
     )
 }

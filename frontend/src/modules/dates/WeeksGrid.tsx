@@ -4,11 +4,13 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
-import { useDiary } from '@/src/data/hooks/useDiary'
+import { useDiary, useDiaryValue } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { AppText } from '@/src/modules/kit/AppText'
+import { placeOf } from './calendarDays'
 import { DayCell } from './DayCell'
-import { useCalendarWeeks } from './useCalendarWeeks'
+import { gridKeys } from './gridKeys'
+import { useCalendarDays } from './useCalendarDays'
 import { useSteady } from './useSteady'
 import { WeekdayNames } from './WeekdayNames'
 
@@ -30,34 +32,50 @@ type Props = {
 export function WeeksGrid({ value, today, after = '', courtId, onChoose }: Props): ReactNode {
     const { t } = useTranslation()
     const [shown, setShown] = useState({ monday: mondayOf(after > today ? after : today), weeks: WEEKS })
-    const weeks = useCalendarWeeks({ ...shown, ownerId: useDiary().userId, courtId })
+    const days = useCalendarDays({ first: shown.monday, length: shown.weeks * 7, ownerId: useDiary().userId, courtId })
+    const weeks = Array.from({ length: shown.weeks }, (_, week) => days.slice(week * 7, week * 7 + 7))
+    const tabStop = days.find(({ date }) => date === value) ?? days.find(({ date }) => date > after)
+    const place = useDiaryValue((_, diary) => placeOf(diary, courtId)?.label)
     const choose = useSteady(onChoose)
     const grown = Math.min(shown.weeks + WEEKS, MOST_WEEKS)
     const showFrom = (weeksOn: number): void => setShown({ monday: addDays(shown.monday, weeksOn * 7), weeks: grown })
     return (
         <View style={styles.grid}>
             <WeekdayNames indent={MONTH_WIDTH} />
-            {weeks.map((week, row) => {
-                const sunday = addDays(shown.monday, row * 7 + 6)
-                return (
-                    <View key={sunday} style={styles.week}>
-                        <AppText aria-hidden variant="caption" bold maxFontSizeMultiplier={1.2} style={styles.month}>
-                            {row === 0 || dayOfMonth(sunday) <= 7 ? shortMonth(sunday) : ''}
-                        </AppText>
-                        {week.map((day) => (
-                            <DayCell
-                                key={day.date}
-                                day={day}
-                                chosen={day.date === value}
-                                today={day.date === today}
-                                disabled={day.date <= after}
-                                tinted={Number(day.date.slice(5, 7)) % 2 === 0}
-                                onChoose={choose}
-                            />
-                        ))}
-                    </View>
-                )
-            })}
+            <View {...gridKeys}>
+                {weeks.map((week, row) => {
+                    const sunday = addDays(shown.monday, row * 7 + 6)
+                    return (
+                        <View key={sunday} style={styles.week}>
+                            <AppText
+                                aria-hidden
+                                variant="caption"
+                                bold
+                                maxFontSizeMultiplier={1.2}
+                                style={styles.month}
+                            >
+                                {row === 0 || dayOfMonth(sunday) <= 7 ? shortMonth(sunday) : ''}
+                            </AppText>
+                            {week.map((day) => (
+                                <DayCell
+                                    key={day.date}
+                                    day={day}
+                                    chosen={day.date === value}
+                                    today={day.date === today}
+                                    tabStop={day === tabStop}
+                                    disabled={day.date <= after}
+                                    tinted={Number(day.date.slice(5, 7)) % 2 === 0}
+                                    onChoose={choose}
+                                />
+                            ))}
+                        </View>
+                    )
+                })}
+            </View>
+            <AppText variant="caption" tone="secondary" style={styles.legend}>
+                {t('calendar.legend')}
+                {days.some(({ there }) => there) && ` ${t('calendar.legendThere', { place })}`}
+            </AppText>
             <View style={styles.more}>
                 <ActionButton
                     kind="text"
@@ -77,5 +95,6 @@ const styles = StyleSheet.create({
     grid: { marginHorizontal: -space.sm },
     week: { flexDirection: 'row', alignItems: 'center' },
     month: { width: MONTH_WIDTH },
+    legend: { paddingHorizontal: space.sm, paddingTop: space.xs },
     more: { flexDirection: 'row-reverse', flexWrap: 'wrap', justifyContent: 'space-between' },
 })

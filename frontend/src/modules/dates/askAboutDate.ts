@@ -1,21 +1,21 @@
 import { isRecorded } from '@advocate-diary/domain/caseRules'
 import { localDate } from '@advocate-diary/domain/dates/days'
 import { longDate, shortDate } from '@advocate-diary/domain/dates/display'
-import {
-    doubtAbout,
-    type GivenDate,
-    hearingToCome,
-    previousHearingDate,
-} from '@advocate-diary/domain/dates/hearingDates'
+import { doubtAbout, type GivenDate, previousHearingDate } from '@advocate-diary/domain/dates/hearingDates'
+import { otherDatesOf } from '@advocate-diary/domain/hearings/otherDates'
 import type { Hearing } from '@advocate-diary/domain/model'
-import { derivedHearingId } from '@advocate-diary/domain/operations/hearings/nextHearing'
 import type { Diary } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
 import { ask } from '@/src/modules/kit/ask'
 import { spanText } from './spanText'
 
-/** The user's go-ahead. `move` is the case's hearing that is to take the date, in place of a new one. */
-type Agreed = { move?: Hearing }
+/** The user's go-ahead. */
+interface Agreed {
+    /** The case's coming hearing that is to take the date, in place of a new one. */
+    move?: Hearing
+    /** The case's due hearing, whose outcome the date is. */
+    follows?: Hearing
+}
 
 async function confirms(title: string, message: string, label: string): Promise<boolean> {
     return (await ask({ title, message, choices: [{ id: 'yes', label }] })) !== null
@@ -33,18 +33,28 @@ async function isSureOf(given: GivenDate, today: string, previous?: string): Pro
     return confirms(i18n.t(`hearings.ask.${doubt}Title`, facts), message, i18n.t('hearings.ask.saveDate'))
 }
 
-async function moveOrKeep(other: Hearing | undefined, date: string, caseNumber?: string): Promise<Agreed | null> {
+async function moveOrKeep(
+    other: Hearing | undefined,
+    date: string,
+    { caseNumber = '', message = 'hearings.ask.moveMessage' } = {},
+): Promise<Agreed | null> {
     if (!other) return {}
     const title = caseNumber ? 'hearings.ask.moveNamedTitle' : 'hearings.ask.moveTitle'
     const answer = await ask({
         title: i18n.t(title, { caseNumber, from: shortDate(other.date) }),
-        message: i18n.t('hearings.ask.moveMessage', { to: shortDate(date) }),
+        message: i18n.t(message, { to: shortDate(date) }),
         choices: [
             { id: 'move', label: i18n.t('hearings.ask.move') },
             { id: 'keep', label: i18n.t('hearings.ask.keepBoth') },
         ],
     })
     return answer && (answer === 'move' ? { move: other } : {})
+}
+
+/** A hearing that is due stays on its day, so "moving" it gives it the date as its outcome. */
+async function adjournOrKeep(due: Hearing | undefined, date: string): Promise<Agreed | null> {
+    const answer = await moveOrKeep(due, date, { message: 'hearings.ask.dueMessage' })
+    return answer && { follows: answer.move }
 }
 
 /**
@@ -61,8 +71,11 @@ export async function askAboutDate(
     const today = localDate(Date.now())
     const hearings = caseId ? diary.rows.hearingsOf(caseId) : []
     if (!(await isSureOf(given, today, previousHearingDate(hearings, today, hearing)))) return null
-    // A past date fills in history, and must not take a coming hearing with it.
-    return stands || date < today ? {} : moveOrKeep(hearingToCome(hearings, date, today), date)
+    if (stands) return {}
+    const { due, toCome } = otherDatesOf(hearings, date, today)
+    const coming = await moveOrKeep(toCome, date)
+    const settled = coming && (await adjournOrKeep(hearing ? undefined : due, date))
+    return settled && { ...coming, ...settled }
 }
 
 /**
@@ -84,20 +97,14 @@ export async function askAboutOutcomes(
         if (!(await confirms(i18n.t('hearings.ask.earlyTitle'), message, i18n.t('hearings.ask.recordNow')))) return null
     }
     const moves = new Map<string, string>()
-    if (!next) return moves
+    if (!next || heard.length === 0) return moves
     if (!(await isSureOf(next, today))) return null
-    for (const { id, caseId, date, ownerId } of heard) {
-        if (ownerId !== diary.userId || next.date < today) continue
-        // The hearing that this outcome made moves with it unasked.
-        const others = diary.rows.hearingsOf(caseId).filter((one) => one.id !== derivedHearingId(id))
-        const caseNumber = heard.length > 1 ? diary.rows.get('cases', caseId)?.caseNumber : undefined
-        const agreed = await moveOrKeep(
-            hearingToCome(others, next.date, date > today ? date : today),
-            next.date,
-            caseNumber,
-        )
+    for (const hearing of heard.filter(({ ownerId }) => ownerId === diary.userId)) {
+        const { toCome } = otherDatesOf(diary.rows.hearingsOf(hearing.caseId), next.date, today, hearing)
+        const caseNumber = heard.length > 1 ? diary.rows.get('cases', hearing.caseId)?.caseNumber : undefined
+        const agreed = await moveOrKeep(toCome, next.date, { caseNumber })
         if (!agreed) return null
-        if (agreed.move) moves.set(id, agreed.move.id)
+        if (agreed.move) moves.set(hearing.id, agreed.move.id)
     }
     return moves
 }

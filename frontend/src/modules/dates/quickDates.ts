@@ -16,7 +16,7 @@ function givenDates(diary: Diary, day: string, courtId: string | undefined): str
     const entries = dayList(diary.rows, day, diary.userId).find(({ court }) => court?.id === courtId)?.entries ?? []
     return entries
         .sort((a, b) => ((a.hearing.outcomeAt ?? '') < (b.hearing.outcomeAt ?? '') ? 1 : -1))
-        .flatMap(({ nextDate }) => (nextDate && nextDate > day ? [nextDate] : []))
+        .flatMap(({ ending, nextDate }) => (ending === 'nextDate' && nextDate ? [nextDate] : []))
 }
 
 function offSunday(date: string): string {

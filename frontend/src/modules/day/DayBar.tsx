@@ -11,14 +11,22 @@ import { AppText } from '@/src/modules/kit/AppText'
 import { Icon } from '@/src/modules/kit/Icon'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { Panel } from '@/src/modules/kit/Panel'
+import { Pill } from '@/src/modules/kit/Pill'
 import { Tappable } from '@/src/modules/kit/Tappable'
 import { useWide } from '@/src/modules/kit/useWide'
 import { SyncChip } from '@/src/modules/sync/SyncChip'
 
-type Props = { date: string; today: string; onChange: (date: string) => void }
+type Props = {
+    date: string
+    today: string
+    onChange: (date: string) => void
+    /** Undefined on a day that has nothing to hide. */
+    remaining: boolean | undefined
+    onRemaining: (remaining: boolean) => void
+}
 
 /** The arrows come first, so that they stay under the finger as the date's width changes. */
-export function DayBar({ date, today, onChange }: Props): ReactNode {
+export function DayBar({ date, today, onChange, remaining, onRemaining }: Props): ReactNode {
     const { t } = useTranslation()
     const wide = useWide()
     const ownerId = useShownOwner()
@@ -38,46 +46,63 @@ export function DayBar({ date, today, onChange }: Props): ReactNode {
                 onPress={() => setPicking(true)}
                 style={styles.date}
             >
-                <AppText variant="heading" aria-live="polite" style={styles.words}>
+                <AppText variant={wide ? 'heading' : 'body'} bold aria-live="polite" style={styles.words}>
                     {words}
                 </AppText>
                 <Icon name="angle-down" />
             </Tappable>
             <View style={styles.end}>
                 <SyncChip narrow={!wide} countOnly={date !== today} />
+                {remaining !== undefined && (
+                    <Pill
+                        label={t('hearings.remaining')}
+                        selected={remaining}
+                        onPress={() => onRemaining(!remaining)}
+                    />
+                )}
                 {date !== today && (
                     <ActionButton
                         kind="text"
                         label={t('hearings.today')}
                         name={t('hearings.backToToday')}
                         onPress={() => onChange(today)}
+                        style={styles.today}
                     />
                 )}
             </View>
-            <Panel visible={picking} title={t('hearings.chooseDay')} onClose={() => setPicking(false)}>
-                <MonthGrid
-                    value={date}
-                    ownerId={ownerId}
-                    onChoose={(chosen) => {
-                        setPicking(false)
-                        onChange(chosen)
-                    }}
-                />
-            </Panel>
+            {picking && (
+                <Panel title={t('hearings.chooseDay')} onClose={() => setPicking(false)}>
+                    <MonthGrid
+                        value={date}
+                        ownerId={ownerId}
+                        onChoose={(chosen) => {
+                            setPicking(false)
+                            onChange(chosen)
+                        }}
+                    />
+                </Panel>
+            )}
         </View>
     )
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginHorizontal: -space.md },
+    bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginLeft: -space.sm },
     date: {
         flexShrink: 1,
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.xs,
-        paddingHorizontal: space.xs,
         borderRadius: corner.control,
     },
     words: { flexShrink: 1 },
-    end: { marginLeft: 'auto', marginRight: space.xs, flexDirection: 'row', alignItems: 'center' },
+    today: { paddingHorizontal: space.xs },
+    end: {
+        marginLeft: 'auto',
+        flexShrink: 1,
+        flexWrap: 'wrap',
+        columnGap: space.xs,
+        flexDirection: 'row',
+        alignItems: 'center',
+    },
 })

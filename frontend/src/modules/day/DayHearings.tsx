@@ -1,87 +1,98 @@
-import { isRecorded } from '@advocate-diary/domain/caseRules'
 import type { CourtDay } from '@advocate-diary/domain/dayList'
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Platform, SectionList, StyleSheet, useWindowDimensions, View } from 'react-native'
-import { size, space } from '@/src/constants/metrics'
-import { useDiary } from '@/src/data/hooks/useDiary'
+import type { Hearing } from '@advocate-diary/domain/model'
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { space } from '@/src/constants/metrics'
+import type { Diary } from '@/src/data/diary'
+import { useDiary, useRows } from '@/src/data/hooks/useDiary'
+import { DAY_ROWS } from '@/src/modules/dates/dayRows'
+import { colleaguesOf } from '@/src/modules/firm/members'
+import { hasMouse } from '@/src/modules/hearings/hasMouse'
 import { OutcomePanel } from '@/src/modules/hearings/OutcomePanel'
-import { AppText } from '@/src/modules/kit/AppText'
-import { usePalette } from '@/src/modules/kit/appearance'
-import { IconButton } from '@/src/modules/kit/IconButton'
-import { ReminderBanner } from '@/src/modules/reminders/ReminderBanner'
 import { LastSynced } from '@/src/modules/sync/LastSynced'
-import { SyncNotices } from '@/src/modules/sync/SyncNotices'
 import { useCanEdit } from '@/src/modules/sync/useCanEdit'
 import { useNotSynced } from '@/src/modules/sync/useNotSynced'
-import { HearingRow } from './HearingRow'
+import { reportFailure } from '@/src/modules/sync/useSave'
+import { BoardScroll } from './board/BoardScroll'
+import { type BoardControls, type BoardLayout, DENSE, hasColumns } from './board/boardControls'
+import { type BoardLine, boardLines } from './board/boardLines'
+import { HearingRow } from './board/HearingRow'
+import { saveLeftItemNumbers } from './board/itemDrafts'
+import { PlaceHeading } from './board/PlaceHeading'
+import { useDayKeys } from './board/useDayKeys'
 import { NotSittingPanel } from './NotSittingPanel'
-import { useDayKeys } from './useDayKeys'
 
-/** No row is lower than this, so a window's height tells how many fill it. */
-const LOWEST_ROW = 56
-/** A usual day in full, with its headings. */
-const WHOLE_DAY = 50
-
-function CourtHeading({ court, entries, onNotSitting }: CourtDay & { onNotSitting: () => void }): ReactNode {
-    const { userId } = useDiary()
-    const adjournable =
-        useCanEdit() && entries.some(({ hearing }) => !isRecorded(hearing) && hearing.ownerId === userId)
-    const { t } = useTranslation()
-    const recorded = entries.filter(({ hearing }) => isRecorded(hearing)).length
-    return (
-        <View style={[styles.court, { backgroundColor: usePalette().page }]}>
-            <View style={styles.courtName}>
-                <AppText role="heading" aria-level={2} variant="label" bold>
-                    {court?.label ?? t('hearings.unknownCourt')}
-                </AppText>
-                {!!court?.note && (
-                    <AppText variant="caption" tone="secondary" numberOfLines={1}>
-                        {court.note}
-                    </AppText>
-                )}
-            </View>
-            <AppText
-                variant="label"
-                tone={recorded === entries.length ? 'accent' : 'secondary'}
-                style={!adjournable && styles.end}
-            >
-                {t('hearings.courtProgress', { recorded, total: entries.length })}
-            </AppText>
-            {adjournable && (
-                <IconButton
-                    icon="calendar-times-o"
-                    tone="secondary"
-                    name={`${t('hearings.notSitting')}, ${court?.label}`}
-                    onPress={onNotSitting}
-                />
-            )}
-        </View>
-    )
-}
+/** In letters of the usual size, a narrower screen cannot hold a row's facts beside its buttons. */
+const COMPACT_FROM = 310
+/** Rows and headings together are no lower than this, so a height tells how many fill it. */
+const LOWEST_LINE = 46
+/** The header, the day's bar and the tabs. */
+const FRAME_HEIGHT = 110
 
 type Props = {
     date: string
     day: CourtDay[]
     wide: boolean
-    /** Scrolls with the list in place of the notices, and stays as the date changes. */
-    header?: ReactElement
-    empty: ReactElement
+    /** Hides what is recorded. */
+    remaining?: boolean
+    /** Scrolls with the list. */
+    header: ReactNode
+    /** The height of a month in the header, which stays in place as the date changes. */
+    monthHeight?: number
+    footer: ReactNode
     openCaseId: string | null
     onOpen: (caseId: string) => void
 }
 
-/** A day's hearings under their courts, and the outcome that is being recorded. */
-export function DayHearings({ date, day, wide, header, empty, openCaseId, onOpen }: Props): ReactNode {
-    const { height } = useWindowDimensions()
+function hasColleagues(diary: Diary): boolean {
+    return colleaguesOf(diary).some(({ status }) => status === 'active')
+}
+
+/** The board: a day's hearings by complex and court, and the panels that open from it. */
+export function DayHearings({
+    date,
+    day,
+    wide,
+    remaining = false,
+    header,
+    monthHeight = 0,
+    footer,
+    openCaseId,
+    onOpen,
+}: Props): ReactNode {
+    const diary = useDiary()
+    const { width, height, fontScale } = useWindowDimensions()
+    const [mouse] = useState(hasMouse)
+    const narrow: BoardLayout = width / fontScale < COMPACT_FROM ? 'stacked' : 'compact'
+    const layout: BoardLayout = wide ? (mouse ? 'dense' : 'columns') : narrow
+    const dense = layout === 'dense'
+    const canEdit = useCanEdit()
     const notSynced = useNotSynced()
+    const inFirm = useRows(['members'], hasColleagues)
     const { courts, keys } = useDayKeys(day)
-    const sections = useMemo(
-        () => courts.map((one) => ({ ...one, key: one.court?.id ?? '', data: one.entries })),
-        [courts],
-    )
-    const [notSitting, setNotSitting] = useState<{ courtId: string | undefined }>()
+    const lines = useRows([...DAY_ROWS, 'members', 'firms'], boardLines, courts, remaining, !hasColumns(layout))
+
+    const [briefId, setBriefId] = useState<string | null>(null)
     const [recording, setRecording] = useState<string | null>(null)
+    // Each panel holds its own day, as the list's may change under it at midnight.
+    const [notSitting, setNotSitting] = useState<{ date: string; courtId: string | undefined }>()
+    const [attending, setAttending] = useState<{ hearings: Hearing[]; what: string }>()
+    const controls = useMemo<BoardControls>(
+        () => ({
+            ...keys,
+            openCase: onOpen,
+            record: setRecording,
+            toggleBrief: (id) => setBriefId((shown) => (shown === id ? null : id)),
+            adjourn: ({ entries: [first] }) =>
+                first && setNotSitting({ date: first.hearing.date, courtId: first.court?.id }),
+            nameAttending: (hearings, what) => setAttending({ hearings, what }),
+        }),
+        [keys, onOpen],
+    )
+
+    useEffect(() => {
+        if (canEdit) saveLeftItemNumbers(diary).catch(reportFailure)
+    }, [diary, canEdit])
 
     // When the panel closes, Enter is ready to open the next hearing that needs an outcome.
     const lastRecording = useRef<string | null>(null)
@@ -90,77 +101,46 @@ export function DayHearings({ date, day, wide, header, empty, openCaseId, onOpen
         lastRecording.current = recording
     }, [recording, keys])
 
+    const draw = (line: BoardLine): ReactNode =>
+        line.kind === 'hearing' ? (
+            <HearingRow
+                key={line.key}
+                line={line}
+                layout={layout}
+                selected={line.entry.matter.id === openCaseId}
+                briefShown={line.key === briefId}
+                notSynced={notSynced.has(line.entry.matter.id)}
+                inFirm={inFirm}
+                controls={controls}
+            />
+        ) : (
+            <PlaceHeading key={line.key} place={line} dense={dense} inFirm={inFirm} controls={controls} />
+        )
     return (
         <>
-            <SectionList
-                key={header ? undefined : date}
-                sections={sections}
-                keyExtractor={({ hearing }) => hearing.id}
-                // One screenful is drawn at once, and the rest of the day just after.
-                initialNumToRender={Math.ceil(height / LOWEST_ROW)}
-                maxToRenderPerBatch={WHOLE_DAY}
-                stickySectionHeadersEnabled
-                removeClippedSubviews={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ paddingHorizontal: wide ? space.gutter : space.sm }}
-                renderSectionHeader={({ section }) => (
-                    <CourtHeading
-                        court={section.court}
-                        entries={section.entries}
-                        onNotSitting={() => setNotSitting({ courtId: section.court?.id })}
-                    />
-                )}
-                renderItem={({ item, index, section }) => (
-                    <HearingRow
-                        {...item}
-                        first={index === 0}
-                        last={index === section.data.length - 1}
-                        wide={wide}
-                        selected={item.matter.id === openCaseId}
-                        notSynced={notSynced.has(item.matter.id)}
-                        keys={keys}
-                        onOpen={onOpen}
-                        onOutcome={setRecording}
-                    />
-                )}
-                ListHeaderComponentStyle={styles.notices}
-                ListHeaderComponent={
-                    header ?? (
-                        <>
-                            <SyncNotices />
-                            <ReminderBanner />
-                        </>
-                    )
+            <BoardScroll
+                date={date}
+                lines={lines}
+                inSight={Math.max(Math.ceil((height - FRAME_HEIGHT - monthHeight) / (dense ? DENSE : LOWEST_LINE)), 1)}
+                rewinds={monthHeight === 0}
+                style={wide && styles.wide}
+                header={header}
+                footer={
+                    <View style={styles.foot}>
+                        {footer}
+                        <LastSynced />
+                    </View>
                 }
-                ListEmptyComponent={empty}
-                ListFooterComponentStyle={styles.foot}
-                ListFooterComponent={LastSynced}
+                draw={draw}
             />
-            {notSitting && (
-                <NotSittingPanel {...notSitting} date={date} day={day} onClose={() => setNotSitting(undefined)} />
-            )}
+            {notSitting && <NotSittingPanel {...notSitting} onClose={() => setNotSitting(undefined)} />}
+            {attending && null}
             {recording && <OutcomePanel hearingId={recording} onClose={() => setRecording(null)} />}
         </>
     )
 }
 
 const styles = StyleSheet.create({
-    notices: { gap: space.sm },
-    court: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.sm,
-        minHeight: size.target,
-        paddingLeft: space.sm,
-    },
-    courtName: {
-        flex: 1,
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'baseline',
-        columnGap: space.sm,
-        paddingVertical: space.sm,
-    },
-    end: { paddingRight: space.sm },
-    foot: { paddingVertical: space.section },
+    wide: { paddingHorizontal: space.gutter },
+    foot: { gap: space.gutter, paddingHorizontal: space.sm, paddingVertical: space.gutter },
 })

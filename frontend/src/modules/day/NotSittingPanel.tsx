@@ -1,12 +1,12 @@
 import { isScheduled } from '@advocate-diary/domain/caseRules'
-import type { CourtDay } from '@advocate-diary/domain/dayList'
 import { adjournHearings } from '@advocate-diary/domain/operations/hearings/adjournHearings'
-import { nextHearingIdFor } from '@advocate-diary/domain/operations/hearings/nextHearing'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDiary } from '@/src/data/hooks/useDiary'
+import { askAboutOutcomes } from '@/src/modules/dates/askAboutDate'
 import { HearingDateField } from '@/src/modules/dates/HearingDateField'
+import { courtName } from '@/src/modules/hearings/listWords'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { Panel } from '@/src/modules/kit/Panel'
 import { PanelRows } from '@/src/modules/kit/PanelRows'
@@ -16,37 +16,44 @@ import { Segments } from '@/src/modules/kit/Segments'
 import { TextField } from '@/src/modules/kit/TextField'
 import { useTicks } from '@/src/modules/kit/useTicks'
 import { useSave } from '@/src/modules/sync/useSave'
+import { useDay } from './useDay'
 
 const REASONS = ['leave', 'strike', 'holiday'] as const
 const REACHES = ['court', 'day'] as const
 
-type Props = { date: string; day: CourtDay[]; courtId: string | undefined; onClose: () => void }
+type Props = { date: string; courtId: string | undefined; onClose: () => void }
 
 /** Adjourns a court's unrecorded hearings, or the whole day's, in one operation. */
-export function NotSittingPanel({ date, day, courtId, onClose }: Props): ReactNode {
+export function NotSittingPanel({ date, courtId, onClose }: Props): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
+    const day = useDay(date)
     const { save, errors, setErrors, busy } = useSave()
     const [reach, setReach] = useState<(typeof REACHES)[number]>('court')
-    const [next, setNext] = useState<{ date: string | null; awaited: boolean }>({ date: null, awaited: false })
+    const [next, setNext] = useState<{ date: string | null; inferred?: boolean; awaited: boolean }>({
+        date: null,
+        awaited: false,
+    })
     const [problem, setProblem] = useState<string | null>(null)
     const [reason, setReason] = useState('')
     const { ticked: leftOut, toggle } = useTicks()
     const courts = day.filter(({ court }) => reach === 'day' || court?.id === courtId)
     const waiting = courts
         .flatMap(({ entries }) => entries)
-        .filter(({ hearing }) => isScheduled(hearing) && hearing.ownerId === diary.userId)
+        .filter(({ hearing }) => isScheduled(hearing) && !hearing.tentative && hearing.ownerId === diary.userId)
     const chosen = waiting.filter(({ hearing }) => !leftOut.has(hearing.id))
 
     const adjourn = async (): Promise<void> => {
         const nextDate = next.date
         if (!nextDate && !next.awaited) return setErrors({ nextDate: problem ?? t('hearings.chooseAdjournment') })
-        const hearings = chosen.map(({ hearing, matter }) => ({
-            id: hearing.id,
-            heardCourtId: matter.courtId,
-            heardStageId: matter.stageId,
-            nextHearingId: nextDate ? nextHearingIdFor(hearing, nextDate, diary.rows) : undefined,
-        }))
+        const heard = chosen.map(({ hearing }) => hearing)
+        const moves = await askAboutOutcomes(
+            diary,
+            heard,
+            nextDate ? { date: nextDate, inferred: next.inferred } : null,
+        )
+        if (!moves) return
+        const hearings = heard.map(({ id }) => ({ id, moveHearingId: moves.get(id) }))
         const work = (): Promise<unknown> =>
             diary.perform(adjournHearings, { date, hearings, nextDate, outcome: reason || undefined })
         if (await save(work, t('hearings.adjournedCount', { count: hearings.length }))) onClose()
@@ -61,8 +68,9 @@ export function NotSittingPanel({ date, day, courtId, onClose }: Props): ReactNo
     )
     return (
         <Panel
+            tall
             title={t('hearings.notSitting')}
-            subtitle={reach === 'court' ? courts[0]?.court?.label : t('hearings.reach.day')}
+            subtitle={reach === 'court' ? courtName(diary.rows, courts[0]?.court, 'full') : t('hearings.reach.day')}
             dirty={reason !== ''}
             faultAtTop={errors.nextDate ? errors : undefined}
             onClose={onClose}
@@ -83,7 +91,9 @@ export function NotSittingPanel({ date, day, courtId, onClose }: Props): ReactNo
                 courtId={courtId}
                 value={next.date}
                 error={errors.nextDate}
-                onChange={(chosenDate) => setNext({ date: chosenDate, awaited: next.awaited && !chosenDate })}
+                onChange={(chosenDate, inferred) =>
+                    setNext({ date: chosenDate, inferred, awaited: next.awaited && !chosenDate })
+                }
                 onProblem={setProblem}
                 onSubmit={adjourn}
             />

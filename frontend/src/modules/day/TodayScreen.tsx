@@ -1,33 +1,57 @@
-import { isRecorded } from '@advocate-diary/domain/caseRules'
 import { router } from 'expo-router'
-import { type ReactNode, useCallback, useState } from 'react'
+import { memo, type ReactNode, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { space } from '@/src/constants/metrics'
+import { useDiary } from '@/src/data/hooks/useDiary'
 import { useAskedDate } from '@/src/modules/dates/useAskedDate'
-import { WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
+import { DayDeadlines } from '@/src/modules/deadlines/DayDeadlines'
+import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { IncompleteButton } from '@/src/modules/incomplete/IncompleteButton'
+import { EmptyLine } from '@/src/modules/kit/EmptyLine'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { Page } from '@/src/modules/kit/Page'
 import { ProgressBar } from '@/src/modules/kit/ProgressBar'
-import { ExportListButton, PrintDayButton } from '@/src/modules/printing/PrintButtons'
+import { DayOutputButtons, ExportListButton } from '@/src/modules/printing/PrintButtons'
+import { ReminderBanner } from '@/src/modules/reminders/ReminderBanner'
+import { SyncNotices } from '@/src/modules/sync/SyncNotices'
 import { useCanEdit } from '@/src/modules/sync/useCanEdit'
+import { notifier } from '@/src/platform/notifier'
+import { isDealtWith } from './board/boardLines'
 import { CaseBeside } from './CaseBeside'
 import { DayBar } from './DayBar'
 import { DayHearings } from './DayHearings'
 import { EmptyDay } from './EmptyDay'
+import { LooseEndsLine } from './LooseEndsLine'
 import { useDay } from './useDay'
+import { useDayShortcuts } from './useShortcuts'
 
-const COLUMNS_FROM = 1000
-const CASE_BESIDE_FROM = 1100
-const WIDEST = 1200
+const COLUMNS_FROM = 1100
+const WIDEST = 1500
+
+/** What every day starts with, and a change of day need not draw again. */
+const Notices = memo(function Notices({ today }: { today: string }): ReactNode {
+    return (
+        <>
+            <LooseEndsLine today={today} />
+            <SyncNotices />
+            {notifier.worksWhenClosed && <ReminderBanner />}
+            <WholeFirmSwitch />
+        </>
+    )
+})
 
 export function TodayScreen(): ReactNode {
     const { t } = useTranslation()
+    const diary = useDiary()
     const { today, date, goTo } = useAskedDate()
+    useDayShortcuts(date, today, goTo)
     const day = useDay(date)
+    const ownerId = useShownOwner()
     const canEdit = useCanEdit()
-    const { width } = useWindowDimensions()
-    const roomy = width >= CASE_BESIDE_FROM
+    const { width, fontScale } = useWindowDimensions()
+    const roomy = width / fontScale >= COLUMNS_FROM
+    const [remaining, setRemaining] = useState(false)
     const [chosenCaseId, setChosenCaseId] = useState<string | null>(null)
     const openCaseId = roomy ? chosenCaseId : null
 
@@ -39,9 +63,9 @@ export function TodayScreen(): ReactNode {
 
     const entries = day.flatMap((court) => court.entries)
     const total = entries.length
-    const recorded = entries.filter(({ hearing }) => isRecorded(hearing)).length
-    const counted = date > today && recorded === 0
-    const progress = counted ? t('hearings.count', { count: total }) : t('hearings.progress', { recorded, total })
+    const recorded = entries.filter((entry) => isDealtWith(diary, entry)).length
+    const begun = total > 0 && (date <= today || recorded > 0)
+    const progress = begun ? t('hearings.progress', { recorded, total }) : t('hearings.count', { count: total })
     return (
         <CaseBeside caseId={openCaseId} onClose={() => setChosenCaseId(null)}>
             <Page
@@ -57,7 +81,7 @@ export function TodayScreen(): ReactNode {
                 }
                 right={
                     <>
-                        <PrintDayButton date={date} day={day} />
+                        <DayOutputButtons date={date} day={day} />
                         <IconButton
                             icon="plus"
                             name={t('hearings.newCase')}
@@ -66,19 +90,41 @@ export function TodayScreen(): ReactNode {
                         />
                     </>
                 }
-                top={
-                    <>
-                        <DayBar date={date} today={today} onChange={goTo} />
-                        <WholeFirmSwitch />
-                        {total > 0 && <ProgressBar label={progress} value={recorded} total={total} />}
-                    </>
-                }
             >
+                <View style={[styles.top, roomy && styles.roomy]}>
+                    <DayBar
+                        date={date}
+                        today={today}
+                        onChange={goTo}
+                        remaining={begun ? remaining : undefined}
+                        onRemaining={setRemaining}
+                    />
+                    {total > 0 && <ProgressBar label={progress} value={recorded} total={total} />}
+                </View>
                 <DayHearings
                     date={date}
                     day={day}
-                    wide={width >= COLUMNS_FROM && !openCaseId}
-                    empty={<EmptyDay date={date} today={today} onGo={goTo} />}
+                    wide={roomy && !openCaseId}
+                    remaining={remaining}
+                    header={
+                        <View style={[styles.notices, !roomy && styles.inset]}>
+                            <Notices today={today} />
+                            <DayDeadlines date={date} ownerId={ownerId} onOpenCase={openCase} />
+                        </View>
+                    }
+                    footer={
+                        <>
+                            {total === 0 && <EmptyDay date={date} today={today} onGo={goTo} />}
+                            {remaining && total > 0 && recorded === total && (
+                                <EmptyLine
+                                    message={t('hearings.noneRemain')}
+                                    action={{ label: t('hearings.showAll'), onPress: () => setRemaining(false) }}
+                                />
+                            )}
+                            {/* A browser's reminders matter little, so the word that they are off takes no hearing's place. */}
+                            {!notifier.worksWhenClosed && <ReminderBanner />}
+                        </>
+                    }
                     openCaseId={openCaseId}
                     onOpen={openCase}
                 />
@@ -86,3 +132,10 @@ export function TodayScreen(): ReactNode {
         </CaseBeside>
     )
 }
+
+const styles = StyleSheet.create({
+    top: { paddingHorizontal: space.sm, paddingBottom: space.xs },
+    roomy: { paddingHorizontal: space.gutter },
+    notices: { gap: space.xs },
+    inset: { paddingHorizontal: space.sm },
+})

@@ -1,6 +1,7 @@
 import { type CourtDay, dayList } from '@advocate-diary/domain/dayList'
 import type { Diary } from '@/src/data/diary'
 import { useRows } from '@/src/data/hooks/useDiary'
+import { DAY_ROWS } from '@/src/modules/dates/dayRows'
 import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 
 function dayOf({ rows }: Diary, date: string, ownerId: string | null): CourtDay[] {
@@ -9,5 +10,5 @@ function dayOf({ rows }: Diary, date: string, ownerId: string | null): CourtDay[
 
 /** A day's list: the user's own, or the whole firm's if that is switched on. */
 export function useDay(date: string): CourtDay[] {
-    return useRows(['hearings', 'cases', 'listItems'], dayOf, date, useShownOwner())
+    return useRows(DAY_ROWS, dayOf, date, useShownOwner())
 }

@@ -10,9 +10,9 @@ import { notify } from '@/src/modules/kit/notify'
 import { printPage, sharePdf } from '@/src/platform/printer'
 import { shareFile } from '@/src/platform/shareFile'
 import { joinFacts } from '../kit/facts'
-import { headingFor } from './headingFor'
+import { headingFor, type PageHeading } from './headingFor'
 import { hearingsIn, type ListedDay, type Period } from './hearingList'
-import { listPage, type PageHeading } from './listPage'
+import { listPage } from './listPage'
 import { listSheet } from './listSheet'
 
 /** About 200 pages. Laying out many more stalls a phone. */
@@ -34,17 +34,22 @@ export function ListOutputs({ period, days }: { period: Period | null; days: Lis
     const ownerId = useShownOwner()
     const [sending, setSending] = useState<Output | null>(null)
     const count = hearingsIn(days)
+    const due = days.flatMap(({ deadlines }) => deadlines).length
     const tooLong = count > MOST_PRINTED
     const summary = (): string => {
         if (!period) return t('printing.noPeriod')
-        if (count === 0) return t(period.courtId ? 'printing.noneInCourt' : 'printing.none')
+        if (days.length === 0) return t(period.courtId || period.complexId ? 'printing.noneInCourt' : 'printing.none')
         if (tooLong) return t('printing.tooLong', { count, most: MOST_PRINTED })
-        return joinFacts(t('hearings.count', { count }), t('printing.days', { count: days.length }))
+        return joinFacts(
+            t('hearings.count', { count }),
+            due > 0 && t('deadlines.count', { count: due }),
+            t('printing.days', { count: days.length }),
+        )
     }
     const action = (output: Output) => ({
         label: t(`printing.${output}`),
         busy: sending === output,
-        disabled: count === 0 || (tooLong && output !== 'csv'),
+        disabled: output === 'csv' ? count === 0 : days.length === 0 || tooLong,
         onPress(): void {
             if (!period || sending) return
             setSending(output)
@@ -55,7 +60,7 @@ export function ListOutputs({ period, days }: { period: Period | null; days: Lis
     })
     return (
         <>
-            <AppText role="status" variant="label" centred tone={count === 0 || tooLong ? 'warning' : 'text'}>
+            <AppText role="status" variant="label" centred tone={days.length === 0 || tooLong ? 'warning' : 'text'}>
                 {summary()}
             </AppText>
             <ActionButton {...action('print')} icon="print" />

@@ -1,25 +1,46 @@
+import { localDate } from '@advocate-diary/domain/dates/days'
 import type { CourtDay } from '@advocate-diary/domain/dayList'
+import { deadlinesOfDay } from '@advocate-diary/domain/deadlines'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
 import { useDiary } from '@/src/data/hooks/useDiary'
 import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { notify } from '@/src/modules/kit/notify'
 import { printPage } from '@/src/platform/printer'
-import { headingFor } from './headingFor'
+import { shareText } from '@/src/platform/shareText'
+import { headingFor, type PageHeading } from './headingFor'
 import { listPage } from './listPage'
+import { listText } from './listText'
 
-/** Prints the day that is on screen in one tap. */
-export function PrintDayButton({ date, day }: { date: string; day: CourtDay[] }): ReactNode {
+const SHARING =
+    Platform.OS === 'web'
+        ? ({ icon: 'clone', name: 'printing.copyDay' } as const)
+        : ({ icon: 'share-alt', name: 'printing.shareDay' } as const)
+
+/** Share and print the day that is on screen, each in one tap. */
+export function DayOutputButtons({ date, day }: { date: string; day: CourtDay[] }): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
     const ownerId = useShownOwner()
-    const print = (): void => {
-        const html = listPage([{ date, courts: day }], headingFor(diary, { from: date, to: date }, ownerId))
-        printPage(html).catch(() => notify(t('printing.failed'), { tone: 'error' }))
+    if (day.length === 0) return null
+    const heading = (): PageHeading => headingFor(diary, { from: date, to: date }, ownerId)
+    const fail = (): void => notify(t('printing.failed'), { tone: 'error' })
+    const share = (): void => {
+        shareText(listText(date, day, heading())).then((how) => how === 'copied' && notify(t('printing.copied')), fail)
     }
-    return day.length > 0 && <IconButton icon="print" name={t('printing.printDay')} onPress={print} />
+    const print = (): void => {
+        const deadlines = deadlinesOfDay(diary.rows, date, localDate(Date.now()), ownerId)
+        printPage(listPage([{ date, courts: day, deadlines }], heading())).catch(fail)
+    }
+    return (
+        <>
+            <IconButton icon={SHARING.icon} name={t(SHARING.name)} onPress={share} />
+            <IconButton icon="print" name={t('printing.printDay')} onPress={print} />
+        </>
+    )
 }
 
 export function ExportListButton({ date }: { date: string }): ReactNode {

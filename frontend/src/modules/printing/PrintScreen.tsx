@@ -1,21 +1,21 @@
 import { addDays, addMonths } from '@advocate-diary/domain/dates/days'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Diary } from '@/src/data/diary'
 import { useDiaryValue, useRows } from '@/src/data/hooks/useDiary'
 import { DateField } from '@/src/modules/dates/DateField'
+import { DAY_ROWS } from '@/src/modules/dates/dayRows'
 import { useAskedDate } from '@/src/modules/dates/useAskedDate'
 import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { Banner } from '@/src/modules/kit/Banner'
-import { FieldButton } from '@/src/modules/kit/FieldButton'
 import { Group } from '@/src/modules/kit/Group'
 import { Page } from '@/src/modules/kit/Page'
 import { Segments } from '@/src/modules/kit/Segments'
-import { labelOf } from '@/src/modules/lists/listItems'
+import { itemsOf } from '@/src/modules/lists/listItems'
 import { LoadingProgress } from '@/src/modules/sync/LoadingProgress'
-import { ListFilterPanel } from '../lists/field/ListFilterPanel'
-import { type ListedDay, listedDays } from './hearingList'
+import { type ListedDay, listedDays, type Period } from './hearingList'
 import { ListOutputs } from './ListOutputs'
+import { PlaceFilter } from './PlaceFilter'
 
 const WIDEST = 560
 
@@ -29,14 +29,8 @@ function usualPeriods(today: string): { id: string; from: string; to: string }[]
     ]
 }
 
-function daysOf(
-    { rows }: Diary,
-    from: string | null,
-    to: string | null,
-    courtId: string | undefined,
-    ownerId: string | null,
-): ListedDay[] {
-    return from && to ? listedDays(rows, { from, to, courtId }, ownerId) : []
+function daysOf({ rows }: Diary, period: Period | null, ownerId: string | null): ListedDay[] {
+    return period ? listedDays(rows, period, ownerId) : []
 }
 
 export function PrintScreen(): ReactNode {
@@ -44,13 +38,16 @@ export function PrintScreen(): ReactNode {
     const { today, date: start } = useAskedDate()
     const [{ from, to }, setRange] = useState<Record<'from' | 'to', string | null>>({ from: start, to: start })
     const [courtId, setCourtId] = useState<string>()
-    const [choosing, setChoosing] = useState(false)
-    const court = useDiaryValue((_, diary) => labelOf(diary.rows, courtId))
+    const [complexId, setComplexId] = useState<string>()
+    const hasComplexes = useDiaryValue((_, { rows }) => itemsOf(rows, 'complex').length > 0)
     const loading = useDiaryValue((state) => state.loading !== null)
-    const days = useRows(['hearings', 'cases', 'listItems'], daysOf, from, to, courtId, useShownOwner())
     const periods = usualPeriods(today)
     const reversed = !!from && !!to && from > to
-    const period = from && to && !reversed ? { from, to, courtId } : null
+    const period = useMemo(
+        () => (from && to && from <= to ? { from, to, courtId, complexId } : null),
+        [from, to, courtId, complexId],
+    )
+    const days = useRows([...DAY_ROWS, 'deadlines'], daysOf, period, useShownOwner())
     return (
         <Page
             title={t('printing.title')}
@@ -77,27 +74,13 @@ export function PrintScreen(): ReactNode {
                 <DateField
                     label={t('printing.to')}
                     value={to}
-                    near
+                    from={from ?? undefined}
                     error={reversed ? t('printing.reversed') : undefined}
                     onChange={(date) => setRange({ from, to: date })}
                 />
-                <FieldButton
-                    label={t('printing.column.court')}
-                    value={court || t('printing.allCourts')}
-                    onPress={() => setChoosing(true)}
-                />
+                {hasComplexes && <PlaceFilter kind="complex" value={complexId} onChange={setComplexId} />}
+                <PlaceFilter kind="court" value={courtId} onChange={setCourtId} />
             </Group>
-            {choosing && (
-                <ListFilterPanel
-                    kind="court"
-                    value={courtId}
-                    onChoose={(id) => {
-                        setCourtId(id)
-                        setChoosing(false)
-                    }}
-                    onClose={() => setChoosing(false)}
-                />
-            )}
         </Page>
     )
 }

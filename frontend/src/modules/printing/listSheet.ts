@@ -1,11 +1,13 @@
 import type { CsvCell } from '@advocate-diary/domain/csv/write'
-import type { DayEntry } from '@advocate-diary/domain/dayList'
+import type { CourtDay, DayEntry } from '@advocate-diary/domain/dayList'
 import { i18n } from '@/src/locales/i18n'
-import { endingOf } from '../hearings/endingOf'
+import { endingText, markOf } from '../hearings/listWords'
+import type { PageHeading } from './headingFor'
 import type { ListedDay } from './hearingList'
-import type { PageHeading } from './listPage'
 
-const COLUMNS: Record<string, (entry: DayEntry) => CsvCell> = {
+type Columns = Record<string, (entry: DayEntry & Pick<CourtDay, 'complex'>, heading: PageHeading) => CsvCell>
+
+const COLUMNS: Columns = {
     date: ({ hearing }) => hearing.date,
     court: ({ court }) => court?.label,
     time: ({ hearing }) => hearing.time,
@@ -15,18 +17,27 @@ const COLUMNS: Record<string, (entry: DayEntry) => CsvCell> = {
     stage: ({ stage }) => stage?.label,
     purpose: ({ purpose }) => purpose?.label,
     previous: ({ previousDate }) => previousDate,
-    next: (entry) => entry.nextDate ?? endingOf(entry),
+    next: (entry) => entry.nextDate ?? endingText(entry),
     outcome: ({ hearing }) => hearing.outcome,
 }
 
+/** Each is added only to a list in which some row fills it. */
+const FURTHER_COLUMNS: Columns = {
+    advocate: ({ matter }, { ownerId, advocateOf }) => (matter.ownerId === ownerId ? null : advocateOf(matter.ownerId)),
+    attending: ({ hearing }, { advocateOf }) => hearing.attendingId && advocateOf(hearing.attendingId),
+    complex: ({ complex }) => complex?.label,
+    remark: (entry) => markOf(entry.hearing) || (entry.nextDate && endingText(entry)),
+}
+
 /** The CSV's header and rows: one hearing a row, in the printed order. */
-export function listSheet(days: readonly ListedDay[], { advocateOf }: PageHeading): [string[], CsvCell[][]] {
-    const entries = days.flatMap(({ courts }) => courts.flatMap((court) => court.entries))
-    const columns: typeof COLUMNS = { ...COLUMNS }
-    if (advocateOf) columns.advocate = ({ matter }) => advocateOf(matter.ownerId)
-    const cells = Object.values(columns)
+export function listSheet(days: readonly ListedDay[], heading: PageHeading): [string[], CsvCell[][]] {
+    const listed = days.flatMap(({ courts }) =>
+        courts.flatMap(({ complex, entries }) => entries.map((entry) => ({ ...entry, complex }))),
+    )
+    const filled = Object.entries(FURTHER_COLUMNS).filter(([, cell]) => listed.some((entry) => cell(entry, heading)))
+    const columns = [...Object.entries(COLUMNS), ...filled]
     return [
-        Object.keys(columns).map((column) => i18n.t(`printing.column.${column}`)),
-        entries.map((entry) => cells.map((cell) => cell(entry))),
+        columns.map(([name]) => i18n.t(`printing.column.${name}`)),
+        listed.map((entry) => columns.map(([, cell]) => cell(entry, heading))),
     ]
 }

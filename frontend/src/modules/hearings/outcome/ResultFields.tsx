@@ -8,10 +8,11 @@ import { AppText } from '@/src/modules/kit/AppText'
 import { Banner } from '@/src/modules/kit/Banner'
 import { Segments } from '@/src/modules/kit/Segments'
 import { ListField } from '@/src/modules/lists/field/ListField'
-import type { Ending, OutcomeView } from './outcomeDraft'
+import type { OutcomeView } from './outcomeDraft'
 import type { OutcomeForm } from './useOutcomeForm'
 
 const STATES = ['done', 'adjourned'] as const
+const ENDINGS = ['awaited', 'reserved', 'disposed'] as const
 
 type Props = { view: OutcomeView; form: OutcomeForm; dateRef: Ref<TextInput> }
 
@@ -22,42 +23,37 @@ export function ResultFields({ view, form, dateRef }: Props): ReactNode {
     const { draft, errors, change } = form
     // Choosing an ending starts the date afresh, with any half-typed text gone.
     const [endingsChosen, setEndingsChosen] = useState(0)
-    const endings: Ending[] = superseded ? ['awaited'] : ['awaited', 'disposed']
+    const endings = ENDINGS.filter((ending) => !superseded || ending !== 'disposed')
+    const waits = draft.ending === 'awaited' || draft.ending === 'reserved'
     const choices = <Id extends string>(ids: readonly Id[]) => ids.map((id) => ({ id, label: t(`hearings.${id}`) }))
     const cancelled = scheduled.map(({ date }) => shortDate(date, hearing.date))
     return (
         <>
-            <Segments
-                label={t('hearings.result')}
-                choices={choices(STATES)}
-                value={draft.state}
-                onChange={(state) => change({ state })}
-            />
             <View style={styles.next}>
                 <HearingDateField
                     key={endingsChosen}
                     label={t('hearings.nextDate')}
                     open
-                    after={hearing.date}
+                    after={form.heardOn}
                     courtId={view.court?.id}
                     fixed={view.fixedDate}
                     value={draft.nextDate}
                     error={errors.nextDate}
                     inputRef={dateRef}
-                    onChange={(nextDate) => change({ nextDate, ending: null })}
+                    onChange={form.changeDate}
                     onProblem={form.setDateProblem}
                     onSubmit={form.submit}
                 />
                 <Segments
                     label={t('hearings.noNextDate')}
                     choices={choices(endings)}
-                    value={draft.ending}
+                    value={draft.ending === 'nextDate' ? null : draft.ending}
                     onChange={(ending) => {
                         setEndingsChosen(endingsChosen + 1)
                         change({ ending, nextDate: null })
                     }}
                 />
-                {draft.ending === 'awaited' && !superseded && scheduled.length === 0 && (
+                {waits && !superseded && scheduled.length === 0 && (
                     <AppText variant="caption" tone="secondary">
                         {t('hearings.awaitedHint')}
                     </AppText>
@@ -72,7 +68,12 @@ export function ResultFields({ view, form, dateRef }: Props): ReactNode {
                     />
                 )}
             </View>
-
+            <Segments
+                label={t('hearings.result')}
+                choices={choices(STATES)}
+                value={draft.state}
+                onChange={(state) => change({ state })}
+            />
             {!superseded && (
                 <ListField
                     kind="stage"
@@ -84,7 +85,7 @@ export function ResultFields({ view, form, dateRef }: Props): ReactNode {
                     onChange={(stageId) => change({ stageId })}
                 />
             )}
-            {!draft.ending && (
+            {draft.ending === 'nextDate' && (
                 <ListField
                     kind="purpose"
                     label={t('hearings.nextPurpose')}

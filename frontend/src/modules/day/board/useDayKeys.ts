@@ -25,9 +25,9 @@ function inHeldOrder(courts: CourtDay[], held: string[] | null): CourtDay[] {
     if (!held) return courts
     const places = new Map(held.map((id, place) => [id, place]))
     const placeOf = ({ hearing }: DayEntry): number => places.get(hearing.id) ?? held.length
-    return courts.map(({ court, entries }) => ({
-        court,
-        entries: [...entries].sort((a, b) => placeOf(a) - placeOf(b)),
+    return courts.map((court) => ({
+        ...court,
+        entries: [...court.entries].sort((a, b) => placeOf(a) - placeOf(b)),
     }))
 }
 

@@ -1,0 +1,51 @@
+import { type ReactNode, useDeferredValue, useLayoutEffect, useRef, useState } from 'react'
+import { type NativeScrollEvent, ScrollView, type StyleProp, View, type ViewStyle } from 'react-native'
+import type { BoardLine } from './boardLines'
+
+/** More than any usual day has. A longer one is drawn on as it is scrolled. */
+const STRETCH = 120
+
+type Props = {
+    date: string
+    lines: BoardLine[]
+    /** How many lines are in sight before any scrolling. */
+    inSight: number
+    /** Another day starts from the top. */
+    rewinds: boolean
+    header: ReactNode
+    footer: ReactNode
+    style: StyleProp<ViewStyle>
+    draw: (line: BoardLine) => ReactNode
+}
+
+/** Draws a new day's first screenful at once, and the rest in the background, where the next tap can overtake it. */
+export function BoardScroll({ date, lines, inSight, rewinds, header, footer, style, draw }: Props): ReactNode {
+    const scroll = useRef<ScrollView>(null)
+    const scrolled = useRef(false)
+    const [reach, setReach] = useState(STRETCH)
+    const settled = useDeferredValue(date, '') === date
+    const drawn = lines.slice(0, settled ? reach : inSight)
+
+    useLayoutEffect(() => {
+        if (date && rewinds && scrolled.current) scroll.current?.scrollTo({ y: 0, animated: false })
+    }, [date, rewinds])
+    const follow = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void => {
+        scrolled.current = contentOffset.y > 0
+        const nearEnd = contentOffset.y + 3 * layoutMeasurement.height > contentSize.height
+        if (nearEnd && settled && reach < lines.length) setReach(reach + STRETCH)
+    }
+    return (
+        <ScrollView
+            ref={scroll}
+            stickyHeaderIndices={drawn.flatMap(({ kind }, at) => (kind === 'complex' ? [at + 1] : []))}
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={100}
+            onScroll={({ nativeEvent }) => follow(nativeEvent)}
+            contentContainerStyle={style}
+        >
+            <View>{header}</View>
+            {drawn.map(draw)}
+            <View>{footer}</View>
+        </ScrollView>
+    )
+}

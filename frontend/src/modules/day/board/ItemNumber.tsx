@@ -1,0 +1,100 @@
+import type { Hearing } from '@advocate-diary/domain/model'
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
+import { Keyboard, StyleSheet, TextInput } from 'react-native'
+import { corner, size, space, textStyles } from '@/src/constants/metrics'
+import { useDiary } from '@/src/data/hooks/useDiary'
+import { i18n } from '@/src/locales/i18n'
+import { usePalette } from '@/src/modules/kit/appearance'
+import { selectOnFocus } from '@/src/modules/kit/selectOnFocus'
+import { reportFailure } from '@/src/modules/sync/useSave'
+import { type BoardLayout, DENSE, hasColumns } from './boardControls'
+import { keepItemDraft, saveItemNumber } from './itemDrafts'
+import type { DayKeys } from './useDayKeys'
+
+const STEPS: Record<string, 1 | -1 | undefined> = { ArrowDown: 1, ArrowUp: -1 }
+const LARGEST_TEXT = 1.3
+const LETTER_WIDTH = 8
+const COLUMN_WIDTH = 88
+
+type Props = { hearing: Hearing; caseNumber: string; editable: boolean; layout: BoardLayout; keys: DayKeys }
+
+/** A hearing's number in the court's own list, edited in place and saved on leaving it. It widens to what it holds. */
+export function ItemNumber({ hearing, caseNumber, editable, layout, keys }: Props): ReactNode {
+    const palette = usePalette()
+    const diary = useDiary()
+    const [typed, setTyped] = useState<{ text: string; failed?: boolean }>()
+    const text = typed?.text ?? hearing.itemNumber ?? ''
+
+    const store = (): void => {
+        if (!typed) return
+        saveItemNumber(diary, hearing, typed.text).then(
+            () => setTyped((now) => (now === typed ? undefined : now)),
+            (error: unknown) => {
+                setTyped((now) => now && { ...now, failed: true })
+                reportFailure(error)
+            },
+        )
+    }
+    // Changing the day removes the field without blurring it.
+    const storeOnLeaving = useEffectEvent(store)
+    useEffect(() => () => storeOnLeaving(), [])
+
+    const needed = text.length * LETTER_WIDTH * (layout === 'stacked' ? LARGEST_TEXT : 1) + space.sm
+    return (
+        <TextInput
+            ref={(input) => keys.itemRef(hearing.id, editable ? input : null)}
+            aria-label={i18n.t('hearings.itemNumber', { caseNumber })}
+            aria-invalid={!!typed?.failed}
+            value={text}
+            readOnly={!editable}
+            placeholder={editable ? i18n.t('hearings.itemPlaceholder') : undefined}
+            placeholderTextColor={palette.secondary}
+            keyboardType="numbers-and-punctuation"
+            enterKeyHint="next"
+            autoComplete="off"
+            autoCorrect={false}
+            maxFontSizeMultiplier={LARGEST_TEXT}
+            {...selectOnFocus(keys.holdOrder)}
+            blurOnSubmit={false}
+            onChangeText={(next) => {
+                setTyped({ text: next })
+                keepItemDraft(diary, hearing, next)
+            }}
+            onBlur={() => {
+                keys.releaseOrder()
+                store()
+            }}
+            onSubmitEditing={() => keys.stepItem(hearing.id, 1) || Keyboard.dismiss()}
+            onKeyPress={(event) => {
+                const step = STEPS[event.nativeEvent.key]
+                if (step && keys.stepItem(hearing.id, step)) event.preventDefault()
+            }}
+            style={[
+                styles.input,
+                layout === 'dense' && styles.dense,
+                text && text.length <= 3 ? styles.large : styles.small,
+                {
+                    width: Math.max(hasColumns(layout) ? COLUMN_WIDTH : size.target, needed),
+                    color: palette.text,
+                    backgroundColor: palette.fill,
+                },
+                typed?.failed && { borderColor: palette.error },
+            ]}
+        />
+    )
+}
+
+const styles = StyleSheet.create({
+    input: {
+        height: size.target,
+        padding: 0,
+        borderWidth: 1,
+        borderColor: 'transparent',
+        borderRadius: corner.control,
+        textAlign: 'center',
+        fontVariant: ['tabular-nums'],
+    },
+    dense: { height: DENSE - space.xs },
+    large: { fontSize: textStyles.body.fontSize, fontWeight: textStyles.heading.fontWeight },
+    small: { fontSize: textStyles.caption.fontSize },
+})

@@ -1,0 +1,85 @@
+import { memo, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { size, space } from '@/src/constants/metrics'
+import { i18n } from '@/src/locales/i18n'
+import { AppText } from '@/src/modules/kit/AppText'
+import { usePalette } from '@/src/modules/kit/appearance'
+import { spokenFacts } from '@/src/modules/kit/facts'
+import type { BoardControls } from './boardControls'
+import type { Place } from './boardLines'
+import { SmallButton } from './SmallButton'
+
+const HEIGHT = 30
+
+type Props = { place: Place; dense: boolean; inFirm: boolean; controls: BoardControls }
+
+/** What can be done for all of a court's or a complex's hearings at once. */
+export function PlaceButtons({ place, dense, inFirm, controls }: Props): ReactNode {
+    if (place.waiting.length === 0) return null
+    const hearings = place.waiting.map(({ hearing }) => hearing)
+    return (
+        <>
+            {inFirm && (
+                <SmallButton
+                    icon="user-o"
+                    name={spokenFacts(i18n.t('hearings.whoAttends'), place.label)}
+                    dense={dense}
+                    style={styles.button}
+                    onPress={() => controls.nameAttending(hearings, place.label)}
+                />
+            )}
+            {place.kind === 'court' && (
+                <SmallButton
+                    icon="calendar-times-o"
+                    name={spokenFacts(i18n.t('hearings.notSitting'), place.label)}
+                    dense={dense}
+                    style={styles.button}
+                    onPress={() => controls.adjourn(place)}
+                />
+            )}
+        </>
+    )
+}
+
+export const PlaceHeading = memo(function PlaceHeading(props: Props): ReactNode {
+    const { kind, name, note, entries, dealtWith } = props.place
+    const palette = usePalette()
+    const ground =
+        kind === 'complex'
+            ? { backgroundColor: palette.page }
+            : { backgroundColor: palette.surface, borderColor: palette.border, borderTopWidth: 1 }
+    return (
+        <View style={[styles.heading, props.dense && styles.dense, ground]}>
+            <AppText
+                role="heading"
+                aria-level={kind === 'court' && entries[0]?.court?.complexId ? 3 : 2}
+                variant={kind === 'complex' ? 'label' : 'caption'}
+                bold
+                style={styles.name}
+            >
+                {name}
+            </AppText>
+            <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.note}>
+                {note}
+            </AppText>
+            <AppText
+                variant="caption"
+                tone={dealtWith === entries.length ? 'accent' : 'secondary'}
+                style={styles.count}
+            >
+                {i18n.t('hearings.courtProgress', { recorded: dealtWith, total: entries.length })}
+            </AppText>
+            <PlaceButtons {...props} />
+        </View>
+    )
+})
+
+const styles = StyleSheet.create({
+    heading: { flexDirection: 'row', alignItems: 'center', minHeight: HEIGHT, paddingLeft: space.sm, zIndex: 2 },
+    dense: { minHeight: 26 },
+    name: { flexShrink: 1 },
+    note: { flex: 1, paddingHorizontal: space.xs },
+    count: { flexShrink: 0, paddingRight: space.sm },
+    // A button keeps its full size by reaching over the margins of the rows around it.
+    button: { marginVertical: (HEIGHT - size.target) / 2 },
+})

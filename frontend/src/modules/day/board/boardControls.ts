@@ -1,0 +1,25 @@
+import type { Hearing } from '@advocate-diary/domain/model'
+import type { Place } from './boardLines'
+import type { DayKeys } from './useDayKeys'
+
+/**
+ * `columns` is one line a hearing, and `dense` the same at a mouse's size.
+ * `compact` is three lines, for a phone, and `stacked` cuts nothing short, for large text.
+ */
+export type BoardLayout = 'dense' | 'columns' | 'compact' | 'stacked'
+
+/** The height of a row and of its controls in the `dense` layout. */
+export const DENSE = 30
+
+export function hasColumns(layout: BoardLayout): boolean {
+    return layout === 'dense' || layout === 'columns'
+}
+
+/** What the rows ask of the board. It seldom changes, so it leaves them memoised. */
+export interface BoardControls extends DayKeys {
+    openCase(caseId: string): void
+    record(hearingId: string): void
+    toggleBrief(hearingId: string): void
+    adjourn(court: Place): void
+    nameAttending(hearings: Hearing[], what: string): void
+}
