@@ -36,7 +36,7 @@ test('an ordinary outcome takes three taps, and its date is offered for the next
 test('a whole day is recorded from the keyboard, with dates typed in any usual way', async () => {
     const { page, api, seeded } = await openDiary({ now: NOW, size: 'desktop', seed: seedCourtDay })
     await button(page, 'Record outcome, OS 1/2027').focus()
-    const typed = { '14/3': '2027-03-14', '15-04-27': '2027-04-15', '16 Mar': '2027-03-16', '5/1': '2028-01-05' }
+    const typed = { '14/3': '2027-03-14', '15-04-27': '2027-04-15', '16 Mar': '2027-03-16', '2m': '2027-05-10' }
     for (const [index, text] of Object.keys(typed).entries()) {
         await button(page, `Record outcome, OS ${index + 1}/2027`)
             .and(page.locator(':focus'))

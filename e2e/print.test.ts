@@ -3,17 +3,9 @@ import { seedPractice } from '../demo/seedPractice'
 import { openDevice, storedForOffline } from './support/browser'
 import { button, DAY, NOW, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
-import { exported, printed } from './support/printing'
+import { exported, printed, printedDay } from './support/printing'
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true })
-
-/** The day on screen as a document, and a match for each A4 page of its PDF. */
-async function printDay(page) {
-    const paper = await page.context().newPage()
-    await paper.setContent((await printed(page, 'Print this day')).html)
-    const pdf = (await paper.pdf({ preferCSSPageSize: true, path: '.cache/screenshots/day.pdf' })).toString('latin1')
-    return { paper, sheets: pdf.match(/\/MediaBox \[0 0 59[45][.\d]* 84[12]/g) }
-}
 
 test('a day in Kolkata prints and exports as that day in Los Angeles, offline, with its text intact', async () => {
     const now = '2027-03-10T00:30:00+05:30'
@@ -108,7 +100,7 @@ test('Today prints in one tap, and 25 two-line rows in six courts fit one A4 pag
     }
     const { page } = await openDiary({ now: NOW, seed })
     await page.getByText('0 of 25 recorded').waitFor()
-    const { paper, sheets } = await printDay(page)
+    const { paper, sheets } = await printedDay(page)
     expect([await paper.locator('.hearing').count(), await paper.locator('.court').count()]).toEqual([25, 6])
     expect(sheets).toHaveLength(1)
 })
@@ -124,5 +116,5 @@ test('a practice’s day, with the starter lists’ long stages, fits one page; 
     expect(await button(page, 'Print or save as PDF').isDisabled()).toBe(true)
     expect((await exported(page)).rows).toHaveLength(6000)
     await button(page, 'Back').click()
-    expect((await printDay(page)).sheets).toHaveLength(1)
+    expect((await printedDay(page)).sheets).toHaveLength(1)
 })

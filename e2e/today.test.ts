@@ -7,11 +7,14 @@ const rowsOf = (page) => page.getByTestId('hearing-row')
 const orderOf = async (page) => (await rowsOf(page).allInnerTexts()).map((text) => /OS (\d)/.exec(text)[1]).join('')
 const itemField = (page, number) => page.getByRole('textbox', { name: `Item number, OS ${number}/2027` })
 
-test('an empty diary says so and leads to the first case', async () => {
+test('an empty diary says so and leads to the first case, or to an import', async () => {
     const { page } = await openDiary({ now: NOW })
     await page.getByText('No hearings today').waitFor()
     await button(page, 'Add a case').click()
     await page.waitForURL('**/cases/new')
+    await page.goBack()
+    await button(page, 'Import cases').click()
+    await page.waitForURL('**/cases/import')
 })
 
 test('the day is listed under its courts, and the arrows and the month grid move it', async () => {
@@ -23,10 +26,8 @@ test('the day is listed under its courts, and the arrows and the month grid move
     }
     const { page } = await openDiary({ now: NOW, seed })
     await page.getByText('0 of 4 recorded').waitFor()
-    expect(await page.getByRole('heading', { level: 2 }).allInnerTexts()).toEqual([
-        'Saket Court 12',
-        'Rent Tribunal East',
-    ])
+    expect(await page.getByRole('heading', { level: 2 }).allInnerTexts()).toEqual(['Saket Court 12'])
+    expect(await rowsOf(page).last().innerText()).toContain('Rent Tribunal East')
     expect(await orderOf(page)).toBe('3124')
     const first = await rowsOf(page).first().innerText()
     for (const fact of ['Rao v. Party 3', 'Trial on merits', 'Cross of PW-1', '10:30 am', 'Prev. Thu 4 Feb']) {

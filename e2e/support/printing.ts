@@ -27,3 +27,11 @@ export async function exported(page) {
         rows: Papa.parse(text, { header: true, skipEmptyLines: true }).data,
     }
 }
+
+/** The day on screen as a document, and a match for each A4 page of its PDF. */
+export async function printedDay(page) {
+    const paper = await page.context().newPage()
+    await paper.setContent((await printed(page, 'Print this day')).html)
+    const pdf = (await paper.pdf({ preferCSSPageSize: true, path: '.cache/screenshots/day.pdf' })).toString('latin1')
+    return { paper, sheets: pdf.match(/\/MediaBox \[0 0 59[45][.\d]* 84[12]/g) }
+}
