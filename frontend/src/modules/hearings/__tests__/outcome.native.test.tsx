@@ -31,9 +31,9 @@ test('an outcome is recorded in three taps with no signal, and is sent later', a
     renderRouter('app')
     jest.setSystemTime(NOW)
     fireEvent.press(await screen.findByLabelText('Record outcome, OS 7/2027'))
-    fireEvent.press(screen.getByLabelText(/^2 weeks/))
+    fireEvent.press(screen.getByLabelText(/^Friday, 28 May 2027/))
     fireEvent.press(screen.getByLabelText('Save'))
-    expect(await screen.findByLabelText('Correct outcome, OS 7/2027, Done, Wed 24 Mar')).toBeTruthy()
+    expect(await screen.findByLabelText('Correct outcome, OS 7/2027, Done, Fri 28 May')).toBeTruthy()
     expect(screen.getByText('1 of 1 recorded')).toBeTruthy()
 
     phone.connected = true
@@ -41,6 +41,6 @@ test('an outcome is recorded in three taps with no signal, and is sent later', a
     const { items } = (await backend.call(token, 'GET', `/hearings?caseId=${caseId}`)).body
     expect(items.map(({ date, state }) => `${date} ${state}`).sort()).toEqual([
         '2027-03-10 done',
-        '2027-03-24 scheduled',
+        '2027-05-28 scheduled',
     ])
 })
