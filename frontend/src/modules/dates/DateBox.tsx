@@ -3,7 +3,7 @@ import { longDate, shortDate } from '@advocate-diary/domain/dates/display'
 import { lacksYear, readTypedDate, type YearRule } from '@advocate-diary/domain/dates/typed'
 import { type ReactNode, type Ref, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native'
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native'
 import { size, space } from '@/src/constants/metrics'
 import { useDiaryValue } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
@@ -12,6 +12,7 @@ import { usePalette } from '@/src/modules/kit/appearance'
 import { useInputLook } from '@/src/modules/kit/Field'
 import { IconButton } from '@/src/modules/kit/IconButton'
 import { selectOnFocus } from '@/src/modules/kit/selectOnFocus'
+import { TextBox } from '@/src/modules/kit/TextBox'
 
 export type DateBoxProps = {
     label: string
@@ -91,7 +92,7 @@ export function DateBox(props: Props): ReactNode {
             </View>
             <View style={styles.line}>
                 <View style={styles.box}>
-                    <TextInput
+                    <TextBox
                         ref={inputRef}
                         aria-label={label}
                         aria-invalid={!!error}
