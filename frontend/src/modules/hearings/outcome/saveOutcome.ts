@@ -2,6 +2,7 @@ import { isRecorded } from '@advocate-diary/domain/caseRules'
 import type { Hearing } from '@advocate-diary/domain/model'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
+import { confirmReport } from '@advocate-diary/domain/operations/reports/confirmReport'
 import { reportHearing } from '@advocate-diary/domain/operations/reports/reportHearing'
 import type { Diary, Saved } from '@/src/data/diary'
 import { changedParts, type OutcomeDraft, type OutcomeView } from './outcomeDraft'
@@ -33,12 +34,16 @@ export async function saveOutcome(
         stageId: draft.stageId === view.matter.stageId ? undefined : draft.stageId,
         nextPurposeId: draft.nextDate && (changed.includes('purposeId') || report) ? draft.purposeId : undefined,
     }
-    const give = (id: string, fields: typeof shared, reportId?: string): Promise<Saved> =>
-        view.reporting
-            ? diary.perform(reportHearing, { ...fields, id, reportId: reportId ?? diary.newId() })
-            : diary.perform(recordOutcome, { ...fields, id, moveHearingId: moves.get(id) })
+    const give = (id: string, fields: typeof shared, reportId?: string): Promise<Saved> => {
+        if (view.reporting)
+            return diary.perform(reportHearing, { ...fields, hearingId: id, id: reportId ?? diary.newId() })
+        const moving = { ...fields, moveHearingId: moves.get(id) }
+        return reportId
+            ? diary.perform(confirmReport, { ...moving, id: reportId })
+            : diary.perform(recordOutcome, { ...moving, id })
+    }
     const giveOwn = (): Promise<Saved> => {
-        if (!isRecorded(hearing)) return give(hearing.id, shared, report?.id)
+        if (!isRecorded(hearing) || view.reporting) return give(hearing.id, shared, report?.id)
         if (changed.join() === 'notes') return diary.perform(updateHearing, { id: hearing.id, outcome: draft.notes })
         // A correction that names no date leaves what followed as it is, so a closed case stays closed.
         const namesDate = changed.includes('nextDate') || changed.includes('purposeId')

@@ -1,5 +1,5 @@
 import { isRecorded } from '@advocate-diary/domain/caseRules'
-import { shortDate } from '@advocate-diary/domain/dates/display'
+import { longDate, shortDate } from '@advocate-diary/domain/dates/display'
 import { isDerivedId, soleNextOf } from '@advocate-diary/domain/hearings/otherDates'
 import { removeOutcome } from '@advocate-diary/domain/operations/hearings/removeOutcome'
 import { useEffect, useState } from 'react'
@@ -14,6 +14,7 @@ import { useTicks } from '@/src/modules/kit/useTicks'
 import { restoreCaseFirst } from '@/src/modules/sync/restoring'
 import { useSave } from '@/src/modules/sync/useSave'
 import { dropDraft, keepDraft, readDraft } from '../drafts'
+import { endingText } from '../listWords'
 import { changedParts, type OutcomeDraft, type OutcomeView } from './outcomeDraft'
 import { saveOutcome } from './saveOutcome'
 
@@ -41,7 +42,7 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
     const diary = useDiary()
     const { hearing, matter, start } = view
     const { save, errors, setErrors, busy } = useSave()
-    const [heardOn] = useState(hearing.date)
+    const [{ date: heardOn, outcomeAt: outcomeAtOpening }] = useState(hearing)
     const [changes, setChanges] = useState<Partial<OutcomeDraft>>({})
     const [inferred, setInferred] = useState(false)
     const [dateProblem, setDateProblem] = useState<string | null>(null)
@@ -79,6 +80,15 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
         return view.reporting ? t('hearings.saved.report', { result }) : result
     }
 
+    // An outcome that arrives while the panel is open is easily missed, and saving would replace its date.
+    const mayReplace = async (): Promise<boolean> => {
+        if (!isRecorded(hearing) || hearing.outcomeAt === outcomeAtOpening) return true
+        const result = endingText(view) || (view.nextDate && longDate(view.nextDate))
+        return agreesTo(t('hearings.ask.replace'), {
+            title: t('hearings.ask.arrivedTitle'),
+            message: t('hearings.ask.arrivedMessage', { result }),
+        })
+    }
     const submit = async (): Promise<void> => {
         const endsAnew = !isRecorded(hearing) || changed.includes('nextDate') || changed.includes('ending')
         const heard = endsAnew ? [hearing, ...companions] : companions
@@ -86,6 +96,7 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
         const nextDate = dateProblem ?? (undated ? t('hearings.chooseNext') : null)
         if (nextDate) return setErrors({ nextDate })
         if (isRecorded(hearing) && !dirty) return close()
+        if (endsAnew && !(await mayReplace())) return
         const moves = await askAboutOutcomes(diary, heard, draft.nextDate ? { date: draft.nextDate, inferred } : null)
         if (!moves) return
         const work = async (): Promise<Saved | undefined> => {
