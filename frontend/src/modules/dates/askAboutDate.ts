@@ -33,10 +33,12 @@ async function isSureOf(given: GivenDate, today: string, previous?: string): Pro
     return confirms(i18n.t(`hearings.ask.${doubt}Title`, facts), message, i18n.t('hearings.ask.saveDate'))
 }
 
-async function moveOrKeep(
+/** Asks whether `other` takes the date. `caseNumber` is for a screen that deals with several cases. */
+export async function moveOrKeep(
     other: Hearing | undefined,
     date: string,
-    { caseNumber = '', message = 'hearings.ask.moveMessage' } = {},
+    caseNumber?: string,
+    message = 'hearings.ask.moveMessage',
 ): Promise<Agreed | null> {
     if (!other) return {}
     const title = caseNumber ? 'hearings.ask.moveNamedTitle' : 'hearings.ask.moveTitle'
@@ -53,7 +55,7 @@ async function moveOrKeep(
 
 /** A hearing that is due stays on its day, so "moving" it gives it the date as its outcome. */
 async function adjournOrKeep(due: Hearing | undefined, date: string): Promise<Agreed | null> {
-    const answer = await moveOrKeep(due, date, { message: 'hearings.ask.dueMessage' })
+    const answer = await moveOrKeep(due, date, undefined, 'hearings.ask.dueMessage')
     return answer && { follows: answer.move }
 }
 
@@ -102,7 +104,7 @@ export async function askAboutOutcomes(
     for (const hearing of heard.filter(({ ownerId }) => ownerId === diary.userId)) {
         const { toCome } = otherDatesOf(diary.rows.hearingsOf(hearing.caseId), next.date, today, hearing)
         const caseNumber = heard.length > 1 ? diary.rows.get('cases', hearing.caseId)?.caseNumber : undefined
-        const agreed = await moveOrKeep(toCome, next.date, { caseNumber })
+        const agreed = await moveOrKeep(toCome, next.date, caseNumber)
         if (!agreed) return null
         if (agreed.move) moves.set(hearing.id, agreed.move.id)
     }

@@ -1,10 +1,10 @@
 import type { CourtDay } from '@advocate-diary/domain/dayList'
-import type { Hearing } from '@advocate-diary/domain/model'
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import type { Diary } from '@/src/data/diary'
 import { useDiary, useRows } from '@/src/data/hooks/useDiary'
+import { AttendingPanel } from '@/src/modules/colleagues/AttendingPanel'
 import { DAY_ROWS } from '@/src/modules/dates/dayRows'
 import { colleaguesOf } from '@/src/modules/firm/members'
 import { hasMouse } from '@/src/modules/hearings/hasMouse'
@@ -76,7 +76,7 @@ export function DayHearings({
     const [recording, setRecording] = useState<string | null>(null)
     // Each panel holds its own day, as the list's may change under it at midnight.
     const [notSitting, setNotSitting] = useState<{ date: string; courtId: string | undefined }>()
-    const [attending, setAttending] = useState<{ hearings: Hearing[]; what: string }>()
+    const [attending, setAttending] = useState<{ date: string; hearingIds: string[] }>()
     const controls = useMemo<BoardControls>(
         () => ({
             ...keys,
@@ -85,7 +85,8 @@ export function DayHearings({
             toggleBrief: (id) => setBriefId((shown) => (shown === id ? null : id)),
             adjourn: ({ entries: [first] }) =>
                 first && setNotSitting({ date: first.hearing.date, courtId: first.court?.id }),
-            nameAttending: (hearings, what) => setAttending({ hearings, what }),
+            nameAttending: (hearings) =>
+                hearings[0] && setAttending({ date: hearings[0].date, hearingIds: hearings.map(({ id }) => id) }),
         }),
         [keys, onOpen],
     )
@@ -134,7 +135,7 @@ export function DayHearings({
                 draw={draw}
             />
             {notSitting && <NotSittingPanel {...notSitting} onClose={() => setNotSitting(undefined)} />}
-            {attending && null}
+            {attending && <AttendingPanel {...attending} onClose={() => setAttending(undefined)} />}
             {recording && <OutcomePanel hearingId={recording} onClose={() => setRecording(null)} />}
         </>
     )

@@ -9,7 +9,6 @@ import { useRows } from '@/src/data/hooks/useDiary'
 import { DAY_ROWS } from '@/src/modules/dates/dayRows'
 import { AppText } from '@/src/modules/kit/AppText'
 import { usePalette } from '@/src/modules/kit/appearance'
-import { ask } from '@/src/modules/kit/ask'
 import { Icon } from '@/src/modules/kit/Icon'
 import { Tappable } from '@/src/modules/kit/Tappable'
 
@@ -35,20 +34,8 @@ export function LooseEndsLine({ today }: { today: string }): ReactNode {
     const parts = Object.entries(counts).flatMap(([kind, count]) =>
         count > 0 ? [t(`hearings.loose.${kind}`, { count })] : [],
     )
-    const [first, ...rest] = parts
-    if (!first) return null
-    const open = async (): Promise<void> => {
-        if (counts.unrecorded === 0) return router.push('/attention')
-        if (rest.length === 0) return router.push('/incomplete')
-        const screen = await ask({
-            title: t('hearings.loose.which'),
-            choices: [
-                { id: '/attention', label: rest.join(', ') },
-                { id: '/incomplete', label: first },
-            ],
-        })
-        if (screen) router.push(screen)
-    }
+    if (parts.length === 0) return null
+    const open = (): void => router.push(parts.length === 1 && counts.unrecorded > 0 ? '/incomplete' : '/attention')
     return (
         <Tappable
             role="button"

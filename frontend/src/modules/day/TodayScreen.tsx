@@ -6,6 +6,7 @@ import { space } from '@/src/constants/metrics'
 import { useDiary } from '@/src/data/hooks/useDiary'
 import { useAskedDate } from '@/src/modules/dates/useAskedDate'
 import { DayDeadlines } from '@/src/modules/deadlines/DayDeadlines'
+import { FirmNotices } from '@/src/modules/firm/FirmNotices'
 import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { IncompleteButton } from '@/src/modules/incomplete/IncompleteButton'
 import { EmptyLine } from '@/src/modules/kit/EmptyLine'
@@ -13,6 +14,7 @@ import { IconButton } from '@/src/modules/kit/IconButton'
 import { Page } from '@/src/modules/kit/Page'
 import { ProgressBar } from '@/src/modules/kit/ProgressBar'
 import { DayOutputButtons, ExportListButton } from '@/src/modules/printing/PrintButtons'
+import { RecoveryNotice } from '@/src/modules/recovery/RecoveryNotice'
 import { ReminderBanner } from '@/src/modules/reminders/ReminderBanner'
 import { SyncNotices } from '@/src/modules/sync/SyncNotices'
 import { useCanEdit } from '@/src/modules/sync/useCanEdit'
@@ -34,7 +36,9 @@ const Notices = memo(function Notices({ today }: { today: string }): ReactNode {
     return (
         <>
             <LooseEndsLine today={today} />
+            <RecoveryNotice />
             <SyncNotices />
+            <FirmNotices />
             {notifier.worksWhenClosed && <ReminderBanner />}
             <WholeFirmSwitch />
         </>

@@ -36,14 +36,14 @@ export function businessOf({ stage, purpose }: DayEntry): string {
 
 /** Whose case it is and who attends, leaving out the user whose list this is. */
 export function peopleOf(
-    { ownerId, attendingId }: DayEntry['hearing'],
+    { ownerId, attendingId, state }: DayEntry['hearing'],
     userId: string | null,
     nameOf: (userId: string) => string | undefined,
 ): string {
     const attending = attendingId && attendingId !== userId && nameOf(attendingId)
     return joinFacts(
         ownerId !== userId && nameOf(ownerId),
-        attending && i18n.t('hearings.attendedBy', { name: attending }),
+        attending && i18n.t(state === 'scheduled' ? 'colleagues.attends' : 'colleagues.attended', { name: attending }),
     )
 }
 

@@ -34,7 +34,7 @@ function HearingActions({ line: { entry, court }, inFirm, controls }: Props): Re
     const diary = useDiary()
     const today = useToday()
     const { save } = useSave()
-    const { hearing, matter } = entry
+    const { hearing } = entry
     const passOver = (): Promise<boolean> =>
         save(() => diary.perform(updateHearing, { id: hearing.id, passedOver: !hearing.passedOver }))
     return (
@@ -43,12 +43,7 @@ function HearingActions({ line: { entry, court }, inFirm, controls }: Props): Re
                 <Pill label={t('hearings.passedOver')} selected={hearing.passedOver} onPress={passOver} />
             )}
             <Pill label={t('hearings.notSitting')} onPress={() => controls.adjourn(court)} />
-            {inFirm && (
-                <Pill
-                    label={t('hearings.whoAttends')}
-                    onPress={() => controls.nameAttending([hearing], matter.caseNumber)}
-                />
-            )}
+            {inFirm && <Pill label={t('colleagues.whoAttends')} onPress={() => controls.nameAttending([hearing])} />}
         </PillRow>
     )
 }

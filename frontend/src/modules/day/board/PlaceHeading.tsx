@@ -22,10 +22,10 @@ export function PlaceButtons({ place, dense, inFirm, controls }: Props): ReactNo
             {inFirm && (
                 <SmallButton
                     icon="user-o"
-                    name={spokenFacts(i18n.t('hearings.whoAttends'), place.label)}
+                    name={spokenFacts(i18n.t('colleagues.whoAttends'), place.label)}
                     dense={dense}
                     style={styles.button}
-                    onPress={() => controls.nameAttending(hearings, place.label)}
+                    onPress={() => controls.nameAttending(hearings)}
                 />
             )}
             {place.kind === 'court' && (

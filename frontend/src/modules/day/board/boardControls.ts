@@ -21,5 +21,5 @@ export interface BoardControls extends DayKeys {
     record(hearingId: string): void
     toggleBrief(hearingId: string): void
     adjourn(court: Place): void
-    nameAttending(hearings: Hearing[], what: string): void
+    nameAttending(hearings: Hearing[]): void
 }
