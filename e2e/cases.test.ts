@@ -226,7 +226,7 @@ test('the timeline shows six hearings until asked for all, and records an outcom
 })
 
 test('Close names the hearing that it cancels, and Reopen offers it back', async () => {
-    const { page, hearings, stored } = await openCase('/cases/:id')
+    const { page, api, matter, hearings, stored } = await openCase('/cases/:id')
     await button(page, 'Close case').click()
     await text(page, 'The hearing on Wed 24 Mar 2027 will be cancelled').waitFor()
     await answer(page, 'Close case')
@@ -235,6 +235,9 @@ test('Close names the hearing that it cancels, and Reopen offers it back', async
     await button(page, 'Reopen case').click()
     await answer(page, 'Reopen with that hearing')
     await expect.poll(hearings).toEqual(['2027-03-24 scheduled'])
+
+    await api.post(`/cases/${matter.id}/close`, { cancelHearingIds: [] })
+    await text(page, 'Also listed on Wed 24 Mar 2027, which clashes.').waitFor()
 })
 
 test('Delete asks first, and can be undone', async () => {

@@ -74,16 +74,17 @@ export function wholeWords(text: string): string {
     return text && ` ${wordsOf(text.replace(INITIAL, '$1')).map(withoutZeros).join(' ')} `
 }
 
+export function courtName(name: string): CourtName {
+    const terms = spelledOut(name)
+    const words = terms.flatMap(({ word, number }) => (number ? [] : word))
+    return { key: labelKey(name), words, numbers: terms.flatMap(({ number }) => number ?? []) }
+}
+
 /** A court goes by its label, its code, its other names and its complex. */
 export function courtNames(links: Links, courtId: string): CourtName[] {
     const court = itemOf(links, courtId)
     const names = [court?.label, court?.code, ...(court?.aliases ?? []), complexOf(links, court)?.label]
-    return names.flatMap((name) => {
-        if (!name) return []
-        const terms = spelledOut(name)
-        const words = terms.flatMap(({ word, number }) => (number ? [] : word))
-        return { key: labelKey(name), words, numbers: terms.flatMap(({ number }) => number ?? []) }
-    })
+    return names.flatMap((name) => (name ? courtName(name) : []))
 }
 
 /** Prepares cases for searching. */

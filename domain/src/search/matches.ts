@@ -2,14 +2,13 @@ import { clientOf } from '../caseRules'
 import { complexOf, itemOf } from '../lists/keeper'
 import type { Case } from '../model'
 import { RANK, rankOf, rankOfTerm } from './caseSearch'
-import { courtNames, idKey, type Keys, keyOfNumber, type Links, nameKeys, searchPreparer, wholeWords } from './keys'
+import { courtName, idKey, type Keys, keyOfNumber, type Links, nameKeys, searchPreparer, wholeWords } from './keys'
 import type { Sought, SoughtTerm } from './query'
 
 /** Of two fields that match alike, the earlier is named. */
 export const SEARCHED_FIELDS = [
     'caseNumber',
     'title',
-    'court',
     'client',
     'opposingParty',
     'opposingLawyerName',
@@ -17,6 +16,8 @@ export const SEARCHED_FIELDS = [
     'cnr',
     'clientPhone',
     'opposingLawyerPhone',
+    'court',
+    'complex',
     'notes',
 ] as const
 
@@ -39,13 +40,12 @@ function fieldsOf(matter: Case, links: Links): Field[] {
     const court = itemOf(links, matter.courtId)
     const number = (text: string): Partial<Keys> => ({ key: keyOfNumber(text) })
     const id = (text: string): Partial<Keys> => ({ ids: idKey(text) })
+    const place = (text: string): Partial<Keys> => ({ court: [courtName(text)] })
     const sources: Record<Match['field'], [string | string[] | null | undefined, (text: string) => Partial<Keys>]> = {
         caseNumber: [matter.caseNumber, number],
         title: [matter.title, nameKeys],
-        court: [
-            [court?.label, complexOf(links, court)?.label].filter(Boolean).join(', '),
-            () => ({ court: courtNames(links, matter.courtId) }),
-        ],
+        court: [court && [court.label, court.code ?? '', ...court.aliases], place],
+        complex: [complexOf(links, court)?.label, place],
         client: [client?.name, nameKeys],
         opposingParty: [matter.opposingParty, nameKeys],
         opposingLawyerName: [matter.opposingLawyerName, nameKeys],
@@ -87,5 +87,5 @@ export function matchesIn(matter: Case, links: Links, sought: Sought): Match[] {
         matches.push({ field, text: field === 'notes' ? quote(text, terms) : text, similar })
         left = left.filter((term) => !terms.includes(term))
     }
-    return matches
+    return matches.sort((a, b) => SEARCHED_FIELDS.indexOf(a.field) - SEARCHED_FIELDS.indexOf(b.field))
 }

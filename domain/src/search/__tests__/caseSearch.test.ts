@@ -7,7 +7,7 @@ import { matchesIn } from '../matches'
 import { soughtIn } from '../query'
 
 // A court's id is its label.
-const links = { get: (_entity, id) => ({ id, label: id }) }
+const links = { get: (_entity, id) => ({ id, label: id, aliases: [] }) }
 
 function caseOf({ client, phone, court = 'Family Court, Pune', ...fields }, id) {
     const blank = { caseNumber: 'X', title: '-', otherNumbers: [], notes: '' }

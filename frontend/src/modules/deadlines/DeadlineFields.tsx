@@ -2,6 +2,7 @@ import { addDays } from '@advocate-diary/domain/dates/days'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { space } from '@/src/constants/metrics'
 import { DateField } from '../dates/DateField'
 import { Pill, PillRow } from '../kit/Pill'
 import { TextField } from '../kit/TextField'
@@ -24,7 +25,7 @@ export function DeadlineFields({ draft, onSubmit }: { draft: DeadlineDraft; onSu
                 autoComplete="off"
                 onChangeText={(text) => set('text', text)}
             />
-            <View>
+            <View style={{ gap: space.xs }}>
                 <DateField
                     label={t('deadlines.dueOn')}
                     from={from}

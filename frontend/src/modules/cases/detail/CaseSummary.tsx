@@ -1,13 +1,16 @@
 import { gapsOf } from '@advocate-diary/domain/caseRules'
-import { clockTime, longDate } from '@advocate-diary/domain/dates/display'
+import { clockTime, longDate, shortDate } from '@advocate-diary/domain/dates/display'
 import type { Case, Hearing } from '@advocate-diary/domain/model'
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
-import { useDiary, useDiaryValue } from '@/src/data/hooks/useDiary'
+import type { Diary } from '@/src/data/diary'
+import { useDiary, useDiaryValue, useRows } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
 import { nextHearingAmong, waitText } from '@/src/data/rows/caseHearings'
+import { i18n } from '@/src/locales/i18n'
 import { advocateName } from '../../firm/members'
 import { AppText } from '../../kit/AppText'
 import { Banner } from '../../kit/Banner'
@@ -40,6 +43,21 @@ function Standing({ matter, hearings }: Props): ReactNode {
     )
 }
 
+/** What the timeline leaves out until the owner has chosen or confirmed it. */
+function unsettledNotes({ rows }: Diary, caseId: string): string[] {
+    const isOpen = ({ status }: { status: string }): boolean => status === 'open'
+    const note = (kind: string, date: string | null): string =>
+        date ? i18n.t(`cases.unsettled.${kind}Date`, { date: shortDate(date) }) : i18n.t(`cases.unsettled.${kind}`)
+    const clashes = rows.partsOf('clashes', caseId).filter(isOpen)
+    const reports = rows.partsOf('reports', caseId).filter(isOpen)
+    return [
+        ...new Set([
+            ...clashes.map(({ date }) => note('clash', date)),
+            ...reports.map(({ nextDate }) => note('report', nextDate)),
+        ]),
+    ]
+}
+
 /** The parties, where the case stands, and whatever the reader should know first. */
 export function CaseSummary({ matter, hearings }: Props): ReactNode {
     const { t } = useTranslation()
@@ -47,6 +65,8 @@ export function CaseSummary({ matter, hearings }: Props): ReactNode {
     const own = matter.ownerId === diary.userId
     const owner = useDiaryValue(() => advocateName(diary, matter.ownerId))
     const notSynced = useNotSynced().has(matter.id)
+    const unsettled = useRows(['clashes', 'reports'], unsettledNotes, matter.id)
+    const review = own ? { label: t('sync.review'), onPress: () => router.navigate('/attention') } : undefined
     const gaps = gapsOf(matter, hearings).map((gap) => t(`cases.gap.${gap}`))
     return (
         <View style={styles.summary}>
@@ -65,6 +85,7 @@ export function CaseSummary({ matter, hearings }: Props): ReactNode {
                 </AppText>
             )}
             {!own && <Banner message={t('cases.colleagues', { name: owner || t('cases.aColleague') })} />}
+            {unsettled.length > 0 && <Banner tone="warning" message={unsettled.join(' ')} action={review} />}
             {notSynced && <Banner tone="warning" message={t('cases.notSyncedNote')} />}
         </View>
     )

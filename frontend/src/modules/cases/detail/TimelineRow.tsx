@@ -1,4 +1,4 @@
-import { isRecorded, isScheduled } from '@advocate-diary/domain/caseRules'
+import { isScheduled } from '@advocate-diary/domain/caseRules'
 import { clockTime, shortDate } from '@advocate-diary/domain/dates/display'
 import type { TimelineLine } from '@advocate-diary/domain/hearings/timeline'
 import type { Case } from '@advocate-diary/domain/model'
@@ -6,24 +6,25 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiaryValue } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
-import { advocateName } from '../../firm/members'
+import { attendingFact } from '../../colleagues/attendingFact'
 import { ActionButton } from '../../kit/ActionButton'
 import { AppText } from '../../kit/AppText'
 import { joinFacts } from '../../kit/facts'
 import { Row } from '../../kit/Row'
 import { useLabel } from '../../lists/useLabel'
+import { useCanEdit } from '../../sync/useCanEdit'
 
 type HearingLine = Extract<TimelineLine, { kind: 'hearing' }>
 
 /** What the hearing was for, and what came of it. */
 function useFacts({ hearing, ending, nextDate }: HearingLine, matter: Case): string {
     const { t } = useTranslation()
-    const { time, itemNumber, attendingId, imported } = hearing
+    const { time, itemNumber, imported } = hearing
     const purpose = useLabel(hearing.purposeId)
     const stage = useLabel(hearing.stageId)
     const courtThen = useLabel(hearing.courtId)
     const courtNow = useLabel(matter.courtId)
-    const name = useDiaryValue((_, diary) => attendingId && advocateName(diary, attendingId))
+    const attending = useDiaryValue((_, diary) => attendingFact(diary, hearing))
     return joinFacts(
         time && clockTime(time),
         itemNumber && t('cases.item', { number: itemNumber }),
@@ -33,7 +34,7 @@ function useFacts({ hearing, ending, nextDate }: HearingLine, matter: Case): str
         ending && ending !== 'nextDate' && t(`cases.ending.${ending}`),
         nextDate &&
             t(ending === 'nextDate' ? 'cases.nextOn' : 'cases.thenListed', { date: shortDate(nextDate, hearing.date) }),
-        name && t(isRecorded(hearing) ? 'cases.attended' : 'cases.attends', { name }),
+        attending,
         imported && t('cases.imported'),
     )
 }
@@ -45,7 +46,8 @@ export function TimelineRow({ matter, line, editable, onEdit, onRecord }: Props)
     const { hearing } = line
     const today = useToday()
     const date = shortDate(hearing.date)
-    const due = editable && isScheduled(hearing) && hearing.date <= today
+    // On a colleague's case, an outcome is sent to them as a report.
+    const due = useCanEdit() && isScheduled(hearing) && hearing.date <= today
     const record = due && (
         <ActionButton
             kind="text"

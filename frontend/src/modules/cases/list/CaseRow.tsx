@@ -74,7 +74,7 @@ export const CaseRow = memo(function CaseRow(props: Props): ReactNode {
             <View style={styles.lines}>
                 {table ? <TableCells line={line} /> : <StackedLines line={line} />}
                 {!!line.matched && (
-                    <AppText variant="detail" tone="info" numberOfLines={2}>
+                    <AppText variant="detail" tone="info" numberOfLines={3}>
                         {line.matched}
                     </AppText>
                 )}
