@@ -14,11 +14,27 @@ export type SendMail = (mail: Mail) => Promise<string>
 export const SEND_TIMEOUT_MS = 10_000
 
 export function smtpSender(url: string, from: string): SendMail {
-    const transport = createTransport({
-        url,
-        connectionTimeout: SEND_TIMEOUT_MS,
-        greetingTimeout: SEND_TIMEOUT_MS,
-        socketTimeout: SEND_TIMEOUT_MS,
-    })
-    return async (mail) => (await transport.sendMail({ ...mail, from })).messageId
+    return async (mail) => {
+        const transport = createTransport({
+            url,
+            connectionTimeout: SEND_TIMEOUT_MS,
+            greetingTimeout: SEND_TIMEOUT_MS,
+            socketTimeout: SEND_TIMEOUT_MS,
+        })
+        // A failure has the same codes before and after the text is written, which waits for the server's go-ahead.
+        let written = false
+        transport.use('stream', ({ message }, done) => {
+            message.processFunc((text) =>
+                text.once('end', () => {
+                    written = true
+                }),
+            )
+            done()
+        })
+        try {
+            return (await transport.sendMail({ ...mail, from })).messageId
+        } catch (error) {
+            throw Object.assign(error as Error, { written })
+        }
+    }
 }

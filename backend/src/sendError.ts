@@ -4,17 +4,16 @@ export interface SendError {
     /** The refusal, where the other side answered. */
     responseCode?: number
     syscall?: string
-    /** Which of nodemailer's waits ran out. */
-    timeoutType?: string
+    /** Whether the whole mail had been written to the mail server. */
+    written?: boolean
     cause?: SendError
 }
 
-/** Whether no connection was made. After any other failure without an answer, the message may have gone. */
+// A gateway that is not listening, or whose TLS handshake failed.
+const NO_CONNECTION = /ECONNREFUSED|CONNECT_TIMEOUT|CERT|UNABLE_TO_VERIFY|WRONG_VERSION|HANDSHAKE/
+
+/** Whether the other side never had the message. After any other failure without an answer, it may have gone. */
 export function neverReached(error: SendError): boolean {
-    const { syscall = '', code = '', timeoutType = '' } = error.cause ?? error
-    return (
-        ['connect', 'getaddrinfo'].includes(syscall) ||
-        ['ECONNREFUSED', 'EDNS'].includes(code) ||
-        ['CONNECT_TIMEOUT', 'GREETING_TIMEOUT', 'UPGRADE_TIMEOUT'].includes(timeoutType)
-    )
+    const { syscall = '', code = '' } = error.cause ?? error
+    return error.written === false || ['connect', 'getaddrinfo'].includes(syscall) || NO_CONNECTION.test(code)
 }

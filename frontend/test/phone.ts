@@ -4,9 +4,17 @@ function freshPhone() {
         permission: 'undetermined',
         permissionAnswer: 'granted',
         permissionRequests: 0,
-        channels: new Set<string>(),
+        channels: new Map(),
         /** Pending notifications by identifier. */
         scheduled: new Map(),
+        /** When each of those will really come. */
+        alarms: new Map<string, number>(),
+        exactAlarms: true,
+        /** What has come and still shows. */
+        notified: [],
+        /** The addresses and system screens that the app has opened, and the schemes that no app takes. */
+        opened: [],
+        lacksAppFor: [],
         lastResponse: null,
         secrets: new Map<string, string>(),
         /** Contents by URI. A printed PDF holds its HTML. */
@@ -20,6 +28,10 @@ function freshPhone() {
         /** What the user picks next in the document picker: `{ name, content, readOnly? }`, or null to cancel. */
         nextDocument: null,
         picking: false,
+        /** Android's open time dialog, whose `value` is what its hands show. */
+        timeDialog: null,
+        /** The system's text size, in per cent. */
+        textSize: 100,
         connected: true,
         /** The modals that iOS shows, each of which swallows the taps meant for what is under it. */
         modals: [],

@@ -1,6 +1,8 @@
 import 'react-native-gesture-handler/jestSetup'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { configure } from '@testing-library/react-native'
+import { Linking } from 'react-native'
+import * as linking from './fakes/linking'
 import { resetPhone } from './phone'
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -21,6 +23,7 @@ jest.mock('expo-document-picker', () => jest.requireActual('./fakes/handOver'))
 jest.mock('expo-network', () => jest.requireActual('./fakes/network'))
 jest.mock('expo-notifications', () => jest.requireActual('./fakes/notifications'))
 jest.mock('expo-secure-store', () => jest.requireActual('./fakes/secureStore'))
+Object.assign(Linking, linking)
 
 configure({ asyncUtilTimeout: 30_000 })
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { createServer } from 'node:net'
-import { create } from '@advocate-diary/domain/operations/operation'
+import { create, update } from '@advocate-diary/domain/operations/operation'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { mailReminders } from '../jobs/mailReminders'
 import { startJobs } from '../jobs/startJobs'
@@ -9,9 +9,9 @@ import { smtpSender } from '../mail'
 import { passDays } from './harness'
 import { localMailServer, twoBackends } from './senders'
 
-/** At 11:30 on 10 March in Kolkata, with a hearing on the 12th and reminders at 08:00. */
+/** At 11:30 on 10 March in Kolkata, with a hearing on the 12th and reminders at 08:00, mailed over TLS. */
 async function reminded(senderFrom = (send) => send) {
-    const smtp = await localMailServer()
+    const smtp = await localMailServer({ secure: true })
     const firm = await twoBackends({ sendMail: senderFrom(smtp.sendMail) })
     const { owner, addCase, clock, backend, second } = firm
     await addCase(owner, { nextHearing: { id: randomUUID(), date: '2027-03-12' } })
@@ -40,6 +40,44 @@ test('each reminder is mailed once by two backends, in the firm’s time, for th
     expect(await runAt('12T13:01')).toEqual([])
 })
 
+test('a moved hearing is mailed once for its new date only, and at 18:00 until that is turned off', async () => {
+    const { runAt, owner } = await reminded()
+    const [{ id }] = (await owner.ok('GET', '/hearings')).items
+    await owner.ok('PATCH', `/hearings/${id}`, { date: '2027-03-15' })
+    const mailed = []
+    for (const day of ['11', '12', '14', '15']) {
+        for (const time of ['08:00', '08:01', '18:00', '18:01']) {
+            for (const mail of await runAt(`${day}T${time}`)) mailed.push(`${day} ${time} ${mail}`)
+        }
+    }
+    expect(mailed).toEqual([
+        `14 08:00 ${TOMORROW}`,
+        `15 08:00 ${TOMORROW.replace('tomorrow', 'today')}`,
+        `15 18:00 ${TOMORROW.replace('In court tomorrow', 'No outcome yet')}`,
+    ])
+    await owner.ok('PATCH', '/settings', { outcomeReminder: false })
+    await owner.ok('PATCH', `/hearings/${id}`, { date: '2027-03-16' })
+    expect(await runAt('16T18:00')).toEqual([TOMORROW.replace('tomorrow', 'today')])
+})
+
+test('the other date of a clash, a deadline and a hearing to attend are mailed too', async () => {
+    const { runAt, owner, colleague } = await reminded()
+    const [{ id, caseId }] = (await owner.ok('GET', '/hearings')).items
+    await colleague.ok('PATCH', '/settings', { emailReminder: true })
+    await owner.ok('PATCH', `/cases/${caseId}`, { visibility: 'firm' })
+    await owner.write(
+        [
+            update('hearings', id, { attendingId: colleague.user.id }),
+            create('clashes', randomUUID(), { caseId, hearingId: id, date: '2027-03-19' }),
+        ],
+        { hearings: [id] },
+    )
+    await owner.add('/deadlines', { caseId, dueOn: '2027-03-25', text: 'Reply to Sita' })
+    expect((await runAt('11T08:00')).sort()).toEqual([TOMORROW.replace('owner', 'colleague'), TOMORROW])
+    expect(await runAt('18T08:00')).toEqual([`${TOMORROW}, in a clash`])
+    expect(await runAt('24T08:00')).toEqual(['owner@example.com Due tomorrow: A deadline in OS 1/2027'])
+})
+
 test('a refused reminder is tried again, and a time that had passed when it was chosen is not', async () => {
     const { runAt, smtp, owner } = await reminded()
     smtp.refuseWith = 451
@@ -53,7 +91,7 @@ test('a refused reminder is tried again, and a time that had passed when it was 
 })
 
 test('a reminder that the mail server took without answering is not repeated each minute', async () => {
-    const silence = Object.assign(new Error('Timeout'), { code: 'ETIMEDOUT', timeoutType: 'SOCKET_TIMEOUT' })
+    const silence = Object.assign(new Error('Timeout'), { code: 'ETIMEDOUT', written: true })
     const { runAt } = await reminded((send) => (mail) => send(mail).then(() => Promise.reject(silence)))
     expect(await runAt('11T08:00')).toEqual([TOMORROW])
     expect(await runAt('11T08:59')).toEqual([])

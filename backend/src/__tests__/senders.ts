@@ -8,9 +8,10 @@ import { gatewaySender } from '../sms'
 import { freshDatabase, openBackend, openFirm } from './harness'
 
 /** A real SMTP server on loopback. It refuses with the code in `refuseWith`. */
-export async function localMailServer() {
+export async function localMailServer({ secure = false } = {}) {
     const state = { received: [], refuseWith: 0 }
     const server = new SMTPServer({
+        secure,
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
         async onData(stream, { envelope }, done) {
@@ -20,10 +21,13 @@ export async function localMailServer() {
             done()
         },
     })
+    // A sender that distrusts the server's own certificate hangs up, which the server reports as an error.
+    server.on('error', () => undefined)
     const listener = server.listen(0, '127.0.0.1')
     await once(listener, 'listening')
     onTestFinished(() => new Promise((resolve) => server.close(resolve)))
-    const url = `smtp://127.0.0.1:${listener.address().port}`
+    const address = `127.0.0.1:${listener.address().port}`
+    const url = secure ? `smtps://${address}?tls.rejectUnauthorized=false` : `smtp://${address}`
     return Object.assign(state, { url, sendMail: smtpSender(url, 'diary@example.com') })
 }
 

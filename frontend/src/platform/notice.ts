@@ -17,8 +17,11 @@ export interface Notifier {
     permission(): Promise<Permission>
     askPermission(): Promise<Permission>
     pendingIds(): Promise<string[]>
+    /** One whose time has passed comes at once. It replaces any with its id. */
     schedule(notice: TimedNotice): Promise<void>
     cancel(id: string): Promise<void>
+    /** Takes away the notices that have come and still show. */
+    dismissShown(): Promise<void>
     /** `onOpened` hears taps. `onDue` hears a notice that the app should show itself. Returns a function that stops. */
     listen(onOpened: (day: string) => void, onDue: (notice: TimedNotice) => void): () => void
 }

@@ -1,8 +1,10 @@
+import { localDate } from '@advocate-diary/domain/dates/days'
 import type { Notifier, Permission, TimedNotice } from './notice'
 
 const CHECK_EVERY_MS = 10_000
 
 const pending = new Map<string, TimedNotice>()
+const shown: Notification[] = []
 let give: ((notice: TimedNotice) => void) | undefined
 
 function permission(): Permission {
@@ -14,14 +16,17 @@ function giveDue(): void {
     for (const notice of pending.values()) {
         if (notice.at > Date.now()) continue
         pending.delete(notice.id)
-        give?.(notice)
+        // A computer that slept through the day would say "today" of yesterday.
+        if (localDate(notice.at) === localDate(Date.now())) give?.(notice)
     }
 }
 
 function showOutside({ id, title, body, day }: TimedNotice, onOpened: (day: string) => void): void {
     try {
         // The tag makes one notification of those from several tabs.
-        new Notification(title, { body, tag: id }).onclick = () => {
+        const notification = new Notification(title, { body, tag: id })
+        shown.push(notification)
+        notification.onclick = () => {
             window.focus()
             onOpened(day)
         }
@@ -40,13 +45,17 @@ export const notifier: Notifier = {
         if ('Notification' in window) await Notification.requestPermission()
         return permission()
     },
-    async pendingIds() {
-        // One that has just come due would otherwise be cancelled as past.
-        giveDue()
-        return [...pending.keys()]
+    pendingIds: async () => [...pending.keys()],
+    async schedule(notice) {
+        pending.set(notice.id, notice)
+        if (notice.at <= Date.now()) setTimeout(giveDue)
     },
-    schedule: async (notice) => void pending.set(notice.id, notice),
     cancel: async (id) => void pending.delete(id),
+    async dismissShown() {
+        const worker = await navigator.serviceWorker?.getRegistration()
+        for (const notification of [...shown.splice(0), ...((await worker?.getNotifications?.()) ?? [])])
+            notification.close()
+    },
     listen(onOpened, onDue) {
         give = (notice) => {
             onDue(notice)

@@ -1,3 +1,4 @@
+// Follows ExpoSchedulingDelegate.kt and SchedulerModule.swift.
 import { Platform } from 'react-native'
 import { nativeEvent, phone } from '../phone'
 
@@ -6,10 +7,16 @@ export { SchedulableTriggerInputTypes } from 'expo-notifications/build/Notificat
 
 const IOS_LIMIT = 64
 const ANDROID_LIMIT = 500
+const HOUR_MS = 3_600_000
 const responses = nativeEvent()
 
 export const setNotificationHandler = () => undefined
-export const setNotificationChannelAsync = async (id) => void phone.channels.add(id)
+export const getNotificationChannelAsync = async (id) => (Platform.OS === 'android' && phone.channels.get(id)) || null
+
+/** Once a channel exists, its importance is the user's to change. */
+export async function setNotificationChannelAsync(id, channel) {
+    phone.channels.set(id, phone.channels.get(id) ?? { ...channel })
+}
 
 /** From Android 13, notifications are off until the user is asked, which the library reports as denied. */
 export async function getPermissionsAsync() {
@@ -26,18 +33,33 @@ export async function requestPermissionsAsync() {
     return getPermissionsAsync()
 }
 
-/** As on the phones, a past trigger never fires, iOS drops what is over its limit, and Android throws. */
+/** An alarm that is not exact is late by up to three quarters of its wait, and an hour at most. */
+function latenessAfter(wait) {
+    return Platform.OS === 'android' && !phone.exactAlarms ? Math.min(0.75 * wait, HOUR_MS) : 0
+}
+
+/** iOS refuses a past trigger and drops what is over its limit. Android does the opposite. */
 export async function scheduleNotificationAsync({ identifier = String(Math.random()), content, trigger }) {
-    phone.scheduled.delete(identifier)
-    if (Platform.OS === 'android' && phone.scheduled.size >= ANDROID_LIMIT) throw new Error('Too many alarms')
-    const dropped = Number(trigger.date) <= Date.now() || (Platform.OS === 'ios' && phone.scheduled.size >= IOS_LIMIT)
-    if (!dropped) phone.scheduled.set(identifier, { identifier, content, trigger })
+    const wait = Number(trigger.date) - Date.now()
+    if (Platform.OS === 'ios' && wait <= 0) throw new Error('The time interval must be greater than 0')
+    await cancelScheduledNotificationAsync(identifier)
+    if (Platform.OS === 'android' && phone.alarms.size >= ANDROID_LIMIT) throw new Error('Too many alarms')
+    if (wait <= 0 || (Platform.OS === 'ios' && phone.scheduled.size >= IOS_LIMIT)) return identifier
+    phone.scheduled.set(identifier, { identifier, content, trigger })
+    phone.alarms.set(identifier, Number(trigger.date) + latenessAfter(wait))
     return identifier
 }
 
 export const getAllScheduledNotificationsAsync = async () => [...phone.scheduled.values()]
-export const cancelScheduledNotificationAsync = async (identifier) => void phone.scheduled.delete(identifier)
-export const cancelAllScheduledNotificationsAsync = async () => phone.scheduled.clear()
+
+export async function cancelScheduledNotificationAsync(identifier) {
+    phone.scheduled.delete(identifier)
+    phone.alarms.delete(identifier)
+}
+
+export async function dismissAllNotificationsAsync() {
+    phone.notified = []
+}
 
 export const addNotificationResponseReceivedListener = responses.add
 export const getLastNotificationResponse = () => phone.lastResponse
@@ -46,9 +68,26 @@ export function clearLastNotificationResponse() {
     phone.lastResponse = null
 }
 
+/** For tests: the clock moves on, and each alarm that is due rings. Gives the words of what came. */
+export function ringUntil(time) {
+    jest.setSystemTime(time)
+    const rung = [...phone.alarms].filter(([, at]) => at <= time).sort(([, a], [, b]) => a - b)
+    return rung.map(([identifier]) => {
+        const { content } = phone.scheduled.get(identifier)
+        void cancelScheduledNotificationAsync(identifier)
+        phone.notified.push(content)
+        return `${content.title}: ${content.body}`
+    })
+}
+
+/** For tests: Android clears a stopped app's alarms, and the library goes on listing them. */
+export function forceStop() {
+    if (Platform.OS === 'android') phone.alarms.clear()
+}
+
 /** For tests: one of `phone.scheduled` fires, and the user taps it. */
 export function tapNotification(request) {
-    phone.scheduled.delete(request.identifier)
+    void cancelScheduledNotificationAsync(request.identifier)
     phone.lastResponse = { notification: { request } }
     responses.emit(phone.lastResponse)
 }

@@ -12,6 +12,7 @@ export const settings = defineRecord({
             '08:00',
         ),
         dayBefore: flag(true),
+        outcomeReminder: flag(true),
         emailReminder: flag(false),
         feeModule: flag(false),
         defaultVisibility: withDefault(choice(VISIBILITIES), 'private'),

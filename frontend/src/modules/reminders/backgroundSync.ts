@@ -2,7 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task'
 import { defineTask } from 'expo-task-manager'
 import { session } from '@/src/data/device'
 import { notifier } from '@/src/platform/notifier'
-import { reconcileReminders } from './reconcile'
+import { distrustAlarms, reconcileReminders } from './reconcile'
 
 const TASK = 'sync-and-remind'
 const EVERY_MINUTES = 15
@@ -13,6 +13,7 @@ defineTask(TASK, async () => {
     const { diary } = session.state.get()
     if (diary) {
         await diary.sync()
+        distrustAlarms()
         await reconcileReminders(diary, notifier)
     }
     return BackgroundTaskResult.Success

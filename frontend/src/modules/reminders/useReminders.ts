@@ -7,7 +7,7 @@ import type { TimedNotice } from '@/src/platform/notice'
 import { notifier } from '@/src/platform/notifier'
 import { notify } from '../kit/notify'
 import { askPermission, readPermission } from './permission'
-import { reconcileReminders } from './reconcile'
+import { distrustAlarms, reconcileReminders } from './reconcile'
 
 // A run of edits is reconciled once, after the screen has drawn.
 const SETTLE_MS = 300
@@ -22,8 +22,9 @@ function showInApp({ title, body, day }: TimedNotice): void {
 }
 
 async function refresh(diary: Diary): Promise<void> {
+    const { rows } = diary
     // A phone is asked once there is something to remind of. A browser may be asked only from a tap.
-    const due = notifier.worksWhenClosed && diary.rows.scheduledHearings().length > 0
+    const due = notifier.worksWhenClosed && rows.scheduledHearings().length + rows.all('deadlines').length > 0
     if ((await readPermission()) === 'undetermined' && due) await askPermission()
     await reconcileReminders(diary, notifier)
 }
@@ -35,14 +36,19 @@ export function useReminders(diary: Diary): void {
         const soon = (): void => {
             timer ??= setTimeout(() => {
                 timer = undefined
-                // Without permission the system may refuse to schedule; the banner says so, and the next sync tries again.
+                // The system may refuse to schedule. Settings says so, and the next sync tries again.
                 refresh(diary).catch(() => undefined)
             }, SETTLE_MS)
         }
+        distrustAlarms()
         soon()
         const stopWatching = diary.state.subscribe(soon)
         const stopListening = notifier.listen(openDay, showInApp)
-        const foreground = AppState.addEventListener('change', () => void refresh(diary).catch(() => undefined))
+        const foreground = AppState.addEventListener('change', (state) => {
+            // The user may be back from allowing exact alarms.
+            if (state === 'active') distrustAlarms()
+            refresh(diary).catch(() => undefined)
+        })
         return () => {
             clearTimeout(timer)
             stopWatching()

@@ -3,7 +3,17 @@ import { Session } from '@/src/data/session'
 import { startBackend } from '@/test/backend'
 import { setConnected } from '@/test/fakes/network'
 import { phone } from '@/test/phone'
+import { printPage, sharePdf } from '../printer'
 import { shareFile } from '../shareFile'
+
+test('a page prints at its own size whatever the phone’s text size, and closing the dialog is no failure', async () => {
+    phone.textSize = 130
+    await printPage('<p>List</p>')
+    await sharePdf('list.pdf', '<p>List</p>')
+    phone.dismissesSheets = true
+    await printPage('<p>List</p>')
+    expect(phone.printed.map(({ textZoom }) => textZoom)).toEqual([100, 100])
+})
 
 test('a shared file reaches the share sheet, and replaces the last of its name', async () => {
     await shareFile('list.csv', 'text/csv', 'old')

@@ -1,4 +1,5 @@
-import { act, fireEvent, render, screen, waitFor } from 'expo-router/testing-library'
+import '@/src/locales/i18n'
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { useState } from 'react'
 import { DeviceEventEmitter, Platform, TextInput } from 'react-native'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
@@ -7,6 +8,7 @@ import { phone } from '@/test/phone'
 import { LayerHost } from '../Layer'
 import { Panel } from '../Panel'
 import { TextField } from '../TextField'
+import { TimeField } from '../TimeField'
 
 const press = async (name) => void fireEvent.press(await screen.findByLabelText(name))
 const gone = (text) =>
@@ -15,6 +17,14 @@ const close = () =>
     Platform.OS === 'android'
         ? act(async () => DeviceEventEmitter.emit('hardwareBackPress'))
         : void fireEvent.press(screen.getAllByLabelText('Close').at(-1))
+
+function Host({ children }) {
+    return (
+        <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+            <LayerHost>{children}</LayerHost>
+        </SafeAreaInsetsContext>
+    )
+}
 
 test('panels and questions that close together leave nothing over the screen', async () => {
     await openApp({ path: '/cases/new' })
@@ -50,13 +60,7 @@ test('a field two panels from its state is never set back while typing, and stil
             </Panel>
         )
     }
-    render(
-        <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-            <LayerHost>
-                <Form />
-            </LayerHost>
-        </SafeAreaInsetsContext>,
-    )
+    render(<Form />, { wrapper: Host })
     const input = screen.UNSAFE_getByType(TextInput).instance
     input.componentDidUpdate = () => drawn.push(input.props.value)
     // As TextInput does, the field draws again on each key, and then sets the native text to its `value`.
@@ -70,4 +74,19 @@ test('a field two panels from its state is never set back while typing, and stil
     expect(new Set(drawn)).toEqual(new Set(['ram']))
     type('ram7')
     expect(drawn.at(-1)).toBe('ram')
+})
+
+test('a time that is being picked stays while the screen draws again', () => {
+    const onChange = jest.fn()
+    const field = () => <TimeField label="Time" value="08:00" onChange={onChange} />
+    render(field(), { wrapper: Host })
+    fireEvent.press(screen.getByText('08:00'))
+    const picked = new Date('2001-01-15T06:30')
+    if (Platform.OS === 'android') phone.timeDialog.value = picked
+    else fireEvent(screen.getByTestId('time-picker'), 'valueChange', {}, picked)
+
+    screen.rerender(field())
+    if (Platform.OS === 'android') act(() => phone.timeDialog.onValueChange({}, phone.timeDialog.value))
+    else fireEvent.press(screen.getByText('Done'))
+    expect(onChange.mock.calls).toEqual([['06:30']])
 })
