@@ -1,4 +1,5 @@
-import type { Client, Message } from './model'
+import { isScheduled } from './caseRules'
+import type { Case, Client, Hearing, Message } from './model'
 
 export const CHANNELS = ['sms', 'email'] as const
 export const LONGEST_SMS = 480
@@ -15,4 +16,10 @@ export function smsLength(body: string): number {
 /** A client's stored addresses are valid, and a message goes to no other. */
 export function addressOf(client: Client | undefined, channel: Channel): string | null {
     return (channel === 'sms' ? client?.phone : client?.email) ?? null
+}
+
+/** When and where a case is next heard, as text that changes if any of that does. */
+export function nextListingOf({ courtId }: Case, hearings: readonly Hearing[], today: string): string {
+    const coming = hearings.filter((hearing) => isScheduled(hearing) && hearing.date >= today)
+    return coming.map(({ date, time }) => [date, time, courtId].join(' ')).sort()[0] ?? 'none'
 }

@@ -81,7 +81,11 @@ test('only the owner may send, only to the case’s client, within 480 character
 
 test('a firm sends 200 a day under concurrent sends, and its day turns at its own midnight', async () => {
     const gateway = await localGateway()
-    const { send, theirs, retry, clock } = await messaging({ sendSms: gateway.sendSms, sendMail: undefined })
+    const { send, theirs, retry, clock } = await messaging({
+        sendSms: gateway.sendSms,
+        sendMail: undefined,
+        trialSmsPerDay: 500,
+    })
     const { body: yesterdays } = await send(EMAIL)
     clock.now += DAY
     const replies = await Promise.all(Array.from({ length: 220 }, (_, n) => (n % 2 ? send() : theirs.send())))
@@ -113,4 +117,14 @@ test('a login in the gateway’s address is sent as basic authentication', async
         reply.writeHead(reply.req.headers.authorization === `Basic ${btoa('key:p@ss')}` ? 202 : 401).end()
     await gateway.sendSms({ to: '+919876543210', text: 'Hello' })
     expect(gateway.received).toMatchObject([{ to: '+919876543210', text: 'Hello' }])
+})
+
+test('a message opened on the device is logged, and is never sent, counted or failed', async () => {
+    const { backend, clock, send, retry, owner } = await messaging()
+    const { body: opened } = await send({ viaDevice: true, body: 'x'.repeat(481) })
+    clock.now += DAY
+    await failInterrupted(backend.services)
+    await retry(opened)
+    expect((await owner.ok('GET', '/messages')).items).toMatchObject([{ state: 'queued', viaDevice: true }])
+    expect([backend.texts, await backend.db.selectFrom('messagesOfDay').selectAll().execute()]).toEqual([[], []])
 })

@@ -15,6 +15,7 @@ export async function failInterrupted(services: Services): Promise<void> {
         .selectFrom('messages')
         .selectAll()
         .where('state', '=', sql.lit('queued' as const))
+        .where(sql<boolean>`"viaDevice" = 0`)
         .where('updatedAt', '<', new Date(services.now() - PATIENCE_MS).toISOString())
         .execute()
     for (const record of left) await recordResult(services, toRow('messages', record), INTERRUPTED)

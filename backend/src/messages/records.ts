@@ -20,10 +20,15 @@ export async function storeMessage(ledger: Ledger, before: Message | undefined, 
     return row
 }
 
-/** Counts a message against the firm's day, once however often it is tried. The firm's lock makes the count exact. */
-export async function countForToday({ db, firmId }: Ledger, messageId: string, now: string): Promise<void> {
+export async function firmsDay({ db, firmId }: Ledger, now: string): Promise<string> {
     const firm = await db.selectFrom('firms').select('timeZone').where('id', '=', firmId).executeTakeFirstOrThrow()
-    const day = dateIn(firm.timeZone, Date.parse(now))
+    return dateIn(firm.timeZone, Date.parse(now))
+}
+
+/** Counts a message against the firm's day, once however often it is tried. The firm's lock makes the count exact. */
+export async function countForToday(ledger: Ledger, messageId: string, now: string): Promise<void> {
+    const { db, firmId } = ledger
+    const day = await firmsDay(ledger, now)
     await db.deleteFrom('messagesOfDay').where('firmId', '=', firmId).where('day', '<', day).execute()
     const counted = await db.selectFrom('messagesOfDay').select('messageId').where('firmId', '=', firmId).execute()
     if (counted.some((each) => each.messageId === messageId)) return

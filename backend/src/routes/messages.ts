@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto'
 import { LIMITS } from '@advocate-diary/domain/limits'
-import { addressOf, CHANNELS, LONGEST_SMS, smsLength } from '@advocate-diary/domain/messages'
-import type { Message } from '@advocate-diary/domain/model'
+import { addressOf, CHANNELS, LONGEST_SMS, nextListingOf, smsLength } from '@advocate-diary/domain/messages'
+import type { Case, Message } from '@advocate-diary/domain/model'
 import { shapes } from '@advocate-diary/domain/operations/shapes'
 import { invalid, notFound, Refusal, unknownId } from '@advocate-diary/domain/refusal'
 import { HEADERS } from '@advocate-diary/domain/wire'
@@ -9,9 +9,10 @@ import { z } from 'zod'
 import { rowShape } from '../http/openApi'
 import { defineRoute, type MemberCall } from '../http/route'
 import { deliver, type Envelope } from '../messages/deliver'
-import { countForToday, QUEUED, recordResult, storeMessage } from '../messages/records'
+import { countForToday, firmsDay, QUEUED, recordResult, storeMessage } from '../messages/records'
 import { countTrialSms } from '../messages/trialSms'
 import { type Commit, commitRequest } from '../store/commitRequest'
+import { oneOf } from '../store/scope'
 
 /** Without an envelope, there is nothing to send. */
 type Prepared = { message: Message; envelope?: Envelope }
@@ -20,7 +21,7 @@ type Prepared = { message: Message; envelope?: Envelope }
 async function addressing(
     { scope, actor }: Commit,
     { caseId, clientId, channel }: Pick<Message, 'caseId' | 'clientId' | 'channel'>,
-): Promise<{ to: string; envelope: Envelope }> {
+): Promise<{ matter: Case; to: string; envelope: Envelope }> {
     const matter = await scope.get('cases', caseId)
     if (matter?.ownerId !== actor.userId) throw unknownId('caseId')
     if (matter.clientId !== clientId) throw invalid('clientId', 'This is not the client of this case.')
@@ -28,7 +29,11 @@ async function addressing(
     if (!to) throw invalid('to', `This client has no ${channel === 'sms' ? 'phone number' : 'e-mail address'}.`)
     const advocate = await scope.get('members', scope.viewer.memberId)
     if (!advocate) throw notFound()
-    return { to, envelope: { subject: `${matter.caseNumber}: from ${advocate.displayName}`, replyTo: advocate.email } }
+    return {
+        matter,
+        to,
+        envelope: { subject: `${matter.caseNumber}: from ${advocate.displayName}`, replyTo: advocate.email },
+    }
 }
 
 /** Stores the message as queued, and only then, outside the transaction, hands it to its sender. */
@@ -49,10 +54,17 @@ function idFromKey({ caller, request }: MemberCall): string {
     return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5')
 }
 
+function checkLength({ channel, body }: Pick<Message, 'channel' | 'body'>): void {
+    if (channel !== 'sms' || smsLength(body) <= LONGEST_SMS) return
+    const message = `Keep an SMS to ${LONGEST_SMS} characters or fewer.`
+    throw new Refusal(429, 'sms_too_long', message, { body: message })
+}
+
 const send = defineRoute({
     method: 'POST',
     path: '/messages',
-    summary: 'Send an SMS or e-mail to a case’s client. A repeat of its id or Idempotency-Key sends nothing',
+    summary:
+        'Send an SMS or e-mail to a case’s client. A repeat of its id or Idempotency-Key, or viaDevice, sends nothing',
     access: 'member',
     input: z.object({
         id: shapes.newId.optional(),
@@ -61,6 +73,7 @@ const send = defineRoute({
         channel: z.enum(CHANNELS, 'Choose sms or email.'),
         to: shapes.filled(LIMITS.title),
         body: shapes.filled(LIMITS.notes),
+        viaDevice: z.boolean().default(false),
     }),
     output: rowShape('messages'),
     handle: (input, call) =>
@@ -70,18 +83,33 @@ const send = defineRoute({
             const earlier = await scope.get('messages', id)
             if (earlier) return { message: earlier }
             if (repeat) throw notFound()
-            const { to, envelope } = await addressing(commit, input)
+            const { matter, to, envelope } = await addressing(commit, input)
             if (to.toLowerCase() !== input.to.toLowerCase()) {
                 throw invalid('to', 'This is not the client’s stored address.')
             }
-            if (input.channel === 'sms' && smsLength(input.body) > LONGEST_SMS) {
-                const message = `Keep an SMS to ${LONGEST_SMS} characters or fewer.`
-                throw new Refusal(429, 'sms_too_long', message, { body: message })
-            }
-            await countForToday(ledger, id, actor.now)
             const { firmId, userId: ownerId, now } = actor
-            const row = { ...input, ...QUEUED, id, to, firmId, ownerId, seq: 0, createdAt: now, updatedAt: now }
-            return { message: await storeMessage(ledger, undefined, row), envelope }
+            if (!input.viaDevice) {
+                checkLength(input)
+                await countForToday(ledger, id, now)
+            }
+            const hearings = await scope.select('hearings', { where: [oneOf('caseId', [matter.id])] })
+            const nextListing = nextListingOf(matter, hearings, await firmsDay(ledger, now))
+            const row = {
+                ...input,
+                ...QUEUED,
+                id,
+                to,
+                nextListing,
+                firmId,
+                ownerId,
+                seq: 0,
+                createdAt: now,
+                updatedAt: now,
+            }
+            return {
+                message: await storeMessage(ledger, undefined, row),
+                envelope: row.viaDevice ? undefined : envelope,
+            }
         }),
 })
 
@@ -99,6 +127,7 @@ const retry = defineRoute({
             if (!before) throw notFound()
             if (repeat || before.state !== 'failed') return { message: before }
             const { to, envelope } = await addressing(commit, before)
+            checkLength(before)
             await countForToday(ledger, id, actor.now)
             const row = { ...before, ...QUEUED, to, updatedAt: actor.now }
             return { message: await storeMessage(ledger, before, row), envelope }

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits'
-import { caseId, choice, lasting, optional, text } from '../fields'
+import { caseId, choice, flag, lasting, optional, text } from '../fields'
 import { defineRecord } from '../record'
 
 export const messages = defineRecord({
@@ -10,8 +10,13 @@ export const messages = defineRecord({
         clientId: text((s) => s.id),
         channel: choice(['sms', 'email']),
         body: text((s) => s.filled(LIMITS.notes)),
-        to: text((s) => s.filled(254)),
+        /** Empty where the user chose the recipient in the share sheet. */
+        to: text((s) => s.text(254)),
         state: lasting(choice(['queued', 'sent', 'failed'])),
+        /** Opened in one of the user's own apps. Nobody can tell whether it went, so it stays queued. */
+        viaDevice: lasting(flag(false)),
+        /** The case's `nextListingOf` when it was written, by which a retry knows that it is out of date. */
+        nextListing: lasting(optional((s) => s.text(LIMITS.label))),
         error: lasting(optional((s) => s.text(LIMITS.notes))),
         providerId: lasting(optional((s) => s.text(LIMITS.notes))),
         createdAt: lasting(text((s) => s.instant)),
