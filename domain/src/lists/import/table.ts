@@ -1,8 +1,6 @@
 import { NO_SEPARATOR, separatorIn } from '../../csv/table'
 import { findHeader, isPlainLabelHeading, roleOf } from './headings'
 
-export { fileRows, NO_SEPARATOR, pastedRows } from '../../csv/table'
-
 /** What parts a list file's columns. Below a lone "Label" or "Name", each line is one label. */
 export function separatorOf(text: string): string {
     const [top = ''] = text.trimStart().split('\n', 1)

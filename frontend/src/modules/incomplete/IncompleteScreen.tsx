@@ -1,7 +1,7 @@
 import { daysBetween } from '@advocate-diary/domain/dates/days'
 import { shortDate } from '@advocate-diary/domain/dates/display'
 import { router } from 'expo-router'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SectionList, StyleSheet, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
@@ -12,17 +12,18 @@ import { ActionButton } from '../kit/ActionButton'
 import { AppText } from '../kit/AppText'
 import { EmptyLine } from '../kit/EmptyLine'
 import { joinFacts, spokenFacts } from '../kit/facts'
-import { GroupHeading, GroupItem } from '../kit/Group'
+import { Group, GroupHeading, GroupItem } from '../kit/Group'
 import { Page } from '../kit/Page'
 import { Row } from '../kit/Row'
 import { labelOf, shortLabelOf } from '../lists/listItems'
 import { useCanEdit } from '../sync/useCanEdit'
-import { type Entry, incompleteEntries } from './entries'
+import { ENTRY_ROWS, type Entry, incompleteEntries } from './entries'
+import { FillMany } from './FillMany'
 import { GapEditor } from './GapEditor'
 
 type RowProps = { entry: Entry; today: string; onRecord: (hearingId: string) => void }
 
-function EntryRow({ entry: { matter, overdue, gaps, since }, today, onRecord }: RowProps): ReactNode {
+function EntryRow({ entry: { matter, overdue, gaps, since, ending }, today, onRecord }: RowProps): ReactNode {
     const { t } = useTranslation()
     const { rows } = useDiary()
     const canEdit = useCanEdit()
@@ -31,6 +32,7 @@ function EntryRow({ entry: { matter, overdue, gaps, since }, today, onRecord }: 
         overdue && shortDate(overdue.date, today),
         shortLabelOf(rows, matter.courtId),
         labelOf(rows, matter.stageId),
+        ending && t(`incomplete.ending.${ending}`),
         age,
     )
     const lacks =
@@ -77,11 +79,30 @@ function EntryRow({ entry: { matter, overdue, gaps, since }, today, onRecord }: 
 export function IncompleteScreen(): ReactNode {
     const { t } = useTranslation()
     const today = useToday()
-    const entries = useRows(['cases', 'hearings', 'listItems'], incompleteEntries, today)
+    const canEdit = useCanEdit()
+    const entries = useRows([...ENTRY_ROWS, 'listItems'], incompleteEntries, today)
     const [recording, setRecording] = useState<string | null>(null)
-    const sections = Object.entries(entries).flatMap(([key, data]) => (data.length > 0 ? { key, data } : []))
+    const [selecting, setSelecting] = useState(false)
+    const [unfolded, setUnfolded] = useState(false)
+    const { overdue, awaiting, missing, finished } = entries
+    const cases = useMemo(
+        () => [...awaiting, ...missing, ...(unfolded ? finished : [])],
+        [awaiting, missing, finished, unfolded],
+    )
+    if (selecting) return <FillMany entries={cases} onDone={() => setSelecting(false)} />
+
+    const sections = Object.entries(entries).flatMap(([key, all]) =>
+        all.length > 0 ? { key, count: String(all.length), data: all === finished && !unfolded ? [] : all } : [],
+    )
+    const open = awaiting.length + missing.length
+    const subtitle = joinFacts(
+        overdue.length > 0 && t('incomplete.overdueCount', { count: overdue.length }),
+        open > 0 && t('incomplete.caseCount', { count: open }),
+    )
+    const select =
+        canEdit && cases.length > 1 ? { label: t('incomplete.select'), onPress: () => setSelecting(true) } : undefined
     return (
-        <Page fill title={t('incomplete.title')} back="/">
+        <Page fill title={t('incomplete.title')} subtitle={subtitle} back="/" action={select}>
             <SectionList
                 sections={sections}
                 initialNumToRender={8}
@@ -92,7 +113,20 @@ export function IncompleteScreen(): ReactNode {
                 ListEmptyComponent={<EmptyLine message={t('incomplete.none')} />}
                 renderSectionHeader={({ section }) => (
                     <View style={styles.heading}>
-                        <GroupHeading title={t(`incomplete.${section.key}`)} aside={String(section.data.length)} />
+                        {section.key === 'finished' ? (
+                            <View style={styles.fold}>
+                                <Group>
+                                    <Row
+                                        icon={unfolded ? 'angle-down' : 'angle-right'}
+                                        label={t('incomplete.finished')}
+                                        value={section.count}
+                                        onPress={() => setUnfolded(!unfolded)}
+                                    />
+                                </Group>
+                            </View>
+                        ) : (
+                            <GroupHeading title={t(`incomplete.${section.key}`)} aside={section.count} />
+                        )}
                     </View>
                 )}
                 renderItem={({ item, index, section }) => (
@@ -109,5 +143,6 @@ export function IncompleteScreen(): ReactNode {
 const styles = StyleSheet.create({
     list: { paddingHorizontal: space.gutter, paddingBottom: space.section },
     heading: { paddingTop: space.gutter },
+    fold: { paddingBottom: space.sm },
     editors: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
 })
