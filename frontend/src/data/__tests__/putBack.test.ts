@@ -25,11 +25,15 @@ const KINDS = ['listItems', 'clients', 'cases', 'hearings', 'feeAgreements', 'fe
 
 /** A diary's rows without what names the server that gave them. */
 function contentsOf({ diary }) {
-    const plain = ({ seq: _seq, firmId: _firm, ownerId: _owner, updatedAt: _at, deletedAt, ...row }) => [
-        row.id,
-        row,
-        !deletedAt,
-    ]
+    const plain = ({
+        seq: _seq,
+        firmId: _firm,
+        ownerId: _owner,
+        updatedAt: _at,
+        outcomeAt: _stamp,
+        deletedAt,
+        ...row
+    }) => [row.id, row, !deletedAt]
     return KINDS.map((entity) => diary.rows.all(entity).map(plain).sort())
 }
 

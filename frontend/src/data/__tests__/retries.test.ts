@@ -1,20 +1,24 @@
 import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
-import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
-import { expect, test } from 'vitest'
-import { EMAIL, HOUR, openPractice, scheduledDates, syncAll, todaysHearings } from './support/practice'
+import { invalid } from '@advocate-diary/domain/refusal'
+import { expect, test, vi } from 'vitest'
+import { EMAIL, HOUR, openPractice, scheduledDates, syncAll, TODAY, todaysHearings } from './support/practice'
 
-/** The phone's outcome is refused, as the laptop has recorded a later one. `meanwhile` runs before either syncs. */
+/** The backend refuses the phone's outcome once. `meanwhile` runs before the phone syncs. */
 async function refusedOutcome(meanwhile = async (_saved) => undefined) {
     const practice = await openPractice()
-    const [phone, laptop] = [await practice.device(), await practice.device()]
+    const phone = await practice.device()
     const [hearing] = todaysHearings(phone)
     await meanwhile(await phone.diary.perform(recordOutcome, { id: hearing.id, nextDate: '2027-03-12' }))
     practice.clock.now += HOUR
-    await laptop.diary.perform(updateHearing, { id: hearing.id, date: '2027-03-15' })
-    await syncAll(laptop, phone)
+    // Only the backend asks what an operation reads.
+    vi.spyOn(recordOutcome, 'reads').mockImplementationOnce(() => {
+        throw invalid('nextDate', 'Not that day.')
+    })
+    await syncAll(phone)
+    expect(phone.edits[0].refusal.fields).toEqual({ nextDate: 'Not that day.' })
     const retry = () => phone.diary.retry(phone.edits[0].id, { nextDate: '2027-03-22' })
-    return { ...practice, phone, laptop, id: hearing.caseId, retry }
+    return { ...practice, phone, id: hearing.caseId, retry }
 }
 
 test.each([undefined, 'lose reply'])(
@@ -35,13 +39,24 @@ test.each([undefined, 'lose reply'])(
     },
 )
 
+test('a refused edit holds back only its own case, until it is discarded', async () => {
+    const { phone, read, id } = await refusedOutcome()
+    const other = todaysHearings(phone).find(({ caseId }) => caseId !== id).caseId
+    for (const each of [id, other]) await phone.diary.perform(updateCase, { id: each, notes: 'Later' })
+    await syncAll(phone)
+    expect([(await read(`/cases/${id}`)).notes, (await read(`/cases/${other}`)).notes]).toEqual(['', 'Later'])
+    await phone.diary.discard(phone.edits[0].id)
+    await syncAll(phone)
+    expect([(await read(`/cases/${id}`)).notes, scheduledDates(phone, id)]).toEqual(['Later', [TODAY]])
+})
+
 test('an undo held behind a refused outcome still undoes it after a retry', async () => {
     const { phone, clock, id, retry } = await refusedOutcome((saved) => saved.undo())
     await retry()
     clock.now += HOUR
     await syncAll(phone)
     expect(phone.edits).toEqual([])
-    expect(scheduledDates(phone, id)).toEqual(['2027-03-15'])
+    expect(scheduledDates(phone, id)).toEqual([TODAY])
 })
 
 test.each([1, 2, 3])('a crash after %i writes of a retry does not let it beat a later edit', async (writes) => {
