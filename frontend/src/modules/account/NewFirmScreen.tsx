@@ -47,7 +47,7 @@ export function NewFirmScreen(): ReactNode {
     }
     return (
         <Page title={t('account.firmTitle')} maxWidth={size.dialog} back={diary ? '/' : undefined}>
-            <Invitations />
+            <Invitations name={ownName} />
             <Group padded>
                 <TextField
                     label={t('account.firmName')}
