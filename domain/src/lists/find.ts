@@ -6,6 +6,7 @@ import { type Unnamed, unnamedCounter } from './finding/coverage'
 import { type Entry, entryOf, townOf } from './finding/entry'
 import { FIT, termsMatcher } from './finding/match'
 import { byCourtOrder, complexOf, readerOf } from './keeper'
+import { shelve } from './shelves'
 
 /** The matches, best first. A blank query gives every item. `recentIds` starts with the latest choice. */
 export type ListFinder = (query: string, recentIds?: readonly string[]) => ListItem[]
@@ -16,37 +17,35 @@ interface FinderOptions {
     complexes?: readonly ListItem[]
 }
 
-interface Match extends Unnamed {
-    item: ListItem
-    /** The query names all of it. */
-    whole: boolean
-    fit: number
+/** Lower is better. Each count outweighs all that follow it; a label has too few words to overflow one. */
+function scoreOf(partly: boolean, fit: number, { passedOver, after }: Unnamed, age: number): number {
+    return (((Number(partly) * 10 + fit) * 1000 + passedOver) * 1000 + age) * 1000 + after
 }
 
-function matchesIn(entries: readonly Entry[], query: string): Match[] {
+/** Prepares to score an item for a query, or to say with null that it does not match. */
+function scorer(query: string, recentIds: readonly string[]): (entry: Entry) => number | null {
+    const ageOf = ({ item }: Entry): number =>
+        recentIds.includes(item.id) ? recentIds.indexOf(item.id) : recentIds.length
     const terms = labelTerms(query)
-    if (terms.length === 0)
-        return entries.map(({ item }) => ({ item, whole: false, fit: FIT.words, passedOver: 0, after: 0 }))
+    if (terms.length === 0) return ageOf
     const exact = `|${labelKey(query)}|`
     const numbered = terms.some(({ number }) => number)
     const fitOf = termsMatcher(terms)
     const count = unnamedCounter(terms)
     // A series shares one title, which is counted once.
     const counted = new Map<string, Unnamed>()
-    const matches: Match[] = []
-    for (const entry of entries) {
+    return (entry) => {
         const fit = entry.ownKeys.includes(exact)
             ? FIT.exact
             : entry.otherKeys.includes(exact)
               ? FIT.exactAlias
               : fitOf(entry)
-        if (fit === FIT.none) continue
-        const { passedOver, after } = counted.get(entry.title) ?? count(entry.title.split(' '))
-        counted.set(entry.title, { passedOver, after })
-        const named = passedOver + after === 0 && fit <= FIT.wordStarts && (numbered || !entry.numbered)
-        matches.push({ item: entry.item, whole: named || fit < FIT.words, fit, passedOver, after })
+        if (fit === FIT.none) return null
+        if (!counted.has(entry.title)) counted.set(entry.title, count(entry.title.split(' ')))
+        const unnamed = counted.get(entry.title) as Unnamed
+        const named = unnamed.passedOver + unnamed.after === 0 && fit <= FIT.wordStarts && (numbered || !entry.numbered)
+        return scoreOf(!named && fit > FIT.exactAlias, fit, unnamed, ageOf(entry))
     }
-    return matches
 }
 
 /**
@@ -65,17 +64,12 @@ export function listFinder(
         .sort((a, b) => inOrder(a.item, b.item))
         .map((choice) => entryOf(choice, towns.get(complexOf(rows, choice.item)) ?? ''))
     return (query, recentIds = []) => {
-        const recency = new Map([...new Set(recentIds)].map((id, place) => [id, place]))
-        const age = ({ item }: Match): number => recency.get(item.id) ?? recency.size
-        return matchesIn(entries, query)
-            .sort(
-                (a, b) =>
-                    Number(b.whole) - Number(a.whole) ||
-                    a.fit - b.fit ||
-                    a.passedOver - b.passedOver ||
-                    age(a) - age(b) ||
-                    a.after - b.after,
-            )
-            .map(({ item }) => item)
+        const score = scorer(query, recentIds)
+        const byScore = new Map<number, ListItem[]>()
+        for (const entry of entries) {
+            const found = score(entry)
+            if (found !== null) shelve(byScore, found, entry.item)
+        }
+        return ([] as ListItem[]).concat(...[...byScore].sort(([a], [b]) => a - b).map(([, same]) => same))
     }
 }

@@ -23,10 +23,13 @@ function shortened({ kind, code, label }: ListItem): string {
     return `${cutKeepingNumbers(name, Math.max(NARROW - town.length, NARROWEST))}, ${town}`.replace('…,', '…')
 }
 
-/** Prepares to list the other courts that go by the same name as one. */
+/** Prepares to list the other courts that go by the same name as one. They are read only once a court is asked about. */
 function namesakes(courts: readonly ListItem[], nameOf: (court: ListItem) => string): (court: ListItem) => ListItem[] {
-    const shelves = shelvedBy(courts, (court) => labelKey(nameOf(court)))
-    return (court) => shelves.get(labelKey(nameOf(court)))?.filter((other) => other !== court) ?? []
+    let shelves: Map<string, ListItem[]> | undefined
+    return (court) => {
+        shelves ??= shelvedBy(courts, (each) => labelKey(nameOf(each)))
+        return shelves.get(labelKey(nameOf(court)))?.filter((other) => other !== court) ?? []
+    }
 }
 
 /** Prepares to name any item by its id, through merges. `items` must hold the firm's courts and complexes. */
@@ -37,15 +40,30 @@ export function shownNames(items: readonly ListItem[]): (id: string | null | und
     const sameShort = namesakes(courts, shortened)
     const names = new Map<ListItem, ShownName>()
 
-    function nameOf(item: ListItem): ShownName {
-        if (item.kind !== 'court') return { full: item.label, short: shortened(item) }
+    function fullName(item: ListItem): string {
         const complex = complexOf(rows, item)
-        const full = complex && sameLabel(item).length > 0 ? `${item.label} (${complex.label})` : item.label
-        const elsewhere = sameShort(item).map((other) => complexOf(rows, other))
-        if (elsewhere.includes(complex)) return { full, short: full }
-        if (!complex || elsewhere.length === 0) return { full, short: shortened(item) }
+        return complex && sameLabel(item).length > 0 ? `${item.label} (${complex.label})` : item.label
+    }
+
+    function shortName(item: ListItem): string {
+        const complex = complexOf(rows, item)
+        const elsewhere = item.kind === 'court' ? sameShort(item).map((other) => complexOf(rows, other)) : []
+        if (elsewhere.includes(complex)) return fullName(item)
+        if (!complex || elsewhere.length === 0) return shortened(item)
         const oneTown = elsewhere.some((other) => other && labelKey(placeOf(other)) === labelKey(placeOf(complex)))
-        return { full, short: `${shortened(item)} (${oneTown ? complex.label : placeOf(complex)})` }
+        return `${shortened(item)} (${oneTown ? complex.label : placeOf(complex)})`
+    }
+
+    function nameOf(item: ListItem): ShownName {
+        let short: string | undefined
+        return {
+            full: fullName(item),
+            // It takes cutting every court's label, which a picker has no use for.
+            get short(): string {
+                short ??= shortName(item)
+                return short
+            },
+        }
     }
 
     return (id) => {

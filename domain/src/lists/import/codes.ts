@@ -1,5 +1,5 @@
 import { inFull, isTradeWord } from '../../text/abbreviations'
-import { labelKey } from '../../text/labelKey'
+import { labelKey, wordsOf } from '../../text/labelKey'
 import { termsOf } from '../../text/terms'
 import { shelvedBy } from '../shelves'
 
@@ -31,7 +31,8 @@ function isCourtAndTown({ code, label }: Halves): boolean {
     const namesCourt = termsOf(code).some(({ word }) =>
         inFull(word).some((part) => /^(judge|magistrate|court|tribunal)$/.test(part)),
     )
-    return namesCourt && !termsOf(label).some(({ word }) => isTradeWord(word))
+    const words = wordsOf(label)
+    return namesCourt && !words.some(isTradeWord) && words.map(([initial]) => initial).join('') !== labelKey(code)
 }
 
 /** The halves of a line that does begin with a code, as "Transfer Petition - Civil" does not. */

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiary, useRows } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
+import { AppText } from '../kit/AppText'
 import { joinFacts } from '../kit/facts'
 import { PanelRows } from '../kit/PanelRows'
 import { Row } from '../kit/Row'
@@ -19,7 +20,13 @@ export function AffectedHearings({ days, onOpen }: { days: DaysOff; onOpen?: (ca
     const today = useToday()
     const entries = useRows(WITHIN_ROWS, hearingsWithin, days, today)
     const [limit, setLimit] = useState(AT_ONCE)
-    if (entries.length === 0) return null
+    if (days.sort === 'sitting' || (days.weekday === null && !days.startsOn)) return null
+    if (entries.length === 0)
+        return (
+            <AppText variant="detail" tone="secondary">
+                {t('closures.noneWithin')}
+            </AppText>
+        )
     return (
         <PanelRows heading={t('closures.within', { count: entries.length })}>
             {entries.slice(0, limit).map(({ hearing, matter, court }) => (

@@ -1,4 +1,4 @@
-import { draftKey, type ImportPreview } from '@advocate-diary/domain/lists/import/preview'
+import { draftKey, type Existing, type ImportPreview } from '@advocate-diary/domain/lists/import/preview'
 import type { ImportDraft } from '@advocate-diary/domain/lists/import/read'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,6 +10,10 @@ import { type ImportChoices, restorableIn } from './importChoices'
 import { PreviewSection } from './PreviewSection'
 
 type Props = { preview: ImportPreview<ImportDraft>; choices: ImportChoices; onChange: (choices: ImportChoices) => void }
+
+function bringsNews({ fills, differs }: Existing<ImportDraft>): boolean {
+    return Object.keys(fills).length + differs.length > 0
+}
 
 export function PreviewSections({ preview, choices, onChange }: Props): ReactNode {
     const { t } = useTranslation()
@@ -62,7 +66,7 @@ export function PreviewSections({ preview, choices, onChange }: Props): ReactNod
             />
             <PreviewSection
                 heading={t('listField.existing', { total: existing.length })}
-                entries={existing}
+                entries={[...existing.filter(bringsNews), ...existing.filter((found) => !bringsNews(found))]}
                 control={
                     restorable > 0 && (
                         <Row
