@@ -5,9 +5,11 @@ import { closureOperations } from './closures/table'
 import { deadlineOperations } from './deadlines/table'
 import { feeOperations } from './fees/table'
 import { hearingOperations } from './hearings/table'
+import { importOperations } from './imports/table'
 import { listOperations } from './lists/table'
 import { copyCases } from './members/copyCases'
 import { renameMember } from './members/renameMember'
+import { logOpenedMessage } from './messages/logOpenedMessage'
 import type { Operation } from './operation'
 import { reportOperations } from './reports/table'
 import { updateSettings } from './settings/updateSettings'
@@ -16,6 +18,8 @@ import { undo } from './undo'
 /** Every edit. The API's write routes, their OpenAPI entries and the edit queue's sender all come from here. */
 export const OPERATIONS: readonly Operation[] = [
     renameMember,
+    logOpenedMessage,
+    ...importOperations,
     copyCases,
     ...clientOperations,
     ...feeOperations,

@@ -20,7 +20,7 @@ export const adjournHearings = defineOperation({
     input: (s) =>
         s.z.object({
             date: s.date,
-            hearings: s.many(s.z.object({ id: s.id, ...shownShapes(s), nextHearingId: s.id.optional() })),
+            hearings: s.many(s.z.object({ id: s.id, ...shownShapes(s) })),
             nextDate: s.orEmpty(s.date).optional(),
             outcome: s.orEmpty(s.text(LIMITS.title)).optional(),
             updatedAt: s.updatedAt,

@@ -30,11 +30,6 @@ export function derivedHearingId(hearingId: string): string {
     return derivedId(hearingId)
 }
 
-/** @deprecated The backend works this out. */
-export function nextHearingIdFor(hearing: Hearing, _nextDate: string, _rows: Reader): string {
-    return derivedId(hearing.id)
-}
-
 export function resultOf(hearing: Hearing, rows: Reader): Result | undefined {
     const matter = rows.get('cases', hearing.caseId)
     const ending = matter && endingOf(hearing, matter, rows.hearingsOf(matter.id))

@@ -30,7 +30,6 @@ export const recordOutcome = defineOperation({
             ...resultShapes(s),
             ...shownShapes(s),
             heardOn: s.date.optional(),
-            nextHearingId: s.id.optional(),
             cancelHearingIds: s.many(s.id).optional(),
             updatedAt: s.updatedAt,
         }),

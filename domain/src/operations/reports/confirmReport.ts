@@ -61,10 +61,12 @@ export const confirmReport = defineOperation({
             stageId: stageId ?? undefined,
             nextPurposeId: nextPurposeId ?? undefined,
         }
+        const restores = matter.deletedAt && !precedence.missed('cases', matter.id, 'deletedAt')
         const corrected = report.status === 'open' && precedence.missed('reports', report.id, ...REPORTED_FIELDS)
         return [
             ...outcomeWrites({ ...input, ...result, ...filled, id: report.hearingId }, hearing, matter, rows),
             force('hearings', hearing.id, { attendingId: report.reporterId, formerAttendingId: null }),
+            ...(restores ? [force('cases', matter.id, { deletedAt: null })] : []),
             force('reports', report.id, { status: 'confirmed' }),
             ...(corrected ? [reportWrite(successorId(report, rows), report, rows)] : []),
         ]

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDiary, useRows } from '@/src/data/hooks/useDiary'
+import { useToday } from '@/src/data/hooks/useToday'
 import { OutcomePanel } from '@/src/modules/hearings/OutcomePanel'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { AppText } from '@/src/modules/kit/AppText'
@@ -69,9 +70,10 @@ export function ReportList({ reports }: { reports: readonly Report[] }): ReactNo
     const { save, busy } = useSave()
     const disabled = !useCanEdit() || busy
     const views = useRows(['hearings', 'cases', 'members', 'listItems'], reportViewsOf, reports)
+    const today = useToday()
     const [changing, setChanging] = useState<ReportView>()
     const confirm = async (...chosen: ReportView[]): Promise<void> => {
-        const work = await confirmAfterAsking(diary, chosen)
+        const work = await confirmAfterAsking(diary, chosen, today)
         if (work) await save(work, t('colleagues.confirmed', { count: chosen.length }))
     }
     const dismiss = async ({ report: { id, reporterId, nextDate } }: ReportView): Promise<void> => {

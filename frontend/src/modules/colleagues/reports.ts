@@ -1,11 +1,12 @@
 import { shortDate } from '@advocate-diary/domain/dates/display'
+import { otherDatesOf } from '@advocate-diary/domain/hearings/otherDates'
 import type { Case, Ending, Hearing, Report } from '@advocate-diary/domain/model'
 import { resultOf } from '@advocate-diary/domain/operations/hearings/nextHearing'
 import { reachedBy } from '@advocate-diary/domain/operations/hearings/reached'
 import { confirmReport } from '@advocate-diary/domain/operations/reports/confirmReport'
 import type { Diary, Saved } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
-import { askAboutOutcomes } from '@/src/modules/dates/askAboutDate'
+import { moveOrKeep } from '@/src/modules/dates/askAboutDate'
 
 export interface ReportView {
     report: Report
@@ -19,36 +20,38 @@ export function resultText(ending: Ending, nextDate: string | null | undefined):
     return nextDate ? i18n.t('clashes.next', { date: shortDate(nextDate) }) : i18n.t(`clashes.ending.${ending}`)
 }
 
+function doubtAbout(hearing: Hearing, matter: Case, twice: boolean, rows: Diary['rows']): string | undefined {
+    const stored = resultOf(hearing, rows)
+    if (stored) return i18n.t('colleagues.doubt.recorded', { result: resultText(stored.ending, stored.next?.date) })
+    if (matter.deletedAt) return i18n.t('colleagues.doubt.deleted')
+    if (matter.status !== 'open') return i18n.t('colleagues.doubt.finished')
+    return twice ? i18n.t('colleagues.doubt.twice') : undefined
+}
+
 export function reportViewsOf({ rows }: Diary, reports: readonly Report[]): ReportView[] {
     const views = reports.flatMap((report) => {
         const hearing = reachedBy(report.hearingId, rows)
         const matter = rows.get('cases', report.caseId)
-        if (!hearing || !matter) return []
-        const stored = resultOf(hearing, rows)
         const twice = reports.some((one) => one !== report && one.hearingId === report.hearingId)
-        const recorded =
-            stored && i18n.t('colleagues.doubt.recorded', { result: resultText(stored.ending, stored.next?.date) })
-        return { report, hearing, matter, doubt: recorded ?? (twice ? i18n.t('colleagues.doubt.twice') : undefined) }
+        return hearing && matter ? { report, hearing, matter, doubt: doubtAbout(hearing, matter, twice, rows) } : []
     })
     const keyOf = ({ report, matter }: ReportView): string => `${report.heardOn} ${matter.caseNumber} ${report.id}`
     return views.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1))
 }
 
-/** Asks what Record outcome would ask, and gives the confirming of them all, with one Undo. Nothing if the user goes back. */
+/** Asks about dates that the cases already have, and gives the confirming of them all, with one Undo. Nothing if the user goes back. */
 export async function confirmAfterAsking(
     diary: Diary,
     views: readonly ReportView[],
+    today: string,
 ): Promise<(() => Promise<Saved>) | undefined> {
     const inputs: { id: string; moveHearingId: string | undefined }[] = []
     for (const { report, hearing, matter } of views) {
-        const next = report.nextDate ? { date: report.nextDate } : null
-        const moves = await askAboutOutcomes(
-            diary,
-            [hearing],
-            next && { ...next, ...{ caseNumber: matter.caseNumber } },
-        )
-        if (!moves) return undefined
-        inputs.push({ id: report.id, moveHearingId: moves.get(hearing.id) })
+        const { id, nextDate } = report
+        const { toCome } = nextDate ? otherDatesOf(diary.rows.hearingsOf(matter.id), nextDate, today, hearing) : {}
+        const agreed = await moveOrKeep(toCome, nextDate ?? '', matter.caseNumber)
+        if (!agreed) return undefined
+        inputs.push({ id, moveHearingId: agreed.move?.id })
     }
     return async () => {
         const saved: Saved[] = []

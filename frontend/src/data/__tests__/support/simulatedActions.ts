@@ -1,6 +1,7 @@
 import { addDays } from '@advocate-diary/domain/dates/days'
 import { simulatedDeadlines } from '@advocate-diary/domain/operations/deadlines/__tests__/simulatedDeadlines'
 import { simulatedLists } from '@advocate-diary/domain/operations/lists/__tests__/simulatedLists'
+import { simulatedImports } from '@/src/modules/caseImport/__tests__/simulatedImports'
 import { simulatedDates } from './datesActions'
 
 const LABELS = ['ADJ 1', 'A.D.J. 1', 'ADJ 2', 'ADJ 11', 'Family Court', 'FAMILY COURT', 'High Court', 'JMFC', 'DRT']
@@ -102,6 +103,18 @@ export function simulatedEdits(setting) {
                 )
             },
         ],
+        logOpenedMessage: [
+            1,
+            () => ({
+                id,
+                caseId: pick(mine('cases'))?.id,
+                clientId: pick(mine('clients'))?.id,
+                channel: 'sms',
+                to: '',
+                body: mark(),
+            }),
+        ],
+        ...simulatedImports({ ...setting, mine, courts, someDay }),
         renameMember: [1, () => ({ id: diary.member.id, displayName: pick(['Asha', 'Kiran']) })],
         addListItem: [2, () => ({ id, kind: 'court', label: pick(LABELS) })],
         addListItems: [
