@@ -42,6 +42,8 @@ export function loadShapes(): Promise<typeof import('@advocate-diary/domain/oper
     return import('@advocate-diary/domain/operations/shapes')
 }
 
+const inputShapes = new Map<Operation, ReturnType<Operation['input']>>()
+
 function subjectsOf(rows: readonly SettledRow[], input: Edit['input']): string[] {
     const ids = rows.map(({ row }) => ('caseId' in row ? row.caseId : row.id))
     return [...new Set(typeof input.id === 'string' ? [...ids, input.id] : ids)]
@@ -194,8 +196,9 @@ export class Diary {
 
     private async checker(operation: Operation): Promise<(typed: unknown, updatedAt: string) => Edit['input']> {
         const { shapes, parseOrRefuse } = await loadShapes()
-        return (typed, updatedAt) =>
-            parseOrRefuse(operation.input(shapes), { ...(typed as object), updatedAt }) as Edit['input']
+        const shape = inputShapes.get(operation) ?? operation.input(shapes)
+        inputShapes.set(operation, shape)
+        return (typed, updatedAt) => parseOrRefuse(shape, { ...(typed as object), updatedAt }) as Edit['input']
     }
 
     private async editQueue<T>(work: () => Promise<T>): Promise<T> {

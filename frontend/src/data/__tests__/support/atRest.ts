@@ -100,6 +100,7 @@ export async function expectSoundAtRest(simulation) {
     const stored = await storedRows(simulation.server.db)
     expect(simulation.faults).toEqual([])
     expectSoundRows(stored)
+    simulation.dates.atRest(stored)
     losses.expectMadeGood(stored, simulation.purgedIds)
     for (const device of devices) expectDeviceMatches(device, stored)
     const isAccountedFor = (id) =>

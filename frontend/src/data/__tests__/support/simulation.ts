@@ -3,6 +3,7 @@ import { OPERATIONS } from '@advocate-diary/domain/operations/table'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { v4 } from 'uuid'
 import { stuckEdits } from '../../edits/editQueue'
+import { DateAccounts } from './dates'
 import { Losses } from './losses'
 import { changeRow } from './practice'
 import { simulatedEdits } from './simulatedActions'
@@ -22,6 +23,7 @@ export class Simulation {
     /** For each key that the backend has applied, the edit, its user, and how many histories had been lost by then. */
     applied = new Map()
     losses = new Losses()
+    dates = new DateAccounts()
     purgedIds = new Set()
     backups = []
     operations = 0
@@ -72,6 +74,7 @@ export class Simulation {
 
     historyLost() {
         this.losses.count++
+        this.dates.historyLost()
     }
 
     async witness(request, reply, device) {
@@ -93,6 +96,7 @@ export class Simulation {
             if (status >= 500) faults.push(`${edit.name}: ${status}`)
             if (status !== 200 || this.applied.get(edit.id)?.losses === losses.count) continue
             this.applied.set(edit.id, { edit, user: device.user, losses: losses.count })
+            this.dates.applied(edit)
             const text = JSON.stringify(edit.input)
             if (/"firm"|shareCaseIds/.test(text)) losses.allowSharing(device.email, text.split('"'))
         }
@@ -122,7 +126,7 @@ export class Simulation {
         const roll = this.random(1_000)
         const firmless = !device.diary || ['lost', 'removed'].includes(device.diary.readOnly)
         if (firmless && (!device.diary || roll < 200)) await this.attempt(device, () => findFirm(this, device))
-        else if (roll < 620) await this.edit(device)
+        else if (roll < 620) for (let left = this.pick([1, 3, 8]); left > 0; left--) await this.edit(device)
         else if (roll < 830) await this.syncBadly(device)
         else if (roll < 865) device.online = !device.online
         else if (roll < 885) await device.start()
@@ -169,6 +173,7 @@ export class Simulation {
     async attempt(device, work) {
         const { diary } = device
         const before = new Set(diary?.state.get().edits.map(({ id }) => id))
+        if (diary) this.dates.before({ diary })
         try {
             await work()
         } catch (error) {
@@ -178,6 +183,7 @@ export class Simulation {
             if (before.has(edit.id) || this.saved.has(edit.id)) continue
             this.saved.set(edit.id, device)
             this.losses.saved(edit)
+            this.dates.saved({ diary }, edit)
             this.operations++
         }
     }
