@@ -1,6 +1,6 @@
 import { type Browser, type BrowserContext, chromium, type Page } from 'playwright-core'
 import { expect, onTestFinished } from 'vitest'
-import { findChromium } from '../../scripts/chromium'
+import { findChromium, findHeadlessShell } from '../../scripts/chromium'
 
 const SIZES = {
     phone: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true },
@@ -21,11 +21,17 @@ export interface DeviceOptions {
     plainHttp?: boolean
 }
 
-let browser: Promise<Browser> | undefined
+const browsers = new Map<string, Promise<Browser>>()
+
+function browserAt(executablePath: string): Promise<Browser> {
+    const args = [`--host-resolver-rules=MAP ${PLAIN_HTTP_HOST} 127.0.0.1`, '--no-proxy-server', '--disable-gpu']
+    if (!browsers.has(executablePath)) browsers.set(executablePath, chromium.launch({ executablePath, args }))
+    return browsers.get(executablePath)
+}
 
 export async function closeBrowser(): Promise<void> {
-    await (await browser)?.close()
-    browser = undefined
+    for (const browser of browsers.values()) await (await browser).close()
+    browsers.clear()
 }
 
 /** Collects uncaught errors, breaches of the content security policy and requests to other origins. */
@@ -49,11 +55,9 @@ export async function openDevice(server: { url: string }, options: DeviceOptions
     const { size = 'phone', colorScheme = 'light', timeZone = 'Asia/Kolkata', now, permissions, plainHttp } = options
     const address = new URL(server.url)
     if (plainHttp) address.hostname = PLAIN_HTTP_HOST
-    browser ??= chromium.launch({
-        executablePath: findChromium(),
-        args: [`--host-resolver-rules=MAP ${PLAIN_HTTP_HOST} 127.0.0.1`, '--no-proxy-server'],
-    })
-    const context = await (await browser).newContext({
+    // The headless shell has no notifications.
+    const browser = await browserAt(permissions?.includes('notifications') ? findChromium() : findHeadlessShell())
+    const context = await browser.newContext({
         ...SIZES[size],
         baseURL: address.origin,
         colorScheme,

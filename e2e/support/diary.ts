@@ -1,3 +1,4 @@
+import { issueToken } from '@advocate-diary/backend/auth/tokens'
 import type { Registered, StandIn } from '@advocate-diary/backend/standIn'
 import type { NewFirm } from '@advocate-diary/domain/wire'
 import type { Page } from 'playwright-core'
@@ -27,6 +28,25 @@ export async function signIn(page: Page, email: string, server: StandIn): Promis
     await code.waitFor({ state: 'hidden' })
 }
 
+/** Stores what signing in stores, which spares each test a load of the app. */
+async function storeSignIn(page: Page, email: string, server: StandIn): Promise<void> {
+    const { token } = await issueToken(server.services, email)
+    const account = JSON.stringify((await server.call(token, 'GET', '/me')).body)
+    await page.goto('/api/health')
+    await page.evaluate(
+        async (values) => {
+            const name = 'advocate-diary'
+            const opening = indexedDB.open(name)
+            opening.onupgradeneeded = () => {
+                const store = opening.result.createObjectStore(name)
+                for (const [key, value] of Object.entries(values)) store.put(value, key)
+            }
+            await new Promise((resolve) => opening.addEventListener('success', resolve))
+        },
+        { token, account },
+    )
+}
+
 /** A new firm on a server of its own, and its owner signed in on one device. */
 export async function openDiary<Seeded>(options: DiaryOptions<Seeded> = {}) {
     const { email = 'advocate@example.com', firm, seed, path, ...device } = options
@@ -35,7 +55,7 @@ export async function openDiary<Seeded>(options: DiaryOptions<Seeded> = {}) {
     const api = apiFor(server, account.token)
     const seeded = (await seed?.(api, { server, account })) as Seeded
     const { page, context } = await openDevice(server, device)
-    await signIn(page, email, server)
-    if (path) await page.goto(path)
+    await storeSignIn(page, account.user.email, server)
+    await page.goto(path ?? '/')
     return { page, context, api, server, account, seeded }
 }

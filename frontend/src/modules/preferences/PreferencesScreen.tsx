@@ -44,6 +44,7 @@ export function PreferencesScreen(): ReactNode {
                         onPress={() => router.push(`/settings/lists/${kind}`)}
                     />
                 ))}
+                <Row label={t('closures.title')} mark="chevron" onPress={() => router.push('/settings/closed-days')} />
             </Group>
             <ReminderBanner />
             <ReminderSettings />
