@@ -24,7 +24,10 @@ describe.each(['database1', '0.1.0'])('what was stored by %s', (release) => {
         for (const [entity, rows] of Object.entries(shown)) {
             expect(diary.rows.all(entity)).toHaveLength(rows.length)
             for (const { seq: _seq, updatedAt: _at, deletedAt, ...row } of rows) {
-                expect(diary.rows.get(entity, row.id)).toMatchObject(row)
+                // One queue gives a date to a closed case, and a case with a scheduled hearing is open.
+                const listed = shown.hearings.some(({ caseId, state }) => caseId === row.id && state === 'scheduled')
+                const expected = entity === 'cases' && listed ? { ...row, status: 'open' } : row
+                expect(diary.rows.get(entity, row.id)).toMatchObject(expected)
                 // The backend dates a deletion from its receipt.
                 expect(Boolean(diary.rows.get(entity, row.id).deletedAt)).toBe(Boolean(deletedAt))
             }
