@@ -44,6 +44,13 @@ async function contentsOf(location) {
     return contents
 }
 
+/** A restore of one owner's firm ends the tokens, starts the feed anew and pauses sharing. It changes nothing else. */
+function asRestored(backedUp) {
+    const one = [expect.any(String)]
+    const members = [expect.stringContaining('"sharingPaused":1')]
+    return { ...backedUp, tokens: [], installation: one, feeds: one, lostEpochs: one, revisions: one, members }
+}
+
 test('after a restore, devices sign in again and put back what they wrote since the backup', async () => {
     const { server, firm, clock, device, location, run, restart, file } = await install()
     await changeRow(server, firm, 'firms', { id: firm.id }, { subscriptionState: 'active' })
@@ -59,17 +66,16 @@ test('after a restore, devices sign in again and put back what they wrote since 
     await phone.diary.perform(recordOutcome, { id: second.id, nextDate: '2027-06-02' })
     const added = await addCase(laptop)
     await syncAll(phone, laptop, phone)
-    // A device forgets its old edits when it finishes a new one.
-    clock.now += 34 * DAY
+    clock.now += 50 * DAY
     await addCase(phone)
     await syncAll(phone)
     await server.close()
     const before = await contentsOf(location)
     const { code, text } = await run('restore', file)
-    expect([code, text]).toEqual([0, expect.stringMatching(/members removed after the backup/)])
+    expect([code, text]).toEqual([0, expect.stringMatching(/resumed sharing/)])
     expect(await contentsOf({ file: /kept in (.*)/.exec(text)[1] })).toEqual(before)
     const restored = await contentsOf(location)
-    expect(restored).toEqual({ ...backedUp, tokens: [], installation: [expect.any(String)] })
+    expect(restored).toEqual(asRestored(backedUp))
     expect(restored.installation).not.toEqual(backedUp.installation)
 
     const restarted = await restart([phone, laptop])
@@ -154,7 +160,7 @@ test.runIf(process.env.TEST_DATABASE_URL).each([
     const DATA_DIR = tempFolder()
     const target = { file: join(DATA_DIR, 'diary.sqlite'), ...(await database(to)) }
     expect((await start({ DATA_DIR, DATABASE_URL: target.databaseUrl }, 'restore', file).ended).code).toBe(0)
-    expect(await contentsOf(target)).toEqual({ ...backedUp, tokens: [], installation: [expect.any(String)] })
+    expect(await contentsOf(target)).toEqual(asRestored(backedUp))
 
     const restarted = await restart([phone], target)
     await phone.start()

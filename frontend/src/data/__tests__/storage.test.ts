@@ -57,7 +57,7 @@ test('an acknowledged outcome stays queued until the store has its rows', async 
 
 test('a store too small for the history keeps today’s rows and the queue', async () => {
     const { device, read } = await openPractice(1_500)
-    const phone = await device(EMAIL, { store: Object.assign(new TestStore(), { capacity: 5_000_000 }) })
+    const phone = await device(EMAIL, { store: Object.assign(new TestStore(), { capacity: 1_700_000 }) })
     expect(phone.diary.state.get().storageFull).toBe(true)
     expect(phone.diary.rows.all('hearings')).toHaveLength(15_000)
     const id = await addCase(phone)

@@ -25,7 +25,10 @@ export async function untilSilent(
         return await http.request({
             ...config,
             signal: request.signal,
-            onDownloadProgress: () => allow(timeout),
+            onDownloadProgress(event) {
+                allow(timeout)
+                config.onDownloadProgress?.(event)
+            },
             onUploadProgress: ({ loaded }) =>
                 allow(timeout + Math.min(loaded, SYSTEM_BUFFER_BYTES) / SLOWEST_BYTES_PER_MS),
         })

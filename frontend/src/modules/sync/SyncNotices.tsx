@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useDiaryValue } from '@/src/data/hooks/useDiary'
 import { applyUpdate, offlineShell } from '@/src/platform/offlineShell'
 import { Banner } from '../kit/Banner'
+import { HomeScreenHint } from '../kit/HomeScreenHint'
 import { LoadingProgress } from './LoadingProgress'
 import { WipedNotice } from './WipedNotice'
 
@@ -29,6 +30,7 @@ export function SyncNotices(): ReactNode {
             {updateReady && (
                 <Banner message={t('sync.updateReady')} action={{ label: t('sync.update'), onPress: applyUpdate }} />
             )}
+            <HomeScreenHint />
             <LoadingProgress />
         </>
     )
