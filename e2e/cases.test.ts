@@ -1,14 +1,20 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { openDevice, storedForOffline } from './support/browser'
-import { addCase, answer, box, button, caseRows, NOW, openCase, picker, radio, text } from './support/casePage'
+import {
+    addCase,
+    answer,
+    box,
+    button,
+    caseRows,
+    NOW,
+    openCase,
+    picker,
+    radio,
+    recordPatches,
+    text,
+} from './support/casePage'
 import { signIn } from './support/diary'
-
-function recordPatches(page) {
-    const bodies = []
-    page.on('request', (request) => request.method() === 'PATCH' && bodies.push(request.postDataJSON()))
-    return () => bodies.map(({ updatedAt: _at, id: _id, ...fields }) => fields)
-}
 
 test('acceptance check 2: required field', async () => {
     const { page, api } = await openCase('/cases/new')
@@ -148,6 +154,21 @@ test('a change that arrives while the form is open is shown and is not written o
     await expect.poll(patches).toEqual([{ notes: 'Bring the deed' }])
 })
 
+test('a date and notes that arrive under what is being typed are shown before they are replaced', async () => {
+    const { page, api, matter, stored, hearings } = await openCase('/cases/:id/edit')
+    await box(page, 'Next date').fill('2/4')
+    await box(page, 'Notes').fill('Bring the deed')
+    await api.patch(`/hearings/${(await api.get('/hearings')).items[0].id}`, { date: '2027-03-30' })
+    await api.patch(`/cases/${matter.id}`, { title: 'Rao v. Mehta (HUF)', notes: 'Call the clerk' })
+    await expect.poll(() => box(page, 'Title').inputValue()).toBe('Rao v. Mehta (HUF)')
+    await button(page, 'Save').click()
+    await text(page, 'just listed this hearing for Tue 30 Mar 2027').waitFor()
+    await answer(page, 'Replace with mine')
+    await answer(page, 'Keep both')
+    await expect.poll(hearings).toEqual(['2027-04-02 scheduled'])
+    expect((await stored()).notes).toBe('Call the clerk\n\nBring the deed')
+})
+
 test('The store refuses a write', async () => {
     const { page, stored } = await openCase('/cases/:id/edit')
     await box(page, 'Notes').fill('Bring the deed')
@@ -222,6 +243,7 @@ test('the timeline shows six hearings until asked for all, and records an outcom
     await button(page, 'Record outcome, Sun 7 Mar 2027').click()
     await page.getByRole('button', { name: /1 week/ }).click()
     await button(page, 'Save').click()
+    await answer(page, 'Keep both')
     await expect.poll(hearings).toContain('2027-03-07 done')
 })
 

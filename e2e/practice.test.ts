@@ -3,6 +3,7 @@ import JSZip from 'jszip'
 import Papa from 'papaparse'
 import { expect, test } from 'vitest'
 import { openDevice } from './support/browser'
+import { recordPatches } from './support/casePage'
 import { button, NOW, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
 
@@ -51,9 +52,9 @@ test('a note on the agreed fee does not send the amount, which another device ma
     await page.goto(`/cases/${caseId}`)
     await button(page, /^Agreed fee.*₹1,000/).click()
     await field(page, 'Notes').fill('Half in advance')
-    const sent = page.waitForRequest((request) => request.url().includes('/fee-agreements'))
+    const patches = recordPatches(page)
     await confirm(page, 'Save')
-    expect((await sent).postDataJSON()).not.toHaveProperty('amountMinor')
+    await expect.poll(patches).toEqual([{ notes: 'Half in advance' }])
     await expect
         .poll(() => api.get(`/fee-agreements/${caseId}`))
         .toMatchObject({ amountMinor: 100_000, notes: 'Half in advance' })
@@ -77,7 +78,12 @@ test('acceptance check 8: sharing', async () => {
     await page.getByRole('switch').click()
     await shown(b, 'Rao v. Party 1')
     expect(await b.getByTestId('hearing-row').count()).toBe(1)
-    expect(await button(b, 'Record outcome, OS 1/2027').isDisabled()).toBe(true)
+    await button(b, 'Record outcome, OS 1/2027').click()
+    await b
+        .getByRole('dialog')
+        .getByText(/report/)
+        .first()
+        .waitFor()
     await b.goto('/cases?ownerId=colleagues')
     await b.getByTestId('case-row').click()
     await shown(b, 'Trial on merits')
@@ -101,7 +107,7 @@ test('acceptance check 11: export', async () => {
         await api.patch(`/cases/${cases[0].id}`, { clientId: client.id })
     }
     const { page } = await openDiary({ seed, path: '/settings' })
-    await page.route('**/api/settings', (route) => route.abort())
+    await page.route('**/api/sync/edits', (route) => route.abort())
     await page.getByRole('switch', { name: /^Fee module/ }).click()
     const file = await exportAll(page)
     const rows = async (name) => Papa.parse(await file(name), { header: true, skipEmptyLines: true }).data

@@ -38,3 +38,13 @@ export async function openCase(path, { more, ...options } = {}) {
         caseNumbered: async (number) => (await api.get('/cases')).items.find((one) => one.caseNumber === number),
     }
 }
+
+/** Gives the fields of each edit that the page sends from now on. */
+export function recordPatches(page) {
+    const edits = []
+    page.on(
+        'request',
+        (request) => request.url().includes('/sync/edits') && edits.push(...request.postDataJSON().edits),
+    )
+    return () => edits.map(({ input: { id: _id, updatedAt: _at, seen: _seen, ifDeleted: _if, ...fields } }) => fields)
+}

@@ -3,6 +3,7 @@ import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiary, useDiaryValue } from '@/src/data/hooks/useDiary'
+import { PausedSharing } from '../../firm/FirmNotices'
 import { useSave } from '../../sync/useSave'
 import { SharingSwitch } from '../SharingSwitch'
 
@@ -14,16 +15,19 @@ export function SharingSection({ matter }: { matter: Case }): ReactNode {
     // An expired plan can still end colleagues' access.
     const allowed = !readOnly || (readOnly === 'expired' && matter.visibility === 'firm')
     return (
-        <SharingSwitch
-            caseId={matter.id}
-            value={matter.visibility}
-            disabled={!allowed}
-            onChange={(visibility) =>
-                save(
-                    () => diary.perform(updateCase, { id: matter.id, visibility }),
-                    t(visibility === 'firm' ? 'cases.nowShared' : 'cases.nowPrivate'),
-                )
-            }
-        />
+        <>
+            {matter.visibility === 'firm' && <PausedSharing />}
+            <SharingSwitch
+                caseId={matter.id}
+                value={matter.visibility}
+                disabled={!allowed}
+                onChange={(visibility) =>
+                    save(
+                        () => diary.perform(updateCase, { id: matter.id, visibility }),
+                        t(visibility === 'firm' ? 'cases.nowShared' : 'cases.nowPrivate'),
+                    )
+                }
+            />
+        </>
     )
 }

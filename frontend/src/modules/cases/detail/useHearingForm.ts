@@ -13,6 +13,7 @@ import { type Touched, useTouched } from '../../kit/useTouched'
 import { checkFields } from '../../sync/checkFields'
 import { restoreCaseFirst } from '../../sync/restoring'
 import { type FieldErrors, useSave } from '../../sync/useSave'
+import { mayReplaceDate, useChangedUnseen } from '../arrivals'
 
 type HearingValues = Pick<Hearing, 'time' | 'purposeId'> & { date: string | null }
 
@@ -41,6 +42,7 @@ export function useHearingForm({ id: caseId, status }: Case, hearing: Hearing | 
     const [inferred, setInferred] = useState(false)
     const [problem, setProblem] = useState<string | null>(null)
     const { save, errors, setErrors, busy } = useSave()
+    const movedUnseen = useChangedUnseen(date, 'date' in changes)
     const dirty = Object.keys(changes).length > 0 || typedItem !== undefined || !!problem
 
     const write = async (date: string, { move, follows }: { move?: Hearing; follows?: Hearing }): Promise<Saved> => {
@@ -65,6 +67,7 @@ export function useHearingForm({ id: caseId, status }: Case, hearing: Hearing | 
         )
         const { date } = values
         if (!valid || !date) return false
+        if (hearing && movedUnseen && !(await mayReplaceDate(hearing.date))) return false
         const agreed = await askAboutDate(diary, { date, inferred, caseId, hearing })
         const done = t(status === 'open' ? 'cases.hearingSaved' : 'cases.reopenedFor', { date: shortDate(date) })
         return !!agreed && save(() => write(date, agreed), done)

@@ -10,10 +10,10 @@ import type { Diary, Saved } from '@/src/data/diary'
 import { performOrRestore, restoreCaseFirst } from '../../sync/restoring'
 import type { CaseValues } from './caseValues'
 
-export async function saveNewCase(diary: Diary, id: string, values: CaseValues): Promise<void> {
+export async function saveNewCase(diary: Diary, id: string, hearingId: string, values: CaseValues): Promise<void> {
     const { nextDate, nextPurposeId, courtId, ...fields } = values
     const nextHearing =
-        nextDate && fields.status === 'open' ? { id: diary.newId(), date: nextDate, purposeId: nextPurposeId } : null
+        nextDate && fields.status === 'open' ? { id: hearingId, date: nextDate, purposeId: nextPurposeId } : null
     await diary.perform(createCase, { ...fields, id, courtId: courtId ?? '', nextHearing })
 }
 
@@ -26,6 +26,8 @@ export interface Shown {
     /** The hearings that the user agreed to move, and to adjourn, to the typed date. */
     move?: Hearing
     follows?: Hearing
+    /** For a hearing that the form adds. */
+    hearingId: string
 }
 
 type Step = Promise<Saved> | undefined
@@ -38,7 +40,7 @@ function saveStatus(diary: Diary, { matter, next }: Shown, { status }: Partial<C
 
 function saveNextHearing(
     diary: Diary,
-    { matter, next, due, move, follows }: Shown,
+    { matter, next, due, move, follows, hearingId }: Shown,
     changes: Partial<CaseValues>,
 ): Step {
     const { nextDate: date, nextPurposeId: purposeId, status = matter.status } = changes
@@ -46,7 +48,7 @@ function saveNextHearing(
     if (!next || due) {
         const others = { followsHearingId: follows?.id, moveHearingId: move?.id }
         return date
-            ? diary.perform(createHearing, { id: diary.newId(), caseId: matter.id, date, purposeId, ...others })
+            ? diary.perform(createHearing, { id: hearingId, caseId: matter.id, date, purposeId, ...others })
             : undefined
     }
     if (date === null) return diary.perform(cancelHearing, { id: next.id })

@@ -7,12 +7,12 @@ import { useDiary, useDiaryValue, useRows } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
 import { cancelledByClosing, hearingsInOrder, nextHearingAmong } from '@/src/data/rows/caseHearings'
 import { checkPhone } from '../../clients/checkPhone'
-import { askAboutDate } from '../../dates/askAboutDate'
 import { type Touched, useTouched } from '../../kit/useTouched'
 import { checkFields, type Problems } from '../../sync/checkFields'
 import { type FieldErrors, useSave } from '../../sync/useSave'
 import { type CaseValues, valuesOf } from './caseValues'
 import { type Shown, saveCaseChanges, saveNewCase } from './saveCase'
+import { type Answers, useQuestions } from './useQuestions'
 
 /** What "Save and add another" carries to the next case. */
 export type Carried = Partial<Pick<CaseValues, 'courtId' | 'nextDate'>>
@@ -49,7 +49,9 @@ export function useCaseForm(
     const earlier = changes.nextDate ? otherDatesOf(hearings, changes.nextDate, today).due : undefined
     const due = !!earlier && earlier.date === next?.date
     const [id] = useState(() => matter?.id ?? diary.newId())
+    const [hearingId] = useState(() => diary.newId())
     const [inferred, setInferred] = useState(false)
+    const askBeforeSaving = useQuestions({ matter, next, due, inferred }, touched)
     const [problems, setProblems] = useState<Problems>({})
     const { save, errors, setErrors, busy } = useSave()
 
@@ -69,20 +71,17 @@ export function useCaseForm(
         })
         return edits
     }
-    const store = async (agreed: Pick<Shown, 'move' | 'follows'>): Promise<unknown> => {
-        const edits = await checked()
+    const store = async ({ notes, ...agreed }: Answers): Promise<unknown> => {
+        const edits = { ...(await checked()), ...(notes && { notes }) }
         return matter
-            ? saveCaseChanges(diary, { matter, next, due, ...agreed }, edits)
-            : saveNewCase(diary, id, { ...values, ...edits })
+            ? saveCaseChanges(diary, { matter, next, due, hearingId, ...agreed }, edits)
+            : saveNewCase(diary, id, hearingId, { ...values, ...edits })
     }
     const dirty = Object.keys(changes).length > 0 || Object.values(problems).some(Boolean)
     const submit = async (): Promise<string | undefined> => {
         if (matter && !dirty) return id
         if (!(await save(checked))) return undefined
-        const date = values.status === 'open' && changes.nextDate
-        const agreed = date
-            ? await askAboutDate(diary, { date, inferred, caseId: matter?.id, hearing: due ? undefined : next })
-            : {}
+        const agreed = await askBeforeSaving()
         const done = t('cases.saved', { number: values.caseNumber.trim() })
         return agreed && (await save(() => store(agreed), done)) ? id : undefined
     }
