@@ -1,6 +1,7 @@
 import { shortDate } from '@advocate-diary/domain/dates/display'
 import { DELETED } from '@advocate-diary/domain/deletion'
 import { currencyOf, formatMoney } from '@advocate-diary/domain/money'
+import { reportHearing } from '@advocate-diary/domain/operations/reports/reportHearing'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,6 +11,7 @@ import type { Edit } from '@/src/data/edits/editQueue'
 import { useDiary } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { agreesTo } from '@/src/modules/kit/ask'
+import { joinFacts } from '@/src/modules/kit/facts'
 import { Group } from '@/src/modules/kit/Group'
 import { Row } from '@/src/modules/kit/Row'
 import { labelOf } from '@/src/modules/lists/listItems'
@@ -25,7 +27,9 @@ export function StuckEdit({ edit }: { edit: Edit }): ReactNode {
     const [changing, setChanging] = useState(false)
     const matter = caseOf(edit, diary.rows)
     const deleted = edit.refusal?.code === DELETED
-    const { ending } = edit.input
+    const unshared = edit.name === reportHearing.name && edit.refusal?.status === 404
+    const { ending, heardOn } = edit.input
+    const day = typeof heardOn === 'string' && t('clashes.heardOn', { date: shortDate(heardOn) })
     const own = typedFields(edit.input)
     const fields = [...own, ...typedFields((edit.input.nextHearing ?? {}) as Edit['input'])]
     const shown = ({ kind, value }: TypedField): string => {
@@ -44,11 +48,11 @@ export function StuckEdit({ edit }: { edit: Edit }): ReactNode {
     }
     return (
         <>
-            <Group heading={t([`sync.edit.${edit.name}`, 'sync.edit'])}>
+            <Group heading={joinFacts(t([`sync.edit.${edit.name}`, 'sync.edit']), day)}>
                 <Row
                     icon={edit.refusal ? 'exclamation-circle' : 'clock-o'}
                     tone={edit.refusal ? 'error' : 'secondary'}
-                    label={edit.refusal?.message ?? t('sync.held')}
+                    label={unshared ? t('colleagues.notShared') : (edit.refusal?.message ?? t('sync.held'))}
                 />
                 {matter && (
                     <Row

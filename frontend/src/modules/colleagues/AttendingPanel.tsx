@@ -61,6 +61,8 @@ export function AttendingPanel({ date, hearingIds, onClose }: Props): ReactNode 
     const [attendingId, setAttendingId] = useState(colleagues[0]?.userId ?? diary.userId)
     const { ticked, tickOnly } = useTicks(hearingIds)
     const chosen = courts.flatMap(({ entries }) => entries).filter(({ hearing }) => ticked.has(hearing.id))
+    const asked = courts.filter(({ entries }) => entries.some(({ hearing }) => hearingIds?.includes(hearing.id)))
+    const askedFirst = [...new Set([...asked, ...courts])]
 
     const assign = async (): Promise<void> => {
         const myself = attendingId === diary.userId
@@ -122,7 +124,7 @@ export function AttendingPanel({ date, hearingIds, onClose }: Props): ReactNode 
                 value={attendingId}
                 onChange={setAttendingId}
             />
-            {[...shelvedBy(courts, ({ complex }) => complex)].map(([complex, inComplex]) => (
+            {[...shelvedBy(askedFirst, ({ complex }) => complex)].map(([complex, inComplex]) => (
                 <PanelRows key={complex?.id ?? ''}>
                     {inComplex.length > 1 &&
                         placeRow(

@@ -12,7 +12,8 @@ export function colleagueName(diary: Diary, userId: string): string {
 export function attendingFact(diary: Diary, hearing: Hearing): string {
     const { attendingId, ownerId } = hearing
     if (!attendingId || attendingId === ownerId) return ''
-    if (attendingId === diary.userId) return i18n.t('colleagues.for', { name: colleagueName(diary, ownerId) })
     const name = colleagueName(diary, attendingId)
-    return i18n.t(isRecorded(hearing) ? 'colleagues.attended' : 'colleagues.attends', { name })
+    if (isRecorded(hearing)) return i18n.t('colleagues.attended', { name })
+    if (attendingId !== diary.userId) return i18n.t('colleagues.attends', { name })
+    return i18n.t('colleagues.for', { name: colleagueName(diary, ownerId) })
 }

@@ -35,7 +35,8 @@ export function reportViewsOf({ rows }: Diary, reports: readonly Report[]): Repo
         const twice = reports.some((one) => one !== report && one.hearingId === report.hearingId)
         return hearing && matter ? { report, hearing, matter, doubt: doubtAbout(hearing, matter, twice, rows) } : []
     })
-    const keyOf = ({ report, matter }: ReportView): string => `${report.heardOn} ${matter.caseNumber} ${report.id}`
+    const keyOf = ({ report }: ReportView): string =>
+        [report.heardOn, report.reporterId, report.updatedAt, report.id].join()
     return views.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1))
 }
 
