@@ -17,7 +17,7 @@ export interface Preview extends Plan {
 }
 
 /** About how often `previewCases` yields for each row. */
-export const STEPS_PER_ROW = 5
+export const STEPS_PER_ROW = 6
 
 /** Reads a sheet's rows as cases, and matches them to the diary. */
 export function* previewCases(layout: Layout, target: Target & Locale, answers: Answers): Generator<void, Preview> {

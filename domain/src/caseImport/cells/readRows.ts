@@ -8,7 +8,7 @@ import { looksLikeDate } from './dates'
 import { cutTo, noted, RowCells } from './rowCells'
 import { clientIn } from './rowClient'
 import { dateAt, datesIn, type Locale } from './rowDates'
-import { caseNumberIn, caseTypeIn, cnrIn, courtIn, titleIn } from './rowNames'
+import { caseNumberIn, caseTypeIn, cnrIn, courtIn, partNumberAndTitle, titleIn } from './rowNames'
 import { isDitto, looksLikeCaseNumber, meansNothing, sideIn, VERSUS } from './words'
 
 export interface Reading {
@@ -40,6 +40,7 @@ function doubtGaps(cells: RowCells, row: Pick<CaseRow, 'caseNumber' | 'title'>):
 }
 
 function caseRowOf(cells: RowCells, otherNumbers: string[], { sheet }: Layout, locale: Locale): CaseRow {
+    partNumberAndTitle(cells)
     const names = { caseNumber: caseNumberIn(cells), title: titleIn(cells), clientSide: sideIn(cells.text('side')) }
     if (!sheet.fixed) doubtGaps(cells, names)
     if (!names.clientSide || /\d/.test(cells.text('side'))) cells.keep('side')

@@ -2,11 +2,25 @@ import { cnrOf } from '../../cnr'
 import { LIMITS } from '../../limits'
 import { labelKey } from '../../text/labelKey'
 import type { RowCells } from './rowCells'
-import { bareNumber, isMasked, isUnallocated } from './words'
+import { bareNumber, isMasked, isUnallocated, VERSUS } from './words'
 
+const NUMBER = '(?<number>[^,;]{0,30}?\\d+ ?(?:/|of) ?\\d{2,4})'
+const NUMBER_FIRST = new RegExp(`^${NUMBER}[ ,:;–-]+(?<title>.+)`, 'i')
+const NUMBER_LAST = new RegExp(`^(?<title>.+?)(?:[,;] ?| [–-] | \\()${NUMBER}\\)?$`, 'i')
 const LETTER = /\p{L}/u
 const TYPE_IN_NUMBER = /^(\p{L}[^\p{Nd}]{0,29}?)(?:[\s-]*\bnos?\b\.?)?[\s:/#-]*\p{Nd}+\s*(?:[/-]|of)\s*\p{Nd}{2}/iu
 const MADE_A_DATE = /^\d{4}-\d\d-\d\d$|^(\d\d?-)?(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)(-\d\d)?$/
+
+/** Parts a cell that holds both the number and the parties: `CS 9/24 Gore v. Naik`, or `Gore v. Naik (CS 9/24)`. */
+export function partNumberAndTitle(cells: RowCells): void {
+    const [both, other] = [cells.text('caseNumber'), cells.text('title')].filter(Boolean)
+    if (!both || other || both.length > LIMITS.title) return
+    const parts = [NUMBER_FIRST, NUMBER_LAST].map((pattern) => pattern.exec(both)?.groups)
+    const { number, title } = parts.find((groups) => VERSUS.test(groups?.title ?? '')) ?? {}
+    if (!number || !title) return
+    cells.set('caseNumber', number)
+    cells.set('title', title)
+}
 
 /** The number, joined to its type and year where those have columns of their own. */
 export function caseNumberIn(cells: RowCells): string | null {

@@ -3,7 +3,8 @@ import { plainText } from '../../text/labelKey'
 
 // What advocates write in a cell in place of a value.
 
-const NOTHING = /^([\s\-–—_.?*]*|n\.?\/?a\.?|#n\/a|nil|null|none|nan|0000-00-00)$/i
+// A formula over empty cells gives such things as `//`, `vs` or the first day of 1900.
+const NOTHING = /^([\s\-–—_.?*/0]*|v\/?s\.?|1899-12-3\d|00.01.1900|n\.?\/?a\.?|#n\/a|nil|null|none|nan)$/i
 const DITTO = /^([-–—_.\s]*(do|ditto|same|(same )?as above|वही)[-–—_.\s]*|[-–—\s]*(["“”〃]|,,|'')+[-–—\s]*)$/i
 const AWAITED =
     /await|not (yet )?(fixed|given|listed|known|available)|no date|sine die|^tb[ad]$|to be (fixed|listed|notified)|due course|^pending$/i

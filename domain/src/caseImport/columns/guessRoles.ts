@@ -43,6 +43,8 @@ function guessOf({ heading, values }: Sample): { guess: Guess; sure: boolean } {
     const shown = (signs: typeof SIGNS): Guess | undefined => signs.find(([, test]) => mostly(values, test))?.[0]
     const unsure = (guess: Guess): ReturnType<typeof guessOf> => ({ guess, sure: false })
     if (mostly(values, cnrOf)) return { guess: 'cnr', sure: true }
+    if (/next|ndoh/i.test(heading) && mostly(values, looksLikeDate))
+        return { guess: 'nextDate', sure: said === 'nextDate' }
     switch (said) {
         case 'serial':
             return unsure(mostly(values, looksLikeCaseNumber) ? 'otherNumber' : 'none')
@@ -89,7 +91,7 @@ export function guessRoles(samples: readonly Sample[]): Role[] {
     const roles: Role[] = samples.map(() => 'extra')
     const guesses = samples.map((sample, at) => ({ ...guessOf(sample), sample, at }))
     const give = (at: number, ...wanted: Role[]): void => {
-        roles[at] = wanted.find((role) => mayRepeat(role) || !roles.includes(role)) ?? 'extra'
+        roles[at] = wanted.find((role) => mayRepeat(role) || [-1, at].includes(roles.indexOf(role))) ?? 'extra'
     }
     // Of "Court No." and "Court", the one with words names the court.
     const rank = ({ guess, sure, sample }: (typeof guesses)[number]): number =>
@@ -104,6 +106,8 @@ export function guessRoles(samples: readonly Sample[]): Role[] {
     for (const { at, sample } of dates.sort((a, b) => (a.middle < b.middle ? 1 : -1))) {
         if (needed || roleOfHeading(sample.heading) === 'date') give(at, 'nextDate', 'lastDate')
     }
+    const place = samples[roles.indexOf('place')]
+    if (place && mostly(place.values, (value) => COURT.test(value))) give(roles.indexOf('place'), 'court', 'place')
     // Beside one party's name, an "Opposite party" column holds the other.
     const title = samples[roles.indexOf('title')]
     const paired = roles.includes('respondent') || roles.includes('opposingParty')

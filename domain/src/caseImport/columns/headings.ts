@@ -42,9 +42,11 @@ export const roleOfHeading = headingReader<Role | Vague>([
     ['lawyer', has(LAWYER)],
     ['email', has('e ?mail|mail')],
     ['phone', has(`${PHONE}|मोबाइल|फोन`)],
-    ['extra', has('address|judge|judges|coram|officer|police|ps|item|time|lower|trial court|acts?|sections?')],
+    ['extra', has('address|police|ps|lower|trial court')],
     ['decidedOn', has('decision|disposal|disposed|decided|judge?ment|closed|closing|closure', `${DATE}|on`)],
     ['decidedOn', is('dod')],
+    ['lastDate', is('ld|pd')],
+    ['nextDate', is('nd')],
     ['filingDate', has('filing|filling|filed|institution|instituted|registration|reg|regn|registered', `${DATE}|on`)],
     ['filingDate', is('dof|doi')],
     [
@@ -56,21 +58,16 @@ export const roleOfHeading = headingReader<Role | Vague>([
     ['extra', has('last|prev|previous', 'order|orders|stage|proceedings?|updated?|status|name')],
     [
         'lastDate',
-        has(
-            'last|prev|previous|pre|prv|earlier|ldoh|pdoh|ldh|ld|pd|heard on|[pl] date|(last|prev|previous)date|पिछली|गत',
-        ),
+        has('last|prev|previous|pre|prv|earlier|ldoh|pdoh|ldh|heard on|[pl] date|(last|prev|previous)date|पिछली|गत'),
     ],
-    [
-        'nextDate',
-        has('next|nxt|ndoh|ndh|nd|nhd|n date|nextdate|upcoming|(adjourned|adj|posted) (to|date|on)|अगली|आगामी'),
-    ],
+    ['nextDate', has('next|nxt|ndoh|ndh|nhd|n date|nextdate|upcoming|(adjourned|adj|posted) (to|date|on)|अगली|आगामी')],
     [
         'date',
         is(
-            `(hearing |listing |posting |court |peshi )?${DATE}( hearing| listing| posting)?|hearing( on)?|listed on|peshi|tarikh|तारीख|दिनांक|पेशी|तारीख पेशी`,
+            `(hearing |listing |posting |court |peshi )?${DATE}( hearing| listing| posting)?(( and)? time)?|hearing( on)?|listed on|peshi|tarikh|तारीख|दिनांक|पेशी|तारीख पेशी`,
         ),
     ],
-    ['extra', has(DATE)],
+    ['extra', has(`${DATE}|time`)],
     ['otherNumber', has('file|filing|fir|crime|cr|diary|old|other|earlier|ref|reference|brief|stamp|lodging', NO)],
     ['otherNumber', is('fir|file|ref|reference|our ref')],
     ['caseNumber', has('case|suit|matter|petition|appeal|complaint|registration|reg|regn|type', NO)],
@@ -80,6 +77,7 @@ export const roleOfHeading = headingReader<Role | Vague>([
     ['caseType', is('((case|suit|matter) ?)?(type|nature|kind)( (case|suit|matter|name))?')],
     ['place', has('place|complex|establishment|station|town|city|location|venue|taluka?|tehsil|स्थान')],
     ['court', has('courts?|courtname|forum|tribunal|before|न्यायालय|अदालत|कोर्ट')],
+    ['extra', has('judges?|coram|officer|item|acts?|sections?')],
     ['district', has('district|dist|distt|जिला')],
     ['title', has(FIRST_PARTY, `${SECOND_PARTY}|${OPPOSING}`)],
     ['client', has('clients?|clientname|our party|मुवक्किल')],

@@ -6,7 +6,7 @@ import { endsCase, judgeDates, type Verdict } from '../../operations/imports/jud
 import { numberKey } from '../../search/caseNumbers'
 import { labelKey } from '../../text/labelKey'
 import { fieldsOf, type Planning } from './fields'
-import { isNoCourt, type PlacedRow } from './matches'
+import { isNoCourt, type PlacedRow } from './identity'
 
 /** How a row stands to the diary's case. */
 export interface Comparison {

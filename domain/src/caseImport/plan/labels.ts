@@ -65,6 +65,10 @@ export class Labels implements Pick<Reader, 'get'> {
         return this.indexes[kind].holderOf(label, complexId)
     }
 
+    hasAliases(id: string): boolean {
+        return Boolean(this.additions.get(id)?.aliases ?? itemOf(this, id)?.aliases.length)
+    }
+
     addAlias(id: string, alias: string): void {
         const { kind, label } = this.items.get(id) as ListItem
         if (!this.additions.has(id)) this.needed.add(id)
@@ -78,6 +82,9 @@ export class Labels implements Pick<Reader, 'get'> {
         for (const id of used) {
             const item = this.items.get(id ?? '')
             used.add(item?.mergedIntoId).add(item?.complexId)
+            // A new court has no complex where others have its label. Without those, the next import would give it one.
+            const unplaced = item?.kind === 'court' && !item.complexId && this.additions.has(item.id)
+            if (unplaced) for (const other of this.indexes.court.alike(item.label)) used.add(other.id)
             if (item?.archived && !item.mergedIntoId) restored.push({ id: item.id, kind: item.kind, label: item.label })
         }
         return [...restored, ...[...this.additions.values()].filter(({ id }) => used.has(id))]

@@ -1,113 +1,82 @@
-import { itemOf } from '../../lists/keeper'
-import { shelve } from '../../lists/shelves'
-import type { Case, ListItem } from '../../model'
+import { shelve, shelvedBy } from '../../lists/shelves'
+import type { Case } from '../../model'
 import { numberKey } from '../../search/caseNumbers'
-import { labelKey, wordsOf } from '../../text/labelKey'
 import type { CaseRow } from '../caseRow'
-import { VERSUS } from '../cells/words'
-import { type Labels, NO_COURT } from './labels'
+import { keyOf, type PlacedRow, PROOFS, proofOf, titlesAgree } from './identity'
+import type { Labels } from './labels'
+import { oneRow } from './repeats'
 
-export const NO_NUMBER = 'No number'
-
-/** A row, with the id of its court. */
-export type PlacedRow = CaseRow & { courtId: string }
-
-/** One case, of the diary or new to it, with the file's rows for it. */
-export interface Match extends Pick<Case, 'caseNumber' | 'cnr' | 'courtId'> {
-    title: string | null
+/** One case of a file, with the diary's if it has one. */
+export interface Match {
+    row: PlacedRow
     matter?: Case
-    rows: PlacedRow[]
 }
 
-/** A case without a number is known by its title. */
-function keyOf({ caseNumber, title }: Pick<Match, 'caseNumber' | 'title'>): string {
-    return caseNumber === NO_NUMBER ? `?${labelKey(title ?? '')}` : numberKey(caseNumber)
-}
-
-export function numberOf(row: CaseRow): string {
-    return row.caseNumber ?? row.cnr ?? NO_NUMBER
-}
-
-/** Whether most words of the shorter title are in the other. */
-function titlesAgree(a: string | null, b: string | null): boolean {
-    if (!a || !b) return false
-    const [first = [], second = []] = [a, b].map((title) => [...new Set(wordsOf(title.replace(VERSUS, ' ')))])
-    return first.filter((word) => second.includes(word)).length > Math.min(first.length, second.length) / 2
-}
-
-export function isNoCourt(court: ListItem | undefined): boolean {
-    return court?.label.toLowerCase() === NO_COURT.toLowerCase()
-}
-
-/** Finds the case that each row of a file is: among the user's own, deleted ones too, and then among earlier rows. */
+/** Finds a file's cases among the user's own, deleted ones too. */
 export class Matches {
-    /** Those that the file has a row for. */
-    readonly inFile = new Set<Match>()
-    private readonly byCnr = new Map<string, Match>()
-    private readonly byNumber = new Map<string, Match[]>()
-    private readonly byOtherNumber = new Map<string, Match[]>()
-    private readonly labels: Labels
+    /** The cases that the file has a row for. */
+    readonly claimed = new Map<Case, Match>()
+    private readonly byCnr: Map<string | null, Case[]>
+    private readonly byNumber: Map<string, Case[]>
+    private readonly byOtherNumber = new Map<string, Case[]>()
 
-    constructor(own: readonly Case[], labels: Labels) {
-        this.labels = labels
-        for (const matter of [...own.filter((each) => !each.deletedAt), ...own.filter((each) => each.deletedAt)]) {
-            const { caseNumber, cnr, courtId, title } = matter
-            const match = { caseNumber, cnr, courtId, title: title === caseNumber ? null : title, matter, rows: [] }
-            this.file(match)
-            for (const number of matter.otherNumbers) shelve(this.byOtherNumber, numberKey(number), match)
+    constructor(own: readonly Case[]) {
+        const cases = [...own.filter((each) => !each.deletedAt), ...own.filter((each) => each.deletedAt)]
+        this.byCnr = shelvedBy(cases, ({ cnr }) => cnr)
+        this.byNumber = shelvedBy(cases, keyOf)
+        for (const matter of cases) {
+            for (const number of matter.otherNumbers) shelve(this.byOtherNumber, numberKey(number), matter)
         }
     }
 
     /** 0 where the diary has a case of this number and title, 1 for the number alone, and otherwise 2. */
     distanceOf(row: CaseRow): number {
-        const same = this.byNumber.get(keyOf({ ...row, caseNumber: numberOf(row) }))
-        return same ? Number(!same.some(({ title }) => titlesAgree(title, row.title))) : 2
+        const same = this.byNumber.get(keyOf(row))
+        return same ? Number(!same.some((matter) => titlesAgree(matter, row))) : 2
     }
 
-    add(row: PlacedRow): void {
-        const fresh: Match = {
-            caseNumber: numberOf(row),
-            cnr: row.cnr,
-            courtId: row.courtId,
-            title: row.title,
-            rows: [],
+    /** A case goes to the row with the surest proof. Another row with its number and court repeats that one. */
+    *match(rows: readonly PlacedRow[], labels: Labels, today: string): Generator<void, Match[]> {
+        const matches = rows.map((row): Match => ({ row }))
+        for (const match of matches) this.claim(match, this.byCnr.get(match.row.cnr ?? '')?.[0])
+        const open = new Map<Match, Map<string | undefined, Case[]>>()
+        for (const match of matches.filter(({ matter }) => !matter)) {
+            const numbered = this.byNumber.get(keyOf(match.row))
+            if (numbered)
+                open.set(
+                    match,
+                    shelvedBy(numbered, (matter) => proofOf(matter, match.row, labels)),
+                )
+            yield
         }
-        const match = this.byCnr.get(row.cnr ?? '') ?? this.byNumberAndCourt(fresh) ?? this.file(fresh)
-        match.cnr ??= row.cnr
-        if (row.cnr) this.byCnr.set(row.cnr, match)
-        match.rows.push(row)
-        this.inFile.add(match)
-    }
-
-    /** For a new case: a case of the diary that has or had its number, and that the file says nothing else of. */
-    twinOf(fresh: Match): Match | undefined {
-        const key = keyOf(fresh)
-        return [...(this.byNumber.get(key) ?? []), ...(this.byOtherNumber.get(key) ?? [])].find(
-            ({ matter, rows, cnr }) => matter?.deletedAt === null && rows.length === 0 && !(cnr && fresh.cnr),
-        )
-    }
-
-    private file(match: Match): Match {
-        if (match.cnr && !this.byCnr.has(match.cnr)) this.byCnr.set(match.cnr, match)
-        shelve(this.byNumber, keyOf(match), match)
-        return match
-    }
-
-    /** Where a court or its complex is unknown, the number proves little, so the titles must agree too. */
-    private byNumberAndCourt(row: Match): Match | undefined {
-        const court = itemOf(this.labels, row.courtId)
-        const weighed = (this.byNumber.get(keyOf(row)) ?? []).flatMap((match) => {
-            if (match.cnr && row.cnr) return []
-            const other = itemOf(this.labels, match.courtId)
-            const unknown = isNoCourt(court) || isNoCourt(other)
-            const sameCourt = court === other && !unknown
-            const sameLabel = labelKey(court?.label ?? '') === labelKey(other?.label ?? '')
-            const sameTitle = titlesAgree(match.title, row.title) || (sameLabel && !(match.title && row.title))
-            // A spreadsheet's town and the court's own establishment may be one complex under two names.
-            const mayBeOnePlace = !(court?.complexId && other?.complexId) || (match.matter && (match.cnr ?? row.cnr))
-            if (!sameCourt && !(sameTitle && (unknown || (sameLabel && mayBeOnePlace)))) return []
-            return { match, rank: [court !== other, !sameTitle, !!match.matter?.deletedAt, match.cnr].join() }
+        for (const proof of PROOFS) {
+            for (const [match, cases] of open)
+                this.claim(
+                    match,
+                    cases.get(proof)?.find((matter) => !this.claimed.has(matter)),
+                )
+        }
+        return matches.filter((match) => {
+            const [taken] =
+                (!match.matter && (open.get(match)?.get('courtAndTitle') ?? open.get(match)?.get('court'))) || []
+            const first = taken && this.claimed.get(taken)
+            if (!first || (first.row.cnr && match.row.cnr)) return true
+            first.row = oneRow([first.row, match.row], today)
+            return false
         })
-        return weighed.sort((a, b) => Number(a.rank > b.rank) - Number(a.rank < b.rank))[0]?.match
+    }
+
+    claim(match: Match, matter: Case | undefined): void {
+        if (!matter || match.matter) return
+        match.matter = matter
+        this.claimed.set(matter, match)
+    }
+
+    /** A case of the diary that has or had this row's number, and that the file says nothing else of. */
+    twinOf(row: CaseRow): Case | undefined {
+        const key = keyOf(row)
+        return [...(this.byNumber.get(key) ?? []), ...(this.byOtherNumber.get(key) ?? [])].find(
+            (matter) => !matter.deletedAt && !this.claimed.has(matter) && !(matter.cnr && row.cnr),
+        )
     }
 }

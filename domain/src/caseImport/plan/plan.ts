@@ -9,9 +9,10 @@ import { Clients } from './clients'
 import { type Comparison, compare } from './comparison'
 import { commonestFirst, complexFinder } from './complexes'
 import { fieldsOf, type PlanChoices, type Planning, type Target } from './fields'
+import { numberOf, type PlacedRow } from './identity'
 import { type AlikeLabel, Labels, NO_COURT } from './labels'
-import { Matches, numberOf, type PlacedRow } from './matches'
-import { oneRow } from './repeats'
+import { Matches } from './matches'
+import { distinctRows } from './repeats'
 
 /** What importing does with one case of the file. */
 export interface PlannedCase {
@@ -33,16 +34,13 @@ export interface Plan {
     entries: Entries
 }
 
-/** Rows that name a case of the diary go first, so that its court is put into their complex and not another's. */
-function* matchRows(
+/** Gives each row its court. Those that name a case of the diary go first, so that its court is put into their complex. */
+function* placeRows(
     cases: readonly CaseRow[],
     fromCourt: boolean,
-    { rows, userId, labels }: Planning,
-): Generator<void, Matches> {
-    const own = rows
-        .all('cases')
-        .filter((each) => each.ownerId === userId && !(each.deletedAt && each.deletedAt === each.undoneAt))
-    const matches = new Matches(own, labels)
+    matches: Matches,
+    { rows, labels }: Planning,
+): Generator<void, PlacedRow[]> {
     const complexOf = complexFinder(cases, fromCourt, rows, labels)
     for (const kind of ['caseType', 'stage', 'purpose'] as const) {
         for (const label of commonestFirst(cases.map((row) => row[kind]))) yield void labels.idOf(kind, label)
@@ -56,10 +54,7 @@ function* matchRows(
     for (const { row, complexId } of turns.sort((a, b) => a.turn - b.turn)) {
         yield void placed.push({ ...row, courtId: labels.idOf('court', row.court ?? NO_COURT, complexId) })
     }
-    // The rows that say most about which case they are come first.
-    const vagueness = (row: CaseRow): number => 4 * Number(!row.cnr) + 2 * Number(!row.court) + Number(!row.title)
-    for (const row of placed.sort((a, b) => vagueness(a) - vagueness(b))) yield matches.add(row)
-    return matches
+    return placed
 }
 
 function newCase(row: PlacedRow, planning: Planning): NewCase {
@@ -97,20 +92,21 @@ export function* planImport(
         newId,
     )
     const planning = { ...target, choices, labels, clients }
-    const matches = yield* matchRows(cases, fromCourt, planning)
+    const isUndone = ({ deletedAt, undoneAt }: Case): boolean => deletedAt !== null && deletedAt === undoneAt
+    const matches = new Matches(rows.all('cases').filter((each) => each.ownerId === userId && !isUndone(each)))
+    const distinct = yield* distinctRows(yield* placeRows(cases, fromCourt, matches, planning), labels, today)
 
     const planned: PlannedCase[] = []
     const added: NewCase[] = []
-    for (const match of matches.inFile) {
-        const row = oneRow(match.rows, today)
-        const twin = match.matter ? undefined : matches.twinOf(match)
-        const joined = twin && choices.twins?.[row.line] ? twin : undefined
-        joined?.rows.push(row)
-        const { matter } = joined ?? match
+    for (const match of yield* matches.match(distinct, labels, today)) {
+        const { row } = match
+        const twin = match.matter ? undefined : matches.twinOf(row)
+        if (choices.twins?.[row.line]) matches.claim(match, twin)
+        const { matter } = match
         const comparison = matter && !matter.deletedAt ? compare(matter, row, planning) : undefined
         if (!matter) added.push(newCase(row, planning))
         const standing = matter ? (comparison?.entry ? 'changed' : 'unchanged') : 'new'
-        yield void planned.push({ row, standing, matter, comparison, twin: twin?.matter })
+        yield void planned.push({ row, standing, matter, comparison, twin })
     }
 
     const known = planned.flatMap(({ comparison }) => comparison?.entry ?? [])

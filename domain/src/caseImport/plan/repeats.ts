@@ -1,7 +1,9 @@
 import { LIMITS } from '../../limits'
+import { shelve, shelvedBy } from '../../lists/shelves'
 import type { Doubt } from '../caseRow'
 import { cutTo } from '../cells/rowCells'
-import type { PlacedRow } from './matches'
+import { keyOf, type PlacedRow, PROOFS, proofOf } from './identity'
+import type { Labels } from './labels'
 
 /** The row that was heard last comes first. Of equals, the one whose date comes soonest, so that it is not missed. */
 function byNews(today: string): (a: PlacedRow, b: PlacedRow) => number {
@@ -40,4 +42,21 @@ export function oneRow(rows: readonly PlacedRow[], today: string): PlacedRow {
         notes: cutTo([...notes].filter(Boolean).join('\n'), LIMITS.notes) || null,
         doubts,
     }
+}
+
+/** A file's rows, with those that are one case made one. */
+export function* distinctRows(rows: readonly PlacedRow[], labels: Labels, today: string): Generator<void, PlacedRow[]> {
+    const byCnr = [...shelvedBy(rows, ({ cnr, line }) => cnr ?? line).values()].map((same) => oneRow(same, today))
+    const byNumber = new Map<string, [PlacedRow, ...PlacedRow[]][]>()
+    // The rows that say most about which case they are come first.
+    const vagueness = (row: PlacedRow): number => 4 * Number(!row.cnr) + 2 * Number(!row.court) + Number(!row.title)
+    for (const row of byCnr.sort((a, b) => vagueness(a) - vagueness(b) || a.line - b.line)) {
+        const key = keyOf(row)
+        const proven = shelvedBy((!row.cnr && byNumber.get(key)) || [], ([first]) => proofOf(first, row, labels))
+        const [same] = PROOFS.flatMap((proof) => proven.get(proof) ?? [])
+        if (same) same.push(row)
+        else shelve(byNumber, key, [row])
+        yield
+    }
+    return [...byNumber.values()].flat().map((same) => oneRow(same, today))
 }

@@ -1,5 +1,7 @@
+import type { CaseRow } from '@advocate-diary/domain/caseImport/caseRow'
 import type { Column, ColumnChoices } from '@advocate-diary/domain/caseImport/columns/layout'
 import { mayRepeat, ROLES, type Role } from '@advocate-diary/domain/caseImport/columns/roles'
+import type { PlannedCase } from '@advocate-diary/domain/caseImport/plan/plan'
 import { Fragment, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { i18n } from '@/src/locales/i18n'
@@ -18,8 +20,13 @@ type Props = Choosing & { columns: readonly Column[] }
 
 const ORDERS = ['dayFirst', 'monthFirst'] as const
 
-/** What a diary can hardly do without, and the roles that supply each. */
-const NEEDED: Role[][] = [['caseNumber', 'cnr'], ['title', 'petitioner', 'respondent'], ['court'], ['nextDate']]
+/** What a diary can hardly do without. */
+const NEEDED: [Role, (row: CaseRow) => unknown][] = [
+    ['caseNumber', ({ caseNumber, cnr }) => caseNumber ?? cnr],
+    ['title', ({ title }) => title],
+    ['court', ({ court }) => court],
+    ['nextDate', ({ dates }) => dates.nextDate],
+]
 
 function nameOf({ heading, index }: Column): string {
     return heading || i18n.t('caseImport.column', { number: index + 1 })
@@ -74,7 +81,7 @@ function ColumnsPanel({ columns, onClose, ...choosing }: Props & { onClose: () =
 }
 
 /** Says how the columns were read, and lets the user change it. */
-export function Columns({ columns, ...choosing }: Props): ReactNode {
+export function Columns({ columns, cases, ...choosing }: Props & { cases?: readonly PlannedCase[] }): ReactNode {
     const { t } = useTranslation()
     const [open, setOpen] = useState(false)
     const roles = new Set(columns.map(({ role }) => role))
@@ -88,8 +95,8 @@ export function Columns({ columns, ...choosing }: Props): ReactNode {
         ...listed('extra', ({ role }) => role === 'extra'),
         ...listed('none', ({ role }) => role === 'none'),
     ]
-    const lacking = NEEDED.filter((any) => !any.some((role) => roles.has(role))).map(([role]) =>
-        t(`caseImport.role.${role}`),
+    const lacking = NEEDED.filter(([role, has]) => !roles.has(role) && cases?.every(({ row }) => !has(row))).map(
+        ([role]) => t(`caseImport.role.${role}`),
     )
     return (
         <>

@@ -9,6 +9,7 @@ import { useDiary } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
 import { Field } from '../../kit/Field'
 import { joinFacts, spokenFacts } from '../../kit/facts'
+import { PanelRows } from '../../kit/PanelRows'
 import { Row } from '../../kit/Row'
 import { Segments } from '../../kit/Segments'
 import { labelOf } from '../../lists/listItems'
@@ -24,14 +25,15 @@ function Difference({ planned, answers, onChange }: Asking & { planned: PlannedC
     const { nextDate, ending } = row.dates
     const sides = (values: Record<Side, string>): { id: Side; label: string }[] =>
         (['diary', 'file'] as const).map((id) => ({ id, label: t(`caseImport.side.${id}`, { value: values[id] }) }))
+    const unbroken = (day: string): string => shortDate(day, today).replaceAll(' ', '\u00a0')
     const dates = sides({
-        diary: contradicts ? shortDate(contradicts.date, today) : t(`caseImport.state.${matter.status}`),
-        file: nextDate ? shortDate(nextDate, today) : t(`caseImport.state.${ending ?? 'awaited'}`),
+        diary: contradicts ? unbroken(contradicts.date) : t(`caseImport.state.${matter.status}`),
+        file: nextDate ? unbroken(nextDate) : t(`caseImport.state.${ending ?? 'awaited'}`),
     })
     const [date, court] = [t('caseImport.role.nextDate'), t('caseImport.role.court')]
     return (
         <View>
-            <Row label={matter.caseNumber} detail={matter.title} />
+            <Row label={matter.caseNumber} detail={matter.title === matter.caseNumber ? null : matter.title} />
             <View style={styles.fields}>
                 {contradicts !== undefined && (
                     <Field label={date}>
@@ -49,16 +51,17 @@ function Difference({ planned, answers, onChange }: Asking & { planned: PlannedC
                     </Field>
                 )}
                 {comparison.courts && (
-                    <Field label={court}>
-                        <Segments
-                            label={spokenFacts(court, matter.caseNumber)}
-                            choices={sides(comparison.courts)}
-                            value={answers.courts?.[row.line] ?? 'diary'}
-                            onChange={(side) =>
-                                onChange({ ...answers, courts: { ...answers.courts, [row.line]: side } })
-                            }
-                        />
-                    </Field>
+                    <PanelRows heading={court}>
+                        {sides(comparison.courts).map(({ id, label }) => (
+                            <Row
+                                key={id}
+                                mark="tick"
+                                label={label}
+                                checked={id === (answers.courts?.[row.line] ?? 'diary')}
+                                onPress={() => onChange({ ...answers, courts: { ...answers.courts, [row.line]: id } })}
+                            />
+                        ))}
+                    </PanelRows>
                 )}
             </View>
         </View>

@@ -106,7 +106,9 @@ export function SheetPreview({ file, sheet, onSheet, onClose }: Props): ReactNod
                     onChange={(id) => onSheet(Number(id))}
                 />
             )}
-            {!layout.sheet.fixed && <Columns columns={layout.columns} choices={choices} onChange={choose} />}
+            {!layout.sheet.fixed && (
+                <Columns cases={preview?.cases} columns={layout.columns} choices={choices} onChange={choose} />
+            )}
             {preview && (
                 <>
                     <Differences cases={preview.cases} answers={answers} onChange={setAnswers} />
