@@ -35,6 +35,39 @@ test('acceptance check 9: SMS failure', async () => {
     await expect.poll(() => server.texts).toEqual([{ to: '+919876543210', text: body }])
 })
 
+test('a date that another device has moved reaches no client unasked, by Send or by Retry', async () => {
+    const { page, server, api, seeded, text, send } = await composing()
+    const [hearing] = (await api.get(`/hearings?caseId=${seeded.matter.id}`)).items
+    server.failing.sms = true
+    await send.click()
+    await button(page, 'Retry').waitFor()
+    server.failing.sms = false
+    await api.patch(`/hearings/${hearing.id}`, { date: '2027-03-17' })
+    await button(page, 'Retry').click()
+    await page
+        .getByRole('dialog', { name: /date has changed/ })
+        .getByText('17 March 2027')
+        .waitFor()
+    await screenshot(page, 'message-outdated')
+    await button(page, 'Write a new message').click()
+    expect(await text.inputValue()).toContain('17 March 2027')
+
+    await api.patch(`/hearings/${hearing.id}`, { date: '2027-03-24' })
+    await send.click()
+    await page.getByText('changed while you were writing').first().waitFor()
+    await button(page, 'Next hearing').click()
+    await send.click()
+    await expect.poll(() => server.texts).toMatchObject([{ text: expect.stringContaining('24 March 2027') }])
+
+    await button(page, 'Message client').click()
+    await button(page, 'Open in SMS app').click()
+    await expect
+        .poll(async () => (await api.get('/messages')).items.filter(({ viaDevice }) => viaDevice))
+        .toHaveLength(1)
+    await page.getByText('Opened in your app').first().waitFor()
+    expect(server.texts).toHaveLength(1)
+})
+
 test('Send is disabled without an address or past 480 characters', async () => {
     const { page, text, send } = await composing({ size: 'desktop', colorScheme: 'dark' })
     await text.fill('क'.repeat(481))

@@ -22,7 +22,8 @@ function reasonOf(error: SendError, sender: string): string {
 export async function deliver({ sendSms, sendMail }: Services, message: Message, envelope: Envelope): Promise<Result> {
     const { channel, to, body: text } = message
     const sending = channel === 'sms' ? sendSms?.({ to, text }) : sendMail?.({ to, text, ...envelope })
-    if (!sending) return failed(`No ${SENDERS[channel]} is set up. Ask whoever runs your server.`)
+    if (!sending)
+        return failed(`No ${SENDERS[channel]} is set up. Open it in your own app, or ask whoever runs your server.`)
     try {
         return { state: 'sent', error: null, providerId: (await sending) ?? null }
     } catch (error) {

@@ -16,7 +16,9 @@ import { Pill, PillRow } from '../kit/Pill'
 import { Segments } from '../kit/Segments'
 import { TextField } from '../kit/TextField'
 import { useSave } from '../sync/useSave'
-import { reportResult, sendMessage } from './sending'
+import { OwnAppButtons } from './OwnAppButtons'
+import { listingNow } from './outdated'
+import { reportResult, sendMessage, syncFirst } from './sending'
 import { type Template, templatesFor } from './templates'
 
 type Props = { matter: Case; client: Client; onClose: () => void }
@@ -26,12 +28,15 @@ const TOLD_OF: Entity[] = ['hearings', 'listItems', 'members', 'settings', 'feeA
 export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
-    const templates = useRows(TOLD_OF, templatesFor, matter, client.name, useToday())
+    const today = useToday()
+    const templates = useRows(TOLD_OF, templatesFor, matter, client.name, today)
     const [channel, setChannel] = useState<Channel>(client.email && !client.phone ? 'email' : 'sms')
     const [body, setBody] = useState(templates[0]?.text ?? '')
     const { save, errors, setErrors, busy } = useSave()
     // Every try of one draft has the same id, so a lost reply never sends twice.
     const draftId = useRef<string>(undefined)
+    const seenListing = useRef(listingNow(diary, matter.id, today))
+    const draft = { caseId: matter.id, clientId: client.id, channel, body: body.trim() }
     const to = addressOf(client, channel)
     const spaced = useSpacedPhone()
     const shownTo = channel === 'sms' ? spaced(to) : to
@@ -49,8 +54,14 @@ export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
     }
     const send = async (): Promise<void> => {
         draftId.current ??= diary.newId()
-        const draft = { id: draftId.current, caseId: matter.id, clientId: client.id, channel, body: body.trim() }
-        const message = await sendMessage(diary, draft)
+        const outgoing = { ...draft, id: draftId.current }
+        await syncFirst(diary, outgoing)
+        const listing = listingNow(diary, matter.id, today)
+        if (listing !== seenListing.current) {
+            seenListing.current = listing
+            throw new Refusal(409, 'date_changed', t('messages.changed.meanwhile'))
+        }
+        const message = await sendMessage(diary, outgoing)
         if (message.body !== draft.body || message.channel !== channel) {
             draftId.current = undefined
             throw new Refusal(409, 'earlier_try', t('messages.earlierTry'))
@@ -65,12 +76,15 @@ export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
             dirty={edited}
             onClose={onClose}
             footer={
-                <ActionButton
-                    label={t('messages.send')}
-                    busy={busy}
-                    disabled={!to || !body.trim() || tooLong}
-                    onPress={() => save(send)}
-                />
+                <>
+                    <OwnAppButtons draft={draft} to={to} disabled={busy || !draft.body} onOpened={onClose} />
+                    <ActionButton
+                        label={t('messages.send')}
+                        busy={busy}
+                        disabled={!to || !body.trim() || tooLong}
+                        onPress={() => save(send)}
+                    />
+                </>
             }
         >
             <Segments

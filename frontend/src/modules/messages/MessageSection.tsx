@@ -9,13 +9,15 @@ import { useDiary, useDiaryValue, useRows } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
 import { ActionButton } from '../kit/ActionButton'
 import { AppText } from '../kit/AppText'
+import { ask } from '../kit/ask'
 import { joinFacts } from '../kit/facts'
 import { Group } from '../kit/Group'
 import { Row } from '../kit/Row'
 import { useCanEdit } from '../sync/useCanEdit'
 import { useSave } from '../sync/useSave'
 import { MessagePanel } from './MessagePanel'
-import { reportResult, retryMessage, statusOf } from './sending'
+import { changeSince } from './outdated'
+import { reportResult, retryMessage, statusOf, syncFirst } from './sending'
 
 const FIRST_ROWS = 6
 
@@ -23,18 +25,32 @@ function latestFirst(diary: Diary, caseId: string): Message[] {
     return [...diary.rows.partsOf('messages', caseId)].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1))
 }
 
-function MessageRow({ message, disabled }: { message: Message; disabled: boolean }): ReactNode {
+type RowProps = { message: Message; disabled: boolean; onRewrite: () => void }
+
+function MessageRow({ message, disabled, onRewrite }: RowProps): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
     const { save, busy } = useSave()
+    const today = useToday()
     const failed = message.state === 'failed'
-    const lastTried = shortDate(localDate(Date.parse(message.updatedAt)), useToday())
-    const retry = (): Promise<boolean> => save(async () => reportResult(await retryMessage(diary, message)))
+    const lastTried = shortDate(localDate(Date.parse(message.updatedAt)), today)
+    const way = message.to ? t(`messages.channel.${message.channel}`) : t('messages.shareSheet')
+    const retry = async (): Promise<void> => {
+        await syncFirst(diary, message)
+        const change = changeSince(diary, message, today)
+        const choices = [
+            { id: 'rewrite', label: t('messages.rewrite') },
+            { id: 'retry', label: t('messages.retryAnyway') },
+        ] as const
+        const answer = change ? await ask({ ...change, choices }) : 'retry'
+        if (answer === 'rewrite') onRewrite()
+        if (answer === 'retry') reportResult(await retryMessage(diary, message))
+    }
     return (
         <Row
             label={statusOf(message)}
             tone={failed ? 'error' : 'text'}
-            detail={joinFacts(t(`messages.channel.${message.channel}`), message.to, lastTried)}
+            detail={joinFacts(way, message.to, lastTried)}
             trailing={
                 failed && (
                     <ActionButton
@@ -42,7 +58,7 @@ function MessageRow({ message, disabled }: { message: Message; disabled: boolean
                         label={t('messages.retry')}
                         busy={busy}
                         disabled={disabled}
-                        onPress={retry}
+                        onPress={() => save(retry)}
                     />
                 )
             }
@@ -71,7 +87,12 @@ export function MessageSection({ matter }: { matter: Case }): ReactNode {
                     onPress={() => setComposing(true)}
                 />
                 {(all ? messages : messages.slice(0, FIRST_ROWS)).map((message) => (
-                    <MessageRow key={message.id} message={message} disabled={!canEdit} />
+                    <MessageRow
+                        key={message.id}
+                        message={message}
+                        disabled={!canEdit}
+                        onRewrite={() => setComposing(true)}
+                    />
                 ))}
                 {messages.length > FIRST_ROWS && (
                     <Row

@@ -6,10 +6,10 @@ import { overlaps, unsentOf } from '@/src/data/edits/editQueue'
 import { i18n } from '@/src/locales/i18n'
 import { notify } from '../kit/notify'
 
-type Outgoing = Pick<Message, 'id' | 'caseId' | 'clientId' | 'channel' | 'body'>
+export type Outgoing = Pick<Message, 'id' | 'caseId' | 'clientId' | 'channel' | 'body'>
 
-/** Waiting edits go first, so that a corrected number is the one used. */
-async function syncFirst(diary: Diary, { caseId, clientId }: Outgoing): Promise<void> {
+/** Waiting edits go first, so that a corrected number is the one used, and a moved date is known. */
+export async function syncFirst(diary: Diary, { caseId, clientId }: Outgoing): Promise<void> {
     await diary.sync()
     const { reachable, edits } = diary.state.get()
     if (!reachable) throw new Refusal(0, 'unreachable', i18n.t('messages.offline'))
@@ -25,18 +25,17 @@ async function post(diary: Diary, path: string, data: object): Promise<Message> 
 }
 
 /** Resolves with the message as the backend has it. An id that it already has sends nothing. */
-export async function sendMessage(diary: Diary, message: Outgoing): Promise<Message> {
-    await syncFirst(diary, message)
+export function sendMessage(diary: Diary, message: Outgoing): Promise<Message> {
     const to = addressOf(diary.rows.get('clients', message.clientId), message.channel)
     return post(diary, '/messages', { ...message, to })
 }
 
-export async function retryMessage(diary: Diary, message: Message): Promise<Message> {
-    await syncFirst(diary, message)
+export function retryMessage(diary: Diary, message: Message): Promise<Message> {
     return post(diary, `/messages/${message.id}/retry`, {})
 }
 
-export function statusOf({ state, channel, error }: Message): string {
+export function statusOf({ state, channel, error, viaDevice }: Message): string {
+    if (viaDevice) return i18n.t('messages.viaDevice')
     return i18n.t(state === 'sent' ? `messages.sent.${channel}` : `messages.${state}`, { error })
 }
 

@@ -22,7 +22,8 @@ function outcomeNews(matter: Case, last: Hearing, next: Hearing | undefined, nam
     const happened = i18n.t(`messages.text.${last.state}`, { name, date: longDate(last.date) })
     if (next) return `${happened} ${i18n.t('messages.text.nextDate', { when: when(next) })}`
     if (matter.status === 'closed') return happened
-    return `${happened} ${i18n.t(matter.status === 'disposed' ? 'messages.text.disposed' : 'messages.text.awaited')}`
+    const waiting = last.ending === 'reserved' ? 'reserved' : 'awaited'
+    return `${happened} ${i18n.t(`messages.text.${matter.status === 'disposed' ? 'disposed' : waiting}`)}`
 }
 
 function feeNews(diary: Diary, caseId: string, name: string): string | undefined {
@@ -31,21 +32,25 @@ function feeNews(diary: Diary, caseId: string, name: string): string | undefined
     return i18n.t('messages.text.fee', { name, amount: formatMoney(outstanding, currency, diary.firm.countryCode) })
 }
 
-/** The messages for which this case has the facts, ready to send. */
-export function templatesFor(diary: Diary, matter: Case, clientName: string, today: string): Template[] {
+/** What each template would tell the client, where the case has the facts for it. */
+export function newsOf(diary: Diary, matter: Case, today: string): Record<Template['id'], string | undefined> {
     const hearings = hearingsInOrder(diary, matter.id)
     const next = hearings.find((hearing) => isScheduled(hearing) && hearing.date >= today)
     // Where the only date has passed without its outcome, "awaited" would be untrue.
     const last = !next && hearings.some(isScheduled) ? undefined : hearings.filter(isRecorded).at(-1)
     const name = `${matter.caseNumber} (${matter.title})`
     const court = labelOf(diary.rows, matter.courtId)
-    const news = {
+    return {
         nextHearing: next && i18n.t('messages.text.nextHearing', { name, when: when(next), court }),
         outcome: last && outcomeNews(matter, last, next, name),
         fee: feeNews(diary, matter.id, name),
     }
+}
+
+/** The messages that are ready to send. */
+export function templatesFor(diary: Diary, matter: Case, clientName: string, today: string): Template[] {
     const parties = { client: clientName, advocate: diary.member.displayName }
-    return Object.entries(news).flatMap(([id, told]) =>
+    return Object.entries(newsOf(diary, matter, today)).flatMap(([id, told]) =>
         told ? { id: id as Template['id'], text: i18n.t('messages.text.letter', { ...parties, told }) } : [],
     )
 }
