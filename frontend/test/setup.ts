@@ -5,9 +5,7 @@ import { Linking } from 'react-native'
 import * as linking from './fakes/linking'
 import { resetPhone } from './phone'
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-    jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-)
+jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('./fakes/asyncStorage'))
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./fakes/modal'))
 jest.mock('react-native/Libraries/Share/Share', () => jest.requireActual('./fakes/shareSheet'))
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'))

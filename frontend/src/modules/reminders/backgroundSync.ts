@@ -2,6 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task'
 import { defineTask } from 'expo-task-manager'
 import { session } from '@/src/data/device'
 import { notifier } from '@/src/platform/notifier'
+import { clearTraces } from './clearTraces'
 import { distrustAlarms, reconcileReminders } from './reconcile'
 
 const TASK = 'sync-and-remind'
@@ -10,12 +11,13 @@ const EVERY_MINUTES = 15
 // A date entered at the computer reaches a closed app this way, whenever the system grants it time.
 defineTask(TASK, async () => {
     await session.resume()
-    const { diary } = session.state.get()
-    if (diary) {
-        await diary.sync()
-        distrustAlarms()
-        await reconcileReminders(diary, notifier)
-    }
+    await session.state.get().diary?.sync()
+    // The sync may have found that this device is signed out.
+    await session.resume()
+    const { diary, signedOutElsewhere } = session.state.get()
+    distrustAlarms()
+    if (diary) await reconcileReminders(diary, notifier)
+    else if (signedOutElsewhere) await clearTraces()
     return BackgroundTaskResult.Success
 })
 
