@@ -1,9 +1,11 @@
 import { Readable } from 'node:stream'
-import type { Entity } from '@advocate-diary/domain/model'
+import { ExportWriter, type Piece } from '@advocate-diary/domain/exportFiles'
+import type { AnyRow, Entity } from '@advocate-diary/domain/model'
 import { ENTITIES, isOwned, perEntity } from '@advocate-diary/domain/records/table'
 import { sql } from 'kysely'
 import { z } from 'zod'
 import type { Db } from '../db/tables'
+import { compressed } from '../export/compressed'
 import { rowShape } from '../http/openApi'
 import { defineRoute } from '../http/route'
 import { inBatches } from '../store/inBatches'
@@ -24,21 +26,35 @@ function own(entity: Entity, userId: string): Condition[] {
     return isOwned(entity) ? [sql`r."ownerId" = ${userId}`] : []
 }
 
+async function* ownRows(scopes: readonly Scope[], entity: Entity): AsyncGenerator<AnyRow[]> {
+    for (const scope of scopes) {
+        const sent = new Set<string>()
+        for await (const batch of inBatches(scope, entity, own(entity, scope.viewer.userId))) {
+            const rows = batch.filter(({ id }) => !sent.has(id) && sent.add(id))
+            if (rows.length > 0) yield rows
+        }
+    }
+}
+
 async function* exportText(scopes: readonly Scope[]): AsyncGenerator<string> {
     for (const [index, entity] of ENTITIES.entries()) {
         yield `${index === 0 ? '{' : '],'}"${entity}":[`
         let comma = ''
-        for (const scope of scopes) {
-            const sent = new Set<string>()
-            for await (const batch of inBatches(scope, entity, own(entity, scope.viewer.userId))) {
-                const rows = batch.filter(({ id }) => !sent.has(id) && sent.add(id))
-                if (rows.length === 0) continue
-                yield comma + JSON.stringify(rows).slice(1, -1)
-                comma = ','
-            }
+        for await (const rows of ownRows(scopes, entity)) {
+            yield comma + JSON.stringify(rows).slice(1, -1)
+            comma = ','
         }
     }
     yield ']}'
+}
+
+async function* filesOf(scopes: readonly Scope[], entity: Entity, writer: ExportWriter): AsyncGenerator<Piece[]> {
+    const lists: AnyRow[] = []
+    for await (const rows of ownRows(scopes, entity)) {
+        if (entity === 'listItems') lists.push(...rows)
+        else yield writer.write(entity, rows)
+    }
+    yield [...writer.write(entity, lists), ...writer.end(entity)]
 }
 
 export const exportRoute = defineRoute({
@@ -50,5 +66,19 @@ export const exportRoute = defineRoute({
     async handle(_input, { services, session, reply }) {
         const scopes = await scopesOf(services.db, session.user.id)
         return reply.type('application/json').send(Readable.from(exportText(scopes)))
+    },
+})
+
+export const exportFilesRoute = defineRoute({
+    method: 'GET',
+    path: '/export/files',
+    summary: 'The same rows as compressed JSON and CSV files, in a zip',
+    access: 'user',
+    output: z.unknown(),
+    async handle(_input, { services, session, reply }) {
+        const scopes = await scopesOf(services.db, session.user.id)
+        const writer = new ExportWriter()
+        const files = compressed(ENTITIES.map((entity) => filesOf(scopes, entity, writer)))
+        return reply.type('application/zip').send(Readable.from(files))
     },
 })
