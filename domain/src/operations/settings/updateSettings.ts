@@ -1,8 +1,9 @@
+import { settings } from '../../records/kinds/settings'
 import { defineOperation, type Stamped, update } from '../operation'
 
 /** Nobody has to pay, or be in the firm, to stop the e-mails. */
-function stopsMail({ updatedAt: _, ...fields }: Stamped & { emailReminder?: boolean }): boolean {
-    return fields.emailReminder === false && Object.keys(fields).length === 1
+function stopsMail(input: Stamped & { emailReminder?: boolean }): boolean {
+    return input.emailReminder === false && Object.keys(input).filter((name) => name in settings.fields).length === 1
 }
 
 export const updateSettings = defineOperation({

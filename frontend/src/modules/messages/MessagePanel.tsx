@@ -31,7 +31,8 @@ export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
     const today = useToday()
     const templates = useRows(TOLD_OF, templatesFor, matter, client.name, today)
     const [channel, setChannel] = useState<Channel>(client.email && !client.phone ? 'email' : 'sms')
-    const [body, setBody] = useState(templates[0]?.text ?? '')
+    const [started, setStarted] = useState(templates[0]?.text ?? '')
+    const [body, setBody] = useState(started)
     const { save, errors, setErrors, busy } = useSave()
     // Every try of one draft has the same id, so a lost reply never sends twice.
     const draftId = useRef<string>(undefined)
@@ -40,7 +41,7 @@ export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
     const to = addressOf(client, channel)
     const spaced = useSpacedPhone()
     const shownTo = channel === 'sms' ? spaced(to) : to
-    const edited = !!body.trim() && !templates.some(({ text }) => text === body)
+    const edited = !!body.trim() && body !== started
     const counted = { length: smsLength(body), most: LONGEST_SMS }
     const tooLong = channel === 'sms' && counted.length > LONGEST_SMS
     const problem = to ? (errors.to ?? errors.clientId ?? errors.caseId) : t(`messages.noAddress.${channel}`)
@@ -50,17 +51,23 @@ export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
         setErrors({})
     }
     const startFrom = async ({ text }: Template): Promise<void> => {
-        if (!edited || (await askToDiscard())) write(text)
+        if (edited && !(await askToDiscard())) return
+        seenListing.current = listingNow(diary, matter.id, today)
+        setStarted(text)
+        write(text)
+    }
+    /** Refuses once if the next hearing has changed since the text was begun. */
+    const checkListing = (): void => {
+        const listing = listingNow(diary, matter.id, today)
+        if (listing === seenListing.current) return
+        seenListing.current = listing
+        throw new Refusal(409, 'date_changed', t('messages.changed.meanwhile'))
     }
     const send = async (): Promise<void> => {
         draftId.current ??= diary.newId()
         const outgoing = { ...draft, id: draftId.current }
         await syncFirst(diary, outgoing)
-        const listing = listingNow(diary, matter.id, today)
-        if (listing !== seenListing.current) {
-            seenListing.current = listing
-            throw new Refusal(409, 'date_changed', t('messages.changed.meanwhile'))
-        }
+        checkListing()
         const message = await sendMessage(diary, outgoing)
         if (message.body !== draft.body || message.channel !== channel) {
             draftId.current = undefined
@@ -77,7 +84,13 @@ export function MessagePanel({ matter, client, onClose }: Props): ReactNode {
             onClose={onClose}
             footer={
                 <>
-                    <OwnAppButtons draft={draft} to={to} disabled={busy || !draft.body} onOpened={onClose} />
+                    <OwnAppButtons
+                        draft={draft}
+                        to={to}
+                        disabled={busy || !draft.body}
+                        check={checkListing}
+                        onOpened={onClose}
+                    />
                     <ActionButton
                         label={t('messages.send')}
                         busy={busy}

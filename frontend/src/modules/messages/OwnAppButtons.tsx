@@ -12,7 +12,14 @@ import { notify } from '../kit/notify'
 import { useSave } from '../sync/useSave'
 import type { Outgoing } from './sending'
 
-type Props = { draft: Omit<Outgoing, 'id'>; to: string | null; disabled: boolean; onOpened: () => void }
+type Props = {
+    draft: Omit<Outgoing, 'id'>
+    to: string | null
+    disabled: boolean
+    /** Throws if the text should not go as it is. */
+    check: () => void
+    onOpened: () => void
+}
 
 function linkTo(to: string, { channel, body }: Props['draft'], subject: string): string {
     if (channel === 'sms') return `sms:${to}${isApple ? '&' : '?'}body=${encodeURIComponent(body)}`
@@ -21,7 +28,7 @@ function linkTo(to: string, { channel, body }: Props['draft'], subject: string):
 }
 
 /** Hands the text to the device's own SMS app, mail app or share sheet. None of them needs the server. */
-export function OwnAppButtons({ draft, to, disabled, onOpened }: Props): ReactNode {
+export function OwnAppButtons({ draft, to, disabled, check, onOpened }: Props): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
     const [id] = useState(() => diary.newId())
@@ -32,12 +39,14 @@ export function OwnAppButtons({ draft, to, disabled, onOpened }: Props): ReactNo
         notify(t('messages.viaDevice'), { tone: 'info' })
     }
     const open = async (address: string): Promise<void> => {
+        check()
         await openInApp(linkTo(address, draft, diary.rows.get('cases', draft.caseId)?.caseNumber ?? '')).catch(() => {
             throw new Refusal(0, 'no_app', t(`messages.noApp.${draft.channel}`))
         })
         await log(address)
     }
     const share = async (): Promise<void> => {
+        check()
         if (!openShareSheet) await shareText(draft.body).then(() => notify(t('messages.copied')))
         else if (await openShareSheet(draft.body)) await log('')
     }
