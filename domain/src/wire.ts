@@ -9,7 +9,7 @@ export interface Account {
     user: User
     firm: Firm | null
     member: Member | null
-    invitations: { id: string; firmName: string }[]
+    invitations: { id: string; firmId: string; firmName: string }[]
     /** Whether this backend can send e-mail. */
     canSendMail: boolean
 }

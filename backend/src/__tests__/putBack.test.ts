@@ -49,6 +49,21 @@ test('a device makes an empty server whole, and a second time changes nothing', 
     expect(await caseIdsOf(junior)).toEqual([])
 })
 
+test('a hearing comes back without a junior who cannot see it any more, and says who that was', async () => {
+    const office = await openOffice()
+    const { hearingId } = await office.addCase(office.owner, { visibility: 'firm' })
+    await office.owner.ok('POST', '/hearings/assign', { hearingIds: [hearingId], attendingId: office.junior.user.id })
+    await office.junior.ok('POST', `/hearings/${hearingId}/report`, { nextDate: '2027-06-01' })
+    const phone = await deviceOf(office.owner)
+    await office.loseServer()
+    const owner = await onEmptyServer(office)
+    await putBack(owner, phone)
+    expect(await owner.ok('GET', '/export')).toMatchObject({
+        hearings: [{ attendingId: null, formerAttendingId: office.junior.user.id }],
+        reports: [{ nextDate: '2027-06-01', status: 'open' }],
+    })
+})
+
 test('a junior who puts the lists back in a firm of their own does not keep them from the owner', async () => {
     const office = await openOffice()
     const [stage] = (await office.owner.ok('GET', '/list-items?kind=stage')).items
@@ -134,6 +149,20 @@ describe.each(['restore', 'putFolderBack'])('after %s', (how) => {
             opposingParty: 'Lost last',
             notes: 'Since',
         })
+    })
+
+    test('a case that was disposed of stays open for a date that it has been given since', async () => {
+        const office = await openOffice()
+        const { id, hearingId } = await office.addCase(office.owner)
+        const backup = await office.backUp()
+        await office.owner.ok('POST', `/hearings/${hearingId}/outcome`, { disposed: true })
+        const phone = await deviceOf(office.owner)
+        const owner = await recover(office, backup, phone, (user) =>
+            user.add('/hearings', { caseId: id, date: '2027-06-01' }),
+        )
+        await putBack(owner, phone)
+        expect((await owner.ok('GET', '/hearings')).items.map(({ state }) => state)).toEqual(['done', 'scheduled'])
+        expect((await owner.ok('GET', `/cases/${id}`)).status).toBe('open')
     })
 
     test.each([true, false])('a stale tablet revives nothing deleted or purged (tablet first: %s)', async (first) => {

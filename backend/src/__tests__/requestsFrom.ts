@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto'
 /** Valid values for the fields whose schema does not say enough. */
 export const TEXTS = [
     [/^(updatedAt|actionAt)$/, '2027-03-10T06:00:00Z'],
-    [/^(from|to|date)$|[a-z](Date|On)$/, '2027-06-01'],
+    [/^(from|to|date|today)$|[a-z](Date|On)$/, '2027-06-01'],
     [/^cnr$/, 'KABC010012342027'],
     [/email$/i, 'someone@example.com'],
     [/^currency$/, 'INR'],

@@ -22,7 +22,8 @@ export interface FirstSync {
 
 export type Place = FirstSync | { phase: 'live'; after: number }
 
-interface Cursor extends HistoryProof, Pick<Caller, 'userId' | 'status'> {
+/** It holds the count of invitations so that a new one is news, as any change is. */
+interface Cursor extends HistoryProof, Pick<Caller, 'userId' | 'status' | 'invitations'> {
     place: Place
 }
 
@@ -31,8 +32,8 @@ function signed(content: string, key: string): string {
 }
 
 export function writeCursor(place: Place, caller: Caller): string {
-    const { firmId, userId, status, epoch, run, position, mark } = caller
-    const cursor: Cursor = { firmId, userId, status, epoch, run, position, mark, place }
+    const { firmId, userId, status, invitations, epoch, run, position, mark } = caller
+    const cursor: Cursor = { firmId, userId, status, invitations, epoch, run, position, mark, place }
     return signed(packCursor(cursor), caller.cursorKey)
 }
 

@@ -124,7 +124,7 @@ export async function feedPage(
     const { changes, next, remaining } = await stepFrom({ scope, entities, limit }, place, position)
     return {
         changes,
-        nextCursor: cursor && next === place ? cursor : writeCursor(next, caller),
+        nextCursor: writeCursor(next, caller),
         hasMore: next.phase !== 'live' || next.after < position,
         phase: next.phase,
         position: positionOf(next),

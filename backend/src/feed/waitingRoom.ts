@@ -51,12 +51,12 @@ export class WaitingRoom {
         gone.once('close', end)
         this.endings.add(end)
         try {
-            for (;;) {
+            while (!ended) {
                 // Made before asking, so that a commit during the question is not missed.
                 const woken = new Promise<void>((resolve) => {
                     resume = resolve
                 })
-                if ((await hasNews()) || ended) return
+                if (await hasNews()) return
                 await woken
             }
         } finally {

@@ -1,4 +1,4 @@
-import { derivedFields } from '@advocate-diary/domain/caseRules'
+import { derivedFields, isScheduled } from '@advocate-diary/domain/caseRules'
 import type { AnyRow } from '@advocate-diary/domain/model'
 import { Draft } from '@advocate-diary/domain/operations/draft'
 import { checkIntegrity } from '@advocate-diary/domain/operations/integrity'
@@ -46,7 +46,13 @@ export function settleCopies(copies: readonly Copy[], rows: Reader, actor: Actor
     for (const copy of copies) checkLinks(draft, copy)
     for (const caseId of new Set(copies.flatMap((copy) => caseIdOf(copy) ?? []))) {
         const matter = named(draft, 'cases', caseId, actor, 'caseId')
-        const derived = derivedFields(matter, draft.hearingsOf(caseId), draft.partsOf('deadlines', caseId))
+        const hearings = draft.hearingsOf(caseId)
+        // A date given since the restore keeps open a case that the lost history had closed.
+        const status = rows.get('cases', caseId) && hearings.some(isScheduled) ? 'open' : matter.status
+        const derived = {
+            status,
+            ...derivedFields({ ...matter, status }, hearings, draft.partsOf('deadlines', caseId)),
+        }
         const isStale = Object.entries(derived).some(([name, value]) => matter[name as keyof typeof derived] !== value)
         if (isStale) Object.assign(draft.open('cases', matter).row, derived)
     }

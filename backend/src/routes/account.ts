@@ -30,7 +30,7 @@ export const accountRoutes = [
             user: z.object({ id: z.string(), email: z.string() }),
             firm: rowShape('firms').nullable(),
             member: rowShape('members').nullable(),
-            invitations: z.array(z.object({ id: z.string(), firmName: z.string() })),
+            invitations: z.array(z.object({ id: z.string(), firmId: z.string(), firmName: z.string() })),
             canSendMail: z.boolean(),
         }),
         async handle(_input, { services: { db, sendMail }, session: { user, caller } }): Promise<Account> {
@@ -38,7 +38,7 @@ export const accountRoutes = [
             const invitations = await db
                 .selectFrom('members')
                 .innerJoin('firms', 'firms.id', 'members.firmId')
-                .select(['members.id', 'firms.name as firmName'])
+                .select(['members.id', 'members.firmId', 'firms.name as firmName'])
                 .where('email', '=', user.email)
                 .where('status', '=', 'invited')
                 .execute()

@@ -67,22 +67,15 @@ export const syncRoute = defineRoute({
         if (!input.wait || !session.caller || page.nextCursor !== input.cursor) return page
 
         const { waitingRoom } = request.server
-        const { invitations } = page
-        if (waitingRoom.isFull) page.pollAfter = POLL_SECONDS
-        else {
-            await waitingRoom.hold(
-                [session.caller.firmId, session.user.email],
-                input.wait * 1000,
-                reply.raw,
-                async () => {
-                    // The caller may have been signed out or removed meanwhile.
-                    page = await pageFor((await sessionOf(services, request.headers.authorization)).caller)
-                    return page.nextCursor !== input.cursor || page.invitations !== invitations
-                },
-            )
+        const hasNews = async (): Promise<boolean> => {
+            // The caller may have been signed out or removed meanwhile.
+            page = await pageFor((await sessionOf(services, request.headers.authorization)).caller)
+            return page.nextCursor !== input.cursor
         }
+        if (waitingRoom.isFull) page.pollAfter = POLL_SECONDS
+        else await waitingRoom.hold([session.caller.firmId, session.user.email], input.wait * 1000, reply.raw, hasNews)
         // An idle connection would take the open file that was to be spared, or hold up a server that is stopping.
         if (waitingRoom.isFull) reply.header('connection', 'close')
-        return page
+        return { ...page, serverTime: new Date(services.now()).toISOString() }
     },
 })

@@ -17,6 +17,13 @@ type Invitation = Account['invitations'][number]
 
 type JoinProps = { account: Account; invitation: Invitation; name: string; onClose: () => void }
 
+/** Which of the accounts of what joining does fits this user. */
+function standingOf({ member }: Account, { firmId }: Invitation): string {
+    if (!member) return 'new'
+    if (member.status === 'active') return member.role
+    return member.firmId === firmId ? 'returning' : 'removed'
+}
+
 function JoinPanel({ account, invitation, name, onClose }: JoinProps): ReactNode {
     const { t } = useTranslation()
     const { save, errors, busy } = useSave()
@@ -34,9 +41,7 @@ function JoinPanel({ account, invitation, name, onClose }: JoinProps): ReactNode
             submit={{ label: t('firm.joinFirm'), onPress: join }}
             onClose={onClose}
         >
-            <AppText>
-                {t(`firm.joinMessage.${leave ? member.role : member ? 'removed' : 'new'}`, { firm: firm?.name })}
-            </AppText>
+            <AppText>{t(`firm.joinMessage.${standingOf(account, invitation)}`, { firm: firm?.name })}</AppText>
             <TextField
                 label={t('firm.yourName')}
                 hint={t('firm.nameHint')}
