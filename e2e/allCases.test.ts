@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { storedForOffline } from './support/browser'
-import { addCase, answer, button, openCase, text } from './support/casePage'
+import { addCase, answer, openCase, text } from './support/casePage'
+import { button } from './support/courtDay'
 
 const listed = (page) => () =>
     page.getByTestId('case-row').evaluateAll((rows) => rows.map((row) => Number(/\d+/.exec(row.ariaLabel))))

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
-import { answer, box, button, openCase, picker, text } from './support/casePage'
+import { answer, box, openCase, picker, text } from './support/casePage'
+import { button } from './support/courtDay'
 
 const row = (page, start) => page.getByRole('button', { name: new RegExp(`^${start}`) })
 const hearingOn =

@@ -1,19 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { openDevice, storedForOffline } from './support/browser'
-import {
-    addCase,
-    answer,
-    box,
-    button,
-    caseRows,
-    NOW,
-    openCase,
-    picker,
-    radio,
-    recordPatches,
-    text,
-} from './support/casePage'
+import { addCase, answer, box, caseRows, openCase, picker, radio, recordPatches, text } from './support/casePage'
+import { button, NOW } from './support/courtDay'
 import { signIn } from './support/diary'
 
 test('acceptance check 2: required field', async () => {

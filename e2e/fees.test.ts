@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
-import { addCase, answer, box, button, openCase, text } from './support/casePage'
+import { addCase, answer, box, openCase, text } from './support/casePage'
+import { button } from './support/courtDay'
 
 /** A client who owes 30,000 on one case and 5,000 on another, and has overpaid a third. */
 async function more(api, { court, matter }) {

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto'
+import { button, NOW } from './courtDay'
 import { openDiary } from './diary'
 
-export const NOW = '2027-03-10T10:00:00+05:30'
-
 const named = (role) => (page, name) => page.getByRole(role, { name, exact: true })
-export const button = named('button')
 export const box = named('textbox')
 export const picker = named('combobox')
 export const radio = named('radio')

@@ -1,8 +1,8 @@
 import type { Client } from '@advocate-diary/domain/model'
 import { router } from 'expo-router'
-import { type ReactNode, useMemo, useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDiaryValue, useRows } from '@/src/data/hooks/useDiary'
+import { useDiaryValue } from '@/src/data/hooks/useDiary'
 import { EmptyLine } from '../kit/EmptyLine'
 import { joinFacts } from '../kit/facts'
 import { Group } from '../kit/Group'
@@ -13,7 +13,7 @@ import { Row } from '../kit/Row'
 import { SearchBox } from '../kit/SearchBox'
 import { useCanEdit } from '../sync/useCanEdit'
 import { ClientPanel } from './ClientPanel'
-import { findableClients, findClients } from './findClients'
+import { useClientSearch } from './useClientSearch'
 import { useSpacedPhone } from './useSpacedPhone'
 
 export function ClientsScreen(): ReactNode {
@@ -21,11 +21,8 @@ export function ClientsScreen(): ReactNode {
     const spaced = useSpacedPhone()
     const feeModule = useDiaryValue((_, diary) => diary.settings.feeModule)
     const disabled = !useCanEdit()
-    const clients = useRows(['clients'], findableClients)
-    const [text, setText] = useState('')
+    const { text, setText, searched, found } = useClientSearch()
     const [adding, setAdding] = useState(false)
-    const found = useMemo(() => findClients(clients, text), [clients, text])
-    const searched = text.trim()
     const add = (): void => setAdding(true)
     const close = (): void => setAdding(false)
     const row = ({ id, name, phone, email }: Client): ReactNode => (

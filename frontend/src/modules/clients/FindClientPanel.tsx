@@ -1,11 +1,10 @@
-import { type ReactNode, useMemo, useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useRows } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '../kit/ActionButton'
 import { Panel } from '../kit/Panel'
 import { SearchedChoices } from '../kit/SearchedChoices'
 import { ClientPanel } from './ClientPanel'
-import { findableClients, findClients } from './findClients'
+import { useClientSearch } from './useClientSearch'
 import { useSpacedPhone } from './useSpacedPhone'
 
 type Props = { value: string | null; onChoose: (id: string) => void; onClose: () => void }
@@ -13,11 +12,8 @@ type Props = { value: string | null; onChoose: (id: string) => void; onClose: ()
 export function FindClientPanel({ value, onChoose, onClose }: Props): ReactNode {
     const { t } = useTranslation()
     const spaced = useSpacedPhone()
-    const clients = useRows(['clients'], findableClients)
-    const [text, setText] = useState('')
+    const { text, setText, searched, found } = useClientSearch()
     const [adding, setAdding] = useState(false)
-    const found = useMemo(() => findClients(clients, text), [clients, text])
-    const searched = text.trim()
     const add = (): void => setAdding(true)
     return (
         <Panel
