@@ -75,7 +75,7 @@ export class HeldDiary {
         this.stored = new StoredCopy(store, this.copy, host)
         this.queue = new EditQueue(store, host.newId)
         this.clock = new EditClock(store, host.now)
-        this.recovery = new RecoveryNotes(store, () => this.stored.place?.nextCursor)
+        this.recovery = new RecoveryNotes(store, this.copy, () => this.stored.place?.nextCursor)
     }
 
     /** Runs `work` while no other tab or task uses that part of the store, then shows the result. */
@@ -106,7 +106,7 @@ export class HeldDiary {
             const whole = place.phase === 'live' && this.stored.place?.phase !== 'live'
             const unconfirmed = whole ? unconfirmedStopgaps(this, changes) : []
             const purged = unconfirmed.filter(({ id }) => this.copy.backendRow('cases', id)?.deletedAt)
-            await this.recovery.noteRemovals([...changes, ...purged], this.copy)
+            await this.recovery.noteRemovals([...changes, ...purged])
             await this.stored.append([...unconfirmed, ...changes], place, part)
         })
     }

@@ -3,8 +3,7 @@ import type { User } from '@advocate-diary/domain/wire'
 import type { Edit } from '../edits/editQueue'
 import { HeldDiary, type Owner } from '../heldDiary'
 import type { Host } from '../host'
-import { ADDRESS, DIARIES, storagePrefix } from '../storage/keys'
-import { removeAll } from '../storage/stores'
+import { ADDRESS, DIARIES, storagePrefix, WAITING } from '../storage/keys'
 import type { Api } from '../sync/api'
 import { lacksRight, makeServerWhole } from './putBack'
 
@@ -98,9 +97,10 @@ export async function passOn(earlier: HeldDiary, held: HeldDiary): Promise<void>
     await held.holding('cache', () => held.recovery.takeOver(earlier.recovery))
     await held.holding('queue', async () => {
         await earlier.queue.load()
+        // Its rows go first, so that a full store has room for the edits.
+        await earlier.store.remove((await earlier.store.keys('')).filter((key) => !key.startsWith(WAITING)))
         for (const edit of earlier.queue.edits) await held.queue.put(carried(edit, earlier, held))
         await earlier.queue.remove(earlier.queue.edits.map(({ id }) => id))
-        await removeAll(earlier.store, '')
         letGo(earlier, held)
     })
 }

@@ -1,3 +1,4 @@
+import type { Entity } from '@advocate-diary/domain/model'
 import type { Change, Removal } from '@advocate-diary/domain/wire'
 import type { TextStore } from '../host'
 import type { LocalCopy } from '../rows/localCopy'
@@ -32,10 +33,12 @@ export class RecoveryNotes {
     private notes: Notes = { removals: [], refused: [] }
     private unstored = false
     private readonly store: TextStore
+    private readonly copy: LocalCopy
     private readonly cursor: () => string | undefined
 
-    constructor(store: TextStore, cursor: () => string | undefined) {
+    constructor(store: TextStore, copy: LocalCopy, cursor: () => string | undefined) {
         this.store = store
+        this.copy = copy
         this.cursor = cursor
     }
 
@@ -53,7 +56,10 @@ export class RecoveryNotes {
     }
 
     get serverLacks(): ServerLacks | null {
-        return this.progress?.stoppedBy ?? (this.refused.length > 0 ? 'refused' : null)
+        // Another device may have put a refused row back since.
+        const onlyHere = (key: string): boolean =>
+            this.copy.backendRow(...(key.split('/') as [Entity, string]))?.seq === 0
+        return this.progress?.stoppedBy ?? (this.refused.some(onlyHere) ? 'refused' : null)
     }
 
     async load(): Promise<void> {
@@ -66,7 +72,8 @@ export class RecoveryNotes {
     }
 
     /** Call this before the copy takes the changes, while it can tell the user's case from a colleague's. */
-    async noteRemovals(changes: readonly Change[], copy: LocalCopy): Promise<void> {
+    async noteRemovals(changes: readonly Change[]): Promise<void> {
+        const { copy } = this
         const isOwn = ({ entity, id }: Removal): boolean =>
             entity === 'members' || (entity === 'cases' && copy.backendRow(entity, id)?.ownerId === copy.owner.userId)
         const removals = changes.filter((change): change is Removal => !('row' in change) && isOwn(change))

@@ -26,18 +26,8 @@ async function arrivedPages({ store }: HeldDiary, replacing: string): Promise<Fe
     }
 }
 
-export function forgetArrived({ store }: HeldDiary): Promise<void> {
-    return removeAll(store, ARRIVED)
-}
-
-/**
- * Fetches the current rows and swaps them in at once. The user's other rows, here and in the earlier diaries, stay as
- * stopgaps until the history has arrived. The server must have all of them by now.
- */
-export async function loadAfresh(held: HeldDiary, earlier: readonly HeldDiary[], api: Api): Promise<void> {
-    const old = [held, ...earlier]
-    const cursors = old.map(({ recovery, stored }) => recovery.progress?.receipt ?? stored.place?.nextCursor)
-    const replacing = [KNOWN_FIELDS, ...cursors].join()
+/** Fetches the pages of current rows, storing each as it arrives. */
+async function currentPages(held: HeldDiary, api: Api, replacing: string): Promise<FeedPage[]> {
     const pages = await arrivedPages(held, replacing)
     const count = progressMeter(held)
     pages.forEach(count)
@@ -48,9 +38,23 @@ export async function loadAfresh(held: HeldDiary, earlier: readonly HeldDiary[],
         count(page)
         if (!isLast(page)) await held.store.set(key, JSON.stringify({ replacing, page })).catch(() => undefined)
     }
+    return pages
+}
+
+/**
+ * Fetches the current rows and swaps them in at once. The user's other rows, here and in the earlier diaries, stay as
+ * stopgaps until the history has arrived. The server must have all of them by now.
+ */
+export async function loadAfresh(held: HeldDiary, earlier: readonly HeldDiary[], api: Api): Promise<void> {
+    const old = [held, ...earlier]
+    const cursors = old.map(({ recovery, stored }) => recovery.progress?.receipt ?? stored.place?.nextCursor)
+    const pages = await currentPages(held, api, [KNOWN_FIELDS, ...cursors].join()).catch(async (error: Refusal) => {
+        if (error.status === 410) await removeAll(held.store, ARRIVED)
+        throw error
+    })
     const last = pages.at(-1) as FeedPage
     const rows = pages.flatMap(({ changes }) => changes as RowChange[])
-    await forgetArrived(held)
+    await removeAll(held.store, ARRIVED)
     if (rows.some(({ entity, row }) => entity === 'firms' && row.id !== held.owner.firmId)) {
         throw new Refusal(410, 'scope_changed', 'This account has moved to another firm.')
     }

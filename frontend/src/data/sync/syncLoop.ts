@@ -5,7 +5,7 @@ import type { HeldDiary } from '../heldDiary'
 import { readyToPassOn } from '../recovery/earlierDiaries'
 import { lacksRight, makeServerWhole } from '../recovery/putBack'
 import type { Api } from './api'
-import { forgetArrived, loadAfresh } from './loadAfresh'
+import { loadAfresh } from './loadAfresh'
 import { pull } from './pull'
 import { push } from './push'
 
@@ -157,7 +157,6 @@ export class SyncLoop implements Syncing {
         const { held } = this
         held.stored.outdated = true
         held.queue.forgetAcknowledged()
-        await forgetArrived(held)
         await this.account.refresh()
         if (error.status !== 410) throw error
         await this.exchange()
