@@ -5,7 +5,7 @@ import { force, type Write } from '../operation'
 import { claimsIn, uniqueKey } from './checks'
 
 /** Merges an item into the one that has its label, or with null frees it again. */
-export function sameLabelMerge(item: ListItem, intoId: string | null): Write {
+function sameLabelMerge(item: ListItem, intoId: string | null): Write {
     return force('listItems', item.id, { mergedIntoId: intoId, mergedOnAdd: intoId !== null })
 }
 
