@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { create } from '@advocate-diary/domain/operations/operation'
+import { sql } from 'kysely'
 import { expect, test } from 'vitest'
+import { fillEndings } from '../db/migrations/third/hearings'
 import { DAY, openFirm } from './harness'
 
 // Calls that say nothing of what they saw: other programs', and the queues of earlier releases.
@@ -111,4 +113,16 @@ test('no doubtful stamp shares a case that was made private', async () => {
     clock.now -= 20 * DAY
     expect(await share(at('05:00'))).toBe('private')
     expect(await share(undefined)).toBe('firm')
+})
+
+test('outcomes stored without an ending get the right one', async () => {
+    const { backend, owner, caseId, list, record } = await listedToday()
+    const { nextHearing } = (await record({ nextDate: MARCH })).body
+    await owner.ok('POST', `/hearings/${nextHearing.id}/outcome`, {})
+    const { id } = await owner.add('/hearings', { caseId, date: APRIL })
+    await owner.add('/hearings', { caseId, date: '2027-05-04' })
+    await owner.ok('POST', `/hearings/${id}/outcome`, { disposed: true })
+    await backend.db.updateTable('hearings').set({ ending: null }).execute()
+    await sql.raw(fillEndings).execute(backend.db)
+    expect((await list('hearings')).map(({ ending }) => ending)).toEqual(['nextDate', 'awaited', 'disposed', null])
 })

@@ -125,3 +125,11 @@ test('many cases are shared whole or not at all, and can be made private after t
     expect(await share('private')).toEqual([200, 1])
     expect(await share('firm')).toEqual([402, 1])
 })
+
+test('a hearing whose outcome is removed does not go back to a colleague who has left', async () => {
+    const { owner, colleague, id, report } = await sharedHearing()
+    await owner.ok('POST', `/reports/${(await report({ nextDate: MARCH })).id}/confirm`, {})
+    await owner.ok('DELETE', `/members/${(await colleague.ok('GET', '/me')).member.id}`)
+    expect((await owner.ok('GET', `/hearings/${id}`)).attendingId).toBe(colleague.user.id)
+    expect((await owner.ok('DELETE', `/hearings/${id}/outcome`)).attendingId).toBeNull()
+})

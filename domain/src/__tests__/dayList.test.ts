@@ -9,15 +9,17 @@ function diary() {
     const hearings = () => [...tables.hearings.values()]
     const rows = {
         get: (entity, id) => tables[entity].get(id),
+        all: () => [],
         hearingsOf: (caseId) => hearings().filter((one) => one.caseId === caseId),
         hearingsOn: (date) => hearings().filter((one) => one.date === date),
     }
-    const item = (id, order, mergedIntoId = null) => put('listItems', { id, label: id, order, mergedIntoId })
+    const item = (id, order, mergedIntoId = null, complexId = null) =>
+        put('listItems', { id, label: id, order, mergedIntoId, complexId })
     const hearing = (id, caseId, fields) =>
         put('hearings', { id, caseId, date: DAY, time: null, itemNumber: null, state: 'scheduled', ...fields })
     const listed = (id, fields = {}, matter = {}) => {
         put('cases', { id, caseNumber: id, courtId: 'high', ownerId: 'me', deletedAt: null, ...matter })
-        hearing(id, id, fields)
+        hearing(id, id, { ownerId: matter.ownerId ?? 'me', ...fields })
     }
     const shown = (ownerId = 'me') =>
         dayList(rows, DAY, ownerId).map(({ court, entries }) => [court?.id, ...entries.map((one) => one.hearing.id)])
@@ -37,6 +39,20 @@ describe('the day list', () => {
             ['district', 'b'],
             [undefined, 'a'],
         ])
+    })
+
+    it('goes by complex before court, with the courts of no complex last', () => {
+        const { item, listed, shown } = diary()
+        item('saket', 2)
+        item('rohini', 1)
+        const courts = [
+            ['saket 1', 'saket'],
+            ['rohini 1', 'rohini'],
+            ['saket 2', 'saket'],
+        ]
+        for (const [at, [id, complexId]] of courts.entries()) item(id, 3 + at, null, complexId)
+        for (const courtId of ['high', 'saket 2', 'saket 1', 'rohini 1']) listed(courtId, {}, { courtId })
+        expect(shown().map(([court]) => court)).toEqual(['rohini 1', 'saket 1', 'saket 2', 'high'])
     })
 
     it('sorts a court by time, then by item number as a number, with the blanks last', () => {

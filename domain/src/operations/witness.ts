@@ -5,10 +5,12 @@ import { MARK_SEPARATOR, markOf } from './precedence'
 import { REPORTED_FIELDS } from './reports/reported'
 import { type SettledRow, settle } from './settle'
 
+const HEARING_FIELDS = ['date', 'state', 'ending', 'outcome']
+
 /** The fields by which the backend judges an edit, besides those that it writes. */
 const JUDGED_BY: Partial<Record<Entity, readonly string[]>> = {
     cases: ['status', 'deletedAt', 'madePrivateAt'],
-    hearings: ['date', 'state', 'ending', 'outcome'],
+    hearings: HEARING_FIELDS,
     reports: REPORTED_FIELDS,
 }
 
@@ -30,6 +32,23 @@ function marksOf(settled: readonly SettledRow[], rows: Reader): string[] {
     return [...marks]
 }
 
+function datesAndNotesOf(rows: Reader, caseId: string): string[] {
+    const matter = rows.get('cases', caseId)
+    const ofHearing = (hearing: Hearing): string[] => HEARING_FIELDS.map((field) => markOf('hearings', hearing, field))
+    return matter ? [markOf('cases', matter, 'notes'), ...rows.hearingsOf(caseId).flatMap(ofHearing)] : []
+}
+
+/** A form takes this as it opens, and saves it as `seen`: a date or note that arrives while the user types is unseen. */
+export function seenOf(rows: Reader, caseId: string): string {
+    return datesAndNotesOf(rows, caseId).join(MARK_SEPARATOR)
+}
+
+function arrivedSince(opened: string, settled: readonly SettledRow[], rows: Reader): Set<string> {
+    const shown = new Set(opened.split(MARK_SEPARATOR))
+    const caseIds = new Set(settled.map(({ row }) => ('caseId' in row ? row.caseId : row.id)))
+    return new Set([...caseIds].flatMap((id) => datesAndNotesOf(rows, id)).filter((mark) => !shown.has(mark)))
+}
+
 /** Tries an edit on a device's rows. Gives the rows that it changes, and its input with what the device had seen. */
 export function witness<Input extends Stamped>(
     operation: Operation<Input>,
@@ -39,8 +58,10 @@ export function witness<Input extends Stamped>(
 ): { input: Input; rows: SettledRow[] } {
     const input = { ...typed, ...operation.shown?.(typed, rows), seen: '' }
     const settled = settle(operation, input, rows, actor).rows
+    const unseen = typed.seen === undefined ? undefined : arrivedSince(typed.seen, settled, rows)
+    const marks = marksOf(settled, rows).filter((mark) => !unseen?.has(mark))
     return {
-        input: { ...input, seen: marksOf(settled, rows).join(MARK_SEPARATOR) },
+        input: { ...input, seen: marks.join(MARK_SEPARATOR) },
         rows: settled.filter(({ changed }) => changed),
     }
 }

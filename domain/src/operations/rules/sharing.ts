@@ -27,12 +27,17 @@ export function keepPrivate(draft: Draft, writes: readonly Write[]): void {
     }
 }
 
+function hasLeft(draft: Draft, userId: string): boolean {
+    const memberships = draft.all('members').filter((member) => member.userId === userId)
+    return memberships.length > 0 && memberships.every(({ status }) => status !== 'active')
+}
+
 /** Nobody attends a case that they cannot see. */
 export function endAttending(draft: Draft): void {
     for (const matter of draft.casesTouched()) {
-        if (isShared(matter)) continue
         for (const hearing of draft.hearingsOf(matter.id)) {
             if (!hearing.attendingId || isRecorded(hearing)) continue
+            if (isShared(matter) && !hasLeft(draft, hearing.attendingId)) continue
             draft.write(force('hearings', hearing.id, { attendingId: null, formerAttendingId: hearing.attendingId }))
         }
     }

@@ -19,6 +19,7 @@ export function tidyHearings(draft: Draft): void {
     for (const { before, row } of draft.rowsOf('hearings')) {
         if (before && row.date !== before.date) traceMove(draft, before, row)
         if (isStanding(row)) Object.assign(row, { hidden: false, joinedToId: null, cancelledWithCase: false })
+        else if (row.hidden) row.cancelledWithCase = false
         if (!isRecorded(row)) Object.assign(row, { ending: null, nextHearingId: null, imported: false })
         else if (row.ending && row.ending !== 'nextDate') row.nextHearingId = null
     }

@@ -1,3 +1,4 @@
+import { seenOf } from '@advocate-diary/domain/operations/witness'
 import { describe, expect, test } from 'vitest'
 import { APRIL, caseOnTwoDevices, EARLIER, MARCH, MAY } from './support/datesCase'
 import { HOUR, TODAY } from './support/practice'
@@ -214,4 +215,23 @@ test('an old share from a wrong clock leaves a case private, and one made after 
     for (const visibility of ['firm', 'private', 'firm']) await set(a, visibility)
     await sync()
     expect(b.matter().visibility).toBe('firm')
+})
+
+test('a date or note that arrives while a form is open counts as unseen', async () => {
+    const { a, b, caseId, sync } = await caseOnTwoDevices()
+    const seen = seenOf(b.device.diary.rows, caseId)
+    await a.record({ nextDate: MARCH })
+    await a.do('updateCase', { id: caseId, notes: 'From A' })
+    await sync()
+    await b.record({ nextDate: APRIL, seen })
+    await b.do('updateCase', { id: caseId, notes: 'From B', seen })
+    await b.record({ nextDate: MAY, seen: seenOf(b.device.diary.rows, caseId) })
+    await sync(b)
+    expect(a.dates()).toEqual([MARCH, MAY])
+    expect(
+        a
+            .looseEnds()
+            .clashes.map(({ date, notes }) => date ?? notes)
+            .sort(),
+    ).toEqual([MARCH, 'From A'])
 })

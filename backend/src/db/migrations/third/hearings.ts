@@ -1,6 +1,16 @@
 const ON_CASE = `id text not null primary key, "firmId" text not null references firms (id), seq bigint not null,
     "updatedAt" text not null, stamps text not null, "ownerId" text not null, "caseId" text not null`
 
+/** Only a disposed case's last outcome can have disposed of it. */
+export const fillEndings = `update hearings set ending = case
+        when "nextHearingId" is not null then 'nextDate'
+        when (select c.status from cases c where c.id = hearings."caseId") = 'disposed' and not exists (
+            select 1 from hearings later
+            where later."caseId" = hearings."caseId" and later.date > hearings.date
+                and later.state in ('done', 'adjourned')) then 'disposed'
+        else 'awaited' end
+    where state in ('done', 'adjourned')`
+
 export const hearings = [
     'alter table cases add column "madePrivateAt" text',
     ...['attendingId', 'formerAttendingId', 'ending', 'joinedToId'].map(
@@ -10,15 +20,7 @@ export const hearings = [
         (name) => `alter table hearings add column "${name}" integer not null default 0`,
     ),
     `alter table hearings add column "movedFrom" text not null default '[]'`,
-    // Only a disposed case's last outcome can have disposed of it.
-    `update hearings set ending = case
-        when "nextHearingId" is not null then 'nextDate'
-        when (select c.status from cases c where c.id = hearings."caseId") = 'disposed' and not exists (
-            select 1 from hearings later
-            where later."caseId" = hearings."caseId" and later.date > hearings.date
-                and later.state in ('done', 'adjourned')) then 'disposed'
-        else 'awaited' end
-    where state in ('done', 'adjourned')`,
+    fillEndings,
     'create index hearings_attending on hearings ("attendingId") where "attendingId" is not null',
 
     `create table clashes (
