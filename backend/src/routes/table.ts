@@ -3,7 +3,7 @@ import { accountRoutes } from './account'
 import { lastBackupRoute } from './backups'
 import { deviceRoutes } from './devices'
 import { editsRoute } from './edits'
-import { exportRoute } from './export'
+import { exportFilesRoute, exportRoute } from './export'
 import { holidaysRoute } from './holidays'
 import { memberRoutes } from './members'
 import { messageRoutes } from './messages'
@@ -31,5 +31,6 @@ export const ROUTES: readonly Route[] = [
     editsRoute,
     ...recoveryRoutes,
     exportRoute,
+    exportFilesRoute,
     holidaysRoute,
 ]
