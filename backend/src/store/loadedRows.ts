@@ -83,12 +83,13 @@ export async function loadReads(scope: Scope, reads: Reads): Promise<LoadedRows>
         settings: reads.settings ? [scope.viewer.userId] : [],
     }
     for (const entity of ENTITIES) await rows.load(scope, entity, 'id', byId[entity])
-    await rows.load(scope, 'members', 'userId', reads.users)
     const parents = CASE_PARTS.flatMap((part) => rows.all(part).map(({ caseId }) => caseId))
     await rows.load(scope, 'cases', 'id', [...(reads.cases ?? []), ...parents])
     await rows.load(scope, 'cases', 'clientId', reads.casesOfClients)
     const caseIds = rows.all('cases').map(({ id }) => id)
     for (const part of CASE_PARTS) if (RECORDS[part].readWithCase) await rows.load(scope, part, 'caseId', caseIds)
+    const attending = rows.all('hearings').map(({ attendingId }) => attendingId)
+    await rows.load(scope, 'members', 'userId', [...(reads.users ?? []), ...attending])
 
     const kinds = (reads.listsOf ?? []).map((id) => rows.get('listItems', id ?? '')?.kind)
     await rows.load(scope, 'listItems', 'kind', [...(reads.lists ?? []), ...kinds])
