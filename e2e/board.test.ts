@@ -20,7 +20,7 @@ async function openCity(device = {}) {
     }
     const diary = await openDiary({ now: NOW, seed, ...device })
     await diary.page.getByText('0 of 31 recorded').waitFor()
-    await diary.page.getByText(/^Last synced/).waitFor()
+    await diary.page.getByText(/^Synced /).waitFor()
     await diary.page.getByRole('progressbar', { name: 'Loading older cases' }).waitFor({ state: 'hidden' })
     await expect.poll(() => rowsOf(diary.page).count()).toBe(31)
     return diary

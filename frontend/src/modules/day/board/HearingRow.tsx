@@ -34,21 +34,20 @@ function marked(mark: string, palette: Palette): ReactNode {
 function factsInLines({ line, layout }: Props, mark: string, palette: Palette): ReactNode {
     const { entry, court, business, time, previous } = line
     const compact = layout === 'compact'
-    const businessLines = joinFacts(mark, time, business).length > LINE_LETTERS || court.entries.length > 1 ? 2 : 1
+    const businessLines = joinFacts(mark, time, business).length > LINE_LETTERS ? 2 : 1
+    const narrowed = compact && styles.besideButtons
     return (
         <>
-            <Text numberOfLines={compact ? 1 : undefined} style={[styles.detail, { color: palette.text }]}>
-                <Text style={styles.bold}>{entry.matter.caseNumber}</Text>
-                {`  ${entry.matter.title}`}
+            <Text style={[styles.detail, styles.bold, { color: palette.text }]}>
+                {entry.matter.caseNumber}
+                {court.entries.length === 1 && <Text style={styles.caption}>{`  ${court.name}`}</Text>}
             </Text>
-            {court.entries.length === 1 && (
-                <Text style={[styles.caption, compact && styles.besideButtons, { color: palette.text }]}>
-                    {court.name}
-                </Text>
-            )}
+            <Text numberOfLines={compact ? 1 : undefined} style={[styles.detail, narrowed, { color: palette.text }]}>
+                {entry.matter.title}
+            </Text>
             <Text
                 numberOfLines={compact ? businessLines : undefined}
-                style={[styles.caption, compact && styles.besideButtons, { color: palette.secondary }]}
+                style={[styles.caption, narrowed, { color: palette.secondary }]}
             >
                 {marked(mark, palette)}
                 {joinFacts(time, business, previous)}
@@ -61,17 +60,17 @@ function factsInColumns({ line }: Props, mark: string, palette: Palette): ReactN
     const { entry, business, time, previous } = line
     return (
         <>
-            <Text style={[styles.detail, styles.bold, styles.minor, { color: palette.text }]}>
+            <Text style={[styles.detail, styles.bold, styles.number, { color: palette.text }]}>
                 {entry.matter.caseNumber}
             </Text>
-            <Text numberOfLines={1} style={[styles.detail, styles.major, { color: palette.text }]}>
+            <Text numberOfLines={1} style={[styles.detail, styles.title, { color: palette.text }]}>
                 {entry.matter.title}
             </Text>
-            <Text numberOfLines={2} style={[styles.caption, styles.major, { color: palette.secondary }]}>
+            <Text numberOfLines={2} style={[styles.caption, styles.business, { color: palette.secondary }]}>
                 {marked(mark, palette)}
                 {joinFacts(time, business)}
             </Text>
-            <Text style={[styles.caption, styles.minor, { color: palette.secondary }]}>{previous}</Text>
+            <Text style={[styles.caption, styles.previous, { color: palette.secondary }]}>{previous}</Text>
         </>
     )
 }
@@ -152,7 +151,7 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
 const factStyles = StyleSheet.create({
     dense: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: DENSE },
     columns: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    compact: { minHeight: 56, paddingTop: space.hair, paddingBottom: space.xs },
+    compact: { minHeight: 56, paddingVertical: 3 },
     stacked: { flexBasis: '100%', paddingVertical: space.xs },
 })
 
@@ -161,14 +160,16 @@ const styles = StyleSheet.create({
     wraps: { flexWrap: 'wrap', paddingBottom: space.xs },
     facts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: size.target, paddingLeft: 6, outlineOffset: -2 },
     pressed: { opacity: 0.6 },
-    detail: textStyles.detail,
+    detail: { ...textStyles.detail, lineHeight: 17 },
     caption: { ...textStyles.caption, lineHeight: 15 },
     bold: { fontWeight: '600' },
     besideButtons: { marginRight: OUTCOME_WIDTH + space.section },
     // Its target lies over the ends of the lines, and only its arrow takes room from them.
     briefButton: { position: 'absolute', right: OUTCOME_WIDTH + space.xs, bottom: 0, paddingLeft: 20, paddingTop: 6 },
-    minor: { flex: 3 },
-    major: { flex: 6 },
+    number: { width: 145 },
+    title: { flex: 2 },
+    business: { flex: 1 },
+    previous: { width: 104 },
     court: { width: '22%', flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
     courtName: { flex: 1 },
 })

@@ -14,7 +14,7 @@ import type { DayKeys } from './useDayKeys'
 const STEPS: Record<string, 1 | -1 | undefined> = { ArrowDown: 1, ArrowUp: -1 }
 const LARGEST_TEXT = 1.3
 const LETTER_WIDTH = 8
-const COLUMN_WIDTH = 88
+const COLUMN_WIDTH = 56
 
 type Props = { hearing: Hearing; caseNumber: string; editable: boolean; layout: BoardLayout; keys: DayKeys }
 

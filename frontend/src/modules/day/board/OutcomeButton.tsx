@@ -86,7 +86,7 @@ export function OutcomeButton({ line, layout, controls }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     button: { minHeight: size.target, justifyContent: 'center', borderRadius: corner.control, outlineOffset: -2 },
-    dense: { width: 200, minHeight: DENSE },
+    dense: { width: 180, minHeight: DENSE },
     columns: { width: 150 },
     // Laid over the row's corner, so that the row's first line has the full width.
     compact: {

@@ -1,4 +1,5 @@
 import { isScheduled } from '@advocate-diary/domain/caseRules'
+import { addMonths } from '@advocate-diary/domain/dates/days'
 import { clockTime, shortDate } from '@advocate-diary/domain/dates/display'
 import type { CourtDay, DayEntry } from '@advocate-diary/domain/dayList'
 import { openReportOn } from '@advocate-diary/domain/hearings/reports'
@@ -62,8 +63,14 @@ function tallied(diary: Diary, entries: DayEntry[]): Pick<Place, 'entries' | 'de
     }
 }
 
+function previousText({ previousDate, hearing }: DayEntry): string {
+    if (!previousDate) return ''
+    const yearIsPlain = previousDate > addMonths(hearing.date, -11)
+    return i18n.t('hearings.previous', { date: shortDate(previousDate, yearIsPlain ? previousDate : undefined) })
+}
+
 function hearingLine(diary: Diary, entry: DayEntry, court: Place, firstInCourt: boolean): BoardHearing {
-    const { hearing, previousDate } = entry
+    const { hearing } = entry
     const own = isOwn(diary, entry)
     const people = peopleOf(hearing, diary.userId, (userId) => advocateName(diary, userId))
     return {
@@ -78,7 +85,7 @@ function hearingLine(diary: Diary, entry: DayEntry, court: Place, firstInCourt: 
         mark: markOf(hearing),
         business: joinFacts(people, businessOf(entry)),
         time: hearing.time ? clockTime(hearing.time) : '',
-        previous: previousDate ? i18n.t('hearings.previous', { date: shortDate(previousDate, hearing.date) }) : '',
+        previous: previousText(entry),
     }
 }
 
