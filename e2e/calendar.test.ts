@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest'
-import { openDevice, storedForOffline } from './support/browser'
+import { openDevice, screenshot, storedForOffline } from './support/browser'
 import { button, hearingsOf, NOW, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
+import { exported, printed } from './support/printing'
 
 const shadeOf = (cell) => cell.evaluate((element) => getComputedStyle(element).backgroundColor)
 
@@ -42,4 +43,51 @@ test('without holidays the month is unshaded and still opens a day', async () =>
     await expect.poll(() => page.getByTestId('hearing-row').count()).toBe(4)
     const holi = button(page, 'Monday, 22 March 2027, No hearings')
     expect(await shadeOf(holi)).toBe(await shadeOf(button(page, /^Tuesday, 23 March/)))
+})
+
+test('closed days and leave show in the month and warn by complex, and the printed list takes one complex', async () => {
+    const seed = async (api) => {
+        const { courts } = await seedCourtDay(api)
+        const complexIds = []
+        for (const [at, town] of ['Gubbi', 'Sira'].entries()) {
+            complexIds.push((await api.add('/list-items', { kind: 'complex', label: town })).id)
+            await api.patch(`/list-items/${courts[at]}`, { label: 'Civil Judge', complexId: complexIds[at] })
+        }
+        await api.add('/closures', { weekday: 6, weeks: [2, 4] })
+        await api.add('/closures', { startsOn: '2027-03-27', endsOn: '2027-03-28', sitting: true })
+        await api.add('/closures', {
+            complexId: complexIds[1],
+            startsOn: '2027-03-16',
+            endsOn: '2027-03-18',
+            reason: 'Fair',
+        })
+        await api.add('/leaves', { startsOn: '2027-03-30', endsOn: '2027-03-31' })
+    }
+    const { page } = await openDiary({ now: NOW, seed, path: '/calendar', colorScheme: 'dark' })
+    for (const line of ['Sat 13 Mar Second Saturday', '16–18 Mar Fair (Sira)', '30–31 Mar On leave'])
+        await page.getByText(line).waitFor()
+    const shades = await Promise.all([13, 30, 27, 11].map((day) => shadeOf(button(page, new RegExp(`, ${day} March`)))))
+    expect([new Set(shades).size, shades[2]]).toEqual([3, shades[3]])
+    expect(await page.getByTestId('hearing-row').last().innerText()).toContain('Civil Judge (Sira)')
+    await screenshot(page, 'board-closed-days')
+
+    const panel = page.getByRole('dialog')
+    const warningsFor = async (number, ...typed) => {
+        await button(page, `Record outcome, OS ${number}/2027`).click()
+        const warnings = []
+        for (const text of typed) {
+            await panel.getByRole('textbox', { name: 'Next date', exact: true }).fill(text)
+            warnings.push((await panel.getByText(/Check the date/).allInnerTexts()).join())
+        }
+        await button(panel, 'Save').click()
+        return warnings
+    }
+    expect(await warningsFor(1, '17/3', '28/3', '30/3')).toEqual(['', '', 'You are on leave that day. Check the date.'])
+    expect(await warningsFor(4, '17/3')).toEqual(['That is a closed day: Fair (Sira). Check the date.'])
+
+    await button(page, 'Export a hearing list').click()
+    await button(page, 'Complex, All complexes').click()
+    await panel.getByText('Sira').click()
+    expect((await exported(page)).rows).toMatchObject([{ 'Case number': 'OS 4/2027', Complex: 'Sira' }])
+    expect(await (await printed(page)).frame.locator('.court').allInnerTexts()).toEqual(['Civil Judge (Sira)'])
 })
