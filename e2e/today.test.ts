@@ -44,7 +44,7 @@ test('the day is listed under its courts, and the arrows and the month grid move
     await expect.poll(() => orderOf(page)).toBe('3')
     await button(page, 'Back to today').click()
     await expect.poll(() => orderOf(page)).toBe('3124')
-    expect(new URL(page.url()).search).toBe('')
+    await expect.poll(() => new URL(page.url()).search).toBe('')
 })
 
 test('item numbers are typed down the list with Enter, and sort it only afterwards', async () => {

@@ -22,6 +22,17 @@
             #root {
                 display: flex;
             }
+            [data-plain]:enabled {
+                cursor: pointer;
+            }
+            [data-plain]:enabled:active {
+                opacity: 0.5;
+            }
+            @media (hover: hover) {
+                [data-plain]:enabled:hover {
+                    background-image: linear-gradient(#8882, #8882);
+                }
+            }
             @media (prefers-color-scheme: dark) {
                 body {
                     color: #e1e1e1;

@@ -1,16 +1,15 @@
-import { dayOfMonth } from '@advocate-diary/domain/dates/display'
+import { dayAndMonth, dayOfMonth } from '@advocate-diary/domain/dates/display'
 import { memo, type ReactNode } from 'react'
-import { Platform, Pressable, StyleSheet, Text, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { corner, size, space, textStyles } from '@/src/constants/metrics'
 import type { Palette } from '@/src/constants/palette'
 import { i18n } from '@/src/locales/i18n'
 import { usePalette } from '@/src/modules/kit/appearance'
 import type { CalendarDay } from './calendarDays'
+import { PlainButton, PlainText, PlainView } from './plain/plainParts'
 
 const LARGEST_TEXT = 1.5
 const NUMBER_LINE = 20
-// ARIA calls a selected button "pressed".
-const CHOSEN = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected'
 
 type Props = {
     day: CalendarDay
@@ -19,122 +18,132 @@ type Props = {
     /** The one day of its calendar at which Tab stops. */
     tabStop: boolean
     disabled?: boolean
-    /** Sets every other month apart, where months run on. */
-    tinted?: boolean
+    /** Months run on, so every other one is tinted, and each names itself on its first day. */
+    runsOn?: boolean
     /** Given a height, the day names as many of its cases as fit. */
     height?: number
     onChoose: (date: string) => void
 }
 
-function groundOf({ day, chosen, tinted, height }: Props, palette: Palette): string | undefined {
-    if (chosen) return height ? palette.strongWash : palette.accent
-    if (day.closed) return palette.holiday
-    if (day.leave) return palette.leave
-    return tinted ? palette.fill : undefined
+type Colours = { ground?: string; number: string; load: string }
+
+function coloursOf({ day, chosen, runsOn, height }: Props, palette: Palette): Colours {
+    const shaded = (ground: string, ink = palette.text): Colours => ({ ground, number: ink, load: ink })
+    if (chosen) return height ? shaded(palette.strongWash) : shaded(palette.accent, palette.onAccent)
+    if (day.closed) return shaded(palette.holiday)
+    if (day.leave) return shaded(palette.leave)
+    return {
+        ground: runsOn && Number(day.date.slice(5, 7)) % 2 === 0 ? palette.fill : undefined,
+        number: day.sunday || day.closures.length > 0 ? palette.warning : palette.text,
+        load: day.there ? palette.text : palette.secondary,
+    }
 }
 
-function load({ day, chosen }: Props, palette: Palette): ReactNode {
-    const away = day.closed ? 'calendar.closed' : day.leave && 'calendar.leave'
-    const text = day.cases.length || (away && i18n.t(away))
-    if (!text) return null
-    const quiet = away ? palette.text : palette.secondary
-    const look = day.there
-        ? {
-              color: chosen ? palette.text : palette.onAccent,
-              backgroundColor: chosen ? palette.surface : palette.accent,
-          }
-        : { color: chosen ? palette.onAccent : quiet }
-    return (
-        <Text aria-hidden maxFontSizeMultiplier={day.cases.length > 0 ? LARGEST_TEXT : 1} style={[styles.load, look]}>
-            {text}
-        </Text>
-    )
+function loadText({ cases, closed, leave }: CalendarDay): string {
+    if (cases.length > 0) return String(cases.length)
+    return closed || leave ? i18n.t(closed ? 'calendar.closed' : 'calendar.leave') : ''
 }
 
-function caseNames({ cases }: CalendarDay, height: number, palette: Palette): ReactNode {
+/** The case numbers that fit a height, each with its parties on a light day. */
+function caseNames({ cases }: CalendarDay, height: number): string {
     const room = Math.floor((height - NUMBER_LINE - space.sm) / textStyles.caption.lineHeight)
-    const named = cases.length > room ? cases.slice(0, room - 1) : cases
-    const lines = named.map(({ caseNumber, title }) => `${caseNumber}  ${title}`.slice(0, 40))
-    if (named !== cases) lines.push(i18n.t('calendar.more', { more: cases.length - named.length }))
-    return (
-        <View aria-hidden style={styles.names}>
-            <Text maxFontSizeMultiplier={1} style={[styles.unwrapped, { color: palette.text }]}>
-                {lines.join('\n')}
-            </Text>
-        </View>
-    )
+    if (cases.length * 2 <= room)
+        return cases.map(({ caseNumber, title }) => `${caseNumber}\n  ${title.slice(0, 40)}`).join('\n')
+    const numbers = cases.slice(0, cases.length > room ? room - 1 : room).map(({ caseNumber }) => caseNumber)
+    const more = cases.length - numbers.length
+    return [...numbers, more > 0 ? i18n.t('calendar.more', { more }) : ''].join('\n')
 }
 
-/**
- * A day's button. It is drawn by the hundred, so it is built of the plainest parts.
- * What it holds lies over it, so that its visible label for voice control is the day alone.
- */
+/** A day's button. What the day holds lies over it, so that its visible label for voice control is the date alone. */
 export const DayCell = memo(function DayCell(props: Props): ReactNode {
     const { day, chosen, today, disabled, height } = props
     const palette = usePalette()
-    const ground = groundOf(props, palette)
-    const warned = !ground && (day.sunday || day.closures.length > 0)
-    const color =
-        chosen && !height
-            ? palette.onAccent
-            : warned || (day.sunday && ground === palette.fill)
-              ? palette.warning
-              : palette.text
-    const borderColor = today ? palette.accent : height ? palette.hairline : 'transparent'
+    const colours = coloursOf(props, palette)
+    const borderColor = today ? palette.accent : height ? palette.fill : undefined
+    const namesMonth = props.runsOn && dayOfMonth(day.date) === 1
+    const partlyClosed = day.closures.length > 0 && !day.closed
+    const load = loadText(day)
     return (
-        <View aria-disabled={disabled} style={[styles.cell, disabled && styles.faint]}>
-            <Pressable
-                role="button"
-                aria-label={day.name}
-                {...{ [CHOSEN]: chosen }}
-                tabIndex={props.tabStop || Platform.OS !== 'web' ? 0 : -1}
+        <PlainView aria-disabled={disabled} style={[styles.cell, disabled && styles.faint]}>
+            <PlainButton
+                name={day.name}
+                selected={chosen}
+                skipped={!props.tabStop}
                 disabled={disabled}
                 onPress={() => props.onChoose(day.date)}
-                style={({ pressed }) => [
-                    styles.button,
-                    { height, borderColor, backgroundColor: pressed ? palette.strongWash : ground },
-                ]}
+                style={[styles.button, { height, borderColor, backgroundColor: colours.ground }]}
             >
-                <Text
-                    maxFontSizeMultiplier={LARGEST_TEXT}
+                <PlainText
+                    maxFontSizeMultiplier={namesMonth ? 1 : LARGEST_TEXT}
                     style={[
                         styles.number,
                         (chosen || today) && styles.bold,
-                        day.closures.length > 0 && !day.closed && styles.partlyClosed,
-                        { color },
+                        namesMonth && styles.first,
+                        partlyClosed && styles.partlyClosed,
+                        { color: colours.number },
                     ]}
                 >
-                    {`${dayOfMonth(day.date)}\n `}
-                </Text>
-            </Pressable>
-            {height ? caseNames(day, height, palette) : load(props, palette)}
-            {day.deadlines > 0 && <View style={[styles.deadline, { backgroundColor: palette.error }]} />}
-        </View>
+                    {`${namesMonth ? dayAndMonth(day.date, day.date) : dayOfMonth(day.date)}\n `}
+                </PlainText>
+            </PlainButton>
+            {!!load && (
+                <PlainText
+                    aria-hidden
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={day.cases.length > 0 ? LARGEST_TEXT : 1}
+                    style={[
+                        styles.load,
+                        height ? styles.inCorner : styles.beneath,
+                        { color: colours.load },
+                        day.there && { backgroundColor: palette.strongWash },
+                    ]}
+                >
+                    {load}
+                </PlainText>
+            )}
+            {!!height && (
+                <PlainView aria-hidden style={styles.names}>
+                    <PlainText maxFontSizeMultiplier={1} style={[styles.unwrapped, { color: palette.text }]}>
+                        {caseNames(day, height)}
+                    </PlainText>
+                </PlainView>
+            )}
+            {day.deadlines > 0 && <PlainView style={[styles.deadline, { backgroundColor: palette.error }]} />}
+        </PlainView>
     )
 })
 
 const styles = StyleSheet.create({
     cell: { flex: 1 },
     faint: { opacity: 0.45 },
-    button: { minHeight: size.target, paddingTop: space.hair, borderWidth: 1, outlineOffset: -2 },
+    button: {
+        flexGrow: 1,
+        minHeight: size.target,
+        paddingTop: space.hair,
+        borderWidth: 1,
+        borderColor: 'transparent',
+        outlineOffset: -2,
+    },
     number: { fontSize: textStyles.body.fontSize, lineHeight: NUMBER_LINE, fontWeight: '500', textAlign: 'center' },
     bold: { fontWeight: '700' },
+    first: { fontSize: textStyles.label.fontSize, fontWeight: '700' },
     partlyClosed: { textDecorationLine: 'underline' },
     load: {
         ...textStyles.caption,
         position: 'absolute',
-        bottom: space.xs,
-        alignSelf: 'center',
         pointerEvents: 'none',
-        minWidth: 24,
-        paddingHorizontal: space.hair,
+        minWidth: '50%',
+        maxWidth: '100%',
         borderRadius: corner.control,
         overflow: 'hidden',
-        textAlign: 'center',
     },
+    beneath: { bottom: space.xs, alignSelf: 'center', textAlign: 'center' },
+    inCorner: { top: space.xs + 1, left: space.xs },
     names: {
         position: 'absolute',
-        inset: space.xs,
+        left: space.xs,
+        right: space.xs,
+        bottom: space.xs,
         top: NUMBER_LINE + space.xs,
         overflow: 'hidden',
         pointerEvents: 'none',

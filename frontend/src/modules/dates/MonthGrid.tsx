@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDiary } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
+import { SteadyIconButton } from '@/src/modules/dates/plain/SteadyIconButton'
 import { AppText } from '@/src/modules/kit/AppText'
-import { IconButton } from '@/src/modules/kit/IconButton'
 import { DayCell } from './DayCell'
 import { gridKeys } from './gridKeys'
 import { MonthRemarks } from './MonthRemarks'
+import { PlainView } from './plain/plainParts'
+import { useSteady } from './plain/useSteady'
 import { useCalendarDays } from './useCalendarDays'
-import { useSteady } from './useSteady'
 import { WeekdayNames } from './WeekdayNames'
 
 const SEVEN = [0, 1, 2, 3, 4, 5, 6]
@@ -50,20 +51,20 @@ export function MonthGrid({ value, onChoose, ownerId, height }: Props): ReactNod
     return (
         <View>
             <View style={styles.line}>
-                <IconButton icon="chevron-left" name={t('hearings.previousMonth')} onPress={() => turn(-1)} />
+                <SteadyIconButton icon="chevron-left" name={t('hearings.previousMonth')} onPress={() => turn(-1)} />
                 <AppText role="heading" aria-level={3} aria-live="polite" bold centred style={styles.share}>
                     {monthAndYear(first)}
                 </AppText>
-                <IconButton icon="chevron-right" name={t('hearings.nextMonth')} onPress={() => turn(1)} />
+                <SteadyIconButton icon="chevron-right" name={t('hearings.nextMonth')} onPress={() => turn(1)} />
             </View>
             <WeekdayNames />
             {/* Cells are keyed by their place, so that another month changes them and does not make them anew. */}
             <View {...gridKeys}>
                 {weeks.map((week) => (
-                    <View key={week} style={styles.line}>
+                    <PlainView key={week} style={styles.week}>
                         {SEVEN.map((column) => {
                             const day = days[week * 7 + column - blanks]
-                            if (!day) return <View key={column} style={styles.share} />
+                            if (!day) return <PlainView key={column} style={styles.share} />
                             return (
                                 <DayCell
                                     key={column}
@@ -76,7 +77,7 @@ export function MonthGrid({ value, onChoose, ownerId, height }: Props): ReactNod
                                 />
                             )
                         })}
-                    </View>
+                    </PlainView>
                 ))}
             </View>
             <MonthRemarks days={days} />
@@ -84,4 +85,8 @@ export function MonthGrid({ value, onChoose, ownerId, height }: Props): ReactNod
     )
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center' }, share: { flex: 1 } })
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', alignItems: 'center' },
+    week: { flexDirection: 'row' },
+    share: { flex: 1 },
+})

@@ -1,17 +1,19 @@
 import { addDays, mondayOf } from '@advocate-diary/domain/dates/days'
-import { dayOfMonth, shortMonth } from '@advocate-diary/domain/dates/display'
+import { shortMonth } from '@advocate-diary/domain/dates/display'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { space } from '@/src/constants/metrics'
+import { space, textStyles } from '@/src/constants/metrics'
 import { useDiary, useDiaryValue } from '@/src/data/hooks/useDiary'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { AppText } from '@/src/modules/kit/AppText'
+import { usePalette } from '@/src/modules/kit/appearance'
 import { placeOf } from './calendarDays'
 import { DayCell } from './DayCell'
 import { gridKeys } from './gridKeys'
+import { PlainText, PlainView } from './plain/plainParts'
+import { useSteady } from './plain/useSteady'
 import { useCalendarDays } from './useCalendarDays'
-import { useSteady } from './useSteady'
 import { WeekdayNames } from './WeekdayNames'
 
 /** Twelve weeks hold more than four in five of the dates that courts give. */
@@ -31,6 +33,7 @@ type Props = {
 /** Twelve weeks from this one, running on through the months, with the user's load on each day. */
 export function WeeksGrid({ value, today, after = '', courtId, onChoose }: Props): ReactNode {
     const { t } = useTranslation()
+    const palette = usePalette()
     const [shown, setShown] = useState({ monday: mondayOf(after > today ? after : today), weeks: WEEKS })
     const days = useCalendarDays({ first: shown.monday, length: shown.weeks * 7, ownerId: useDiary().userId, courtId })
     const weeks = Array.from({ length: shown.weeks }, (_, week) => days.slice(week * 7, week * 7 + 7))
@@ -44,18 +47,16 @@ export function WeeksGrid({ value, today, after = '', courtId, onChoose }: Props
             <WeekdayNames indent={MONTH_WIDTH} />
             <View {...gridKeys}>
                 {weeks.map((week, row) => {
-                    const sunday = addDays(shown.monday, row * 7 + 6)
+                    const monday = addDays(shown.monday, row * 7)
                     return (
-                        <View key={sunday} style={styles.week}>
-                            <AppText
+                        <PlainView key={monday} style={styles.week}>
+                            <PlainText
                                 aria-hidden
-                                variant="caption"
-                                bold
                                 maxFontSizeMultiplier={1.2}
-                                style={styles.month}
+                                style={[styles.month, { color: palette.secondary }]}
                             >
-                                {row === 0 || dayOfMonth(sunday) <= 7 ? shortMonth(sunday) : ''}
-                            </AppText>
+                                {shortMonth(monday)}
+                            </PlainText>
                             {week.map((day) => (
                                 <DayCell
                                     key={day.date}
@@ -64,18 +65,14 @@ export function WeeksGrid({ value, today, after = '', courtId, onChoose }: Props
                                     today={day.date === today}
                                     tabStop={day === tabStop}
                                     disabled={day.date <= after}
-                                    tinted={Number(day.date.slice(5, 7)) % 2 === 0}
+                                    runsOn
                                     onChoose={choose}
                                 />
                             ))}
-                        </View>
+                        </PlainView>
                     )
                 })}
             </View>
-            <AppText variant="caption" tone="secondary" style={styles.legend}>
-                {t('calendar.legend')}
-                {days.some(({ there }) => there) && ` ${t('calendar.legendThere', { place })}`}
-            </AppText>
             <View style={styles.more}>
                 <ActionButton
                     kind="text"
@@ -85,6 +82,10 @@ export function WeeksGrid({ value, today, after = '', courtId, onChoose }: Props
                 {addDays(shown.monday, -1) > after && (
                     <ActionButton kind="text" label={t('hearings.earlierWeeks')} onPress={() => showFrom(-WEEKS)} />
                 )}
+                <AppText variant="caption" tone="secondary" style={styles.legend}>
+                    {t('calendar.legend')}
+                    {days.some(({ there }) => there) && ` ${t('calendar.legendThere', { place })}`}
+                </AppText>
             </View>
         </View>
     )
@@ -93,8 +94,8 @@ export function WeeksGrid({ value, today, after = '', courtId, onChoose }: Props
 const styles = StyleSheet.create({
     // Into the margins, so that a day is wide enough for a thumb on a small phone.
     grid: { marginHorizontal: -space.sm },
-    week: { flexDirection: 'row', alignItems: 'center' },
-    month: { width: MONTH_WIDTH },
-    legend: { paddingHorizontal: space.sm, paddingTop: space.xs },
-    more: { flexDirection: 'row-reverse', flexWrap: 'wrap', justifyContent: 'space-between' },
+    week: { flexDirection: 'row' },
+    month: { ...textStyles.caption, width: MONTH_WIDTH, paddingTop: 6, fontWeight: '600' },
+    legend: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingLeft: space.sm },
+    more: { flexDirection: 'row-reverse', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 })

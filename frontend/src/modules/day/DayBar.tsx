@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
 import { MonthGrid } from '@/src/modules/dates/MonthGrid'
+import { SteadyIconButton } from '@/src/modules/dates/plain/SteadyIconButton'
 import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { AppText } from '@/src/modules/kit/AppText'
 import { Icon } from '@/src/modules/kit/Icon'
-import { IconButton } from '@/src/modules/kit/IconButton'
 import { Panel } from '@/src/modules/kit/Panel'
 import { Pill } from '@/src/modules/kit/Pill'
 import { Tappable } from '@/src/modules/kit/Tappable'
@@ -34,12 +34,16 @@ export function DayBar({ date, today, onChange, remaining, onRemaining }: Props)
     const [picking, setPicking] = useState(false)
     return (
         <View style={styles.bar}>
-            <IconButton
+            <SteadyIconButton
                 icon="chevron-left"
                 name={t('hearings.previousDay')}
                 onPress={() => onChange(addDays(date, -1))}
             />
-            <IconButton icon="chevron-right" name={t('hearings.nextDay')} onPress={() => onChange(addDays(date, 1))} />
+            <SteadyIconButton
+                icon="chevron-right"
+                name={t('hearings.nextDay')}
+                onPress={() => onChange(addDays(date, 1))}
+            />
             <Tappable
                 role="button"
                 name={`${t('hearings.chooseDay')}, ${words}`}

@@ -21,13 +21,13 @@ import { saveLeftItemNumbers } from './board/itemDrafts'
 import { PlaceHeading } from './board/PlaceHeading'
 import { useDayKeys } from './board/useDayKeys'
 import { NotSittingPanel } from './NotSittingPanel'
+import { useCramped } from './useCramped'
 
-/** In letters of the usual size, a narrower screen cannot hold a row's facts beside its buttons. */
-const COMPACT_FROM = 310
 /** Rows and headings together are no lower than this, so a height tells how many fill it. */
 const LOWEST_LINE = 46
 /** The header, the day's bar and the tabs. */
 const FRAME_HEIGHT = 110
+const LAST_SYNCED = <LastSynced />
 
 type Props = {
     date: string
@@ -61,9 +61,9 @@ export function DayHearings({
     onOpen,
 }: Props): ReactNode {
     const diary = useDiary()
-    const { width, height, fontScale } = useWindowDimensions()
+    const { height } = useWindowDimensions()
     const [mouse] = useState(hasMouse)
-    const narrow: BoardLayout = width / fontScale < COMPACT_FROM ? 'stacked' : 'compact'
+    const narrow: BoardLayout = useCramped() ? 'stacked' : 'compact'
     const layout: BoardLayout = wide ? (mouse ? 'dense' : 'columns') : narrow
     const dense = layout === 'dense'
     const canEdit = useCanEdit()
@@ -102,10 +102,10 @@ export function DayHearings({
         lastRecording.current = recording
     }, [recording, keys])
 
-    const draw = (line: BoardLine): ReactNode =>
+    const draw = (line: BoardLine, key: string): ReactNode =>
         line.kind === 'hearing' ? (
             <HearingRow
-                key={line.key}
+                key={key}
                 line={line}
                 layout={layout}
                 selected={line.entry.matter.id === openCaseId}
@@ -115,7 +115,7 @@ export function DayHearings({
                 controls={controls}
             />
         ) : (
-            <PlaceHeading key={line.key} place={line} dense={dense} inFirm={inFirm} controls={controls} />
+            <PlaceHeading key={key} place={line} dense={dense} inFirm={inFirm} controls={controls} />
         )
     return (
         <>
@@ -129,7 +129,7 @@ export function DayHearings({
                 footer={
                     <View style={styles.foot}>
                         {footer}
-                        <LastSynced />
+                        {LAST_SYNCED}
                     </View>
                 }
                 draw={draw}

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import { useDiary } from '@/src/data/hooks/useDiary'
+import { SteadyIconButton } from '@/src/modules/dates/plain/SteadyIconButton'
 import { useAskedDate } from '@/src/modules/dates/useAskedDate'
 import { DayDeadlines } from '@/src/modules/deadlines/DayDeadlines'
 import { FirmNotices } from '@/src/modules/firm/FirmNotices'
 import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
 import { IncompleteButton } from '@/src/modules/incomplete/IncompleteButton'
 import { EmptyLine } from '@/src/modules/kit/EmptyLine'
-import { IconButton } from '@/src/modules/kit/IconButton'
 import { Page } from '@/src/modules/kit/Page'
 import { ProgressBar } from '@/src/modules/kit/ProgressBar'
 import { DayOutputButtons, ExportListButton } from '@/src/modules/printing/PrintButtons'
@@ -25,11 +25,15 @@ import { DayBar } from './DayBar'
 import { DayHearings } from './DayHearings'
 import { EmptyDay } from './EmptyDay'
 import { LooseEndsLine } from './LooseEndsLine'
+import { useCramped } from './useCramped'
 import { useDay } from './useDay'
 import { useDayShortcuts } from './useShortcuts'
 
 const COLUMNS_FROM = 1100
 const WIDEST = 1500
+const INCOMPLETE_BUTTON = <IncompleteButton />
+/** A browser's reminders matter little, so the word that they are off takes no hearing's place. */
+const BROWSER_REMINDERS = !notifier.worksWhenClosed && <ReminderBanner />
 
 /** What every day starts with, and a change of day need not draw again. */
 const Notices = memo(function Notices({ today }: { today: string }): ReactNode {
@@ -55,6 +59,7 @@ export function TodayScreen(): ReactNode {
     const canEdit = useCanEdit()
     const { width, fontScale } = useWindowDimensions()
     const roomy = width / fontScale >= COLUMNS_FROM
+    const cramped = useCramped()
     const [remaining, setRemaining] = useState(false)
     const [chosenCaseId, setChosenCaseId] = useState<string | null>(null)
     const openCaseId = roomy ? chosenCaseId : null
@@ -70,6 +75,35 @@ export function TodayScreen(): ReactNode {
     const recorded = entries.filter((entry) => isDealtWith(diary, entry)).length
     const begun = total > 0 && (date <= today || recorded > 0)
     const progress = begun ? t('hearings.progress', { recorded, total }) : t('hearings.count', { count: total })
+    const left = (
+        <>
+            {INCOMPLETE_BUTTON}
+            <ExportListButton date={date} />
+        </>
+    )
+    const right = (
+        <>
+            <DayOutputButtons date={date} day={day} />
+            <SteadyIconButton
+                icon="plus"
+                name={t('hearings.newCase')}
+                disabled={!canEdit}
+                onPress={() => router.push('/cases/new')}
+            />
+        </>
+    )
+    const bar = (
+        <View style={[styles.top, roomy && styles.roomy]}>
+            <DayBar
+                date={date}
+                today={today}
+                onChange={goTo}
+                remaining={begun ? remaining : undefined}
+                onRemaining={setRemaining}
+            />
+            {total > 0 && <ProgressBar label={progress} value={recorded} total={total} />}
+        </View>
+    )
     return (
         <CaseBeside caseId={openCaseId} onClose={() => setChosenCaseId(null)}>
             <Page
@@ -77,34 +111,10 @@ export function TodayScreen(): ReactNode {
                 maxWidth={WIDEST}
                 title={t(date === today ? 'hearings.title' : 'hearings.dayTitle')}
                 subtitle={total > 0 ? progress : undefined}
-                left={
-                    <>
-                        <IncompleteButton />
-                        <ExportListButton date={date} />
-                    </>
-                }
-                right={
-                    <>
-                        <DayOutputButtons date={date} day={day} />
-                        <IconButton
-                            icon="plus"
-                            name={t('hearings.newCase')}
-                            disabled={!canEdit}
-                            onPress={() => router.push('/cases/new')}
-                        />
-                    </>
-                }
+                left={!cramped && left}
+                right={!cramped && right}
             >
-                <View style={[styles.top, roomy && styles.roomy]}>
-                    <DayBar
-                        date={date}
-                        today={today}
-                        onChange={goTo}
-                        remaining={begun ? remaining : undefined}
-                        onRemaining={setRemaining}
-                    />
-                    {total > 0 && <ProgressBar label={progress} value={recorded} total={total} />}
-                </View>
+                {!cramped && bar}
                 <DayHearings
                     date={date}
                     day={day}
@@ -112,6 +122,14 @@ export function TodayScreen(): ReactNode {
                     remaining={remaining}
                     header={
                         <View style={[styles.notices, !roomy && styles.inset]}>
+                            {/* Large text leaves no room to pin these. */}
+                            {cramped && (
+                                <View style={styles.buttons}>
+                                    {left}
+                                    {right}
+                                </View>
+                            )}
+                            {cramped && bar}
                             <Notices today={today} />
                             <DayDeadlines date={date} ownerId={ownerId} onOpenCase={openCase} />
                         </View>
@@ -125,8 +143,7 @@ export function TodayScreen(): ReactNode {
                                     action={{ label: t('hearings.showAll'), onPress: () => setRemaining(false) }}
                                 />
                             )}
-                            {/* A browser's reminders matter little, so the word that they are off takes no hearing's place. */}
-                            {!notifier.worksWhenClosed && <ReminderBanner />}
+                            {BROWSER_REMINDERS}
                         </>
                     }
                     openCaseId={openCaseId}
@@ -140,6 +157,7 @@ export function TodayScreen(): ReactNode {
 const styles = StyleSheet.create({
     top: { paddingHorizontal: space.sm, paddingBottom: space.xs },
     roomy: { paddingHorizontal: space.gutter },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap' },
     notices: { gap: space.xs },
     inset: { paddingHorizontal: space.sm },
 })

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { useDiary } from '@/src/data/hooks/useDiary'
+import { SteadyIconButton } from '@/src/modules/dates/plain/SteadyIconButton'
 import { useShownOwner } from '@/src/modules/firm/WholeFirm'
-import { IconButton } from '@/src/modules/kit/IconButton'
 import { notify } from '@/src/modules/kit/notify'
 import { printPage } from '@/src/platform/printer'
 import { shareText } from '@/src/platform/shareText'
@@ -37,8 +37,8 @@ export function DayOutputButtons({ date, day }: { date: string; day: CourtDay[] 
     }
     return (
         <>
-            <IconButton icon={SHARING.icon} name={t(SHARING.name)} onPress={share} />
-            <IconButton icon="print" name={t('printing.printDay')} onPress={print} />
+            <SteadyIconButton icon={SHARING.icon} name={t(SHARING.name)} onPress={share} />
+            <SteadyIconButton icon="print" name={t('printing.printDay')} onPress={print} />
         </>
     )
 }
@@ -46,5 +46,5 @@ export function DayOutputButtons({ date, day }: { date: string; day: CourtDay[] 
 export function ExportListButton({ date }: { date: string }): ReactNode {
     const { t } = useTranslation()
     const open = (): void => router.push({ pathname: '/print', params: { date } })
-    return <IconButton icon="share-square-o" name={t('printing.open')} onPress={open} />
+    return <SteadyIconButton icon="share-square-o" name={t('printing.open')} onPress={open} />
 }

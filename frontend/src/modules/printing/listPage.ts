@@ -8,9 +8,9 @@ import type { PageHeading } from './headingFor'
 import { hearingsIn, type ListedDay } from './hearingList'
 
 /** Each column's share of the width, in per cent. The last is left wide, to be written in. */
-const COLUMNS = { court: 15, item: 6.5, caseNumber: 12, parties: 24, business: 19, previous: 6.5, next: 17 }
+const COLUMNS = { court: 15, item: 6.5, caseNumber: 11.5, parties: 23, business: 16.5, previous: 6.5, next: 21 }
 
-// Sized so that 33 rows of two lines, under ten complexes, fit one page.
+// Sized so that 31 rows of two lines, under ten complexes and with a few deadlines, fit one page.
 // The fonts are named, as a system's own may be much wider.
 const STYLE = `
 @page { size: A4; margin: 7mm 8mm 10mm;
@@ -30,7 +30,7 @@ h1 { margin: 0; font-size: 12pt; white-space: nowrap }
 .hearing, .deadline { break-inside: avoid }
 td { padding: 0 0.8mm; border: solid #777; border-width: 0 0 0.5pt 0.5pt }
 td:last-child { border-right-width: 0.5pt }
-.hearing td { height: 6.3mm }
+.hearing td { height: 6.7mm }
 .hearing td:is(:nth-child(1), :nth-child(5), :nth-child(6)) { font-size: 7pt }
 .hearing td:nth-child(3) { font-weight: 600 }
 .same { color: #555 }

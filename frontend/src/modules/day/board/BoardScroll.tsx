@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useLayoutEffect, useRef, useState } from 'react'
+import { type ReactNode, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react'
 import { type NativeScrollEvent, ScrollView, type StyleProp, View, type ViewStyle } from 'react-native'
 import type { BoardLine } from './boardLines'
 
@@ -15,7 +15,17 @@ type Props = {
     header: ReactNode
     footer: ReactNode
     style: StyleProp<ViewStyle>
-    draw: (line: BoardLine) => ReactNode
+    draw: (line: BoardLine, key: string) => ReactNode
+}
+
+/** Numbers a day's hearings as they are first drawn. Within the day a row stays with its hearing, and the next day reuses it. */
+function newSlots(): (hearingId: string) => string {
+    const slots = new Map<string, string>()
+    return (hearingId) => {
+        const slot = slots.get(hearingId) ?? String(slots.size)
+        slots.set(hearingId, slot)
+        return slot
+    }
 }
 
 /** Draws a new day's first screenful at once, and the rest in the background, where the next tap can overtake it. */
@@ -23,6 +33,7 @@ export function BoardScroll({ date, lines, inSight, rewinds, header, footer, sty
     const scroll = useRef<ScrollView>(null)
     const scrolled = useRef(false)
     const [reach, setReach] = useState(STRETCH)
+    const { slotOf } = useMemo(() => ({ date, slotOf: newSlots() }), [date])
     const settled = useDeferredValue(date, '') === date
     const drawn = lines.slice(0, settled ? reach : inSight)
 
@@ -44,7 +55,7 @@ export function BoardScroll({ date, lines, inSight, rewinds, header, footer, sty
             contentContainerStyle={style}
         >
             <View>{header}</View>
-            {drawn.map(draw)}
+            {drawn.map((line) => draw(line, line.kind === 'hearing' ? slotOf(line.key) : line.key))}
             <View>{footer}</View>
         </ScrollView>
     )

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react'
-import { Pressable, StyleSheet, Text, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { size, space, textStyles } from '@/src/constants/metrics'
 import type { Palette } from '@/src/constants/palette'
 import { i18n } from '@/src/locales/i18n'
+import { PlainButton, PlainText, PlainView } from '@/src/modules/dates/plain/plainParts'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { joinFacts, spokenFacts } from '@/src/modules/kit/facts'
 import { type BoardControls, type BoardLayout, DENSE, hasColumns } from './boardControls'
@@ -15,6 +16,7 @@ import { SmallButton } from './SmallButton'
 
 /** About what a phone's row holds on a line of small text. */
 const LINE_LETTERS = 42
+const BRIEF = i18n.t('hearings.brief')
 
 type Props = {
     line: BoardHearing
@@ -28,7 +30,7 @@ type Props = {
 }
 
 function marked(mark: string, palette: Palette): ReactNode {
-    return !!mark && <Text style={[styles.bold, { color: palette.warning }]}>{`${mark}  `}</Text>
+    return !!mark && <PlainText style={[styles.bold, { color: palette.warning }]}>{`${mark} · `}</PlainText>
 }
 
 function factsInLines({ line, layout }: Props, mark: string, palette: Palette): ReactNode {
@@ -38,20 +40,23 @@ function factsInLines({ line, layout }: Props, mark: string, palette: Palette): 
     const narrowed = compact && styles.besideButtons
     return (
         <>
-            <Text style={[styles.detail, styles.bold, { color: palette.text }]}>
+            <PlainText style={[styles.detail, styles.bold, { color: palette.text }]}>
                 {entry.matter.caseNumber}
-                {court.entries.length === 1 && <Text style={styles.caption}>{`  ${court.name}`}</Text>}
-            </Text>
-            <Text numberOfLines={compact ? 1 : undefined} style={[styles.detail, narrowed, { color: palette.text }]}>
+                {court.entries.length === 1 && <PlainText style={styles.caption}>{`  ${court.name}`}</PlainText>}
+            </PlainText>
+            <PlainText
+                numberOfLines={compact ? 1 : undefined}
+                style={[styles.detail, narrowed, { color: palette.text }]}
+            >
                 {entry.matter.title}
-            </Text>
-            <Text
+            </PlainText>
+            <PlainText
                 numberOfLines={compact ? businessLines : undefined}
                 style={[styles.caption, narrowed, { color: palette.secondary }]}
             >
                 {marked(mark, palette)}
                 {joinFacts(time, business, previous)}
-            </Text>
+            </PlainText>
         </>
     )
 }
@@ -60,17 +65,17 @@ function factsInColumns({ line }: Props, mark: string, palette: Palette): ReactN
     const { entry, business, time, previous } = line
     return (
         <>
-            <Text style={[styles.detail, styles.bold, styles.number, { color: palette.text }]}>
+            <PlainText style={[styles.detail, styles.bold, styles.number, { color: palette.text }]}>
                 {entry.matter.caseNumber}
-            </Text>
-            <Text numberOfLines={1} style={[styles.detail, styles.title, { color: palette.text }]}>
+            </PlainText>
+            <PlainText numberOfLines={1} style={[styles.detail, styles.title, { color: palette.text }]}>
                 {entry.matter.title}
-            </Text>
-            <Text numberOfLines={2} style={[styles.caption, styles.business, { color: palette.secondary }]}>
+            </PlainText>
+            <PlainText numberOfLines={2} style={[styles.caption, styles.business, { color: palette.secondary }]}>
                 {marked(mark, palette)}
                 {joinFacts(time, business)}
-            </Text>
-            <Text style={[styles.caption, styles.previous, { color: palette.secondary }]}>{previous}</Text>
+            </PlainText>
+            <PlainText style={[styles.caption, styles.previous, { color: palette.secondary }]}>{previous}</PlainText>
         </>
     )
 }
@@ -79,18 +84,20 @@ function factsInColumns({ line }: Props, mark: string, palette: Palette): ReactN
 function CourtCell({ line: { court, firstInCourt }, layout, inFirm, controls }: Props): ReactNode {
     const palette = usePalette()
     return (
-        <View style={styles.court}>
+        <PlainView style={styles.court}>
             {firstInCourt && (
                 <>
-                    <Text style={[styles.caption, styles.courtName, { color: palette.text }]}>{court.name}</Text>
+                    <PlainText style={[styles.caption, styles.courtName, { color: palette.text }]}>
+                        {court.name}
+                    </PlainText>
                     <PlaceButtons place={court} dense={layout === 'dense'} inFirm={inFirm} controls={controls} />
                 </>
             )}
-        </View>
+        </PlainView>
     )
 }
 
-/** A day has dozens of these, so each is built of the plainest parts, and subscribes to nothing. */
+/** A day has dozens of these, so each is built of plain parts, and subscribes to nothing. */
 export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
     const { line, layout, briefShown, controls } = props
     const { hearing, matter } = line.entry
@@ -99,9 +106,8 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
     const mark = joinFacts(line.mark, props.notSynced && i18n.t('hearings.notSynced'))
     const ownCourt = line.court.entries.length === 1 && line.court.name
     const facts = (
-        <Pressable
-            role="button"
-            aria-label={joinFacts(
+        <PlainButton
+            name={joinFacts(
                 matter.caseNumber,
                 matter.title,
                 line.business,
@@ -111,10 +117,10 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
                 mark,
             )}
             onPress={() => controls.openCase(matter.id)}
-            style={({ pressed }) => [styles.facts, factStyles[layout], pressed && styles.pressed]}
+            style={[styles.facts, factStyles[layout]]}
         >
             {(columns ? factsInColumns : factsInLines)(props, mark, palette)}
-        </Pressable>
+        </PlainButton>
     )
     const ground = {
         backgroundColor: props.selected ? palette.wash : palette.surface,
@@ -122,7 +128,7 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
     }
     return (
         <>
-            <View testID="hearing-row" style={[styles.row, layout === 'stacked' && styles.wraps, ground]}>
+            <PlainView testID="hearing-row" style={[styles.row, layout === 'stacked' && styles.wraps, ground]}>
                 {columns && <CourtCell {...props} />}
                 {layout === 'stacked' && facts}
                 <ItemNumber
@@ -135,14 +141,14 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
                 {layout !== 'stacked' && facts}
                 <SmallButton
                     icon={briefShown ? 'angle-up' : 'angle-down'}
-                    name={spokenFacts(i18n.t('hearings.brief'), matter.caseNumber)}
+                    name={spokenFacts(BRIEF, matter.caseNumber)}
                     dense={layout === 'dense'}
                     expanded={briefShown}
                     style={layout === 'compact' && styles.briefButton}
                     onPress={() => controls.toggleBrief(hearing.id)}
                 />
                 <OutcomeButton line={line} layout={layout} controls={controls} />
-            </View>
+            </PlainView>
             {briefShown && <HearingBrief line={line} inFirm={props.inFirm} controls={controls} />}
         </>
     )
@@ -156,10 +162,9 @@ const factStyles = StyleSheet.create({
 })
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, borderTopWidth: 1 },
+    row: { flexShrink: 0, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, borderTopWidth: 1 },
     wraps: { flexWrap: 'wrap', paddingBottom: space.xs },
     facts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: size.target, paddingLeft: 6, outlineOffset: -2 },
-    pressed: { opacity: 0.6 },
     detail: { ...textStyles.detail, lineHeight: 17 },
     caption: { ...textStyles.caption, lineHeight: 15 },
     bold: { fontWeight: '600' },

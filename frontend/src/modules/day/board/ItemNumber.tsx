@@ -1,5 +1,5 @@
 import type { Hearing } from '@advocate-diary/domain/model'
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { Keyboard, StyleSheet, TextInput } from 'react-native'
 import { corner, size, space, textStyles } from '@/src/constants/metrics'
 import { useDiary } from '@/src/data/hooks/useDiary'
@@ -15,6 +15,7 @@ const STEPS: Record<string, 1 | -1 | undefined> = { ArrowDown: 1, ArrowUp: -1 }
 const LARGEST_TEXT = 1.3
 const LETTER_WIDTH = 8
 const COLUMN_WIDTH = 56
+const PLACEHOLDER = i18n.t('hearings.itemPlaceholder')
 
 type Props = { hearing: Hearing; caseNumber: string; editable: boolean; layout: BoardLayout; keys: DayKeys }
 
@@ -22,12 +23,16 @@ type Props = { hearing: Hearing; caseNumber: string; editable: boolean; layout: 
 export function ItemNumber({ hearing, caseNumber, editable, layout, keys }: Props): ReactNode {
     const palette = usePalette()
     const diary = useDiary()
-    const [typed, setTyped] = useState<{ text: string; failed?: boolean }>()
-    const text = typed?.text ?? hearing.itemNumber ?? ''
+    const input = useRef<TextInput>(null)
+    const [typed, setTyped] = useState<{ hearing: Hearing; text: string; failed?: boolean }>()
+    const typedHere = typed?.hearing.id === hearing.id ? typed : undefined
+    const text = typedHere?.text ?? hearing.itemNumber ?? ''
 
+    const sent = useRef<typeof typed>(undefined)
     const store = (): void => {
-        if (!typed) return
-        saveItemNumber(diary, hearing, typed.text).then(
+        if (!typed || sent.current === typed) return
+        sent.current = typed
+        saveItemNumber(diary, typed.hearing, typed.text).then(
             () => setTyped((now) => (now === typed ? undefined : now)),
             (error: unknown) => {
                 setTyped((now) => now && { ...now, failed: true })
@@ -35,19 +40,30 @@ export function ItemNumber({ hearing, caseNumber, editable, layout, keys }: Prop
             },
         )
     }
-    // Changing the day removes the field without blurring it.
-    const storeOnLeaving = useEffectEvent(store)
-    useEffect(() => () => storeOnLeaving(), [])
+    // Changing the day removes the field without blurring it, or gives it to another hearing.
+    const leave = useEffectEvent(() => {
+        store()
+        if (input.current?.isFocused()) input.current.blur()
+    })
+    const { id } = hearing
+    useEffect(() => {
+        if (!editable) return undefined
+        keys.itemRef(id, input.current)
+        return () => {
+            keys.itemRef(id, null)
+            leave()
+        }
+    }, [keys, id, editable])
 
     const needed = text.length * LETTER_WIDTH * (layout === 'stacked' ? LARGEST_TEXT : 1) + space.sm
     return (
         <TextInput
-            ref={(input) => keys.itemRef(hearing.id, editable ? input : null)}
+            ref={input}
             aria-label={i18n.t('hearings.itemNumber', { caseNumber })}
-            aria-invalid={!!typed?.failed}
+            aria-invalid={!!typedHere?.failed}
             value={text}
             readOnly={!editable}
-            placeholder={editable ? i18n.t('hearings.itemPlaceholder') : undefined}
+            placeholder={editable ? PLACEHOLDER : undefined}
             placeholderTextColor={palette.secondary}
             keyboardType="numbers-and-punctuation"
             enterKeyHint="next"
@@ -78,7 +94,7 @@ export function ItemNumber({ hearing, caseNumber, editable, layout, keys }: Prop
                     color: palette.text,
                     backgroundColor: palette.fill,
                 },
-                typed?.failed && { borderColor: palette.error },
+                typedHere?.failed && { borderColor: palette.error },
             ]}
         />
     )

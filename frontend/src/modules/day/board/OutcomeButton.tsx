@@ -1,10 +1,11 @@
 import { dayAndMonth, shortDate } from '@advocate-diary/domain/dates/display'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet, Text } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { corner, size, space, textStyles } from '@/src/constants/metrics'
 import type { Tone } from '@/src/constants/palette'
 import { i18n } from '@/src/locales/i18n'
+import { PlainButton, PlainText } from '@/src/modules/dates/plain/plainParts'
 import { endingText } from '@/src/modules/hearings/listWords'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { spokenFacts } from '@/src/modules/kit/facts'
@@ -12,6 +13,7 @@ import { type BoardControls, type BoardLayout, DENSE } from './boardControls'
 import type { BoardHearing } from './boardLines'
 
 export const OUTCOME_WIDTH = 72
+const RECORD = i18n.t('hearings.record')
 
 interface Face {
     name: string
@@ -25,7 +27,7 @@ function faceOf({ entry, report }: BoardHearing, layout: BoardLayout): Face {
     const { hearing, matter } = entry
     const outcome = entry.ending ? { ...entry, state: hearing.state } : report
     if (!outcome) {
-        const label = i18n.t(hearing.tentative ? 'hearings.settleDate' : 'hearings.record')
+        const label = hearing.tentative ? i18n.t('hearings.settleDate') : RECORD
         return { name: spokenFacts(label, matter.caseNumber), label, tone: 'accent' }
     }
     const { nextDate } = outcome
@@ -56,15 +58,14 @@ export function OutcomeButton({ line, layout, controls }: Props): ReactNode {
     const disabled = !line.recordable && !tentative
     const compact = layout === 'compact'
     return (
-        <Pressable
+        <PlainButton
             ref={(button) => controls.outcomeRef(id, line.recordable ? button : null)}
-            role="button"
-            aria-label={name}
+            name={name}
             disabled={disabled}
             onPress={() => (tentative ? router.push('/attention') : controls.record(id))}
-            style={({ pressed }) => [styles.button, styles[layout], (pressed || (disabled && !result)) && styles.faint]}
+            style={[styles.button, styles[layout], disabled && !result && styles.faint]}
         >
-            <Text
+            <PlainText
                 maxFontSizeMultiplier={layout === 'stacked' ? undefined : 1.15}
                 style={[
                     styles.face,
@@ -74,13 +75,13 @@ export function OutcomeButton({ line, layout, controls }: Props): ReactNode {
                 ]}
             >
                 {!!result && (
-                    <Text style={[styles.result, { color: palette.secondary }]}>
+                    <PlainText style={[styles.result, { color: palette.secondary }]}>
                         {result + (compact ? '\n' : ' · ')}
-                    </Text>
+                    </PlainText>
                 )}
                 {label}
-            </Text>
-        </Pressable>
+            </PlainText>
+        </PlainButton>
     )
 }
 

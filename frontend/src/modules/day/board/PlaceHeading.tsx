@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { size, space } from '@/src/constants/metrics'
+import { StyleSheet } from 'react-native'
+import { size, space, textStyles } from '@/src/constants/metrics'
 import { i18n } from '@/src/locales/i18n'
-import { AppText } from '@/src/modules/kit/AppText'
+import { PlainText, PlainView } from '@/src/modules/dates/plain/plainParts'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { spokenFacts } from '@/src/modules/kit/facts'
 import type { BoardControls } from './boardControls'
@@ -49,37 +49,34 @@ export const PlaceHeading = memo(function PlaceHeading(props: Props): ReactNode 
             ? { backgroundColor: palette.page }
             : { backgroundColor: palette.surface, borderColor: palette.border, borderTopWidth: 1 }
     return (
-        <View style={[styles.heading, props.dense && styles.dense, ground]}>
-            <AppText
+        <PlainView style={[styles.heading, props.dense && styles.dense, ground]}>
+            <PlainText
                 role="heading"
                 aria-level={kind === 'court' && entries[0]?.court?.complexId ? 3 : 2}
-                variant={kind === 'complex' ? 'label' : 'caption'}
-                bold
-                style={styles.name}
+                style={[styles[kind], { color: palette.text }]}
             >
                 {name}
-            </AppText>
-            <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.note}>
+            </PlainText>
+            <PlainText numberOfLines={1} style={[styles.note, { color: palette.secondary }]}>
                 {note}
-            </AppText>
-            <AppText
-                variant="caption"
-                tone={dealtWith === entries.length ? 'accent' : 'secondary'}
-                style={styles.count}
+            </PlainText>
+            <PlainText
+                style={[styles.count, { color: dealtWith === entries.length ? palette.accent : palette.secondary }]}
             >
                 {i18n.t('hearings.courtProgress', { recorded: dealtWith, total: entries.length })}
-            </AppText>
+            </PlainText>
             <PlaceButtons {...props} />
-        </View>
+        </PlainView>
     )
 })
 
 const styles = StyleSheet.create({
     heading: { flexDirection: 'row', alignItems: 'center', minHeight: HEIGHT, paddingLeft: space.sm, zIndex: 2 },
     dense: { minHeight: 26 },
-    name: { flexShrink: 1 },
-    note: { flex: 1, paddingHorizontal: space.xs },
-    count: { flexShrink: 0, paddingRight: space.sm },
+    complex: { ...textStyles.label, flexShrink: 1, fontWeight: '600' },
+    court: { ...textStyles.caption, flexShrink: 1, fontWeight: '600' },
+    note: { ...textStyles.caption, flex: 1, paddingHorizontal: space.xs },
+    count: { ...textStyles.caption, flexShrink: 0, paddingRight: space.sm },
     // A button keeps its full size by reaching over the margins of the rows around it.
     button: { marginVertical: (HEIGHT - size.target) / 2 },
 })

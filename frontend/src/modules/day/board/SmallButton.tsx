@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react'
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { size } from '@/src/constants/metrics'
+import { PlainButton } from '@/src/modules/dates/plain/plainParts'
 import { Icon, type IconName } from '@/src/modules/kit/Icon'
 import { DENSE } from './boardControls'
 
@@ -18,20 +19,20 @@ type Props = {
 /** A quiet icon button in a row or a heading. */
 export function SmallButton({ icon, name, dense, expanded, style, onPress }: Props): ReactNode {
     return (
-        <Pressable
-            role="button"
-            aria-label={name}
-            aria-expanded={expanded}
+        <PlainButton
+            name={name}
+            expanded={expanded}
             onPress={onPress}
-            style={({ pressed }) => [styles.button, dense && styles.dense, style, pressed && styles.pressed]}
+            style={[styles.button, dense && styles.dense, style]}
         >
             <SteadyIcon name={icon} size={17} />
-        </Pressable>
+        </PlainButton>
     )
 }
 
 const styles = StyleSheet.create({
     button: {
+        flexShrink: 0,
         width: size.target,
         height: size.target,
         alignItems: 'center',
@@ -39,5 +40,4 @@ const styles = StyleSheet.create({
         outlineOffset: -2,
     },
     dense: { width: DENSE, height: DENSE },
-    pressed: { opacity: 0.5 },
 })
