@@ -18,8 +18,9 @@ type Props = {
     /** The one day of its calendar at which Tab stops. */
     tabStop: boolean
     disabled?: boolean
-    /** Months run on, so every other one is tinted, and each names itself on its first day. */
+    /** Months run on, so every other one is tinted. */
     runsOn?: boolean
+    namesMonth?: boolean
     /** Given a height, the day names as many of its cases as fit. */
     height?: number
     onChoose: (date: string) => void
@@ -56,11 +57,10 @@ function caseNames({ cases }: CalendarDay, height: number): string {
 
 /** A day's button. What the day holds lies over it, so that its visible label for voice control is the date alone. */
 export const DayCell = memo(function DayCell(props: Props): ReactNode {
-    const { day, chosen, today, disabled, height } = props
+    const { day, chosen, today, disabled, namesMonth, height } = props
     const palette = usePalette()
     const colours = coloursOf(props, palette)
     const borderColor = today ? palette.accent : height ? palette.fill : undefined
-    const namesMonth = props.runsOn && dayOfMonth(day.date) === 1
     const partlyClosed = day.closures.length > 0 && !day.closed
     const load = loadText(day)
     return (
@@ -114,7 +114,7 @@ export const DayCell = memo(function DayCell(props: Props): ReactNode {
 })
 
 const styles = StyleSheet.create({
-    cell: { flex: 1 },
+    cell: { position: 'relative', flex: 1 },
     faint: { opacity: 0.45 },
     button: {
         flexGrow: 1,

@@ -1,5 +1,5 @@
 import { addDays, mondayOf } from '@advocate-diary/domain/dates/days'
-import { shortMonth } from '@advocate-diary/domain/dates/display'
+import { dayOfMonth, shortMonth } from '@advocate-diary/domain/dates/display'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -14,6 +14,7 @@ import { gridKeys } from './gridKeys'
 import { PlainText, PlainView } from './plain/plainParts'
 import { useSteady } from './plain/useSteady'
 import { useCalendarDays } from './useCalendarDays'
+import { useCramped } from './useCramped'
 import { WeekdayNames } from './WeekdayNames'
 
 /** Twelve weeks hold more than four in five of the dates that courts give. */
@@ -34,6 +35,7 @@ type Props = {
 export function WeeksGrid({ value, today, after = '', courtId, onChoose }: Props): ReactNode {
     const { t } = useTranslation()
     const palette = usePalette()
+    const cramped = useCramped()
     const [shown, setShown] = useState({ monday: mondayOf(after > today ? after : today), weeks: WEEKS })
     const days = useCalendarDays({ first: shown.monday, length: shown.weeks * 7, ownerId: useDiary().userId, courtId })
     const weeks = Array.from({ length: shown.weeks }, (_, week) => days.slice(week * 7, week * 7 + 7))
@@ -66,6 +68,7 @@ export function WeeksGrid({ value, today, after = '', courtId, onChoose }: Props
                                     tabStop={day === tabStop}
                                     disabled={day.date <= after}
                                     runsOn
+                                    namesMonth={!cramped && dayOfMonth(day.date) === 1}
                                     onChoose={choose}
                                 />
                             ))}

@@ -31,6 +31,9 @@ export interface CalendarDay {
     there: boolean
 }
 
+/** Each number of hearings in words, kept because translating is the slowest part of naming a day. */
+const loads: string[] = []
+
 export interface AskedDays {
     first: string
     length: number
@@ -55,8 +58,6 @@ export function calendarDays(
     const alreadyIn = place && i18n.t('calendar.alreadyIn', { place: place.label })
     const closedOn = closedDays(rows)
     const due = deadlinesBetween(rows, first, addDays(first, length - 1), ownerId)
-    // Most days share their count with another, and translating is the slowest part of naming one.
-    const loads: string[] = []
     return Array.from({ length }, (_, position) => {
         const date = addDays(first, position)
         const cases = hearingsListedOn(rows, date, ownerId).map(({ caseId }) => rows.get('cases', caseId) as Case)

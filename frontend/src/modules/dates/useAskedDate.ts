@@ -1,7 +1,8 @@
 import { isDate } from '@advocate-diary/domain/dates/days'
 import { useLocalSearchParams, useNavigation } from 'expo-router'
-import { useDeferredValue, useEffect, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useToday } from '@/src/data/hooks/useToday'
+import { usePainted } from './plain/usePainted'
 
 type Params = { date?: string }
 
@@ -13,7 +14,7 @@ export function useAskedDate(): { today: string; date: string; goTo: (date: stri
     // A new address draws every navigator again, so it follows once the new day is on screen.
     const [ahead, setAhead] = useState<Params>()
     if (ahead && ahead.date === params.date) setAhead(undefined)
-    const shown = useDeferredValue(ahead)
+    const shown = usePainted(ahead)
     useEffect(() => {
         if (ahead && ahead === shown) navigation.setParams(ahead)
     }, [ahead, shown, navigation])

@@ -6,6 +6,7 @@ import type { Diary } from '@/src/data/diary'
 import { useDiary, useRows } from '@/src/data/hooks/useDiary'
 import { AttendingPanel } from '@/src/modules/colleagues/AttendingPanel'
 import { DAY_ROWS } from '@/src/modules/dates/dayRows'
+import { useCramped } from '@/src/modules/dates/useCramped'
 import { colleaguesOf } from '@/src/modules/firm/members'
 import { hasMouse } from '@/src/modules/hearings/hasMouse'
 import { OutcomePanel } from '@/src/modules/hearings/OutcomePanel'
@@ -13,20 +14,17 @@ import { LastSynced } from '@/src/modules/sync/LastSynced'
 import { useCanEdit } from '@/src/modules/sync/useCanEdit'
 import { useNotSynced } from '@/src/modules/sync/useNotSynced'
 import { reportFailure } from '@/src/modules/sync/useSave'
-import { BoardScroll } from './board/BoardScroll'
-import { type BoardControls, type BoardLayout, DENSE, hasColumns } from './board/boardControls'
+import { BoardScroll, linesToFill } from './board/BoardScroll'
+import { type BoardControls, type BoardLayout, hasColumns } from './board/boardControls'
 import { type BoardLine, boardLines } from './board/boardLines'
 import { HearingRow } from './board/HearingRow'
 import { saveLeftItemNumbers } from './board/itemDrafts'
 import { PlaceHeading } from './board/PlaceHeading'
 import { useDayKeys } from './board/useDayKeys'
 import { NotSittingPanel } from './NotSittingPanel'
-import { useCramped } from './useCramped'
 
-/** Rows and headings together are no lower than this, so a height tells how many fill it. */
-const LOWEST_LINE = 46
-/** The header, the day's bar and the tabs. */
-const FRAME_HEIGHT = 110
+/** The least that stands above the list. */
+const FRAME_HEIGHT = 108
 const LAST_SYNCED = <LastSynced />
 
 type Props = {
@@ -122,7 +120,7 @@ export function DayHearings({
             <BoardScroll
                 date={date}
                 lines={lines}
-                inSight={Math.max(Math.ceil((height - FRAME_HEIGHT - monthHeight) / (dense ? DENSE : LOWEST_LINE)), 1)}
+                inSight={linesToFill(lines, height - FRAME_HEIGHT - monthHeight, layout)}
                 rewinds={monthHeight === 0}
                 style={wide && styles.wide}
                 header={header}

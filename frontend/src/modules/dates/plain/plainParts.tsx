@@ -1,12 +1,12 @@
-import type { ComponentType, ReactNode } from 'react'
-import { Pressable, StyleSheet, Text, View } from 'react-native'
-import type { PlainButtonProps, PlainTextProps, PlainViewProps } from './plainProps'
+import type { JSXElementConstructor, ReactNode } from 'react'
+import { Keyboard, Pressable, StyleSheet, Text, TextInput, View } from 'react-native'
+import type { PlainButtonProps, PlainInputProps, PlainTextProps, PlainViewProps } from './plainProps'
 
 // The parts of what is drawn by the hundred: a calendar's days and the board's rows.
 
-export const PlainView: ComponentType<PlainViewProps> = View
+export const PlainView: JSXElementConstructor<PlainViewProps> = View
 
-export const PlainText: ComponentType<PlainTextProps> = Text
+export const PlainText: JSXElementConstructor<PlainTextProps> = Text
 
 export function PlainButton({
     name,
@@ -31,6 +31,23 @@ export function PlainButton({
         >
             {children}
         </Pressable>
+    )
+}
+
+export function PlainInput({ name, invalid, onStep, ...input }: PlainInputProps): ReactNode {
+    return (
+        <TextInput
+            {...input}
+            aria-label={name}
+            aria-invalid={invalid}
+            keyboardType="numbers-and-punctuation"
+            enterKeyHint="next"
+            autoComplete="off"
+            autoCorrect={false}
+            selectTextOnFocus
+            submitBehavior="submit"
+            onSubmitEditing={() => onStep(1) || Keyboard.dismiss()}
+        />
     )
 }
 

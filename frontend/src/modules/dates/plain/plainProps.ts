@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react'
-import type { StyleProp, TextStyle, View, ViewStyle } from 'react-native'
+import type { Role, StyleProp, TextInput, TextStyle, View, ViewStyle } from 'react-native'
 
 export type PlainViewProps = {
     testID?: string
@@ -10,10 +10,11 @@ export type PlainViewProps = {
 }
 
 export type PlainTextProps = {
-    role?: 'heading'
+    role?: Role
     'aria-level'?: number
     'aria-hidden'?: boolean
-    numberOfLines?: 1 | 2
+    /** One or two. */
+    numberOfLines?: number
     maxFontSizeMultiplier?: number
     style?: StyleProp<TextStyle>
     children?: ReactNode
@@ -30,4 +31,21 @@ export type PlainButtonProps = {
     ref?: Ref<View>
     onPress: () => void
     children: ReactNode
+}
+
+/** One of a column of short number fields. It selects its text when it takes the focus. */
+export type PlainInputProps = {
+    name: string
+    value: string
+    placeholder: string | undefined
+    invalid: boolean
+    readOnly: boolean
+    maxFontSizeMultiplier: number
+    style: StyleProp<TextStyle>
+    ref: Ref<TextInput>
+    onChangeText: (text: string) => void
+    onFocus: () => void
+    onBlur: () => void
+    /** Asks for the field below (1) or above (-1), and hears whether there is one. */
+    onStep: (step: 1 | -1) => boolean
 }

@@ -1,9 +1,12 @@
-import { type ReactNode, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react'
+import { type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react'
 import { type NativeScrollEvent, ScrollView, type StyleProp, View, type ViewStyle } from 'react-native'
+import { usePainted } from '@/src/modules/dates/plain/usePainted'
+import { type BoardLayout, ROW_HEIGHTS } from './boardControls'
 import type { BoardLine } from './boardLines'
 
 /** More than any usual day has. A longer one is drawn on as it is scrolled. */
 const STRETCH = 120
+const LOWEST_HEADING = 26
 
 type Props = {
     date: string
@@ -16,6 +19,15 @@ type Props = {
     footer: ReactNode
     style: StyleProp<ViewStyle>
     draw: (line: BoardLine, key: string) => ReactNode
+}
+
+export function linesToFill(lines: readonly BoardLine[], height: number, layout: BoardLayout): number {
+    let left = height
+    const last = lines.findIndex(({ kind }) => {
+        left -= kind === 'hearing' ? ROW_HEIGHTS[layout] : LOWEST_HEADING
+        return left <= 0
+    })
+    return last < 0 ? lines.length : last + 1
 }
 
 /** Numbers a day's hearings as they are first drawn. Within the day a row stays with its hearing, and the next day reuses it. */
@@ -34,7 +46,7 @@ export function BoardScroll({ date, lines, inSight, rewinds, header, footer, sty
     const scrolled = useRef(false)
     const [reach, setReach] = useState(STRETCH)
     const { slotOf } = useMemo(() => ({ date, slotOf: newSlots() }), [date])
-    const settled = useDeferredValue(date, '') === date
+    const settled = usePainted(date) === date
     const drawn = lines.slice(0, settled ? reach : inSight)
 
     useLayoutEffect(() => {

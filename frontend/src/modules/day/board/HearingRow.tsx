@@ -6,8 +6,8 @@ import { i18n } from '@/src/locales/i18n'
 import { PlainButton, PlainText, PlainView } from '@/src/modules/dates/plain/plainParts'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { joinFacts, spokenFacts } from '@/src/modules/kit/facts'
-import { type BoardControls, type BoardLayout, DENSE, hasColumns } from './boardControls'
-import type { BoardHearing } from './boardLines'
+import { type BoardControls, type BoardLayout, DENSE, hasColumns, ROW_HEIGHTS } from './boardControls'
+import { type BoardHearing, previousText } from './boardLines'
 import { HearingBrief } from './HearingBrief'
 import { ItemNumber } from './ItemNumber'
 import { OUTCOME_WIDTH, OutcomeButton } from './OutcomeButton'
@@ -33,8 +33,8 @@ function marked(mark: string, palette: Palette): ReactNode {
     return !!mark && <PlainText style={[styles.bold, { color: palette.warning }]}>{`${mark} · `}</PlainText>
 }
 
-function factsInLines({ line, layout }: Props, mark: string, palette: Palette): ReactNode {
-    const { entry, court, business, time, previous } = line
+function factsInLines({ line, layout }: Props, mark: string, previous: string, palette: Palette): ReactNode {
+    const { entry, court, business, time } = line
     const compact = layout === 'compact'
     const businessLines = joinFacts(mark, time, business).length > LINE_LETTERS ? 2 : 1
     const narrowed = compact && styles.besideButtons
@@ -61,8 +61,8 @@ function factsInLines({ line, layout }: Props, mark: string, palette: Palette): 
     )
 }
 
-function factsInColumns({ line }: Props, mark: string, palette: Palette): ReactNode {
-    const { entry, business, time, previous } = line
+function factsInColumns({ line }: Props, mark: string, previous: string, palette: Palette): ReactNode {
+    const { entry, business, time } = line
     return (
         <>
             <PlainText style={[styles.detail, styles.bold, styles.number, { color: palette.text }]}>
@@ -104,6 +104,7 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
     const palette = usePalette()
     const columns = hasColumns(layout)
     const mark = joinFacts(line.mark, props.notSynced && i18n.t('hearings.notSynced'))
+    const previous = previousText(line.entry)
     const ownCourt = line.court.entries.length === 1 && line.court.name
     const facts = (
         <PlainButton
@@ -112,14 +113,14 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
                 matter.title,
                 line.business,
                 line.time,
-                line.previous,
+                previous,
                 !columns && ownCourt,
                 mark,
             )}
             onPress={() => controls.openCase(matter.id)}
             style={[styles.facts, factStyles[layout]]}
         >
-            {(columns ? factsInColumns : factsInLines)(props, mark, palette)}
+            {(columns ? factsInColumns : factsInLines)(props, mark, previous, palette)}
         </PlainButton>
     )
     const ground = {
@@ -157,12 +158,19 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
 const factStyles = StyleSheet.create({
     dense: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: DENSE },
     columns: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    compact: { minHeight: 56, paddingVertical: 3 },
+    compact: { minHeight: ROW_HEIGHTS.compact, paddingVertical: 3 },
     stacked: { flexBasis: '100%', paddingVertical: space.xs },
 })
 
 const styles = StyleSheet.create({
-    row: { flexShrink: 0, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, borderTopWidth: 1 },
+    row: {
+        position: 'relative',
+        flexShrink: 0,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingHorizontal: space.xs,
+        borderTopWidth: 1,
+    },
     wraps: { flexWrap: 'wrap', paddingBottom: space.xs },
     facts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: size.target, paddingLeft: 6, outlineOffset: -2 },
     detail: { ...textStyles.detail, lineHeight: 17 },

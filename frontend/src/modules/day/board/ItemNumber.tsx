@@ -1,20 +1,21 @@
 import type { Hearing } from '@advocate-diary/domain/model'
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
-import { Keyboard, StyleSheet, TextInput } from 'react-native'
+import { StyleSheet, type TextInput } from 'react-native'
 import { corner, size, space, textStyles } from '@/src/constants/metrics'
 import { useDiary } from '@/src/data/hooks/useDiary'
 import { i18n } from '@/src/locales/i18n'
+import { PlainInput } from '@/src/modules/dates/plain/plainParts'
 import { usePalette } from '@/src/modules/kit/appearance'
-import { selectOnFocus } from '@/src/modules/kit/selectOnFocus'
+import { spokenFacts } from '@/src/modules/kit/facts'
 import { reportFailure } from '@/src/modules/sync/useSave'
 import { type BoardLayout, DENSE, hasColumns } from './boardControls'
 import { keepItemDraft, saveItemNumber } from './itemDrafts'
 import type { DayKeys } from './useDayKeys'
 
-const STEPS: Record<string, 1 | -1 | undefined> = { ArrowDown: 1, ArrowUp: -1 }
 const LARGEST_TEXT = 1.3
 const LETTER_WIDTH = 8
 const COLUMN_WIDTH = 56
+const NAME = i18n.t('hearings.itemNumber')
 const PLACEHOLDER = i18n.t('hearings.itemPlaceholder')
 
 type Props = { hearing: Hearing; caseNumber: string; editable: boolean; layout: BoardLayout; keys: DayKeys }
@@ -43,7 +44,7 @@ export function ItemNumber({ hearing, caseNumber, editable, layout, keys }: Prop
     // Changing the day removes the field without blurring it, or gives it to another hearing.
     const leave = useEffectEvent(() => {
         store()
-        if (input.current?.isFocused()) input.current.blur()
+        input.current?.blur()
     })
     const { id } = hearing
     useEffect(() => {
@@ -57,34 +58,24 @@ export function ItemNumber({ hearing, caseNumber, editable, layout, keys }: Prop
 
     const needed = text.length * LETTER_WIDTH * (layout === 'stacked' ? LARGEST_TEXT : 1) + space.sm
     return (
-        <TextInput
+        <PlainInput
             ref={input}
-            aria-label={i18n.t('hearings.itemNumber', { caseNumber })}
-            aria-invalid={!!typedHere?.failed}
+            name={spokenFacts(NAME, caseNumber)}
+            invalid={!!typedHere?.failed}
             value={text}
             readOnly={!editable}
             placeholder={editable ? PLACEHOLDER : undefined}
-            placeholderTextColor={palette.secondary}
-            keyboardType="numbers-and-punctuation"
-            enterKeyHint="next"
-            autoComplete="off"
-            autoCorrect={false}
             maxFontSizeMultiplier={LARGEST_TEXT}
-            {...selectOnFocus(keys.holdOrder)}
-            blurOnSubmit={false}
+            onFocus={keys.holdOrder}
             onChangeText={(next) => {
-                setTyped({ text: next })
+                setTyped({ hearing, text: next })
                 keepItemDraft(diary, hearing, next)
             }}
             onBlur={() => {
                 keys.releaseOrder()
                 store()
             }}
-            onSubmitEditing={() => keys.stepItem(hearing.id, 1) || Keyboard.dismiss()}
-            onKeyPress={(event) => {
-                const step = STEPS[event.nativeEvent.key]
-                if (step && keys.stepItem(hearing.id, step)) event.preventDefault()
-            }}
+            onStep={(step) => keys.stepItem(id, step)}
             style={[
                 styles.input,
                 layout === 'dense' && styles.dense,

@@ -10,6 +10,8 @@ import type { Place } from './boardLines'
 import { SmallButton } from './SmallButton'
 
 const HEIGHT = 30
+const WHO_ATTENDS = i18n.t('colleagues.whoAttends')
+const NOT_SITTING = i18n.t('hearings.notSitting')
 
 type Props = { place: Place; dense: boolean; inFirm: boolean; controls: BoardControls }
 
@@ -22,7 +24,7 @@ export function PlaceButtons({ place, dense, inFirm, controls }: Props): ReactNo
             {inFirm && (
                 <SmallButton
                     icon="user-o"
-                    name={spokenFacts(i18n.t('colleagues.whoAttends'), place.label)}
+                    name={spokenFacts(WHO_ATTENDS, place.label)}
                     dense={dense}
                     style={styles.button}
                     onPress={() => controls.nameAttending(hearings)}
@@ -31,7 +33,7 @@ export function PlaceButtons({ place, dense, inFirm, controls }: Props): ReactNo
             {place.kind === 'court' && (
                 <SmallButton
                     icon="calendar-times-o"
-                    name={spokenFacts(i18n.t('hearings.notSitting'), place.label)}
+                    name={spokenFacts(NOT_SITTING, place.label)}
                     dense={dense}
                     style={styles.button}
                     onPress={() => controls.adjourn(place)}
@@ -71,7 +73,15 @@ export const PlaceHeading = memo(function PlaceHeading(props: Props): ReactNode 
 })
 
 const styles = StyleSheet.create({
-    heading: { flexDirection: 'row', alignItems: 'center', minHeight: HEIGHT, paddingLeft: space.sm, zIndex: 2 },
+    heading: {
+        position: 'relative',
+        flexShrink: 0,
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: HEIGHT,
+        paddingLeft: space.sm,
+        zIndex: 2,
+    },
     dense: { minHeight: 26 },
     complex: { ...textStyles.label, flexShrink: 1, fontWeight: '600' },
     court: { ...textStyles.caption, flexShrink: 1, fontWeight: '600' },

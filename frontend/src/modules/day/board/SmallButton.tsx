@@ -1,11 +1,11 @@
-import { memo, type ReactNode } from 'react'
+import FontAwesome from '@expo/vector-icons/FontAwesome'
+import type { ReactNode } from 'react'
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { size } from '@/src/constants/metrics'
-import { PlainButton } from '@/src/modules/dates/plain/plainParts'
-import { Icon, type IconName } from '@/src/modules/kit/Icon'
+import { PlainButton, PlainText } from '@/src/modules/dates/plain/plainParts'
+import { usePalette } from '@/src/modules/kit/appearance'
+import type { IconName } from '@/src/modules/kit/Icon'
 import { DENSE } from './boardControls'
-
-const SteadyIcon = memo(Icon)
 
 type Props = {
     icon: IconName
@@ -16,7 +16,7 @@ type Props = {
     onPress: () => void
 }
 
-/** A quiet icon button in a row or a heading. */
+/** A quiet icon button in a row or a heading. It draws the bare glyph, of the font that the screen's icons load. */
 export function SmallButton({ icon, name, dense, expanded, style, onPress }: Props): ReactNode {
     return (
         <PlainButton
@@ -25,7 +25,9 @@ export function SmallButton({ icon, name, dense, expanded, style, onPress }: Pro
             onPress={onPress}
             style={[styles.button, dense && styles.dense, style]}
         >
-            <SteadyIcon name={icon} size={17} />
+            <PlainText aria-hidden maxFontSizeMultiplier={1} style={[styles.glyph, { color: usePalette().secondary }]}>
+                {String.fromCodePoint(Number(FontAwesome.glyphMap[icon]))}
+            </PlainText>
         </PlainButton>
     )
 }
@@ -39,5 +41,6 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         outlineOffset: -2,
     },
+    glyph: { fontFamily: FontAwesome.getFontFamily(), fontSize: 17 },
     dense: { width: DENSE, height: DENSE },
 })

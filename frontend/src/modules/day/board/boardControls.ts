@@ -1,4 +1,5 @@
 import type { Hearing } from '@advocate-diary/domain/model'
+import { size } from '@/src/constants/metrics'
 import type { Place } from './boardLines'
 import type { DayKeys } from './useDayKeys'
 
@@ -10,6 +11,13 @@ export type BoardLayout = 'dense' | 'columns' | 'compact' | 'stacked'
 
 /** The height of a row and of its controls in the `dense` layout. */
 export const DENSE = 30
+
+export const ROW_HEIGHTS: Record<BoardLayout, number> = {
+    dense: DENSE,
+    columns: size.target,
+    compact: 56,
+    stacked: size.target,
+}
 
 export function hasColumns(layout: BoardLayout): boolean {
     return layout === 'dense' || layout === 'columns'

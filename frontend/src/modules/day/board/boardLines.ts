@@ -25,7 +25,7 @@ export interface Place {
     waiting: DayEntry[]
 }
 
-/** A hearing with all that its row says, worked out beforehand so that the row only draws. */
+/** A hearing with all that its row needs of the diary, so that the row only draws. */
 export interface BoardHearing {
     kind: 'hearing'
     key: string
@@ -41,7 +41,6 @@ export interface BoardHearing {
     /** Whose it is or who attends, the stage and the purpose. */
     business: string
     time: string
-    previous: string
 }
 
 export type BoardLine = Place | BoardHearing
@@ -63,7 +62,7 @@ function tallied(diary: Diary, entries: DayEntry[]): Pick<Place, 'entries' | 'de
     }
 }
 
-function previousText({ previousDate, hearing }: DayEntry): string {
+export function previousText({ previousDate, hearing }: DayEntry): string {
     if (!previousDate) return ''
     const yearIsPlain = previousDate > addMonths(hearing.date, -11)
     return i18n.t('hearings.previous', { date: shortDate(previousDate, yearIsPlain ? previousDate : undefined) })
@@ -85,7 +84,6 @@ function hearingLine(diary: Diary, entry: DayEntry, court: Place, firstInCourt: 
         mark: markOf(hearing),
         business: joinFacts(people, businessOf(entry)),
         time: hearing.time ? clockTime(hearing.time) : '',
-        previous: previousText(entry),
     }
 }
 

@@ -35,8 +35,7 @@ export async function saveOutcome(
         nextPurposeId: draft.nextDate && (changed.includes('purposeId') || report) ? draft.purposeId : undefined,
     }
     const give = (id: string, fields: typeof shared, reportId?: string): Promise<Saved> => {
-        if (view.reporting)
-            return diary.perform(reportHearing, { ...fields, hearingId: id, id: reportId ?? diary.newId() })
+        if (view.reporting) return diary.perform(reportHearing, { ...fields, hearingId: id, id: reportId })
         const moving = { ...fields, moveHearingId: moves.get(id) }
         return reportId
             ? diary.perform(confirmReport, { ...moving, id: reportId })
