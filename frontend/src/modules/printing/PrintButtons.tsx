@@ -15,10 +15,7 @@ import { headingFor, type PageHeading } from './headingFor'
 import { listPage } from './listPage'
 import { listText } from './listText'
 
-const SHARING =
-    Platform.OS === 'web'
-        ? ({ icon: 'clone', name: 'printing.copyDay' } as const)
-        : ({ icon: 'share-alt', name: 'printing.shareDay' } as const)
+const SHARE = Platform.OS === 'web' ? 'printing.copyDay' : 'printing.shareDay'
 
 /** Share and print the day that is on screen, each in one tap. */
 export function DayOutputButtons({ date, day }: { date: string; day: CourtDay[] }): ReactNode {
@@ -37,7 +34,7 @@ export function DayOutputButtons({ date, day }: { date: string; day: CourtDay[] 
     }
     return (
         <>
-            <SteadyIconButton icon={SHARING.icon} name={t(SHARING.name)} onPress={share} />
+            <SteadyIconButton icon="share-alt" name={t(SHARE)} onPress={share} />
             <SteadyIconButton icon="print" name={t('printing.printDay')} onPress={print} />
         </>
     )
@@ -46,5 +43,5 @@ export function DayOutputButtons({ date, day }: { date: string; day: CourtDay[] 
 export function ExportListButton({ date }: { date: string }): ReactNode {
     const { t } = useTranslation()
     const open = (): void => router.push({ pathname: '/print', params: { date } })
-    return <SteadyIconButton icon="share-square-o" name={t('printing.open')} onPress={open} />
+    return <SteadyIconButton icon="download" name={t('printing.open')} onPress={open} />
 }

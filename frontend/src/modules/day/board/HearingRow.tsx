@@ -6,7 +6,7 @@ import { i18n } from '@/src/locales/i18n'
 import { PlainButton, PlainText, PlainView } from '@/src/modules/dates/plain/plainParts'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { joinFacts, spokenFacts } from '@/src/modules/kit/facts'
-import { type BoardControls, type BoardLayout, DENSE, hasColumns, ROW_HEIGHTS } from './boardControls'
+import { type BoardControls, type BoardLayout, COURT_BREAK, DENSE, hasColumns, ROW_HEIGHTS } from './boardControls'
 import { type BoardHearing, previousText } from './boardLines'
 import { HearingBrief } from './HearingBrief'
 import { ItemNumber } from './ItemNumber'
@@ -42,7 +42,11 @@ function factsInLines({ line, layout }: Props, mark: string, previous: string, p
         <>
             <PlainText style={[styles.detail, styles.bold, { color: palette.text }]}>
                 {entry.matter.caseNumber}
-                {court.entries.length === 1 && <PlainText style={styles.caption}>{`  ${court.name}`}</PlainText>}
+                {court.entries.length === 1 && (
+                    <PlainText
+                        style={[styles.caption, styles.bold, { color: palette.info }]}
+                    >{`  ${court.name}`}</PlainText>
+                )}
             </PlainText>
             <PlainText
                 numberOfLines={compact ? 1 : undefined}
@@ -87,7 +91,7 @@ function CourtCell({ line: { court, firstInCourt }, layout, inFirm, controls }: 
         <PlainView style={styles.court}>
             {firstInCourt && (
                 <>
-                    <PlainText style={[styles.caption, styles.courtName, { color: palette.text }]}>
+                    <PlainText style={[styles.caption, styles.bold, styles.courtName, { color: palette.info }]}>
                         {court.name}
                     </PlainText>
                     <PlaceButtons place={court} dense={layout === 'dense'} inFirm={inFirm} controls={controls} />
@@ -125,6 +129,7 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
     )
     const ground = {
         backgroundColor: props.selected ? palette.wash : palette.surface,
+        borderTopWidth: ownCourt && !columns ? COURT_BREAK : 1,
         borderTopColor: line.firstInCourt && (columns || ownCourt) ? palette.border : palette.fill,
     }
     return (
@@ -169,7 +174,6 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         paddingHorizontal: space.xs,
-        borderTopWidth: 1,
     },
     wraps: { flexWrap: 'wrap', paddingBottom: space.xs },
     facts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: size.target, paddingLeft: 6, outlineOffset: -2 },

@@ -5,7 +5,7 @@ import { i18n } from '@/src/locales/i18n'
 import { PlainText, PlainView } from '@/src/modules/dates/plain/plainParts'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { spokenFacts } from '@/src/modules/kit/facts'
-import type { BoardControls } from './boardControls'
+import { type BoardControls, COURT_BREAK } from './boardControls'
 import type { Place } from './boardLines'
 import { SmallButton } from './SmallButton'
 
@@ -49,13 +49,13 @@ export const PlaceHeading = memo(function PlaceHeading(props: Props): ReactNode 
     const ground =
         kind === 'complex'
             ? { backgroundColor: palette.page }
-            : { backgroundColor: palette.surface, borderColor: palette.border, borderTopWidth: 1 }
+            : { backgroundColor: palette.surface, borderColor: palette.border, borderTopWidth: COURT_BREAK }
     return (
         <PlainView style={[styles.heading, props.dense && styles.dense, ground]}>
             <PlainText
                 role="heading"
                 aria-level={kind === 'court' && entries[0]?.court?.complexId ? 3 : 2}
-                style={[styles[kind], { color: palette.text }]}
+                style={[styles[kind], { color: kind === 'court' ? palette.info : palette.text }]}
             >
                 {name}
             </PlainText>
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     dense: { minHeight: 26 },
     complex: { ...textStyles.label, flexShrink: 1, fontWeight: '600' },
     court: { ...textStyles.caption, flexShrink: 1, fontWeight: '600' },
-    note: { ...textStyles.caption, flex: 1, paddingHorizontal: space.xs },
+    note: { ...textStyles.caption, flex: 1, paddingLeft: space.xs },
     count: { ...textStyles.caption, flexShrink: 0, paddingRight: space.sm },
     // A button keeps its full size by reaching over the margins of the rows around it.
     button: { marginVertical: (HEIGHT - size.target) / 2 },

@@ -12,6 +12,9 @@ export type BoardLayout = 'dense' | 'columns' | 'compact' | 'stacked'
 /** The height of a row and of its controls in the `dense` layout. */
 export const DENSE = 30
 
+/** The rule between two courts. A lone hearing must not read as the last of the court above. */
+export const COURT_BREAK = 3
+
 export const ROW_HEIGHTS: Record<BoardLayout, number> = {
     dense: DENSE,
     columns: size.target,

@@ -4,11 +4,14 @@ import { clockTime, shortDate } from '@advocate-diary/domain/dates/display'
 import type { CourtDay, DayEntry } from '@advocate-diary/domain/dayList'
 import { openReportOn } from '@advocate-diary/domain/hearings/reports'
 import type { Report } from '@advocate-diary/domain/model'
+import { cutKeepingNumbers } from '@advocate-diary/domain/text/cut'
 import type { Diary } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
 import { advocateName } from '@/src/modules/firm/members'
 import { businessOf, byComplex, courtName, markOf, peopleOf } from '@/src/modules/hearings/listWords'
 import { joinFacts } from '@/src/modules/kit/facts'
+
+const HEADING_LETTERS = 42
 
 /** A complex or a court, with its hearings of the day. */
 export interface Place {
@@ -87,6 +90,11 @@ function hearingLine(diary: Diary, entry: DayEntry, court: Place, firstInCourt: 
     }
 }
 
+/** A heading has room for more of a label than a row has, unless a code or a town stands in for it. */
+function headingOf({ name, label }: Place, court: CourtDay['court']): string {
+    return court?.code || label !== court?.label || name === label ? name : cutKeepingNumbers(label, HEADING_LETTERS)
+}
+
 function courtLines(diary: Diary, { court, entries }: CourtDay, remaining: boolean, headed: boolean): BoardLine[] {
     const place: Place = {
         kind: 'court',
@@ -98,7 +106,9 @@ function courtLines(diary: Diary, { court, entries }: CourtDay, remaining: boole
     }
     const shown = remaining ? entries.filter((entry) => !isDealtWith(diary, entry)) : entries
     const lines = shown.map((entry, at) => hearingLine(diary, entry, place, at === 0))
-    return headed && entries.length > 1 && lines.length > 0 ? [place, ...lines] : lines
+    return headed && entries.length > 1 && lines.length > 0
+        ? [{ ...place, name: headingOf(place, court) }, ...lines]
+        : lines
 }
 
 /** The day from top to bottom. With `courtHeadings`, a court that has several hearings gets a line of its own. */
