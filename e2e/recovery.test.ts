@@ -5,6 +5,7 @@ import { seedPractice } from '../demo/seedPractice'
 import { loseEverything } from '../frontend/src/data/__tests__/support/disasters'
 import { openDevice, screenshot } from './support/browser'
 import { openDiary, signIn } from './support/diary'
+import { apiFor } from './support/server'
 
 const now = '2027-03-10T04:00:00Z'
 const [OWNER, JUNIOR] = ['advocate@example.com', 'junior@example.com']
@@ -15,10 +16,10 @@ const count = async ({ db }, table) => (await db.selectFrom(table).select('id').
 test('after the server is lost, the owner saves the copy and puts it back, and a junior keeps theirs', async () => {
     const seed = async (_api, { server, account }) => {
         await seedPractice(server.db, account.firm, { cases: 30, today: '2027-03-10' })
-        const { token } = await server.addColleague(JUNIOR, account.firm)
-        const [court] = (await server.call(token, 'GET', '/list-items?kind=court')).body.items
-        const fields = { caseNumber: 'CC 9/2027', title: 'Kiran v. State', courtId: court.id }
-        await server.call(token, 'POST', '/cases', { ...fields, nextHearing: { date: '2027-03-10' } })
+        const api = apiFor(server, (await server.addColleague(JUNIOR, account.firm)).token)
+        const [court] = (await api.get('/list-items?kind=court')).items
+        const { id } = await api.add('/cases', { caseNumber: 'CC 9/2027', title: 'Kiran v. State', courtId: court.id })
+        await api.add('/hearings', { caseId: id, date: '2027-03-10' })
     }
     const { page, server } = await openDiary({ seed, now })
     const junior = (await openDevice(server, { now, size: 'desktop', colorScheme: 'dark' })).page

@@ -22,6 +22,9 @@ test('a request without an answer gets a spinner after 400 ms, and ends in words
     await spinnerIn(send).waitFor()
 
     const failure = page.getByText('The server cannot be reached')
+    await page.clock.runFor(14_599)
+    expect(await failure.count()).toBe(0)
+    await page.clock.resume()
     await failure.waitFor()
     await send.click()
     await field(page, 'Code').waitFor()

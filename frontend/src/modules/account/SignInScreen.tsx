@@ -10,8 +10,8 @@ import { Banner } from '../kit/Banner'
 import { Group } from '../kit/Group'
 import { Page } from '../kit/Page'
 import { TextField } from '../kit/TextField'
+import { clearTraces } from '../reminders/clearTraces'
 import { reportFailure, useSave } from '../sync/useSave'
-import { clearTraces } from './clearTraces'
 import { Unstarted } from './Unstarted'
 
 export function SignInScreen(): ReactNode {

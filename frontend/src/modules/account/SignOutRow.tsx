@@ -4,8 +4,8 @@ import { session } from '@/src/data/device'
 import { unsentOf } from '@/src/data/edits/editQueue'
 import { agreesTo } from '../kit/ask'
 import { Row } from '../kit/Row'
+import { clearTraces } from '../reminders/clearTraces'
 import { useSave } from '../sync/useSave'
-import { clearTraces } from './clearTraces'
 
 export function SignOutRow(): ReactNode {
     const { t } = useTranslation()
