@@ -45,7 +45,7 @@ export class RowCells {
     /** Shows the cell to the user, and keeps it. */
     doubt(role: Role, cause: Doubt['cause'], text = this.text(role)): void {
         this.doubts.push({ line: this.line, cause, role, text })
-        this.keep(role, text)
+        if (cause !== 'lastAhead') this.keep(role, text)
     }
 }
 

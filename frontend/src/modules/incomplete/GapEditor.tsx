@@ -21,6 +21,7 @@ export function GapEditor({ matter, gap }: { matter: Case; gap: Gap }): ReactNod
     const { save, errors, setErrors, busy } = useSave()
     const [{ value, inferred }, setHeld] = useState({ value: null as string | null, inferred: false })
     const [problem, setProblem] = useState<string | null>(null)
+    const [hearingId] = useState(() => diary.newId())
     const { id, caseNumber } = matter
     const label = t(`incomplete.gap.${gap}`)
     const error = Object.values(errors)[0]
@@ -30,7 +31,7 @@ export function GapEditor({ matter, gap }: { matter: Case; gap: Gap }): ReactNod
         const saved = t('incomplete.saved', { caseNumber, label })
         if (gap !== 'nextHearing') await save(() => diary.perform(updateCase, { id, [gap]: given }), saved)
         else if (await askAboutDate(diary, { date: given, inferred, caseId: id })) {
-            await save(() => diary.perform(createHearing, { id: diary.newId(), caseId: id, date: given }), saved)
+            await save(() => diary.perform(createHearing, { id: hearingId, caseId: id, date: given }), saved)
         }
     }
     const hold = (given: string | null, guessed = false): void => setHeld({ value: given, inferred: guessed })

@@ -32,7 +32,7 @@ function EntryRow({ entry: { matter, overdue, gaps, since, ending }, today, onRe
         overdue && shortDate(overdue.date, today),
         shortLabelOf(rows, matter.courtId),
         labelOf(rows, matter.stageId),
-        ending && t(`incomplete.ending.${ending}`),
+        ending && t(`hearings.${ending}`),
         age,
     )
     const lacks =

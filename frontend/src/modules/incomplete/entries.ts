@@ -37,6 +37,7 @@ function caseEntry({ rows }: Diary, matter: Case): Entry {
     const heard = hearings.filter(isRecorded).map(({ date }) => date)
     return {
         ...entry,
+        gaps: [...new Set<Gap>(['nextHearing', ...entry.gaps])],
         since: heard.sort().at(-1) ?? matter.filingDate ?? undefined,
         ending: waitOf(matter, hearings)?.ending,
     }

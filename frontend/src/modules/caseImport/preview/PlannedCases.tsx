@@ -31,7 +31,7 @@ export const Counts = memo(function Counts({ cases }: { cases: readonly PlannedC
         t(`caseImport.count.${kind}`, { shown: casesOf(cases, kind).length.toLocaleString('en') }),
     )
     return (
-        <AppText role="status" bold centred>
+        <AppText role="status" variant="label" bold centred>
             {joinFacts(...counts)}
         </AppText>
     )
