@@ -1,4 +1,3 @@
-import { perEntity } from '@advocate-diary/domain/records/table'
 import JSZip from 'jszip'
 import { expect, test } from 'vitest'
 import { buildExport } from '../buildExport'
@@ -7,9 +6,9 @@ test('an edit that is sent only while the export downloads is still in the zip',
     const state = { edits: [{ name: 'updateCase', input: { notes: 'Bring the deed' } }] }
     const call = async () => {
         state.edits = []
-        return perEntity(() => [])
+        return new JSZip().file('cases.json', '[]').generateAsync({ type: 'arraybuffer' })
     }
-    const diary = { sync: async () => undefined, state: { get: () => state }, api: { call } }
+    const diary = { sync: async () => undefined, state: { get: () => state }, api: { call }, rows: { all: () => [] } }
     const zip = await JSZip.loadAsync(await buildExport(diary, () => undefined))
     expect(await zip.file('unsent-edits.json').async('string')).toContain('Bring the deed')
 })
