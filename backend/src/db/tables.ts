@@ -21,7 +21,8 @@ interface Tables extends EntityTables {
         restoredAt: Generated<number>
         startedAt: Generated<number>
     }
-    commits: { firmId: string; position: number; mark: string }
+    /** `entities` names the kinds whose rows it numbered, with commas between them. */
+    commits: { firmId: string; position: number; mark: string; entities: string }
     /** The histories that have been counted as restores. */
     lostEpochs: { firmId: string; epoch: string }
     revisions: Revision

@@ -31,10 +31,12 @@ function signed(content: string, key: string): string {
     return `${content}.${createHmac('sha256', key).update(content).digest('base64url')}`
 }
 
-export function writeCursor(place: Place, caller: Caller): string {
+/** `last` is the caller's cursor, once verified. It is given again if it says the same. */
+export function writeCursor(place: Place, caller: Caller, last?: string): string {
     const { firmId, userId, status, invitations, epoch, run, position, mark } = caller
     const cursor: Cursor = { firmId, userId, status, invitations, epoch, run, position, mark, place }
-    return signed(packCursor(cursor), caller.cursorKey)
+    const content = packCursor(cursor)
+    return last?.startsWith(`${content}.`) ? last : signed(content, caller.cursorKey)
 }
 
 function verified(text: string, key: string): Cursor | undefined {

@@ -2,6 +2,7 @@ import { RECENT_DAYS } from '@advocate-diary/domain/caseRules'
 import { DAY_MS } from '@advocate-diary/domain/dates/days'
 import type { AnyRow, Entity } from '@advocate-diary/domain/model'
 import type { Change, FeedPage } from '@advocate-diary/domain/wire'
+import { sql } from 'kysely'
 import type { Caller } from '../auth/findSession'
 import type { Query, Scope } from '../store/scope'
 import { type FirstSync, type Place, readCursor, writeCursor } from './cursor'
@@ -54,6 +55,14 @@ async function merge(sources: Source[], upTo: number, limit: number): Promise<{ 
     return { changes: found.slice(0, limit).map(({ change }) => change), last: found[limit] && found[limit - 1]?.seq }
 }
 
+/** Those of the entities that have had a row numbered after `after`. A commit touches few, and the rest are not read. */
+async function changedSince({ db, viewer }: Scope, entities: readonly Entity[], after: number): Promise<Entity[]> {
+    const { rows } = await sql<{ entities: string }>`select distinct entities from commits
+        where "firmId" = ${viewer.firmId} and position > ${after}`.execute(db)
+    const changed = new Set(rows.flatMap((commit) => commit.entities.split(',')))
+    return entities.filter((entity) => changed.has(entity))
+}
+
 async function liveStep({ scope, entities, limit }: Reading, after: number, position: number): Promise<Step> {
     const query = (upTo: number, count: number): Query => ({
         where: [between(after, upTo)],
@@ -64,7 +73,8 @@ async function liveStep({ scope, entities, limit }: Reading, after: number, posi
         const found = await scope.removals(query(upTo, count))
         return found.map(({ seq, ...change }) => ({ seq, change }))
     }
-    const rows = rowSources(entities, (entity, upTo, count) => scope.select(entity, query(upTo, count)))
+    const changed = await changedSince(scope, entities, after)
+    const rows = rowSources(changed, (entity, upTo, count) => scope.select(entity, query(upTo, count)))
     const { changes, last } = await merge([...rows, removals], position, limit)
     const wanted = changes.filter(({ entity }) => entities.includes(entity))
     return { changes: wanted, next: { phase: 'live', after: last ?? position } }
@@ -124,7 +134,7 @@ export async function feedPage(
     const { changes, next, remaining } = await stepFrom({ scope, entities, limit }, place, position)
     return {
         changes,
-        nextCursor: writeCursor(next, caller),
+        nextCursor: writeCursor(next, caller, cursor),
         hasMore: next.phase !== 'live' || next.after < position,
         phase: next.phase,
         position: positionOf(next),

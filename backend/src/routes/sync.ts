@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util'
 import { LIMITS } from '@advocate-diary/domain/limits'
 import { ENTITIES } from '@advocate-diary/domain/records/table'
 import type { FeedPage } from '@advocate-diary/domain/wire'
@@ -69,7 +70,8 @@ export const syncRoute = defineRoute({
         const { waitingRoom } = request.server
         const hasNews = async (): Promise<boolean> => {
             // The caller may have been signed out or removed meanwhile.
-            page = await pageFor((await sessionOf(services, request.headers.authorization)).caller)
+            const { caller } = await sessionOf(services, request.headers.authorization)
+            if (!isDeepStrictEqual(caller, session.caller)) page = await pageFor(caller)
             return page.nextCursor !== input.cursor
         }
         if (waitingRoom.isFull) page.pollAfter = POLL_SECONDS

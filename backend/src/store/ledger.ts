@@ -28,6 +28,7 @@ export class Ledger {
     /** Whose waiting requests hear of the commit: the firm's, and those of any address added. */
     readonly topics: Set<string>
     private readonly lockedAt: number
+    private readonly numbered = new Set<Entity>()
 
     constructor(db: Db, firmId: string, position: number) {
         this.db = db
@@ -94,6 +95,7 @@ export class Ledger {
             from (select r.id, row_number() over (order by r.seq) as place from ${table} r where ${matching}) n
             where ${table}.id = n.id`.execute(this.db)
         this.position += Number(numAffectedRows)
+        this.numbered.add(entity)
     }
 
     /** Gives the commit a random mark, by which a cursor proves its history. False if the feed has not moved. */
@@ -102,7 +104,10 @@ export class Ledger {
         if (position === this.lockedAt) return false
         const mark = randomUUID().slice(-12)
         await db.updateTable('feeds').set({ position, mark }).where('firmId', '=', firmId).execute()
-        await db.insertInto('commits').values({ firmId, position, mark }).execute()
+        await db
+            .insertInto('commits')
+            .values({ firmId, position, mark, entities: [...this.numbered].join() })
+            .execute()
         return true
     }
 
@@ -118,6 +123,7 @@ export class Ledger {
                 const seq = ++this.position
                 if (change.before) revisions.push({ firmId, id: change.row.id, seq, entity, ...revisionOf(change) })
                 change.row.seq = seq
+                this.numbered.add(entity)
                 advanceVersion(change)
             }
             const made = rows.filter(({ before }) => !before)

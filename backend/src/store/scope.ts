@@ -34,9 +34,10 @@ export function undeleted(entity: Entity): Condition[] {
     ]
 }
 
+// Without `+ 0`, SQLite plans a statement anew each time that its limit is bound.
 function clauses(visible: Condition, { where = [], orderBy, limit }: Query): Condition {
     const order = orderBy ? sql` order by ${sql.join(orderBy.map(column))}` : sql``
-    return sql`where ${sql.join([visible, ...where], sql` and `)}${order}${limit ? sql` limit ${limit}` : sql``}`
+    return sql`where ${sql.join([visible, ...where], sql` and `)}${order}${limit ? sql` limit ${limit} + 0` : sql``}`
 }
 
 /** The database as one member may see it. Routes read through this and build no visibility filter of their own. */

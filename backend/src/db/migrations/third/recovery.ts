@@ -20,8 +20,9 @@ export const recovery = [
     'alter table feeds add column "restoredAt" bigint not null default 0',
     'alter table feeds add column "startedAt" bigint not null default 0',
     `create table commits (
-        "firmId" text not null, position bigint not null, mark text not null, primary key ("firmId", position))`,
-    'insert into commits select "firmId", position, mark from feeds',
+        "firmId" text not null, position bigint not null, mark text not null, entities text not null,
+        primary key ("firmId", position))`,
+    `insert into commits select "firmId", position, mark, '' from feeds`,
     'create table "lostEpochs" ("firmId" text not null, epoch text not null, primary key ("firmId", epoch))',
     `create table revisions (
         "firmId" text not null, id text not null, seq bigint not null, entity text not null, fields text,
