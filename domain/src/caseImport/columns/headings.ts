@@ -2,7 +2,7 @@ import { headingReader } from '../../csv/headings'
 import type { Role } from './roles'
 
 /** Headings that say too little: their cells decide. */
-export type Vague = 'date' | 'number' | 'name' | 'for' | 'lawyer'
+type Vague = 'date' | 'number' | 'name' | 'for' | 'lawyer'
 
 const NO = '(no|nos|num|number|numbers)'
 const DATE = '(date|dates|dt|dated|doh)'

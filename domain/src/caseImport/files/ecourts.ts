@@ -65,8 +65,8 @@ export function isEcourtsExport(text: string): boolean {
 
 /** Reads the eCourts app's `myCases.txt`: a JSON array whose entries are each a case, as JSON text. */
 export function ecourtsSheet(text: string): CaseSheet {
-    let cases = 0
-    for (const _ of text.matchAll(/"cino\\?"/g)) if (++cases > FILE_LIMITS.cases) throw tooManyRows()
+    const ids = /"cino\\?"/g
+    for (let cases = 1; ids.test(text); cases++) if (cases > FILE_LIMITS.cases) throw tooManyRows()
     const entries = parsed(text, 'This eCourts file') as unknown[]
     if (entries.length > FILE_LIMITS.cases) throw tooManyRows()
     return {

@@ -1,3 +1,4 @@
+import { isDerivedId } from '../../hearings/otherDates'
 import { LIMITS } from '../../limits'
 import { Holders } from '../../lists/holders'
 import { shelvedBy } from '../../lists/shelves'
@@ -63,7 +64,10 @@ export const importCases = defineOperation({
             ...clients.map(({ id }) => id),
             ...[...added, ...known].flatMap(({ id, hearingId }) => [id, hearingId]),
         ]
-        if (new Set(ids).size < ids.length) throw unknownId('id')
+        const reserved = [...labels, ...clients].some(
+            ({ id }) => isDerivedId(id) && !rows.get('listItems', id) && !rows.get('clients', id),
+        )
+        if (reserved || new Set(ids).size < ids.length) throw unknownId('id')
         const lists = labelWrites(labels, rows)
         const over = (base: Reader, writes: readonly Write[]): Reader =>
             writes.length > 0 ? settleWrites(writes, updatedAt, base, actor).after : base

@@ -5,8 +5,10 @@ import { closeCase } from '@advocate-diary/domain/operations/cases/closeCase'
 import { createCase } from '@advocate-diary/domain/operations/cases/createCase'
 import { deleteCase } from '@advocate-diary/domain/operations/cases/deleteCase'
 import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
+import { derivedId } from '@advocate-diary/domain/operations/derivedId'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
+import { importCases } from '@advocate-diary/domain/operations/imports/importCases'
 import { addListItem } from '@advocate-diary/domain/operations/lists/addListItem'
 import { updateSettings } from '@advocate-diary/domain/operations/settings/updateSettings'
 import { describe, expect, test } from 'vitest'
@@ -159,6 +161,16 @@ test.each([
     expect(liveCases(diary)).toHaveLength(cases)
 })
 
+test('a register imported after the court’s file adds its clients, though it names the complex by its town', async () => {
+    const diary = await diaryFrom(FIRST)
+    await importFile(
+        diary,
+        'Case No,Parties,Court,Place,Client\nOS 1/24,Plaintiff 1 vs Tilak,II Addl Civil Judge,Talpur,Tilak',
+    )
+    expect(liveCases(diary).map(({ clientId }) => diary.rows.get('clients', clientId).name)).toEqual(['Tilak'])
+    expect(labelsOf(diary, 'complex')).toEqual(['CIVIL COURT'])
+})
+
 test('a sheet with a row for each hearing gives one case, at its latest', async () => {
     const diary = await diaryFrom(
         'Date,Case No,Court,Next date\n4.1.27,OS 1/24,CJM,1.2.27\n1.2.27,O.S. 1/2024,CJM,15.3.27',
@@ -177,6 +189,15 @@ test('Undo keeps an edited case with its court and client, and is offered for a 
     expect((await importFile(diary, HAND_DIARY)).standings).toEqual(['unchanged', 'new', 'new', 'new'])
     expect(await recentImports(diary, '2027-03-17')).toHaveLength(1)
     expect(await recentImports(diary, '2027-03-18')).toEqual([])
+})
+
+test('an import cannot take an id that is kept for an outcome’s next hearing', async () => {
+    const id = derivedId('any hearing')
+    for (const entries of [{ clients: [{ id, name: 'Gore' }] }, { labels: [{ id, kind: 'stage', label: 'Steps' }] }]) {
+        await expect(bareDiary().perform(importCases, { ...entries, today: TODAY })).rejects.toMatchObject({
+            status: 422,
+        })
+    }
 })
 
 describe('with the backend', () => {
