@@ -39,10 +39,10 @@ function givenIn({ name, input, subjects }, all) {
 }
 
 function doubledDays(hearings) {
-    const days = shelvedBy(hearings.filter(stands), ({ caseId, date }) => `${caseId} has ${date} twice`)
+    const days = shelvedBy(hearings.filter(stands), ({ caseId, date }) => `${caseId} date ${date}`)
     const apart = (ofDay) =>
         ofDay.length === 1 || new Set(ofDay.flatMap(({ time }) => time ?? [])).size === ofDay.length
-    return [...days].flatMap(([fault, ofDay]) => (apart(ofDay) ? [] : fault))
+    return [...days].flatMap(([day, ofDay]) => (apart(ofDay) ? [] : day))
 }
 
 function statusFaults({ cases, hearings }) {
@@ -69,7 +69,9 @@ export class DateAccounts {
     edits = new Map()
     /** What the backend has been given, with the edit's name, and nobody who saw it has since removed. */
     owed = new Map()
-    historyWhole = true
+    everShown = new Set()
+    /** Putting back joins no hearings, so a lost day that was entered again can come back as a pair. */
+    beforeLoss = new Set()
 
     rowsOf =
         ({ diary }) =>
@@ -84,7 +86,9 @@ export class DateAccounts {
     }
 
     saved(device, edit) {
-        const removed = this.viewsOf(device).flatMap((after, view) =>
+        const views = this.viewsOf(device)
+        for (const each of views[1].keys()) this.everShown.add(each)
+        const removed = views.flatMap((after, view) =>
             [...this.shown[view]].flatMap(([each, places]) => ((after.get(each) ?? 0) < places ? each : [])),
         )
         this.edits.set(edit.id, { name: edit.name, given: givenIn(edit, this.rowsOf(device)), removed })
@@ -100,7 +104,7 @@ export class DateAccounts {
     /** What a restore takes away is accounted for row by row, elsewhere. */
     historyLost() {
         this.owed.clear()
-        this.historyWhole = false
+        this.beforeLoss = new Set(this.everShown)
     }
 
     faultsIn(stored) {
@@ -110,9 +114,9 @@ export class DateAccounts {
         const lost = [...this.owed].filter(([each]) => !shown.has(each) && caseIds.has(each.split(' ')[0]))
         return [
             ...lost.map(([each, name]) => `${each}, given by ${name}, is lost`),
-            ...(this.historyWhole
-                ? [...doubledDays(stored.hearings), ...statusFaults(stored), ...attendingFaults(stored)]
-                : []),
+            ...doubledDays(stored.hearings).flatMap((day) => (this.beforeLoss.has(day) ? [] : `${day} is doubled`)),
+            ...statusFaults(stored),
+            ...attendingFaults(stored),
         ]
     }
 
