@@ -10,6 +10,8 @@ import { changedParts, type OutcomeDraft, type OutcomeView } from './outcomeDraf
 interface Answers {
     /** The day that the panel was opened for. */
     heardOn: string
+    /** The case's dates and notes at that time. One that has arrived since is kept as a clash. */
+    seen: string
     /** The hearings that get the same outcome. */
     companions: Hearing[]
     /** By a hearing's id, the later hearing of its case that moves to the next date. */
@@ -21,7 +23,7 @@ export async function saveOutcome(
     diary: Diary,
     view: OutcomeView,
     draft: OutcomeDraft,
-    { heardOn, companions, moves }: Answers,
+    { heardOn, seen, companions, moves }: Answers,
 ): Promise<Saved> {
     const { hearing, report } = view
     const changed = changedParts(draft, view.start)
@@ -36,14 +38,15 @@ export async function saveOutcome(
     }
     const give = (id: string, fields: typeof shared, reportId?: string): Promise<Saved> => {
         if (view.reporting) return diary.perform(reportHearing, { ...fields, hearingId: id, id: reportId })
-        const moving = { ...fields, moveHearingId: moves.get(id) }
+        const moving = { ...fields, moveHearingId: moves.get(id), seen: id === hearing.id ? seen : undefined }
         return reportId
             ? diary.perform(confirmReport, { ...moving, id: reportId })
             : diary.perform(recordOutcome, { ...moving, id })
     }
     const giveOwn = (): Promise<Saved> => {
         if (!isRecorded(hearing) || view.reporting) return give(hearing.id, shared, report?.id)
-        if (changed.join() === 'notes') return diary.perform(updateHearing, { id: hearing.id, outcome: draft.notes })
+        if (changed.join() === 'notes')
+            return diary.perform(updateHearing, { id: hearing.id, outcome: draft.notes, seen })
         // A correction that names no date leaves what followed as it is, so a closed case stays closed.
         const namesDate = changed.includes('nextDate') || changed.includes('purposeId')
         return give(hearing.id, namesDate ? shared : { ...shared, nextDate: undefined })

@@ -1,7 +1,8 @@
 import { isRecorded } from '@advocate-diary/domain/caseRules'
-import { longDate, shortDate } from '@advocate-diary/domain/dates/display'
+import { shortDate } from '@advocate-diary/domain/dates/display'
 import { isDerivedId, soleNextOf } from '@advocate-diary/domain/hearings/otherDates'
 import { removeOutcome } from '@advocate-diary/domain/operations/hearings/removeOutcome'
+import { seenOf } from '@advocate-diary/domain/operations/witness'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Saved } from '@/src/data/diary'
@@ -14,7 +15,6 @@ import { useTicks } from '@/src/modules/kit/useTicks'
 import { restoreCaseFirst } from '@/src/modules/sync/restoring'
 import { useSave } from '@/src/modules/sync/useSave'
 import { dropDraft, keepDraft, readDraft } from '../drafts'
-import { endingText } from '../listWords'
 import { changedParts, type OutcomeDraft, type OutcomeView } from './outcomeDraft'
 import { saveOutcome } from './saveOutcome'
 
@@ -42,7 +42,7 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
     const diary = useDiary()
     const { hearing, matter, start } = view
     const { save, errors, setErrors, busy } = useSave()
-    const [{ date: heardOn, outcomeAt: outcomeAtOpening }] = useState(hearing)
+    const [{ heardOn, seen }] = useState(() => ({ heardOn: hearing.date, seen: seenOf(diary.rows, matter.id) }))
     const [changes, setChanges] = useState<Partial<OutcomeDraft>>({})
     const [inferred, setInferred] = useState(false)
     const [dateProblem, setDateProblem] = useState<string | null>(null)
@@ -80,15 +80,6 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
         return view.reporting ? t('hearings.saved.report', { result }) : result
     }
 
-    // An outcome that arrives while the panel is open is easily missed, and saving would replace its date.
-    const mayReplace = async (): Promise<boolean> => {
-        if (!isRecorded(hearing) || hearing.outcomeAt === outcomeAtOpening) return true
-        const result = endingText(view) || (view.nextDate && longDate(view.nextDate))
-        return agreesTo(t('hearings.ask.replace'), {
-            title: t('hearings.ask.arrivedTitle'),
-            message: t('hearings.ask.arrivedMessage', { result }),
-        })
-    }
     const submit = async (): Promise<void> => {
         const endsAnew = !isRecorded(hearing) || changed.includes('nextDate') || changed.includes('ending')
         const heard = endsAnew ? [hearing, ...companions] : companions
@@ -96,13 +87,15 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
         const nextDate = dateProblem ?? (undated ? t('hearings.chooseNext') : null)
         if (nextDate) return setErrors({ nextDate })
         if (isRecorded(hearing) && !dirty) return close()
-        if (endsAnew && !(await mayReplace())) return
         const moves = await askAboutOutcomes(diary, heard, draft.nextDate ? { date: draft.nextDate, inferred } : null)
         if (!moves) return
         const work = async (): Promise<Saved | undefined> => {
             await deadline.check()
             await restoreCaseFirst(diary, matter.id)
-            return deadline.saveAfter(await saveOutcome(diary, view, draft, { heardOn, companions, moves }), matter.id)
+            return deadline.saveAfter(
+                await saveOutcome(diary, view, draft, { heardOn, seen, companions, moves }),
+                matter.id,
+            )
         }
         if (await save(work, savedText())) close()
     }
