@@ -83,7 +83,7 @@ export const DayCell = memo(function DayCell(props: Props): ReactNode {
                         { color: colours.number },
                     ]}
                 >
-                    {`${namesMonth ? dayAndMonth(day.date, day.date) : dayOfMonth(day.date)}\n `}
+                    {namesMonth ? dayAndMonth(day.date, day.date) : dayOfMonth(day.date)}
                 </PlainText>
             </PlainButton>
             {!!load && (
@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         minHeight: size.target,
         paddingTop: space.hair,
+        paddingBottom: NUMBER_LINE,
         borderWidth: 1,
         borderColor: 'transparent',
         outlineOffset: -2,

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
 import { MonthGrid } from '@/src/modules/dates/MonthGrid'
 import { SteadyIconButton } from '@/src/modules/dates/plain/SteadyIconButton'
+import { useCramped } from '@/src/modules/dates/useCramped'
 import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
 import { AppText } from '@/src/modules/kit/AppText'
@@ -25,15 +26,16 @@ type Props = {
     onRemaining: (remaining: boolean) => void
 }
 
-/** The arrows come first, so that they stay under the finger as the date's width changes. */
+/** The arrows come first, so that they stay under the finger as the date's width changes. The date gives way to the rest. */
 export function DayBar({ date, today, onChange, remaining, onRemaining }: Props): ReactNode {
     const { t } = useTranslation()
     const wide = useWide()
+    const cramped = useCramped()
     const ownerId = useShownOwner()
     const words = wide ? longDate(date) : shortDate(date, today)
     const [picking, setPicking] = useState(false)
     return (
-        <View style={styles.bar}>
+        <View style={[styles.bar, cramped && styles.wraps]}>
             <SteadyIconButton
                 icon="chevron-left"
                 name={t('hearings.previousDay')}
@@ -50,12 +52,18 @@ export function DayBar({ date, today, onChange, remaining, onRemaining }: Props)
                 onPress={() => setPicking(true)}
                 style={styles.date}
             >
-                <AppText variant={wide ? 'heading' : 'body'} bold aria-live="polite" style={styles.words}>
+                <AppText
+                    variant={wide ? 'heading' : 'body'}
+                    bold
+                    numberOfLines={2}
+                    aria-live="polite"
+                    style={styles.words}
+                >
                     {words}
                 </AppText>
-                <Icon name="angle-down" />
+                {(wide || date === today || remaining === undefined) && <Icon name="angle-down" />}
             </Tappable>
-            <View style={styles.end}>
+            <View style={[styles.end, cramped && styles.wraps]}>
                 <SyncChip narrow={!wide} countOnly={date !== today} />
                 {remaining !== undefined && (
                     <Pill
@@ -91,7 +99,7 @@ export function DayBar({ date, today, onChange, remaining, onRemaining }: Props)
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginLeft: -space.sm },
+    bar: { flexDirection: 'row', alignItems: 'center', marginLeft: -space.sm },
     date: {
         flexShrink: 1,
         flexDirection: 'row',
@@ -99,12 +107,11 @@ const styles = StyleSheet.create({
         gap: space.xs,
         borderRadius: corner.control,
     },
+    wraps: { flexShrink: 1, flexWrap: 'wrap' },
     words: { flexShrink: 1 },
     today: { paddingHorizontal: space.xs },
     end: {
         marginLeft: 'auto',
-        flexShrink: 1,
-        flexWrap: 'wrap',
         columnGap: space.xs,
         flexDirection: 'row',
         alignItems: 'center',

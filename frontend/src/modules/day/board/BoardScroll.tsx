@@ -1,5 +1,6 @@
 import { type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react'
-import { type NativeScrollEvent, ScrollView, type StyleProp, View, type ViewStyle } from 'react-native'
+import { type NativeScrollEvent, Platform, ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+import { PlainView } from '@/src/modules/dates/plain/plainParts'
 import { usePainted } from '@/src/modules/dates/plain/usePainted'
 import { type BoardLayout, ROW_HEIGHTS } from './boardControls'
 import type { BoardLine } from './boardLines'
@@ -58,17 +59,27 @@ export function BoardScroll({ date, lines, inSight, rewinds, header, footer, sty
         if (nearEnd && settled && reach < lines.length) setReach(reach + STRETCH)
     }
     return (
-        <ScrollView
-            ref={scroll}
-            stickyHeaderIndices={drawn.flatMap(({ kind }, at) => (kind === 'complex' ? [at + 1] : []))}
-            keyboardShouldPersistTaps="handled"
-            scrollEventThrottle={100}
-            onScroll={({ nativeEvent }) => follow(nativeEvent)}
-            contentContainerStyle={style}
-        >
-            <View>{header}</View>
-            {drawn.map((line) => draw(line, line.kind === 'hearing' ? slotOf(line.key) : line.key))}
-            <View>{footer}</View>
-        </ScrollView>
+        <PlainView style={styles.frame}>
+            <ScrollView
+                style={styles.scroll}
+                ref={scroll}
+                stickyHeaderIndices={drawn.flatMap(({ kind }, at) => (kind === 'complex' ? [at + 1] : []))}
+                keyboardShouldPersistTaps="handled"
+                scrollEventThrottle={100}
+                onScroll={({ nativeEvent }) => follow(nativeEvent)}
+                contentContainerStyle={style}
+            >
+                <PlainView style={styles.end}>{header}</PlainView>
+                {drawn.map((line) => draw(line, line.kind === 'hearing' ? slotOf(line.key) : line.key))}
+                <PlainView style={styles.end}>{footer}</PlainView>
+            </ScrollView>
+        </PlainView>
     )
 }
+
+const styles = StyleSheet.create({
+    frame: { position: 'relative', flex: 1 },
+    // A browser then lays out a change in the list without the screens around it.
+    scroll: { position: 'absolute', inset: 0, ...Platform.select<object>({ web: { contain: 'strict' } }) },
+    end: { flexShrink: 0 },
+})

@@ -45,8 +45,8 @@ export async function saveOutcome(
     }
     const giveOwn = (): Promise<Saved> => {
         if (!isRecorded(hearing) || view.reporting) return give(hearing.id, shared, report?.id)
-        if (changed.join() === 'notes')
-            return diary.perform(updateHearing, { id: hearing.id, outcome: draft.notes, seen })
+        const notes = { id: hearing.id, outcome: draft.notes, seen }
+        if (changed.join() === 'notes') return diary.perform(updateHearing, notes)
         // A correction that names no date leaves what followed as it is, so a closed case stays closed.
         const namesDate = changed.includes('nextDate') || changed.includes('purposeId')
         return give(hearing.id, namesDate ? shared : { ...shared, nextDate: undefined })
