@@ -34,7 +34,10 @@ async function seed(call) {
     return caseIds
 }
 
-const tap = async (name) => fireEvent.press(await screen.findByLabelText(name))
+async function tap(name) {
+    const control = await screen.findByLabelText(name)
+    await act(async () => void fireEvent.press(control))
+}
 
 test.each([1, 2])('a court day is worked with no signal, at %i times the usual size of text', async (fontScale) => {
     const size = { width: 390, height: 844, scale: 3, fontScale }
