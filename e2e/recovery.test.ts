@@ -3,7 +3,7 @@ import JSZip from 'jszip'
 import { expect, test } from 'vitest'
 import { seedPractice } from '../demo/seedPractice'
 import { loseEverything } from '../frontend/src/data/__tests__/support/disasters'
-import { openDevice, screenshot } from './support/browser'
+import { openDevice } from './support/browser'
 import { openDiary, signIn } from './support/diary'
 import { apiFor } from './support/server'
 
@@ -37,22 +37,18 @@ test('after the server is lost, the owner saves the copy and puts it back, and a
     }
 
     await page.getByText('The server has lost your diary.').waitFor()
-    await screenshot(page, 'lost-owner') //SHOT
     const [download] = await Promise.all([page.waitForEvent('download'), button(page, /^Export all data/).click()])
     const zip = await JSZip.loadAsync(readFileSync(await download.path()))
     expect(JSON.parse(await zip.file('cases.json').async('text'))).toHaveLength(30)
     await button(page, 'Put back').click()
     await page.getByText('Your diary is back on the server').waitFor()
-    await screenshot(page, 'put-back') //SHOT
     expect([await count(server, 'cases'), await count(server, 'hearings')]).toEqual([30, 300])
 
     await junior.getByText('The server has lost your place in Chambers.').waitFor()
     await junior.getByText('CC 9/2027').first().waitFor()
-    await screenshot(junior, 'lost-junior') //SHOT
     await junior.goto('/settings')
     await button(junior, 'Sign out').click()
     await junior.getByText('The server does not have all of this diary.').waitFor()
-    await screenshot(junior, 'lost-sign-out') //SHOT
 })
 
 test('the next user finds no search words under Back, and is asked about an invitation on “Your firm”', async () => {
