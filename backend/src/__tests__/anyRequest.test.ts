@@ -85,6 +85,8 @@ const NEEDS = {
         await remove(leaver)
         return { given: { leaverId: leaver.user.id, caseId } }
     },
+    // It takes each id once, and these parts would repeat the few that there are.
+    'post /cases/import': (_firm, valid) => (valid ? { given: { labels: [], clients: [], known: [] } } : {}),
     'delete /clients/{id}': async ({ owner }) => ({
         given: { id: (await owner.add('/clients', { name: MARKER })).id },
     }),
@@ -106,7 +108,7 @@ async function callEveryRoute(firm, { valid, runs, rows = () => addRows(firm), n
     for (const [template, methods] of Object.entries(paths)) {
         for (const [method, route] of Object.entries(methods)) {
             const name = `${method} ${template}`
-            const { given, caller = firm.owner } = (await needs[name]?.(firm)) ?? {}
+            const { given, caller = firm.owner } = (await needs[name]?.(firm, valid)) ?? {}
             const requests = arbitraryRequest(template, route, { valid, given, marker: MARKER, idFor: await rows() })
             const numRuns = route.parameters?.length || route.requestBody ? runs : 1
             for (const { url, body, headers } of fc.sample(requests, { seed: calls.length, numRuns })) {

@@ -8,7 +8,7 @@ export interface Relay {
 }
 
 /** Wakes the requests that wait for a commit. A topic is a firm's id, or an address that was invited. */
-export class News {
+class News {
     relay: Relay | undefined
     private readonly listeners = new Map<string, Set<() => void>>()
 

@@ -15,7 +15,7 @@ function roomInProcess(): number {
 const ROOM = roomInProcess()
 
 /** The requests that a server holds open until there is news for them. */
-export class WaitingRoom {
+class WaitingRoom {
     capacity = ROOM
     private readonly endings = new Set<() => void>()
     private readonly services: Services

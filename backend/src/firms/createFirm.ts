@@ -15,8 +15,6 @@ import { withLedgers } from '../store/ledger'
 import { LoadedRows } from '../store/loadedRows'
 import { enterFirm, lockPlaces } from './enterFirm'
 
-export { membershipRows } from './enterFirm'
-
 /** Courts are left out: each advocate appears in a few of thousands. */
 function starterWrites(countryCode: string): Write[] {
     return (['caseType', 'stage', 'purpose'] as const).flatMap((kind) => {

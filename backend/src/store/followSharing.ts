@@ -11,7 +11,7 @@ import { pausedMembers, sharedIn } from './visibility'
 const SHARED_PARTS = CASE_PARTS.filter((entity) => RECORDS[entity].seenBy === 'caseReaders')
 
 /** Tells colleagues to drop cases that were shared. They hold none of a member whose sharing is paused. */
-export async function withdrawCases(ledger: Ledger, cases: readonly Pick<Case, 'id' | 'ownerId'>[]): Promise<void> {
+async function withdrawCases(ledger: Ledger, cases: readonly Pick<Case, 'id' | 'ownerId'>[]): Promise<void> {
     if (cases.length === 0) return
     const paused = (await pausedMembers(ledger.firmId).execute(ledger.db)).rows.map(({ userId }) => userId)
     const held = cases.filter(({ ownerId }) => !paused.includes(ownerId))
