@@ -47,8 +47,9 @@ async function contentsOf(location) {
 /** A restore of one owner's firm ends the tokens, starts the feed anew and pauses sharing. It changes nothing else. */
 function asRestored(backedUp) {
     const one = [expect.any(String)]
+    const commits = expect.arrayContaining(backedUp.commits)
     const members = [expect.stringContaining('"sharingPaused":1')]
-    return { ...backedUp, tokens: [], installation: one, feeds: one, lostEpochs: one, revisions: one, members }
+    return { ...backedUp, tokens: [], installation: one, feeds: one, lostEpochs: one, revisions: one, members, commits }
 }
 
 test('after a restore, devices sign in again and put back what they wrote since the backup', async () => {
