@@ -74,18 +74,28 @@ export const DayCell = memo(function DayCell(props: Props): ReactNode {
                 style={[styles.button, { height, borderColor, backgroundColor: colours.ground }]}
             >
                 <PlainText
-                    maxFontSizeMultiplier={namesMonth ? 1 : LARGEST_TEXT}
+                    maxFontSizeMultiplier={LARGEST_TEXT}
                     style={[
                         styles.number,
                         (chosen || today) && styles.bold,
-                        namesMonth && styles.first,
+
                         partlyClosed && styles.partlyClosed,
                         { color: colours.number },
                     ]}
                 >
-                    {namesMonth ? dayAndMonth(day.date, day.date) : dayOfMonth(day.date)}
+                    {namesMonth ? ' ' : dayOfMonth(day.date)}
                 </PlainText>
             </PlainButton>
+            {namesMonth && (
+                <PlainText
+                    aria-hidden
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1}
+                    style={[styles.number, styles.first, { color: colours.number }]}
+                >
+                    {dayAndMonth(day.date, day.date)}
+                </PlainText>
+            )}
             {!!load && (
                 <PlainText
                     aria-hidden
@@ -127,7 +137,15 @@ const styles = StyleSheet.create({
     },
     number: { fontSize: textStyles.body.fontSize, lineHeight: NUMBER_LINE, fontWeight: '500', textAlign: 'center' },
     bold: { fontWeight: '700' },
-    first: { fontSize: textStyles.label.fontSize, fontWeight: '700' },
+    first: {
+        position: 'absolute',
+        top: 3,
+        left: 0,
+        right: 0,
+        pointerEvents: 'none',
+        fontSize: textStyles.label.fontSize,
+        fontWeight: '700',
+    },
     partlyClosed: { textDecorationLine: 'underline' },
     load: {
         ...textStyles.caption,

@@ -52,7 +52,7 @@ test.each([1, 2])('a court day is worked with no signal, at %i times the usual s
     expect(screen.getByText('Last date: Mon 1 Feb 2027 · Last chance to cross')).toBeTruthy()
     expect(screen.getByLabelText(/98765 ?43210/)).toBeTruthy()
     await tap('Passed over')
-    await screen.findByLabelText(/^OS 3\/2027 .* Passed over$/)
+    await screen.findByLabelText(/^OS 3\/2027 .* Passed over/)
 
     await tap('Remaining')
     await tap('Record outcome, OS 1/2027')

@@ -59,7 +59,7 @@ function factsInLines({ line, layout }: Props, mark: string, previous: string, p
                 style={[styles.caption, narrowed, { color: palette.secondary }]}
             >
                 {marked(mark, palette)}
-                {joinFacts(time, business, previous)}
+                {joinFacts(business, time, previous)}
             </PlainText>
         </>
     )
@@ -77,7 +77,7 @@ function factsInColumns({ line }: Props, mark: string, previous: string, palette
             </PlainText>
             <PlainText numberOfLines={2} style={[styles.caption, styles.business, { color: palette.secondary }]}>
                 {marked(mark, palette)}
-                {joinFacts(time, business)}
+                {joinFacts(business, time)}
             </PlainText>
             <PlainText style={[styles.caption, styles.previous, { color: palette.secondary }]}>{previous}</PlainText>
         </>
@@ -114,12 +114,12 @@ export const HearingRow = memo(function HearingRow(props: Props): ReactNode {
         <PlainButton
             name={joinFacts(
                 matter.caseNumber,
+                !columns && ownCourt,
                 matter.title,
+                mark,
                 line.business,
                 line.time,
                 previous,
-                !columns && ownCourt,
-                mark,
             )}
             onPress={() => controls.openCase(matter.id)}
             style={[styles.facts, factStyles[layout]]}

@@ -1,4 +1,4 @@
-import { dayAndMonth, shortDate } from '@advocate-diary/domain/dates/display'
+import { shortDate } from '@advocate-diary/domain/dates/display'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
@@ -10,7 +10,7 @@ import { endingText } from '@/src/modules/hearings/listWords'
 import { usePalette } from '@/src/modules/kit/appearance'
 import { spokenFacts } from '@/src/modules/kit/facts'
 import { type BoardControls, type BoardLayout, DENSE } from './boardControls'
-import type { BoardHearing } from './boardLines'
+import { type BoardHearing, isWithinYear } from './boardLines'
 
 export const OUTCOME_WIDTH = 72
 const RECORD = i18n.t('hearings.record')
@@ -39,11 +39,16 @@ function faceOf({ entry, report }: BoardHearing, layout: BoardLayout): Face {
             i18n.t('hearings.correct'),
             matter.caseNumber,
             state,
-            ending,
+            nextDate ? briefly : ending,
             nextDate && shortDate(nextDate, hearing.date),
         ),
         result: (nextDate && briefly) || state,
-        label: nextDate ? (layout === 'compact' ? dayAndMonth : shortDate)(nextDate, hearing.date) : briefly,
+        label: nextDate
+            ? shortDate(
+                  nextDate,
+                  layout === 'compact' && isWithinYear(hearing.date, nextDate) ? nextDate : hearing.date,
+              )
+            : briefly,
         tone: nextDate || outcome.ending === 'disposed' ? 'text' : 'warning',
     }
 }

@@ -65,9 +65,14 @@ function tallied(diary: Diary, entries: DayEntry[]): Pick<Place, 'entries' | 'de
     }
 }
 
+/** Whether two dates are so near that either needs no year beside the other. */
+export function isWithinYear(earlier: string, later: string): boolean {
+    return earlier > addMonths(later, -11)
+}
+
 export function previousText({ previousDate, hearing }: DayEntry): string {
     if (!previousDate) return ''
-    const yearIsPlain = previousDate > addMonths(hearing.date, -11)
+    const yearIsPlain = isWithinYear(previousDate, hearing.date)
     return i18n.t('hearings.previous', { date: shortDate(previousDate, yearIsPlain ? previousDate : undefined) })
 }
 

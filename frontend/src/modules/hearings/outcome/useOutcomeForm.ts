@@ -100,6 +100,7 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
         if (await save(work, savedText())) close()
     }
     const remove = async (): Promise<void> => {
+        const shown = { id: hearing.id, seen: seenOf(diary.rows, matter.id) }
         const next = soleNextOf(hearing, diary.rows.hearingsOf(matter.id))
         const agreed = await agreesTo(t('hearings.remove'), {
             title: t('hearings.removeTitle'),
@@ -108,8 +109,7 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
                     ? t('hearings.removeMessageNext', { date: shortDate(next.date, hearing.date) })
                     : t('hearings.removeMessage'),
         })
-        if (agreed && (await save(() => diary.perform(removeOutcome, { id: hearing.id }), t('hearings.removed'))))
-            close()
+        if (agreed && (await save(() => diary.perform(removeOutcome, shown), t('hearings.removed')))) close()
     }
 
     return {
