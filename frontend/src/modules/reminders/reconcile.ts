@@ -13,7 +13,7 @@ export const TEST_ID = 'test'
 
 type Timed = Reminder & TimedNotice
 
-export interface Coverage {
+interface Coverage {
     nextDay?: string
     nextTime?: string
     /** The last day that has its own reminder set. */
