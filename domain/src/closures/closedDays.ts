@@ -1,4 +1,4 @@
-import { weekdayOf } from '../dates/days'
+import { daysBetween, weekdayOf } from '../dates/days'
 import { complexIdOf, complexOf, itemOf } from '../lists/keeper'
 import type { Fields, ListItem, Rows } from '../model'
 import type { Reader } from '../operations/operation'
@@ -36,6 +36,10 @@ function weightOf({ weekday, complexId, sitting }: ClosureFields): number {
     return 4 * Number(weekday === null) + 2 * Number(complexId !== null) + Number(sitting)
 }
 
+function lastsAWeek({ weekday, startsOn, endsOn }: ClosureFields): boolean {
+    return weekday === null && !!startsOn && !!endsOn && daysBetween(startsOn, endsOn) >= 6
+}
+
 /** Prepares to find the closure or exception that decides a day in a complex. Null is for courts without one. */
 export function closureFinder(
     rows: Pick<Reader, 'get'>,
@@ -44,8 +48,11 @@ export function closureFinder(
     const closures = all
         .filter(({ deletedAt }) => !deletedAt)
         .sort((a, b) => weightOf(b) - weightOf(a) || (a.id < b.id ? -1 : 1))
-    return (date, complexId) =>
-        closures.find((closure) => covers(closure, date) && [null, complexId].includes(complexIdOf(rows, closure)))
+    return (date, complexId) => {
+        const met = closures.filter((each) => covers(each, date) && [null, complexId].includes(complexIdOf(rows, each)))
+        // Courts that sit through a vacation still keep their weekly days and holidays.
+        return met[0]?.sitting && lastsAWeek(met[0]) ? met.find((each) => !lastsAWeek(each)) : met[0]
+    }
 }
 
 /**

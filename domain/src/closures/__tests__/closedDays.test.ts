@@ -59,6 +59,14 @@ test('an exception opens a day for the firm or for one complex', () => {
     expect(['CJM', 'ADJ'].map((court) => dayOf('2027-06-12', court).sitting)).toEqual([true, false])
 })
 
+test('a complex that sits through a vacation keeps its Sundays, second Saturdays and holidays', () => {
+    const may = on('2027-05-03', '2027-05-29')
+    const dayOf = calendarOf([SATURDAYS, may, on('2027-05-12'), { ...may, sitting: true, complexId: 'Criminal' }])
+    expect(closedCourts(dayOf, '2027-05-10')).toEqual(['ADJ', 'High Court'])
+    for (const date of ['2027-05-08', '2027-05-12']) expect(closedCourts(dayOf, date), date).toContain('CJM')
+    expect(dayOf('2027-05-09', 'CJM').sitting).toBe(false)
+})
+
 test('leave is told apart from a closed day, and what was removed counts for nothing', () => {
     const deletedAt = '2027-01-01T00:00:00Z'
     const dayOf = calendarOf(

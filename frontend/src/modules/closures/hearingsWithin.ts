@@ -27,6 +27,8 @@ export function hearingsWithin(
     const deciding = closureFinder(rows, [...others, { ...days, sitting: false, deletedAt: null }])
     return entries.filter(({ hearing, court }) => {
         const complexId = complexIdOf(rows, court ?? {})
-        return [null, complexId].includes(complexIdOf(rows, days)) && !deciding(hearing.date, complexId)?.sitting
+        return (
+            [null, complexId].includes(complexIdOf(rows, days)) && deciding(hearing.date, complexId)?.sitting === false
+        )
     })
 }
