@@ -18,6 +18,7 @@ test.each([
     [['ADJ - Pune', 'CJM - Pune', 'JMFC - Pune']],
     [['ADJ - Pune', 'CJM - Nashik']],
     [['RERA - Pune', 'ITAT - Pune']],
+    [['CAT - Delhi', 'NGT - Chennai', 'RERA - Pune']],
 ])('%j are whole labels', (lines) => expect(labelsOf(pasted(...lines))).toEqual(lines))
 
 test('among coded lines, one without a code stays whole', () => {
@@ -81,4 +82,15 @@ test('a court without a complex is put into the first that a file gives it', () 
         existing: [{ fills: { complex: 'Sira' } }],
         fresh: [{ complex: 'Tiptur' }],
     })
+})
+
+test('a one-word name is parted only from a code that is short for it', () => {
+    const lines = [
+        'OS - Original Suit',
+        'WP - Writ Petition',
+        'EX - Execution',
+        'Misc. Appeal - Family',
+        'Suit - Money',
+    ]
+    expect(labelsOf(pasted(...lines))).toEqual(['Original Suit', 'Writ Petition', 'Execution', ...lines.slice(3)])
 })

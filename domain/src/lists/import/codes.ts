@@ -35,11 +35,20 @@ function isCourtAndTown({ code, label }: Halves): boolean {
     return namesCourt && !words.some(isTradeWord) && words.map(([initial]) => initial).join('') !== labelKey(code)
 }
 
+/** One word is a name only where the code is short for it: "EX - Execution", but not "CAT - Delhi" or "Suit - Money". */
+function isQualifier({ code, label }: Halves): boolean {
+    if (!/^[a-z]+$/i.test(label)) return false
+    let left = labelKey(code.split(DASH)[0] ?? code)
+    for (const letter of label.toLowerCase()) if (left.startsWith(letter)) left = left.slice(1)
+    return left !== ''
+}
+
 /** The halves of a line that does begin with a code, as "Transfer Petition - Civil" does not. */
 function codedHalves(line: string): Halves | null {
     const halves = splitCode(line)
     const spelled = /[A-Z]{5} [A-Z]{5}/.test(halves?.code ?? '')
-    return halves && looksLikeCode(halves.code) && !spelled && !isCourtAndTown(halves) ? halves : null
+    if (!halves || !looksLikeCode(halves.code) || spelled) return null
+    return isCourtAndTown(halves) || isQualifier(halves) ? null : halves
 }
 
 /** Codes tell items apart, so the same word before each dash ("Misc - Civil", "Misc - Family") is not one. */
