@@ -11,7 +11,16 @@ export const HIGHEST_ROMAN = 89
 
 const ROMAN_TENS = ['', 'X', 'XX', 'XXX', 'XL', 'L', 'LX', 'LXX', 'LXXX']
 const ROMAN_UNITS = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX']
-const SPELLED = 'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' ')
+const UNITS = 'first second third fourth fifth sixth seventh eighth ninth'.split(' ')
+const TEENS = 'tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth'
+const TENS = 'twenty thirty forty fifty sixty seventy eighty'.split(' ')
+const SPELLED = new Map(
+    [
+        ...UNITS,
+        ...TEENS.split(' '),
+        ...TENS.flatMap((ten) => [ten.replace(/y$/, 'ieth'), ...UNITS.map((unit) => ten + unit)]),
+    ].map((word, at) => [word, String(at + 1)]),
+)
 const DOTTED = /\b[a-z](?:(?:[./][a-z](?![a-z]))+|(?:\. [a-z](?=\.))+)/g
 
 export function romanOf(value: number): string {
@@ -31,9 +40,11 @@ ROMAN.delete('list')
 
 function addWords(terms: Term[], text: string): void {
     for (const word of wordsOf(text)) {
-        const before = terms.at(-1)?.number
-        if (before && (word === 'th' || word === ordinalEnding(before))) continue
-        terms.push({ word, number: isNumberWord(word) ? withoutZeros(word) : (ROMAN.get(word) ?? null) })
+        const before = terms.at(-1)
+        if (before?.number && (word === 'th' || word === ordinalEnding(before.number))) continue
+        // "Twenty-first" is one word.
+        if (before && SPELLED.has(word) && SPELLED.has(before.word + word)) before.word += word
+        else terms.push({ word, number: isNumberWord(word) ? withoutZeros(word) : (ROMAN.get(word) ?? null) })
     }
 }
 
@@ -53,5 +64,5 @@ export function termsOf(text: string): Term[] {
 
 /** A term's number, also where it is spelled out, as in "Second Additional Judge". */
 export function numberIn({ word, number }: Term): string | null {
-    return number ?? (SPELLED.includes(word) ? String(SPELLED.indexOf(word) + 1) : null)
+    return number ?? SPELLED.get(word) ?? null
 }

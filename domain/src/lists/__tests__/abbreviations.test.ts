@@ -38,6 +38,12 @@ describe('Find', () => {
         ['first adj', 'I Additional District Judge'],
         ['IV Addl District Judge', 'IV Additional District Judge'],
         ['4th adj court', 'IV Additional District Judge'],
+        ['IV Addl. District Court', 'IV Additional District Judge'],
+        ['4th addl district and sessions judge', 'IV Additional District Judge'],
+        ['4 adsj', 'IV Additional District Judge'],
+        ['thirteenth adj', 'XIII Additional District Judge'],
+        ['twenty-ninth acjm', 'XXIX ADDL CJM'],
+        ['court no. 24', 'CCH24 XX ADDL. CITY CIVIL AND SESSIONS JUDGE'],
         ['jmfc 1', 'Judicial Magistrate First Class 1'],
         ['jm 1st class no. 2', 'Judicial Magistrate First Class 2'],
         ['acjm 29', 'XXIX ADDL CJM'],
@@ -55,7 +61,7 @@ describe('Find', () => {
         expect(find('adj', recent)[0].label).toBe('IV Additional District Judge')
     })
 
-    test.each(['adj 15', 'acjm 2', 'XX ACJM', 'cch 20', 'city civil 28'])(
+    test.each(['adj 15', 'hall 20', 'acjm 2', 'XX ACJM', 'cch 20', 'city civil 28'])(
         '%s gives no court with another number',
         (query) => expect(find(query)).toEqual([]),
     )

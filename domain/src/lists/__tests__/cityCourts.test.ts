@@ -6,6 +6,7 @@ import { listFinder } from '../find'
 import { proposedCodes } from '../shortCodes'
 import { shownNames } from '../shownNames'
 import { listOf } from './listOf'
+import { TYPED_COURTS } from './typedCourts'
 import { readCourt, waysToType } from './waysToType'
 
 const complexes = listOf(...COMPLEXES.map(({ name, prefix }) => ({ label: name, kind: 'complex', aliases: [prefix] })))
@@ -43,6 +44,24 @@ describe.each([
                     typed,
                 ).toEqual([])
         }
+    })
+
+    test('each of the 100 model-written ways puts its court first', () => {
+        const ways = Object.entries(TYPED_COURTS).flatMap(([place, starts]) =>
+            Object.entries(starts).map(([typed, start]) => ({
+                typed,
+                court: list.find(({ label, complexId }) => complexId.includes(place) && label.startsWith(start)),
+            })),
+        )
+        expect(ways.filter(({ court }) => court)).toHaveLength(100)
+        expect(ways.filter(({ typed, court }) => find(typed)[0] !== court).map(({ typed }) => typed)).toEqual([])
+    })
+
+    test('a hall’s number is not taken for a judge’s, and where it may be either, both are listed', () => {
+        const hallsFor = (typed) => find(typed).map(({ label }) => label.split(' ')[0])
+        for (const typed of ['ch 70', 'court hall 70']) expect(hallsFor(typed), typed).toEqual(['CCH70'])
+        expect(hallsFor('ch 28')[0]).toBe('CCH28')
+        expect(hallsFor('mayo hall 70').sort()).toEqual(['CCH70', 'CCH76'])
     })
 
     test('no two show alike, and each short name has a number if its label has', () => {

@@ -1,6 +1,7 @@
-import { inFull, isFiller } from '../../text/abbreviations'
+import { inFull, isFiller, isTradeWord } from '../../text/abbreviations'
 import { isNumberWord } from '../../text/labelKey'
 import type { Term } from '../../text/terms'
+import { namesOfTown } from '../towns'
 import { type Entry, phraseOf } from './entry'
 
 /** How well an item matches; lower is better. */
@@ -21,15 +22,37 @@ function wordMatcher(word: string): Matcher {
         .map((part) => ` ${part} `)
     const allInitials = `\n${word}\n`
     const someInitials = initialsPattern(word)
+    const towns = namesOfTown(word).map((name) => ` ${name} `)
     return ({ words, initials, letters, town, note }) => {
         if (words.includes(whole) || spelled.every((part) => words.includes(part))) return FIT.words
         if (town.includes(whole) || (someInitials && initials.includes(allInitials))) return FIT.words
         if (words.includes(start) || (someInitials && initials.includes(word))) return FIT.wordStarts
         if (town.includes(start)) return word.length > 2 ? FIT.wordStarts : FIT.inside
+        for (const name of towns) if (words.includes(name) || town.includes(name)) return FIT.wordStarts
         if (someInitials?.test(initials)) return FIT.loose
         if (word.length > 2 && letters.includes(word)) return FIT.inside
         return note.includes(start) ? FIT.note : FIT.none
     }
+}
+
+/** Whether this word stands for a hall code's letters: `court hall 28`, `ch 28` or `court 28`. "Mayo Hall" is a place. */
+function meansHall(terms: readonly Term[], at: number): boolean {
+    const [before, word, next] = [terms[at - 1], terms[at]?.word, terms[at + 1]]
+    if (!next || !isNumberWord(next.word)) return false
+    if (word === 'hall') return !before || Boolean(before.number) || isTradeWord(before.word)
+    return word === 'ch' || (word === 'court' && !before)
+}
+
+/** Matches a word that people add to a court's name, though its label may lack it. */
+function addedWordMatcher(terms: readonly Term[], at: number): Matcher | undefined {
+    const { word } = terms[at] as Term
+    const typed = terms.flatMap((term) => (term.number ? [] : inFull(term.word))).filter((each) => !isFiller(each))
+    if (word === 'court' && typed.length > 1) return ({ item }) => (item.kind === 'court' ? FIT.words : FIT.none)
+    if (meansHall(terms, at)) return ({ halls }) => (halls.length > 0 ? FIT.words : FIT.none)
+    if (!typed.includes('district') || !inFull(word).includes('sessions')) return undefined
+    // A "District and Sessions Judge" is often listed as a "District Judge".
+    const rest = inFull(word).flatMap((part) => (part === 'sessions' || isFiller(part) ? [] : ` ${part} `))
+    return ({ words }) => (rest.every((part) => words.includes(part)) ? FIT.loose : FIT.none)
 }
 
 /** A number matches only whole. It may be read as something else only where the item's own number is not in doubt. */
@@ -41,22 +64,23 @@ function numberMatcher(terms: readonly Term[], at: number): Matcher {
     // `i` may be the start of "Issues", while it is the last thing typed.
     const asWord = isNumberWord(word) ? null : at === terms.length - 1 ? ` ${word}` : ` ${word} `
     const whole = ` ${number} `
+    const anyHall = meansHall(terms, at - 1)
+    const mayBeHall = terms.length === 1 || (isNumberWord(word) && at === terms.length - 1 && before?.endsWith('hall'))
     return ({ numbers, halls, numbered, words, town, note }) => {
-        const named = halls.filter(({ letters }) => letters === before || letters === after)
+        const named = halls.filter(({ letters }) => anyHall || letters === before || letters === after)
         if (named.length > 0) return named.some((hall) => hall.number === number) ? FIT.words : FIT.none
         if (numbers.includes(number)) return FIT.words
         const inHall = halls.some((hall) => hall.number === number)
-        if (inHall && terms.length === 1) return FIT.loose
+        if (inHall && mayBeHall) return FIT.loose
         if (numbered && !typed.some((other) => numbers.includes(other))) return FIT.none
         if (asWord && (words.includes(asWord) || town.includes(asWord))) return FIT.wordStarts
         return inHall ? FIT.loose : note.includes(whole) ? FIT.note : FIT.none
     }
 }
 
-/** A word that the label need not have: "and", the "court" after ADJ, or the `t` of a half-typed `4th`. */
+/** A word that the label need not have: "and", or the `t` of a half-typed `4th`. */
 function isOptional(terms: readonly Term[], at: number): boolean {
     const { word } = terms[at] as Term
-    if (word === 'court') return terms[at + 1]?.word === 'of' || terms.some((term) => inFull(term.word).length > 1)
     return isFiller(word) || (at === terms.length - 1 && Boolean(terms[at - 1]?.number) && /^[snrt]$/.test(word))
 }
 
@@ -64,7 +88,9 @@ function isOptional(terms: readonly Term[], at: number): boolean {
 export function termsMatcher(terms: readonly Term[]): Matcher {
     const needed = terms.flatMap((term, at) => {
         if (term.number) return numberMatcher(terms, at)
-        return isOptional(terms, at) ? [] : wordMatcher(term.word)
+        if (isOptional(terms, at)) return []
+        const [written, added] = [wordMatcher(term.word), addedWordMatcher(terms, at)]
+        return added ? (entry: Entry) => Math.min(written(entry), added(entry)) : written
     })
     // Spaces and dots may fall elsewhere than in the name: `crl mp` for "CRLMP".
     const joined = terms.some(({ word }) => isNumberWord(word)) ? null : `|${terms.map(({ word }) => word).join('')}`
