@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { create } from '@advocate-diary/domain/operations/operation'
 import { sql } from 'kysely'
 import { expect, test } from 'vitest'
-import { fillEndings } from '../db/migrations/third/hearings'
+import { fillEndings, openListedCases } from '../db/migrations/third/hearings'
 import { DAY, openFirm } from './harness'
 
 // Calls that say nothing of what they saw: other programs', and the queues of earlier releases.
@@ -65,6 +65,30 @@ test('a second hearing for a day is answered with the first, which its id then r
     expect(await diary()).toEqual(['open', `${TODAY} done`, `${APRIL} scheduled`])
 })
 
+const undoing = (...steps) => ({ steps: steps.map((step) => ({ entity: 'hearings', ...step })), actionAt: at('23:00') })
+const making = (id) => ({ id, wrote: { state: 'scheduled' }, before: { state: 'cancelled' } })
+
+test.each([0, 1])('undoing hearing %i of two that were joined leaves the day listed', async (undone) => {
+    const { owner, caseId, diary } = await listedToday()
+    const ids = [randomUUID(), randomUUID()]
+    for (const id of ids) await owner.add('/hearings', { id, caseId, date: MARCH })
+    await owner.ok('POST', '/undo', undoing(making(ids[undone])))
+    expect(await diary()).toEqual(['open', `${TODAY} scheduled`, `${MARCH} scheduled`])
+})
+
+test('undoing a disposal by its next hearing alone puts back the ending too', async () => {
+    const { owner, id, caseId, record } = await listedToday()
+    const { nextHearingId } = (await record({ nextDate: MARCH })).body.hearing
+    await record({ disposed: true })
+    const steps = [
+        { id, wrote: { nextHearingId: null }, before: { nextHearingId } },
+        { id: nextHearingId, wrote: { state: 'cancelled' }, before: { state: 'scheduled' } },
+        { entity: 'cases', id: caseId, wrote: { status: 'disposed' }, before: { status: 'open' } },
+    ]
+    await owner.ok('POST', '/undo', undoing(...steps))
+    expect(await owner.ok('GET', `/hearings/${id}`)).toMatchObject({ ending: 'nextDate', nextHearingId })
+})
+
 test('a pair that is already stored stays, whatever else is edited', async () => {
     const { backend, owner, caseId, diary } = await listedToday()
     const twin = randomUUID()
@@ -125,4 +149,14 @@ test('outcomes stored without an ending get the right one', async () => {
     await backend.db.updateTable('hearings').set({ ending: null }).execute()
     await sql.raw(fillEndings).execute(backend.db)
     expect((await list('hearings')).map(({ ending }) => ending)).toEqual(['nextDate', 'awaited', 'disposed', null])
+})
+
+test('a finished case that was stored with a scheduled hearing is opened, and no other', async () => {
+    const { backend, owner, addCase, diary } = await listedToday()
+    const { id } = await addCase(owner, { nextHearing: { id: randomUUID(), date: MARCH } })
+    await owner.ok('POST', `/cases/${id}/close`, {})
+    await backend.db.updateTable('cases').set({ status: 'disposed' }).execute()
+    await sql.raw(openListedCases).execute(backend.db)
+    expect(await diary()).toEqual(['open', `${TODAY} scheduled`])
+    expect((await owner.ok('GET', `/cases/${id}`)).status).toBe('disposed')
 })

@@ -7,7 +7,7 @@ import { ENTITIES, LIST_LINKS, RECORDS } from '../records/table'
 import { reached } from './hearings/reached'
 import { laterOutcome, newerOutcome, outcomeIsNewer } from './hearings/rivalOutcomes'
 import { defineOperation, force, named, type Reader, update, type Write } from './operation'
-import { precedenceOf } from './precedence'
+import { type Precedence, precedenceOf } from './precedence'
 import { changedFields, type SettledRow, sameValue } from './settle'
 import type { Shapes } from './shapes'
 
@@ -18,6 +18,13 @@ export interface UndoStep {
     id: string
     wrote: Values
     before: Values
+}
+
+interface Undoing {
+    /** The ids of the hearings that the steps reach. */
+    undone: ReadonlySet<string>
+    rows: Reader
+    precedence: Precedence
 }
 
 const UNDOABLE = ENTITIES.filter((entity) => RECORDS[entity].unmade)
@@ -73,16 +80,28 @@ function checkOutcomeStands(hearing: Hearing, step: UndoStep, rows: Reader): voi
     if (parts.some((field) => field !== 'nextHearingId' && !(field in intact))) throw newerOutcome()
 }
 
-function undoHearing(made: Hearing, step: UndoStep, undone: ReadonlySet<string>, rows: Reader): Write[] {
-    if (step.before.hidden && 'joinedToId' in step.before) {
-        // Undoing the second of two joined hearings leaves the first, and so does another outcome's need of it.
+/** Whether an action that is not being undone has also given the case this hearing. */
+function isGivenAgain({ id, caseId }: Hearing, step: UndoStep, { undone, rows, precedence }: Undoing): boolean {
+    const others = rows.hearingsOf(caseId).filter((one) => !undone.has(one.id))
+    // Hiding it releases the hearings that joined it, but cancelling it does not.
+    if (step.before.hidden) return others.some(({ nextHearingId }) => nextHearingId === id)
+    return !precedence.informed && others.some(({ joinedToId }) => joinedToId === id)
+}
+
+function undoHearing(made: Hearing, step: UndoStep, undoing: Undoing): Write[] {
+    const { rows, precedence } = undoing
+    if (step.before.state === 'cancelled') {
+        // Undoing the second of two joined hearings leaves the first.
         if (made.joinedToId) return [force('hearings', made.id, { joinedToId: null })]
-        if (rows.hearingsOf(made.caseId).some((one) => one.nextHearingId === made.id && !undone.has(one.id))) return []
+        if (isGivenAgain(made, step, undoing)) return []
     }
     const ownMove = 'joinedToId' in step.before || step.wrote.date === made.date
     const hearing = ownMove ? made : reached(made, rows)
     checkOutcomeStands(hearing, step, rows)
-    return [update('hearings', hearing.id, intactIn(hearing, step))]
+    const fields = intactIn(hearing, step)
+    // A caller that puts back only the next hearing means the ending to go with it.
+    if (!precedence.informed && 'nextHearingId' in fields) fields.ending ??= fields.nextHearingId ? 'nextDate' : null
+    return [update('hearings', hearing.id, fields)]
 }
 
 export const undo = defineOperation({
@@ -108,7 +127,7 @@ export const undo = defineOperation({
             const row = named(rows, step.entity, step.id, actor, 'steps')
             if (step.entity !== 'hearings') return [update(step.entity, step.id, intactIn(row, step))]
             if (outcomeIsNewer(row as Hearing, precedence, Date.parse(actionAt))) throw newerOutcome()
-            return undoHearing(row as Hearing, step, undone, rows)
+            return undoHearing(row as Hearing, step, { undone, rows, precedence })
         })
     },
 })

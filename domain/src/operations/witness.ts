@@ -34,8 +34,14 @@ function marksOf(settled: readonly SettledRow[], rows: Reader): string[] {
 
 function datesAndNotesOf(rows: Reader, caseId: string): string[] {
     const matter = rows.get('cases', caseId)
-    const ofHearing = (hearing: Hearing): string[] => HEARING_FIELDS.map((field) => markOf('hearings', hearing, field))
-    return matter ? [markOf('cases', matter, 'notes'), ...rows.hearingsOf(caseId).flatMap(ofHearing)] : []
+    if (!matter) return []
+    const ofParts = (part: 'hearings' | 'reports', fields: readonly string[]): string[] =>
+        rows.partsOf(part, caseId).flatMap((row) => fields.map((field) => markOf(part, row, field)))
+    return [
+        markOf('cases', matter, 'notes'),
+        ...ofParts('hearings', HEARING_FIELDS),
+        ...ofParts('reports', REPORTED_FIELDS),
+    ]
 }
 
 /** A form takes this as it opens, and saves it as `seen`: a date or note that arrives while the user types is unseen. */

@@ -54,7 +54,8 @@ export const confirmReport = defineOperation({
             throw new Refusal(409, 'report_withdrawn', 'This report was withdrawn by its reporter.')
         }
         const hearing = reached(target(rows, 'hearings', report.hearingId, actor), rows)
-        const { outcome, stageId, nextPurposeId, ...result } = resultOfReport(report, input)
+        const confirmed = resultOfReport(report, input)
+        const { outcome, stageId, nextPurposeId, ...result } = confirmed
         // What a report leaves blank stays as it is.
         const filled = {
             outcome: outcome ?? undefined,
@@ -62,7 +63,8 @@ export const confirmReport = defineOperation({
             nextPurposeId: nextPurposeId ?? undefined,
         }
         const restores = matter.deletedAt && !precedence.missed('cases', matter.id, 'deletedAt')
-        const corrected = report.status === 'open' && precedence.missed('reports', report.id, ...REPORTED_FIELDS)
+        const leftOut = REPORTED_FIELDS.filter((field) => report[field] !== (confirmed[field] ?? null))
+        const corrected = report.status === 'open' && precedence.missed('reports', report.id, ...leftOut)
         return [
             ...outcomeWrites({ ...input, ...result, ...filled, id: report.hearingId }, hearing, matter, rows),
             force('hearings', hearing.id, { attendingId: report.reporterId, formerAttendingId: null }),

@@ -83,6 +83,14 @@ function gathered(losses: readonly Loss[], draft: Draft): Loss[] {
     return [...results.values(), ...alone]
 }
 
+export function storeLosses(draft: Draft): void {
+    for (const loss of gathered(draft.losses, draft)) {
+        const { caseId, hearingId, ending, date, notes, status } = loss
+        const id = derivedId(JSON.stringify([caseId, hearingId, ending, date, notes]))
+        draft.write(draft.get('clashes', id) ? force('clashes', id, { status }) : create('clashes', id, loss))
+    }
+}
+
 /** Stores whatever gave way as clashes, and closes those that the diary has come to agree with. */
 export function keepClashes(draft: Draft, writes: readonly Write[]): void {
     for (const write of [...lostDates(draft), ...lostNotes(draft, writes)]) draft.write(write)
@@ -90,9 +98,5 @@ export function keepClashes(draft: Draft, writes: readonly Write[]): void {
         if (open.status !== 'open' || open.notes || differs(open, draft)) continue
         draft.write(force('clashes', open.id, { status: 'withdrawn' }))
     }
-    for (const loss of gathered(draft.losses, draft)) {
-        const { caseId, hearingId, ending, date, notes, status } = loss
-        const id = derivedId(JSON.stringify([caseId, hearingId, ending, date, notes]))
-        draft.write(draft.get('clashes', id) ? force('clashes', id, { status }) : create('clashes', id, loss))
-    }
+    storeLosses(draft)
 }

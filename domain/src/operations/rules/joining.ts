@@ -4,6 +4,7 @@ import type { Hearing } from '../../model'
 import type { Draft } from '../draft'
 import { isSameSitting } from '../hearings/reached'
 import { clash, force } from '../operation'
+import { storeLosses } from './clashes'
 
 function join(draft: Draft, second: Hearing, first: Hearing): void {
     const { caseId, outcome: notes } = second
@@ -41,8 +42,7 @@ function wereStoredAsPair({ base }: Draft, a: Hearing, b: Hearing): boolean {
     return Boolean(first && second && isStanding(first) && isStanding(second) && isSameSitting(first, second))
 }
 
-/** A second hearing for a case's day joins the first, unless they have different times. */
-export function joinHearings(draft: Draft): void {
+function joinUnless(draft: Draft, arePair: (a: Hearing, b: Hearing) => boolean): void {
     for (const { before, row } of draft.rowsOf('hearings')) {
         if (row.hidden && before && isScheduled(before)) releaseJoined(draft, row)
     }
@@ -50,11 +50,19 @@ export function joinHearings(draft: Draft): void {
         if (!isStanding(row)) continue
         const other = draft
             .hearingsOf(row.caseId)
-            .find(
-                (one) =>
-                    one !== row && isStanding(one) && isSameSitting(one, row) && !wereStoredAsPair(draft, one, row),
-            )
+            .find((one) => one !== row && isStanding(one) && isSameSitting(one, row) && !arePair(one, row))
         if (other && isScheduled(row)) join(draft, row, other)
         else if (other && isScheduled(other)) join(draft, other, row)
     }
+}
+
+/** A second hearing for a case's day joins the first, unless they have different times. */
+export function joinHearings(draft: Draft): void {
+    joinUnless(draft, (a, b) => wereStoredAsPair(draft, a, b))
+}
+
+/** A hearing that a device puts back joins one entered for its day since the loss. A pair that comes back whole stays. */
+export function joinPutBack(draft: Draft, putBackIds: ReadonlySet<string>): void {
+    joinUnless(draft, (a, b) => wereStoredAsPair(draft, a, b) || (putBackIds.has(a.id) && putBackIds.has(b.id)))
+    storeLosses(draft)
 }

@@ -178,6 +178,29 @@ describe.each(['a', 'b'])('when %s syncs first', (first) => {
         expect(a.timeline()).toEqual([`${TODAY} scheduled`, `${APRIL} scheduled`])
     })
 
+    test.each([
+        ['added', `${TODAY} done nextDate ${APRIL}`],
+        ['recorded', `${TODAY} scheduled`],
+    ])('a day that was both added and given by an outcome stays when the %s one is undone', async (undone, today) => {
+        const { a, b, meet } = await open()
+        const saved = { added: await a.add(APRIL), recorded: await b.record({ nextDate: APRIL }) }
+        await meet()
+        await saved[undone].undo()
+        await meet()
+        expect(a.timeline()).toEqual([today, `${APRIL} scheduled`])
+    })
+
+    test('a day that was added twice is gone once both are undone', async () => {
+        const { a, b, meet } = await open()
+        const once = await a.add(APRIL)
+        await meet()
+        await (await b.add(APRIL)).undo()
+        await meet()
+        await once.undo()
+        await meet()
+        expect(a.timeline()).toEqual([`${TODAY} scheduled`])
+    })
+
     test.each([MARCH, EARLIER])('an outcome is on the day that its device saw, though moved to %s', async (date) => {
         const { a, b, meet } = await open()
         await a.move(TODAY, date)

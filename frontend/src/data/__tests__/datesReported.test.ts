@@ -1,4 +1,5 @@
 import { hearingsListedOn } from '@advocate-diary/domain/dayList'
+import { seenOf } from '@advocate-diary/domain/operations/witness'
 import { expect, test } from 'vitest'
 import { APRIL, caseOnTwoDevices, handsOn, MARCH } from './support/datesCase'
 import { syncAll, TODAY } from './support/practice'
@@ -47,6 +48,25 @@ test.each([
     await sync(opened[first], junior, senior)
     expect([senior.dates(), senior.looseEnds().reports]).toMatchObject([dates, [{ nextDate: APRIL }]])
 })
+
+test.each([
+    ['dismissReport', {}, [{ nextDate: APRIL }]],
+    ['confirmReport', { nextDate: MARCH }, [{ nextDate: APRIL }]],
+    ['confirmReport', {}, []],
+])(
+    'a correction that arrives behind an open %s %j waits, unless it is what was recorded',
+    async (answer, typed, left) => {
+        const { senior, junior, caseId, id, report, sync } = await reported()
+        await sync(junior, senior)
+        const seen = seenOf(senior.device.diary.rows, caseId)
+        await report(APRIL)
+        await sync(junior, senior)
+        await senior.do(answer, { ...typed, id, seen })
+        await sync(senior)
+        expect(senior.looseEnds().reports).toMatchObject(left)
+        expect(senior.dates()).toContain(APRIL)
+    },
+)
 
 test('unsharing ends attending and tells the owner, and the refused report stays with its reporter', async () => {
     const { senior, junior, user, caseId, sync } = await reported()

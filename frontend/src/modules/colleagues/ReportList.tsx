@@ -2,6 +2,7 @@ import { shortDate } from '@advocate-diary/domain/dates/display'
 import { shelvedBy } from '@advocate-diary/domain/lists/shelves'
 import type { Report } from '@advocate-diary/domain/model'
 import { dismissReport } from '@advocate-diary/domain/operations/reports/dismissReport'
+import { seenOf } from '@advocate-diary/domain/operations/witness'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -31,7 +32,7 @@ type RowProps = {
 function ReportRow({ view, disabled, on }: RowProps): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
-    const { report, matter, doubt } = view
+    const { report, matter, doubt, changeable } = view
     return (
         <Row label={joinFacts(matter.caseNumber, resultText(report.ending, report.nextDate))} detail={matter.title}>
             <AppText variant="detail" tone="secondary">
@@ -48,7 +49,7 @@ function ReportRow({ view, disabled, on }: RowProps): ReactNode {
                 </AppText>
             )}
             <View style={styles.answers}>
-                {ANSWERS.map((answer) => (
+                {ANSWERS.filter((answer) => changeable || answer !== 'change').map((answer) => (
                     <ActionButton
                         key={answer}
                         kind="text"
@@ -76,11 +77,12 @@ export function ReportList({ reports }: { reports: readonly Report[] }): ReactNo
         const work = await confirmAfterAsking(diary, chosen, today)
         if (work) await save(work, t('colleagues.confirmed', { count: chosen.length }))
     }
-    const dismiss = async ({ report: { id, reporterId, nextDate } }: ReportView): Promise<void> => {
+    const dismiss = async ({ report: { id, caseId, reporterId, nextDate } }: ReportView): Promise<void> => {
+        const seen = seenOf(diary.rows, caseId)
         const facts = { name: colleagueName(diary, reporterId), date: nextDate && shortDate(nextDate) }
         const message = t(nextDate ? 'colleagues.dismissMessageDate' : 'colleagues.dismissMessage', facts)
         if (await agreesTo(t('colleagues.dismiss'), { title: t('colleagues.dismissTitle'), message })) {
-            await save(() => diary.perform(dismissReport, { id }), t('colleagues.dismissed'))
+            await save(() => diary.perform(dismissReport, { id, seen }), t('colleagues.dismissed'))
         }
     }
     const plain = views.filter(({ doubt }) => !doubt)

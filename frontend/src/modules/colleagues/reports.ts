@@ -1,10 +1,13 @@
+import { isRecorded, isScheduled } from '@advocate-diary/domain/caseRules'
 import { shortDate } from '@advocate-diary/domain/dates/display'
 import { otherDatesOf } from '@advocate-diary/domain/hearings/otherDates'
+import { openReportOn } from '@advocate-diary/domain/hearings/reports'
 import type { Case, Ending, Hearing, Report } from '@advocate-diary/domain/model'
 import { resultOf } from '@advocate-diary/domain/operations/hearings/nextHearing'
 import { reachedBy } from '@advocate-diary/domain/operations/hearings/reached'
 import { confirmReport } from '@advocate-diary/domain/operations/reports/confirmReport'
 import type { Diary, Saved } from '@/src/data/diary'
+import { datesOf } from '@/src/data/rows/caseHearings'
 import { i18n } from '@/src/locales/i18n'
 import { moveOrKeep } from '@/src/modules/dates/askAboutDate'
 
@@ -14,17 +17,27 @@ export interface ReportView {
     matter: Case
     /** Why it must be read by itself, and so is left out of Confirm all. */
     doubt: string | undefined
+    /** Record outcome starts from this report, and not from a stored outcome or another report. */
+    changeable: boolean
 }
 
 export function resultText(ending: Ending, nextDate: string | null | undefined): string {
     return nextDate ? i18n.t('clashes.next', { date: shortDate(nextDate) }) : i18n.t(`clashes.ending.${ending}`)
 }
 
-function doubtAbout(hearing: Hearing, matter: Case, twice: boolean, rows: Diary['rows']): string | undefined {
+function doubtAbout(
+    { ending }: Report,
+    hearing: Hearing,
+    matter: Case,
+    twice: boolean,
+    rows: Diary['rows'],
+): string | undefined {
     const stored = resultOf(hearing, rows)
     if (stored) return i18n.t('colleagues.doubt.recorded', { result: resultText(stored.ending, stored.next?.date) })
     if (matter.deletedAt) return i18n.t('colleagues.doubt.deleted')
     if (matter.status !== 'open') return i18n.t('colleagues.doubt.finished')
+    const others = rows.hearingsOf(matter.id).filter((one) => isScheduled(one) && one.id !== hearing.id)
+    if (ending === 'disposed' && others.length > 0) return i18n.t('colleagues.doubt.listed', { dates: datesOf(others) })
     return twice ? i18n.t('colleagues.doubt.twice') : undefined
 }
 
@@ -33,7 +46,9 @@ export function reportViewsOf({ rows }: Diary, reports: readonly Report[]): Repo
         const hearing = reachedBy(report.hearingId, rows)
         const matter = rows.get('cases', report.caseId)
         const twice = reports.some((one) => one !== report && one.hearingId === report.hearingId)
-        return hearing && matter ? { report, hearing, matter, doubt: doubtAbout(hearing, matter, twice, rows) } : []
+        if (!hearing || !matter) return []
+        const changeable = !isRecorded(hearing) && openReportOn(rows, hearing)?.id === report.id
+        return { report, hearing, matter, changeable, doubt: doubtAbout(report, hearing, matter, twice, rows) }
     })
     const keyOf = ({ report }: ReportView): string =>
         [report.heardOn, report.reporterId, report.updatedAt, report.id].join()

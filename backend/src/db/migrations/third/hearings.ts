@@ -11,6 +11,10 @@ export const fillEndings = `update hearings set ending = case
         else 'awaited' end
     where state in ('done', 'adjourned')`
 
+/** A case with a scheduled hearing is open. This follows `fillEndings`, which reads the status. */
+export const openListedCases = `update cases set status = 'open'
+    where status <> 'open' and id in (select "caseId" from hearings where state = 'scheduled')`
+
 export const hearings = [
     'alter table cases add column "madePrivateAt" text',
     ...['attendingId', 'formerAttendingId', 'ending', 'joinedToId'].map(
@@ -21,6 +25,7 @@ export const hearings = [
     ),
     `alter table hearings add column "movedFrom" text not null default '[]'`,
     fillEndings,
+    openListedCases,
     'create index hearings_attending on hearings ("attendingId") where "attendingId" is not null',
 
     `create table clashes (
