@@ -90,9 +90,10 @@ export interface Operation<Input extends Stamped = Stamped, Typed = unknown> {
 /** Every operation's input also takes `seen`. */
 export function defineOperation<Input extends Stamped, Typed>(
     operation: Operation<Input, Typed>,
-): Operation<Input, Typed> {
-    const input = (s: Shapes): ZodType<Input, Typed> =>
-        (operation.input(s) as unknown as ZodObject).safeExtend({ seen: s.seen }) as unknown as ZodType<Input, Typed>
+): Operation<Input, Typed & Pick<Stamped, 'seen'>> {
+    type Shape = ZodType<Input, Typed & Pick<Stamped, 'seen'>>
+    const input = (s: Shapes): Shape =>
+        (operation.input(s) as unknown as ZodObject).safeExtend({ seen: s.seen }) as unknown as Shape
     return { ...operation, input }
 }
 
