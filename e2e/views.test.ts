@@ -96,7 +96,7 @@ test('the API finds the same cases in the same order, closed ones too', async ()
     const seed = (_api, { server, account }) =>
         seedPractice(server.db, account.firm, { cases: 900, open: 50, today: localDate(Date.now()) })
     const { page, api } = await openDiary({ seed, path: '/cases' })
-    for (const query of ['patil family', 'os 12', 'pateel acjm']) {
+    for (const query of ['patil civil', 'os 12', 'pateel acjm']) {
         const { items } = await api.get(`/cases?q=${encodeURIComponent(query)}&limit=20`)
         expect(items.length).toBeGreaterThan(1)
         await search(page).fill(query)

@@ -1,5 +1,5 @@
 import type { AnyRow, Case, Client, Entity } from '@advocate-diary/domain/model'
-import { idKey, nameKeys, searchPreparer } from '@advocate-diary/domain/search/keys'
+import { nameKeys, searchPreparer } from '@advocate-diary/domain/search/keys'
 import { sql } from 'kysely'
 import type { Db } from './tables'
 
@@ -19,7 +19,7 @@ export const SEARCH_KEYS: Partial<Record<Entity, (row: AnyRow) => string>> = {
     clients(row) {
         const { name, phone } = row as Client
         const { key, sounds } = nameKeys(name)
-        return [key, ...sounds, idKey(phone)].join('|')
+        return [key, ...sounds, phone].join('|')
     },
 }
 

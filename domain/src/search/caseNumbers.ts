@@ -11,10 +11,11 @@ function numberWords(caseNumber: string): string[] {
     const numbers = words.filter(isNumberWord).length
     return words.map((word, at) => {
         if (!isNumberWord(word)) return word
+        if (word.length !== 2) return withoutZeros(word)
         const [before, after] = [words[at - 1], words[at + 1]]
         // A year closes the whole number, or one part of it, as in `IA 5/24 in OS 12/20`.
         const closes = after ? !!before && isNumberWord(before) && !isNumberWord(after) : numbers > 1
-        if (closes && word.length === 2) return `${Number(word) < FIRST_YEAR_OF_1900S ? 20 : 19}${word}`
+        if (closes) return `${Number(word) < FIRST_YEAR_OF_1900S ? 20 : 19}${word}`
         return withoutZeros(word)
     })
 }

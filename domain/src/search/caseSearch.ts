@@ -45,7 +45,7 @@ export function rankOfTerm(term: SoughtTerm, keys: Keys): number {
 }
 
 function rankByNumber({ numbers, letters }: Searchable, sought: Sought): number {
-    const start = numbers.indexOf(sought.numbers[0] ?? '')
+    const start = sought.numbers[0] ? numbers.indexOf(sought.numbers[0]) : -1
     if (start < 0 || !sought.numbers.every((number) => numbers.includes(number))) return RANK.anywhere
     const inOrder = sought.numbers.every((number, at) => numbers[start + at] === number)
     if (!inOrder || !letters.includes(sought.letters)) return RANK.hasNumbers

@@ -53,10 +53,13 @@ export function once<Given, Result>(work: (given: Given) => Result): (given: Giv
 }
 
 export function nameKeys(name: string | null | undefined, sound = soundOf): Pick<Keys, 'key' | 'sounds'> {
-    const words = wordsOf(name ?? '')
     let key = ''
-    for (const word of words) key += isNumberWord(word) ? ` ${withoutZeros(word)}` : word
-    return { key, sounds: words.map(sound) }
+    const sounds: string[] = []
+    for (const word of wordsOf(name ?? '')) {
+        key += isNumberWord(word) ? ` ${withoutZeros(word)}` : word
+        if (word.length > 1) sounds.push(sound(word))
+    }
+    return { key, sounds }
 }
 
 export function keyOfNumber(number: string, { letters, numbers } = numberParts(number)): string {
@@ -65,8 +68,9 @@ export function keyOfNumber(number: string, { letters, numbers } = numberParts(n
     return `${letters} ${numbers.join(' ')}${spelled}`
 }
 
-export function idKey(id: string | null | undefined): string {
-    return id ? plainText(id).replace(/[^a-z\d+]/g, '') : ''
+/** An opposing lawyer's phone may be stored as it was typed. A client's and a CNR are always unspaced. */
+export function digitsOf(phone: string | null): string {
+    return phone ? plainText(phone).replace(/\D/g, '') : ''
 }
 
 /** `F.I.R. 0212` and `FIR 212` give the same. */
@@ -107,7 +111,7 @@ export function searchPreparer(links: Links): (matter: Case) => Searchable {
             letters: parts.letters,
             // Joining gives one flat string, which is far quicker to scan than a chain of pieces.
             key: fields.join('|'),
-            ids: `${idKey(matter.cnr)}|${idKey(card?.phone)}|${idKey(matter.opposingLawyerPhone)}`,
+            ids: `${matter.cnr ?? ''}|${card?.phone ?? ''}|${digitsOf(matter.opposingLawyerPhone)}`,
             notes: wholeWords(matter.notes),
             sounds: title.sounds.concat(party.sounds, client.sounds, lawyer.sounds),
             court: courtOf(matter.courtId),

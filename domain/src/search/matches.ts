@@ -2,7 +2,7 @@ import { clientOf } from '../caseRules'
 import { complexOf, itemOf } from '../lists/keeper'
 import type { Case } from '../model'
 import { RANK, rankOf, rankOfTerm } from './caseSearch'
-import { courtName, idKey, type Keys, keyOfNumber, type Links, nameKeys, searchPreparer, wholeWords } from './keys'
+import { courtName, digitsOf, type Keys, keyOfNumber, type Links, nameKeys, searchPreparer, wholeWords } from './keys'
 import type { Sought, SoughtTerm } from './query'
 
 /** Of two fields that match alike, the earlier is named. */
@@ -39,7 +39,7 @@ function fieldsOf(matter: Case, links: Links): Field[] {
     const client = clientOf(links, matter)
     const court = itemOf(links, matter.courtId)
     const number = (text: string): Partial<Keys> => ({ key: keyOfNumber(text) })
-    const id = (text: string): Partial<Keys> => ({ ids: idKey(text) })
+    const id = (text: string): Partial<Keys> => ({ ids: text })
     const place = (text: string): Partial<Keys> => ({ court: [courtName(text)] })
     const sources: Record<Match['field'], [string | string[] | null | undefined, (text: string) => Partial<Keys>]> = {
         caseNumber: [matter.caseNumber, number],
@@ -52,7 +52,7 @@ function fieldsOf(matter: Case, links: Links): Field[] {
         otherNumbers: [matter.otherNumbers, number],
         cnr: [matter.cnr, id],
         clientPhone: [client?.phone, id],
-        opposingLawyerPhone: [matter.opposingLawyerPhone, id],
+        opposingLawyerPhone: [matter.opposingLawyerPhone, (text) => id(digitsOf(text))],
         notes: [matter.notes, (text) => ({ notes: wholeWords(text) })],
     }
     return SEARCHED_FIELDS.flatMap((field) => {

@@ -101,7 +101,7 @@ function runsIn(query: string): string[][] {
 function idIn(query: string): string {
     const id = wordsOf(query).join('')
     if (id.length < SHORTEST_ID || !/\d/.test(id) || query.includes('/')) return ''
-    if (/\D/.test(id)) return id
+    if (/\D/.test(id)) return id.toUpperCase()
     // `12 2024` is a case number, though a CNR may end so.
     const phone = withoutZeros(id).slice(-PHONE_DIGITS)
     return /^[1-9]\d{0,3}\D+(19|20)\d\d$/.test(query) || phone.length < SHORTEST_ID ? '' : phone
