@@ -4,6 +4,7 @@ import { closeCase } from '@advocate-diary/domain/operations/cases/closeCase'
 import { deleteCase } from '@advocate-diary/domain/operations/cases/deleteCase'
 import { reopenCase } from '@advocate-diary/domain/operations/cases/reopenCase'
 import { restoreCase } from '@advocate-diary/domain/operations/cases/restoreCase'
+import { seenOf } from '@advocate-diary/domain/operations/witness'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Saved } from '@/src/data/diary'
@@ -61,12 +62,13 @@ export function CaseActions({ matter, hearings, onDeleted }: Props): ReactNode {
         await save(() => diary.perform(reopenCase, { id, restoreHearingIds }), t('cases.now.open'))
     }
     const remove = async (): Promise<void> => {
+        const seen = seenOf(diary.rows, id)
         const agreed = await agreesTo(t('cases.deleteConfirm'), {
             title: t('cases.deleteTitle', { number }),
             message: t('cases.deleteMessage', { title: matter.title }),
         })
         const work = async (): Promise<Saved> => {
-            await diary.perform(deleteCase, { id })
+            await diary.perform(deleteCase, { id, seen })
             return { undo: async () => void (await diary.perform(restoreCase, { id })) }
         }
         if (agreed && (await save(work, t('cases.deleted', { number })))) onDeleted()

@@ -3,6 +3,7 @@ import type { Case, Hearing } from '@advocate-diary/domain/model'
 import { cancelHearing } from '@advocate-diary/domain/operations/hearings/cancelHearing'
 import { createHearing } from '@advocate-diary/domain/operations/hearings/createHearing'
 import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
+import { seenOf } from '@advocate-diary/domain/operations/witness'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Saved } from '@/src/data/diary'
@@ -45,9 +46,13 @@ export function useHearingForm({ id: caseId, status }: Case, hearing: Hearing | 
     const movedUnseen = useChangedUnseen(date, 'date' in changes)
     const dirty = Object.keys(changes).length > 0 || typedItem !== undefined || !!problem
 
-    const write = async (date: string, { move, follows }: { move?: Hearing; follows?: Hearing }): Promise<Saved> => {
+    const write = async (
+        date: string,
+        seen: string,
+        { move, follows }: { move?: Hearing; follows?: Hearing },
+    ): Promise<Saved> => {
         await restoreCaseFirst(diary, caseId)
-        const fields = { ...changes, itemNumber: typedItem }
+        const fields = { ...changes, itemNumber: typedItem, seen }
         if (!hearing || move) {
             const others = { moveHearingId: move?.id, followsHearingId: follows?.id }
             return diary.perform(createHearing, { ...fields, id: newId, caseId, date, ...others })
@@ -62,6 +67,7 @@ export function useHearingForm({ id: caseId, status }: Case, hearing: Hearing | 
     }
     const submit = async (): Promise<boolean> => {
         if (state === 'scheduled' && !dirty) return true
+        const seen = seenOf(diary.rows, caseId)
         const valid = await save(() =>
             checkFields((shapes) => shapes.hearingFields.partial(), values, { date: problem }),
         )
@@ -70,7 +76,7 @@ export function useHearingForm({ id: caseId, status }: Case, hearing: Hearing | 
         if (hearing && movedUnseen && !(await mayReplaceDate(hearing.date))) return false
         const agreed = await askAboutDate(diary, { date, inferred, caseId, hearing })
         const done = t(status === 'open' ? 'cases.hearingSaved' : 'cases.reopenedFor', { date: shortDate(date) })
-        return !!agreed && save(() => write(date, agreed), done)
+        return !!agreed && save(() => write(date, seen, agreed), done)
     }
     const cancel = async ({ id, date }: Hearing): Promise<boolean> => {
         const agreed = await agreesTo(t('cases.cancelHearing'), {

@@ -28,31 +28,35 @@ export interface Shown {
     follows?: Hearing
     /** For a hearing that the form adds. */
     hearingId: string
+    /** What the device held of the case when Save was tapped. */
+    seen: string
 }
 
 type Step = Promise<Saved> | undefined
 
-function saveStatus(diary: Diary, { matter, next }: Shown, { status }: Partial<CaseValues>): Step {
+function saveStatus(diary: Diary, { matter, next, seen }: Shown, { status }: Partial<CaseValues>): Step {
     if (!status) return undefined
     if (status === 'open') return diary.perform(reopenCase, { id: matter.id, restoreHearingIds: next ? [next.id] : [] })
-    return diary.perform(closeCase, { id: matter.id, status })
+    return diary.perform(closeCase, { id: matter.id, status, seen })
 }
 
 function saveNextHearing(
     diary: Diary,
-    { matter, next, due, move, follows, hearingId }: Shown,
+    { matter, next, due, move, follows, hearingId, seen: atSave }: Shown,
     changes: Partial<CaseValues>,
 ): Step {
     const { nextDate: date, nextPurposeId: purposeId, status = matter.status } = changes
     if (status !== 'open' || (date === undefined && purposeId === undefined)) return undefined
+    // Reopening has just changed that hearing, and must not count as an unseen edit.
+    const seen = changes.status ? undefined : atSave
     if (!next || due) {
-        const others = { followsHearingId: follows?.id, moveHearingId: move?.id }
+        const others = { followsHearingId: follows?.id, moveHearingId: move?.id, seen }
         return date
             ? diary.perform(createHearing, { id: hearingId, caseId: matter.id, date, purposeId, ...others })
             : undefined
     }
-    if (date === null) return diary.perform(cancelHearing, { id: next.id })
-    return diary.perform(updateHearing, { id: next.id, purposeId, date })
+    if (date === null) return diary.perform(cancelHearing, { id: next.id, seen })
+    return diary.perform(updateHearing, { id: next.id, purposeId, date, seen })
 }
 
 /** Writes the changed fields and no others. After a failure midway, saving again writes only what is left. */
@@ -62,7 +66,7 @@ export async function saveCaseChanges(diary: Diary, shown: Shown, changes: Parti
     await restoreCaseFirst(diary, shown.matter.id)
     const steps = [
         Object.keys(fields).length > 0 &&
-            (await performOrRestore(diary, updateCase, { ...fields, id: shown.matter.id })),
+            (await performOrRestore(diary, updateCase, { ...fields, id: shown.matter.id, seen: shown.seen })),
         await saveStatus(diary, shown, changes),
         await saveNextHearing(diary, shown, changes),
     ].reverse()

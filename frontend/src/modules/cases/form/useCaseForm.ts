@@ -1,5 +1,6 @@
 import { otherDatesOf } from '@advocate-diary/domain/hearings/otherDates'
 import type { Case, Hearing } from '@advocate-diary/domain/model'
+import { seenOf } from '@advocate-diary/domain/operations/witness'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -71,19 +72,20 @@ export function useCaseForm(
         })
         return edits
     }
-    const store = async ({ notes, ...agreed }: Answers): Promise<unknown> => {
+    const store = async ({ notes, ...agreed }: Answers, seen: string): Promise<unknown> => {
         const edits = { ...(await checked()), ...(notes && { notes }) }
         return matter
-            ? saveCaseChanges(diary, { matter, next, due, hearingId, ...agreed }, edits)
+            ? saveCaseChanges(diary, { matter, next, due, hearingId, seen, ...agreed }, edits)
             : saveNewCase(diary, id, hearingId, { ...values, ...edits })
     }
     const dirty = Object.keys(changes).length > 0 || Object.values(problems).some(Boolean)
     const submit = async (): Promise<string | undefined> => {
         if (matter && !dirty) return id
+        const seen = seenOf(diary.rows, id)
         if (!(await save(checked))) return undefined
         const agreed = await askBeforeSaving()
         const done = t('cases.saved', { number: values.caseNumber.trim() })
-        return agreed && (await save(() => store(agreed), done)) ? id : undefined
+        return agreed && (await save(() => store(agreed, seen), done)) ? id : undefined
     }
     const clearError = (field: string): void => {
         if (errors[field]) setErrors({ ...errors, [field]: '' })
