@@ -89,6 +89,14 @@ test('undoing a disposal by its next hearing alone puts back the ending too', as
     expect(await owner.ok('GET', `/hearings/${id}`)).toMatchObject({ ending: 'nextDate', nextHearingId })
 })
 
+test('a refused move that is retried as having seen nothing keeps its date', async () => {
+    const { owner, id, diary, record } = await listedToday()
+    await record({ nextDate: MARCH })
+    expect((await owner.call('PATCH', `/hearings/${id}`, { date: APRIL })).status).toBe(422)
+    await owner.ok('PATCH', `/hearings/${id}`, { date: APRIL, seen: '' })
+    expect(await diary()).toEqual(['open', `${TODAY} done`, `${MARCH} scheduled`, `${APRIL} open clash`])
+})
+
 test('a pair that is already stored stays, whatever else is edited', async () => {
     const { backend, owner, caseId, diary } = await listedToday()
     const twin = randomUUID()

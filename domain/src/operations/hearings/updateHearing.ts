@@ -28,8 +28,9 @@ function plainWrites(hearing: Hearing, changes: Changes): Write[] {
 function rivalWrites(hearing: Hearing, changes: Changes, precedence: Precedence): Write[] {
     const { id } = hearing
     const { date, state, outcome, time, purposeId, itemNumber, passedOver } = changes
-    if (state === 'scheduled' && date) {
-        return [update('hearings', id, { outcome }), ...reschedule(hearing, { ...changes, date }, precedence)]
+    if (state ? state === 'scheduled' : date) {
+        const place = { ...changes, date: date ?? hearing.date }
+        return [update('hearings', id, { outcome }), ...reschedule(hearing, place, precedence)]
     }
     const ofItsDay = precedence.missed('hearings', id, 'date') ? {} : { itemNumber, passedOver }
     const details = update('hearings', id, { ...ofItsDay, outcome, time, purposeId })

@@ -69,6 +69,8 @@ export class DateAccounts {
     edits = new Map()
     /** What the backend has been given, with the edit's name, and nobody who saw it has since removed. */
     owed = new Map()
+    /** The stamp of the edit that alone gave each. Its Undo takes that back, even where the device showed it joined. */
+    givenOnlyAt = new Map()
     everShown = new Set()
     /** Putting back joins no hearings, so a lost day that was entered again can come back as a pair. */
     beforeLoss = new Set()
@@ -91,14 +93,19 @@ export class DateAccounts {
         const removed = views.flatMap((after, view) =>
             [...this.shown[view]].flatMap(([each, places]) => ((after.get(each) ?? 0) < places ? each : [])),
         )
-        this.edits.set(edit.id, { name: edit.name, given: givenIn(edit, this.rowsOf(device)), removed })
+        this.edits.set(edit.id, { ...edit, given: givenIn(edit, this.rowsOf(device)), removed })
     }
 
     /** Call in the order in which the backend applies edits. */
     applied({ id }) {
-        const { name, given = [], removed = [] } = this.edits.get(id) ?? {}
+        const { name, input, given = [], removed = [] } = this.edits.get(id) ?? {}
         for (const each of removed) this.owed.delete(each)
-        for (const each of given) this.owed.set(each, name)
+        if (name === 'undo')
+            for (const [each, at] of this.givenOnlyAt) if (at === input.actionAt) this.owed.delete(each)
+        for (const each of given) {
+            this.givenOnlyAt.set(each, this.owed.has(each) ? null : input.updatedAt)
+            this.owed.set(each, name)
+        }
     }
 
     /** What a restore takes away is accounted for row by row, elsewhere. */
