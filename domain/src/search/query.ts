@@ -1,3 +1,4 @@
+import { namesOfTown } from '../lists/towns'
 import { inFull, isFiller } from '../text/abbreviations'
 import { isNumberWord, plainText, withoutZeros, wordsOf } from '../text/labelKey'
 import { numberIn, type Term, termsOf } from '../text/terms'
@@ -10,7 +11,7 @@ const SHORTEST_SEARCH = 2
 const SHORTEST_ID = 5
 const PHONE_DIGITS = 10
 /** Words that people put in or leave out at will, so that a case need not have them. */
-const PASSING = new Set(['v', 'vs', 'versus', 'adv', 'advocate', 'mr', 'mrs', 'shri', 'smt'])
+const PASSING = new Set(['v', 'vs', 'versus', 'adv', 'advocate', 'dr', 'mr', 'mrs', 'shri', 'sri', 'smt'])
 
 /** A word of a query, or numbers that belong together, as in `20/2024`. */
 export interface SoughtTerm {
@@ -40,8 +41,11 @@ function wordTerm(words: string[]): SoughtTerm {
     const word = words.join('')
     const number = words.length === 1 ? numberIn(termsOf(word)[0] as Term) : null
     const meant = inFull(word).filter((each) => each === word || !isFiller(each))
-    // `IV` is a court's number, and no part of "Civil" or "XIV".
+    const towns = namesOfTown(word)
+    // `IV` is a court's number, and no part of "Civil" or "XIV". Any court may be called "court".
     const isIn = (name: CourtName): boolean =>
+        word === 'court' ||
+        towns.some((town) => name.words.includes(town)) ||
         (number ? name.numbers.includes(number) : name.key.includes(word)) ||
         meant.every((start) => name.words.some((each) => each.startsWith(start)))
     return {
@@ -85,7 +89,8 @@ function runsIn(query: string): string[][] {
     const pieces = query
         .replace(/(\d) ?(?:of|[/–-]) ?(?=\d)/g, '$1/')
         .replace(/(\d)(?:st|nd|rd|th)\b|([\divxl]) th\b/g, '$1$2')
-        .replace(/(^| )(adv|mrs?|smt|vs?)\.(?=\p{L}{3})/gu, '$1$2 ')
+        .replace(/(^| )(adv|dr|mrs?|sh?ri|smt|vs?)\.(?=\p{L}{3})/gu, '$1$2 ')
+        .replace(/[–-](?:v\/?s|versus)\.?[–-]/g, ' vs ')
         .replace(/\bm\/s\b(?=.*\p{L})/gu, '')
     return pieces.split(/[ ,;&]+/).flatMap((piece) => {
         const runs: string[][] = []
