@@ -4,6 +4,7 @@ import { Draft } from '@advocate-diary/domain/operations/draft'
 import { checkIntegrity } from '@advocate-diary/domain/operations/integrity'
 import { type Actor, named, type Reader } from '@advocate-diary/domain/operations/operation'
 import { precedenceOf } from '@advocate-diary/domain/operations/precedence'
+import { joinPutBack } from '@advocate-diary/domain/operations/rules/joining'
 import { type SettledRow, sameValue } from '@advocate-diary/domain/operations/settle'
 import { isCasePart, LIST_LINKS, RECORDS } from '@advocate-diary/domain/records/table'
 import { Refusal, unknownId } from '@advocate-diary/domain/refusal'
@@ -34,7 +35,7 @@ function checkLinks(draft: Draft, { entity, id, fields }: Copy): void {
 
 /**
  * The copies as whole rows, under the checks of any write. Unlike an edit they keep their versions, and set off none
- * of the rules that an edit does, since the lost server has already applied those.
+ * of the rules that the lost server has already applied, except where they meet a date given since.
  */
 export function settleCopies(copies: readonly Copy[], rows: Reader, actor: Actor): SettledRow[] {
     const draft = new Draft(rows, actor, precedenceOf(rows, actor.now))
@@ -44,6 +45,7 @@ export function settleCopies(copies: readonly Copy[], rows: Reader, actor: Actor
     // That check would take a colleague's correction of a report for the owner's own.
     for (const copy of copies.filter(isReport)) lay(draft, copy)
     for (const copy of copies) checkLinks(draft, copy)
+    joinPutBack(draft, new Set(copies.flatMap(({ id, fields }) => (fields.date && fields.state ? id : []))))
     for (const caseId of new Set(copies.flatMap((copy) => caseIdOf(copy) ?? []))) {
         const matter = named(draft, 'cases', caseId, actor, 'caseId')
         const hearings = draft.hearingsOf(caseId)

@@ -38,11 +38,12 @@ function givenIn({ name, input, subjects }, all) {
         .flatMap(({ id }) => [date && `${id} date ${date}`, note && `${id} note ${note}`].filter(Boolean))
 }
 
-function doubledDays(hearings) {
+function doubledDays(hearings, beforeLoss) {
     const days = shelvedBy(hearings.filter(stands), ({ caseId, date }) => `${caseId} date ${date}`)
     const apart = (ofDay) =>
         ofDay.length === 1 || new Set(ofDay.flatMap(({ time }) => time ?? [])).size === ofDay.length
-    return [...days].flatMap(([day, ofDay]) => (apart(ofDay) ? [] : day))
+    const recordedTwice = (day, ofDay) => beforeLoss.has(day) && ofDay.every(({ state }) => state !== 'scheduled')
+    return [...days].flatMap(([day, ofDay]) => (apart(ofDay) || recordedTwice(day, ofDay) ? [] : day))
 }
 
 function statusFaults({ cases, hearings }) {
@@ -72,7 +73,7 @@ export class DateAccounts {
     /** The stamp of the edit that alone gave each. Its Undo takes that back, even where the device showed it joined. */
     givenOnlyAt = new Map()
     everShown = new Set()
-    /** Putting back joins no hearings, so a lost day that was entered again can come back as a pair. */
+    /** A lost day that was entered and recorded again comes back with both outcomes. */
     beforeLoss = new Set()
 
     rowsOf =
@@ -121,7 +122,7 @@ export class DateAccounts {
         const lost = [...this.owed].filter(([each]) => !shown.has(each) && caseIds.has(each.split(' ')[0]))
         return [
             ...lost.map(([each, name]) => `${each}, given by ${name}, is lost`),
-            ...doubledDays(stored.hearings).flatMap((day) => (this.beforeLoss.has(day) ? [] : `${day} is doubled`)),
+            ...doubledDays(stored.hearings, this.beforeLoss).map((day) => `${day} is doubled`),
             ...statusFaults(stored),
             ...attendingFaults(stored),
         ]
