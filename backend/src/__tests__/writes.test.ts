@@ -24,7 +24,8 @@ describe('edits', () => {
         const { id } = await addCase(owner, { updatedAt: at('01:00') })
         await owner.ok('PATCH', `/cases/${id}`, { title: 'Later', updatedAt: at('03:00') })
         const row = await owner.ok('PATCH', `/cases/${id}`, { title: 'Earlier', notes: 'Kept', updatedAt: at('02:00') })
-        expect(row).toMatchObject({ title: 'Later', notes: 'Kept', updatedAt: at('03:00') })
+        // A row's own `updatedAt` rises with every change, so that a device can put back the newer of two copies.
+        expect(row).toMatchObject({ title: 'Later', notes: 'Kept', updatedAt: '2027-03-10T03:00:00.001Z' })
     })
 
     test('an edit that keeps a value takes no number, yet beats an older edit', async () => {
