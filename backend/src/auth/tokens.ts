@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto'
 import { DAY_MS } from '@advocate-diary/domain/dates/days'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import type { User } from '@advocate-diary/domain/wire'
+import { newsOf } from '../db/news'
 import type { Db } from '../db/tables'
 import type { Services } from '../services'
 import { type Caller, callerOf, findSession } from './findSession'
@@ -15,6 +16,8 @@ export interface Session {
     tokenHash: string
     /** Null until the user makes or joins a firm. */
     caller: Caller | null
+    /** The count of news before the caller was read. */
+    newsCount: number
 }
 
 /** Registers the address if it is new, and starts a session for it. */
@@ -58,9 +61,10 @@ async function refusalOf(db: Db, tokenHash: string): Promise<Refusal> {
 
 export async function sessionOf({ db, now }: Services, authorization: string | undefined): Promise<Session> {
     const tokenHash = hashOf(/^Bearer (\S+)$/i.exec(authorization ?? '')?.[1] ?? '')
+    const newsCount = newsOf(db).count
     const found = await findSession(db, tokenHash)
     const time = now()
     if (!found || hasLapsed(lastUse(db, found), time)) throw await refusalOf(db, tokenHash)
     noteUse(db, tokenHash, time)
-    return { user: { id: found.userId, email: found.email }, tokenHash, caller: callerOf(found) }
+    return { user: { id: found.userId, email: found.email }, tokenHash, caller: callerOf(found), newsCount }
 }

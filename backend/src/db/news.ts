@@ -10,6 +10,8 @@ export interface Relay {
 /** Wakes the requests that wait for a commit. A topic is a firm's id, or an address that was invited. */
 class News {
     relay: Relay | undefined
+    /** Grows with any news, so what was read while it stood still needs no second look. */
+    count = 0
     private readonly listeners = new Map<string, Set<() => void>>()
 
     /** The result ends the subscription. */
@@ -28,10 +30,12 @@ class News {
     }
 
     wake(topic: string): void {
+        this.count++
         for (const listener of this.listeners.get(topic) ?? []) listener()
     }
 
     wakeAll(): void {
+        this.count++
         for (const topic of this.listeners.keys()) this.wake(topic)
     }
 }

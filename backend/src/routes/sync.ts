@@ -6,6 +6,7 @@ import { SYNC_LIMITS } from '@advocate-diary/domain/wire'
 import { z } from 'zod'
 import type { Caller } from '../auth/findSession'
 import { sessionOf } from '../auth/tokens'
+import { newsOf } from '../db/news'
 import { checkStrangersCursor } from '../feed/cursor'
 import { feedPage } from '../feed/page'
 import { rowShape } from '../http/openApi'
@@ -69,6 +70,7 @@ export const syncRoute = defineRoute({
 
         const { waitingRoom } = request.server
         const hasNews = async (): Promise<boolean> => {
+            if (newsOf(services.db).count === session.newsCount) return false
             // The caller may have been signed out or removed meanwhile.
             const { caller } = await sessionOf(services, request.headers.authorization)
             if (!isDeepStrictEqual(caller, session.caller)) page = await pageFor(caller)
