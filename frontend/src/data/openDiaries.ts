@@ -1,6 +1,6 @@
 import type { Account } from '@advocate-diary/domain/wire'
 import { Diary } from './diary'
-import { HeldDiary } from './heldDiary'
+import { type DiaryState, HeldDiary } from './heldDiary'
 import type { Host } from './host'
 import { openEarlier } from './recovery/earlierDiaries'
 import { dropColleaguesRows, makeServerWhole } from './recovery/putBack'
@@ -68,6 +68,10 @@ export class OpenDiaries {
         const { present, lost } = this
         if (!lost || !present?.state.get().usable) return lost ?? present
         return present.readOnly === 'removed' && present.state.get().serverLacks ? lost : present
+    }
+
+    get states(): DiaryState[] {
+        return this.all.flatMap(({ open, state }) => (open ? state.get() : []))
     }
 
     close(): void {

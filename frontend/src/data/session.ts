@@ -1,5 +1,6 @@
 import type { Account, NewFirm, User } from '@advocate-diary/domain/wire'
 import type { Diary } from './diary'
+import { unsentOf } from './edits/editQueue'
 import type { Host } from './host'
 import { OpenDiaries, type SessionLink } from './openDiaries'
 import { forgetDiaries, noteAddress } from './recovery/earlierDiaries'
@@ -46,6 +47,15 @@ export class Session {
     constructor(host: Host) {
         this.host = host
         this.api = new Api(host)
+    }
+
+    /** What signing out would lose, of diaries on screen or not: rows that the server lacks, and how many edits. */
+    get unsynced(): { rows: boolean; edits: number } {
+        const states = this.diaries?.states ?? []
+        return {
+            rows: states.some(({ serverLacks }) => serverLacks),
+            edits: states.flatMap(({ edits }) => unsentOf(edits)).length,
+        }
     }
 
     /** Opens what the store holds, without the network: at a start, and when another tab has written. */

@@ -134,6 +134,12 @@ export class EditQueue {
         )
     }
 
+    /** Has each refused edit sent again, unless it was refused already in that earlier list. */
+    async forgetRefusalsSince(earlier: readonly Edit[]): Promise<void> {
+        const standing = new Set(earlier.flatMap(({ id, refusal }) => (refusal ? id : [])))
+        for (const { refusal, ...edit } of this.edits) if (refusal && !standing.has(edit.id)) await this.rewrite(edit)
+    }
+
     private change(changed: (edit: Edit) => Edit): void {
         const edits = this.edits.map(changed)
         if (edits.some((edit, at) => edit !== this.edits[at])) this.edits = edits

@@ -60,7 +60,7 @@ export async function forgetDiaries(host: Host, user: User): Promise<void> {
     }
 }
 
-/** The earlier diaries whose rows the server now has. One that it cannot take waits, and holds up nothing. */
+/** The earlier diaries whose rows the server now has. One that it cannot take waits, and holds up no diary in use. */
 export async function readyToPassOn(held: HeldDiary, api: Api): Promise<HeldDiary[]> {
     const ready: HeldDiary[] = []
     for (const earlier of held.earlier) {
@@ -73,7 +73,9 @@ export async function readyToPassOn(held: HeldDiary, api: Api): Promise<HeldDiar
             await makeServerWhole(earlier, api)
             ready.push(earlier)
         } catch (error) {
-            if (!lacksRight(error) && !(error instanceof Refusal && error.status >= 500)) throw error
+            // Loading the present diary without the earlier one's rows would put empty days on the screen.
+            const canWait = error instanceof Refusal && error.status >= 500 && held.state.get().usable
+            if (!lacksRight(error) && !canWait) throw error
         }
     }
     return ready

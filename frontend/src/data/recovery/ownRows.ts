@@ -1,10 +1,9 @@
 import type { Exported } from '@advocate-diary/domain/exportFiles'
 import type { AnyRow, Entity } from '@advocate-diary/domain/model'
 import { ENTITIES, followsCase, isCasePart, isOwned, perEntity } from '@advocate-diary/domain/records/table'
-import type { Change, Removal, RowChange } from '@advocate-diary/domain/wire'
+import { type Change, type Removal, type RowChange, SYNC_LIMITS } from '@advocate-diary/domain/wire'
 import type { LocalCopy } from '../rows/localCopy'
 import { rootOf } from '../storage/currentRows'
-import { inBatches } from '../sync/batch'
 import type { RecoveryNotes } from './recoveryNotes'
 
 interface Held {
@@ -27,6 +26,11 @@ function rankOf({ entity, row }: RowChange): number {
     return rank + (row.kind === 'complex' ? 0 : 0.5) + (row.mergedIntoId ? 0.25 : 0)
 }
 
+function withinLimit(group: Change[]): Change[][] {
+    const { putBack } = SYNC_LIMITS
+    return group.length > putBack ? [group.slice(0, putBack), ...withinLimit(group.slice(putBack))] : [group]
+}
+
 /**
  * All that a copy can give back, in the order that the server needs: removals, the firm's rows and the user's own.
  * A case is in one group with its parts, so that they go in one request.
@@ -41,7 +45,7 @@ export function changesToPutBack({ copy, recovery }: Held): Change[][] {
         if (change.entity !== 'cases' && !isCasePart(change.entity)) alone.push(change)
         else if (!cases.get(rootOf(change.row))?.push(change)) cases.set(rootOf(change.row), [change])
     }
-    return [...alone.map((change) => [change]), ...[...cases.values()].flatMap(inBatches)]
+    return [...alone.map((change) => [change]), ...[...cases.values()].flatMap(withinLimit)]
 }
 
 /** The user's rows in old copies that a fresh load has not brought yet. Numbered 0, they yield to any that it brings. */
@@ -51,11 +55,14 @@ export function stopgapsFor(
     owner: LocalCopy['owner'],
 ): RowChange[] {
     const taken = new Set(loaded.map(rowKey))
+    const refused = new Set(old.flatMap(({ recovery }) => recovery.refused))
     return old.flatMap(({ copy }) =>
         copy.backendRows().flatMap((change) => {
             const { entity, row } = change
-            if (!followsCase(entity) || isColleagues(entity, row, copy) || taken.has(rowKey(change))) return []
-            taken.add(rowKey(change))
+            const key = rowKey(change)
+            const awaited = followsCase(entity) || (refused.has(key) && entity !== 'members')
+            if (!awaited || isColleagues(entity, row, copy) || taken.has(key)) return []
+            taken.add(key)
             return { entity, row: { ...row, seq: 0, ownerId: owner.userId, firmId: owner.firmId } } as RowChange
         }),
     )

@@ -26,10 +26,13 @@ async function noteProgress(held: HeldDiary, progress: PutBackProgress, refused?
     await held.holding('cache', () => held.recovery.noteProgress(progress, refused))
 }
 
-async function sendRest(held: HeldDiary, api: Api, { sent, receipt }: PutBackProgress): Promise<string | undefined> {
+async function sendRest(held: HeldDiary, api: Api, progress: PutBackProgress): Promise<string | undefined> {
     const groups = changesToPutBack(held)
+    const total = groups.length
+    let sent = progress.total === total ? progress.sent : 0
+    let { receipt } = progress
     do {
-        held.state.patch({ progress: sent / (groups.length || 1) })
+        held.state.patch({ progress: sent / (total || 1) })
         const batch = batchOf(groups.slice(sent, sent + GROUPS_AT_ONCE))
         const changes = batch.flat()
         const result: PutBackResult = await api.write('/sync/put-back', { changes }, receipt)
@@ -37,8 +40,8 @@ async function sendRest(held: HeldDiary, api: Api, { sent, receipt }: PutBackPro
         if (sent > 0) refused.push(...held.recovery.refused)
         sent += batch.length
         receipt = result.cursor
-        await noteProgress(held, { sent, receipt, stoppedBy: sent < groups.length ? 'unsent' : undefined }, refused)
-    } while (sent < groups.length)
+        await noteProgress(held, { sent, total, receipt, stoppedBy: sent < total ? 'unsent' : undefined }, refused)
+    } while (sent < total)
     held.state.patch({ progress: null })
     return receipt
 }

@@ -11,6 +11,8 @@ export type ServerLacks = 'unsent' | 'no_firm' | 'expired' | 'removed' | 'refuse
 export interface PutBackProgress {
     /** How many of its changes the server has answered. */
     sent: number
+    /** How many it had by then. A copy that has since lost some history starts over, or it would skip others. */
+    total?: number
     /** A cursor from after the last of them. While the server honours it, it has them. */
     receipt?: string
     /** Why the rest have not gone. Undefined once all have. */

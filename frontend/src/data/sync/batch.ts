@@ -10,8 +10,3 @@ export function batchOf<Item>(items: readonly Item[]): Item[] {
     })
     return items.slice(0, end < 0 ? undefined : Math.max(1, end))
 }
-
-export function inBatches<Item>(items: readonly Item[]): Item[][] {
-    const first = batchOf(items)
-    return first.length < items.length ? [first, ...inBatches(items.slice(first.length))] : [first]
-}

@@ -1,6 +1,6 @@
 import { Refusal } from '@advocate-diary/domain/refusal'
-import type { FeedPage } from '@advocate-diary/domain/wire'
-import { unsentOf } from '../edits/editQueue'
+import { type FeedPage, SYNC_LIMITS } from '@advocate-diary/domain/wire'
+import { type Edit, unsentOf } from '../edits/editQueue'
 import type { HeldDiary } from '../heldDiary'
 import { readyToPassOn } from '../recovery/earlierDiaries'
 import { lacksRight, makeServerWhole } from '../recovery/putBack'
@@ -8,9 +8,6 @@ import type { Api } from './api'
 import { loadAfresh } from './loadAfresh'
 import { pull } from './pull'
 import { push } from './push'
-
-/** Under the half minute after which many proxies and mobile networks drop a silent connection. */
-const WAIT_SECONDS = 25
 
 /** What a diary needs of the signed-in account. */
 export interface AccountLink {
@@ -83,7 +80,9 @@ export class SyncLoop implements Syncing {
         if (!this.listening || this.openRequest || !open || !cursor || stored.outdated) return
         const request = new AbortController()
         this.openRequest = request
-        const reply = await this.api.feed({ cursor, wait: WAIT_SECONDS }, request.signal).catch((error: Error) => error)
+        const reply = await this.api
+            .feed({ cursor, wait: SYNC_LIMITS.wait }, request.signal)
+            .catch((error: Error) => error)
         if (this.openRequest !== request) return
         this.openRequest = undefined
         // A round that is under way asks again when it ends.
@@ -100,7 +99,8 @@ export class SyncLoop implements Syncing {
         if (!held.open) return
         try {
             await held.readWhole()
-            await this.exchange().catch((error: unknown) => this.recover(error))
+            const { edits } = held.queue
+            await this.exchange().catch((error: unknown) => this.recover(error, edits))
         } finally {
             this.heard = undefined
             // The backend may be restored before the next round, so its word counts only once the feed bears it out.
@@ -152,13 +152,16 @@ export class SyncLoop implements Syncing {
     }
 
     /** The cursor no longer fits: a backup was restored, or the user's place in the firm changed or is gone. */
-    private async recover(error: unknown): Promise<void> {
+    private async recover(error: unknown, editsBefore: readonly Edit[]): Promise<void> {
         if (!(error instanceof Refusal) || (error.status !== 410 && !lacksRight(error))) throw error
         const { held } = this
         held.stored.outdated = true
         held.queue.forgetAcknowledged()
         await this.account.refresh()
         if (error.status !== 410) throw error
+        // A write under an unknown cursor is tried, so this round's edits may have been refused for want of lost rows.
+        if (error.code === 'unknown_cursor')
+            await held.holding('queue', () => held.queue.forgetRefusalsSince(editsBefore))
         await this.exchange()
     }
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { session } from '@/src/data/device'
-import { unsentOf } from '@/src/data/edits/editQueue'
 import { agreesTo } from '../kit/ask'
 import { Row } from '../kit/Row'
 import { clearTraces } from '../reminders/clearTraces'
@@ -11,12 +10,8 @@ export function SignOutRow(): ReactNode {
     const { t } = useTranslation()
     const { save } = useSave()
     const signOut = async (): Promise<void> => {
-        const state = session.state.get().diary?.state.get()
-        const count = unsentOf(state?.edits).length
-        const losses = [
-            state?.serverLacks && t('account.signOutLacking'),
-            count && t('account.signOutWaiting', { count }),
-        ]
+        const { rows, edits: count } = session.unsynced
+        const losses = [rows && t('account.signOutLacking'), count && t('account.signOutWaiting', { count })]
         const message = losses.filter(Boolean).join(' ') || t('account.signOutMessage')
         if (!(await agreesTo(t('account.signOut'), { title: t('account.signOutTitle'), message }))) return
         await save(() => session.signOut().then(clearTraces))
