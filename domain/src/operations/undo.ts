@@ -1,5 +1,5 @@
 import type { core, ZodType } from 'zod'
-import { hasLaterOutcome, isRecorded } from '../caseRules'
+import { hasLaterOutcome, isRecorded, isScheduled } from '../caseRules'
 import { LIMITS } from '../limits'
 import type { AnyRow, Entity, Hearing } from '../model'
 import { COURT_LISTS } from '../records/listKinds'
@@ -88,6 +88,15 @@ function isGivenAgain({ id, caseId }: Hearing, step: UndoStep, { undone, rows, p
     return !precedence.informed && others.some(({ joinedToId }) => joinedToId === id)
 }
 
+/** When a move is undone, a hearing that has joined it on the new day stays there. */
+function leaveJoined(moved: Hearing, { undone, rows }: Undoing): Write[] {
+    if (!isScheduled(moved) || moved.movedFrom.includes(moved.date)) return []
+    return rows
+        .hearingsOf(moved.caseId)
+        .filter(({ id, joinedToId, date }) => joinedToId === moved.id && date === moved.date && !undone.has(id))
+        .map(({ id }) => force('hearings', id, { state: 'scheduled' }))
+}
+
 function undoHearing(made: Hearing, step: UndoStep, undoing: Undoing): Write[] {
     const { rows, precedence } = undoing
     if (step.before.state === 'cancelled') {
@@ -101,7 +110,7 @@ function undoHearing(made: Hearing, step: UndoStep, undoing: Undoing): Write[] {
     const fields = intactIn(hearing, step)
     // A caller that puts back only the next hearing means the ending to go with it.
     if (!precedence.informed && 'nextHearingId' in fields) fields.ending ??= fields.nextHearingId ? 'nextDate' : null
-    return [update('hearings', hearing.id, fields)]
+    return [update('hearings', hearing.id, fields), ...('date' in fields ? leaveJoined(hearing, undoing) : [])]
 }
 
 export const undo = defineOperation({

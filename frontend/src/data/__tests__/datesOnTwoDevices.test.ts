@@ -190,6 +190,16 @@ describe.each(['a', 'b'])('when %s syncs first', (first) => {
         expect(a.timeline()).toEqual([today, `${APRIL} scheduled`])
     })
 
+    test('undoing a move leaves the hearing that was added on its new day', async () => {
+        const { a, b, meet } = await open()
+        const moved = await a.move(TODAY, APRIL)
+        await b.add(APRIL)
+        await meet()
+        await moved.undo()
+        await meet()
+        expect(a.dates()).toEqual([TODAY, APRIL])
+    })
+
     test('a day that was added twice is gone once both are undone', async () => {
         const { a, b, meet } = await open()
         const once = await a.add(APRIL)
