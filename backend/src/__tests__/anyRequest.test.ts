@@ -66,7 +66,7 @@ async function planLink({ owner }) {
     return { given: { token: (await owner.ok('POST', '/plan-link')).url.split('/').at(-1), plan: 'Yearly' } }
 }
 
-/** For routes that refuse any usual row: the values that their fields are `given`, and a `caller` but the owner. */
+/** For routes that refuse any usual row: the values `given` to fields, those with `fresh` ids, and another `caller`. */
 const NEEDS = {
     'post /auth/verify': async ({ backend }) => {
         const email = 'new@example.com'
@@ -86,7 +86,8 @@ const NEEDS = {
         return { given: { leaverId: leaver.user.id, caseId } }
     },
     // It takes each id once, and these parts would repeat the few that there are.
-    'post /cases/import': (_firm, valid) => (valid ? { given: { labels: [], clients: [], known: [] } } : {}),
+    'post /cases/import': (_firm, valid) =>
+        valid ? { given: { labels: [], known: [] }, fresh: ['id', 'hearingId'] } : {},
     'delete /clients/{id}': async ({ owner }) => ({
         given: { id: (await owner.add('/clients', { name: MARKER })).id },
     }),
@@ -108,8 +109,10 @@ async function callEveryRoute(firm, { valid, runs, rows = () => addRows(firm), n
     for (const [template, methods] of Object.entries(paths)) {
         for (const [method, route] of Object.entries(methods)) {
             const name = `${method} ${template}`
-            const { given, caller = firm.owner } = (await needs[name]?.(firm, valid)) ?? {}
-            const requests = arbitraryRequest(template, route, { valid, given, marker: MARKER, idFor: await rows() })
+            const { given, fresh = [], caller = firm.owner } = (await needs[name]?.(firm, valid)) ?? {}
+            const usual = await rows()
+            const idFor = (field) => (fresh.includes(field) ? fc.uuid({ version: 4 }) : usual(field))
+            const requests = arbitraryRequest(template, route, { valid, given, marker: MARKER, idFor })
             const numRuns = route.parameters?.length || route.requestBody ? runs : 1
             for (const { url, body, headers } of fc.sample(requests, { seed: calls.length, numRuns })) {
                 const { token } = FOR_NEWCOMERS.includes(name) ? await newcomer(firm) : caller

@@ -117,6 +117,18 @@ test.each([
         'petitioner respondent court extra nextDate',
     ],
     ['Case No,Court & Place,Hearing date & time\n5/20,CJM Talpur,1.4.27 10:30', 'caseNumber court nextDate'],
+    ['Case No./CNR,Client Name & Mobile,Email ID\nOS 5/20,Anil 9123456780,a@example.com', 'caseNumber client email'],
+    ['Type,No,Year\nOS,212,2021\nOS,213,2021\nOS,214,2021', 'caseType caseNumber year'],
+    ['No.,Case,Date fixed\n7,OS 5/20,1.4.27\n2,OS 6/20,2.4.27', 'otherNumber caseNumber nextDate'],
+    ['Petitioner,Vs,Respondent\nGore,Vs,Naik', 'petitioner none respondent'],
+    [
+        'Case No,Title,Received,Due,Retainer,Total (₹)\n5/20,A v B,500,200,100,800',
+        'caseNumber title none none none none',
+    ],
+    [
+        'Case No,Previous Case No,Previous Court,Next Proceeding,Last Date,Next Date\n5/20,9/19,CJM,PE,1.2.27,1.4.27',
+        'caseNumber otherNumber extra extra lastDate nextDate',
+    ],
 ])('the columns of %j are worked out', async (file, roles) => expect(await rolesIn(file)).toBe(roles))
 
 test('a role that the user gives to one column leaves the other for the notes', async () => {
@@ -145,6 +157,41 @@ test.each(['W.P.(C) 9/24 - Gore v. Naik', 'Gore v. Naik (W.P.(C) 9/24)'])(
 
 test('formulas over empty rows give no cases', async () => {
     expect((await read('Case No,Title,Status\nOS/1/2020,A vs B,Pending\n//,vs,Pending')).rows).toHaveLength(1)
+})
+
+test('a row that numbers the columns is no case', async () => {
+    expect((await read('Sl,Case No,Title\n1,2,3\n1,OS 1/20,A v B')).rows).toMatchObject([{ line: 3 }])
+})
+
+test('the day of a diary’s page is the next date until the row has another', async () => {
+    const { rows } = await read(
+        'Date,Prev date,Case No,Next date\n1.3.27,1.2.27,OS 1/20,5.4.27\n15.3.27,1.2.27,OS 2/20,',
+    )
+    expect(rows.map(({ dates }) => dates)).toEqual([
+        { lastDate: '2027-03-01', nextDate: '2027-04-05' },
+        { lastDate: '2027-02-01', nextDate: '2027-03-15' },
+    ])
+    const today = await read('Date,Case No,Next date\n10.3.27,OS 1/20,5.4.27\n10.3.27,OS 2/20,')
+    expect(nextDatesIn(today)).toEqual(['2027-04-05', '2027-03-10'])
+})
+
+test('neither the judgment appealed against nor a purpose ends a case, and a dropped date is doubted', async () => {
+    const reading = await read(
+        [
+            'Case No,Date of judgment,Last date,Next date,Purpose',
+            'RA 1/24,3.6.23,1.2.27,5.4.27,Arguments',
+            'SC 2/24,,1.2.27,6.4.27,Conviction & sentence',
+            'OS 3/24,1.2.27,1.2.27,7.4.27,',
+        ].join('\n'),
+    )
+    expect(nextDatesIn(reading)).toEqual(['2027-04-05', '2027-04-06', undefined])
+    expect(doubtsIn(reading)).toEqual(['4 decidedButListed'])
+})
+
+test('in an eCourts export only a decision ends a case, and no note repeats another case’s', async () => {
+    const second = { note: 'same', purpose_name: 'CONVICTION', date_next_list: '2027-03-01' }
+    const { rows } = await read(myCases(ecourtsCase(1, { note: 'File 9' }), ecourtsCase(2, second)))
+    expect([rows[1].notes, rows[1].dates]).toEqual(['same', { lastDate: '2027-02-01', nextDate: '2027-03-01' }])
 })
 
 test('pasted cells keep their commas and quotation marks', () => {
@@ -186,6 +233,8 @@ describe('a date', () => {
         ['5/4/2027 10:30 AM', '2027-04-05', []],
         ['5/4', '2027-04-05', ['2 noYear']],
         ['1.3.27, 5.4.27', '2027-04-05', ['2 severalDates']],
+        ['5 & 6 April 2027', '2027-04-06', ['2 severalDates']],
+        ['5.4.17', '2017-04-05', ['2 farOff']],
         ['5.4.2072', '2072-04-05', ['2 farOff']],
         ['ask clerk', undefined, ['2 notDate']],
     ])('written %j is also kept in the notes', async (text, date, doubts) => {

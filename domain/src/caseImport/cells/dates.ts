@@ -29,6 +29,8 @@ const WHOLE = new RegExp(
     'g',
 )
 const YEARLESS = new RegExp(`^(?:\\d\\d?[./-]\\d\\d?|${DAY}(?:${GAP})?${MONTH}|${MONTH}${GAP}${DAY})\\.?$`)
+/** What stands before the date in `5 & 6 April 2027` or `5/6.4.27`. */
+const EARLIER_DAY = new RegExp(`(^| )${DAY} ?([&/,–-]|and|to) ?$`)
 const NUMERIC = /^(\d\d?)\W{1,3}(\d\d?)(?!\d)/
 const DATE_CELL = /^(\d{4})-(\d\d)-(\d\d)$/
 const INSTANT = /^\d{4}-\d\d-\d\dt(?!00:00)\d\d:\d\d[\d:.]*z$/
@@ -86,5 +88,6 @@ export function readDateCell(text: string, rules: DateRules): DateCell {
     const last = found.at(-1)
     if (!last) return { doubt: 'notDate' }
     const cell = { ...read(last, rules), more: plain.replace(last, '').replace(SAYS_NO_MORE, '') !== '' }
-    return found.length > 1 && cell.date ? { ...cell, doubt: 'severalDates' } : cell
+    const several = found.length > 1 || EARLIER_DAY.test(plain.slice(0, plain.indexOf(last)))
+    return several && cell.date ? { ...cell, doubt: 'severalDates' } : cell
 }

@@ -22,6 +22,9 @@ const NAMING: Role[] = ['caseNumber', 'cnr', 'title', 'petitioner', 'respondent'
 
 /** Whether the row is a case, and not a total, a remark or the heading of a section. */
 function isCase(row: Row, cells: RowCells, known: readonly Column[]): boolean {
+    // A register may number its columns, under their headings.
+    const marks = row.cells.filter(Boolean).map((cell) => cell.replace(/[().-]/g, ''))
+    if (marks.length > 2 && marks.every((mark, at) => mark === String(at + 1))) return false
     const names = NAMING.map((role) => cells.text(role)).filter(Boolean)
     if (names.some((name) => looksLikeCaseNumber(name) || VERSUS.test(name)) || /\d{6}/.test(cells.text('cnr')))
         return true
@@ -55,7 +58,7 @@ function caseRowOf(cells: RowCells, otherNumbers: string[], { sheet }: Layout, l
         caseType: caseTypeIn(cells, names.caseNumber),
         stage: cells.name('stage'),
         purpose: cells.name('purpose'),
-        dates: datesIn(cells, locale),
+        dates: datesIn(cells, locale, Boolean(sheet.fixed)),
         filingDate: dateAt(cells, 'filingDate', locale),
         client: clientIn(cells, names, locale.countryCode),
         opposingParty: cells.name('opposingParty', LIMITS.title),
@@ -73,7 +76,7 @@ function sortCells(
     row: Row,
     cells: RowCells,
     columns: readonly Column[],
-    above: readonly string[],
+    above: readonly string[] | null,
     mends: Mends,
 ): { texts: string[]; otherNumbers: string[] } {
     const otherNumbers: string[] = []
@@ -81,7 +84,7 @@ function sortCells(
         const { role, index, heading } = column
         const given = (mends[`${row.line}/${role}`] ?? row.cells[index] ?? '').slice(0, LIMITS.notes + 1).trim()
         if (!given || role === 'none') return ''
-        const text = isDitto(given) ? (above[at] ?? '') : given
+        const text = above && isDitto(given) ? (above[at] ?? '') : given
         if (!text && !mayRepeat(role)) cells.doubt(role, 'nothingAbove', given)
         if (meansNothing(text)) return ''
         if (role === 'otherNumber')
@@ -103,7 +106,7 @@ export function* readRows(layout: Layout, mends: Mends, locale: Locale): Generat
     let above: string[] = []
     for (const row of layout.body) {
         const cells = new RowCells(row.line, byRole)
-        const { texts, otherNumbers } = sortCells(row, cells, columns, above, mends)
+        const { texts, otherNumbers } = sortCells(row, cells, columns, sheet.fixed ? null : above, mends)
         for (const role of lacking) cells.set(role, mends[`${row.line}/${role}`]?.trim() ?? '')
         if (sheet.separated && width > 0 && row.cells.slice(width).some(Boolean)) {
             cells.doubts.push({ line: row.line, cause: 'extraCells', text: '' })

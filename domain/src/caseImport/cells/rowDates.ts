@@ -27,12 +27,12 @@ export function dateAt(cells: RowCells, role: DateRole, { today, timeZone }: Loc
     return date ?? null
 }
 
-/** How the case ended and in what words, wherever the row says so. */
-function endIn(cells: RowCells): Pick<FileDates, 'ending' | 'result'> | undefined {
+/** How the case ended and in what words, wherever the row says so. The purpose of a date `toCome` ends nothing. */
+function endIn(cells: RowCells, toCome: boolean): Pick<FileDates, 'ending' | 'result'> | undefined {
     const stated = statusIn(cells.text('status'))
     if (!stated) cells.keep('status')
     for (const role of stated ? (['status'] as const) : (['nextDate', 'stage', 'purpose'] as const)) {
-        const ending = statusIn(cells.text(role))
+        const ending = role === 'purpose' && toCome ? undefined : statusIn(cells.text(role))
         if (ending && ending !== 'open') return { ending, result: cells.name(role, LIMITS.title) ?? undefined }
     }
     return undefined
@@ -40,8 +40,9 @@ function endIn(cells: RowCells): Pick<FileDates, 'ending' | 'result'> | undefine
 
 function openDates(cells: RowCells, last: string | null, next: string | null, today: string): FileDates {
     if (!next) {
-        if (last && last > today) return { nextDate: last }
-        return { lastDate: last ?? undefined, ending: waitingIn(cells.text('nextDate')) }
+        const ending = waitingIn(cells.text('nextDate'))
+        if (last && (last > today || (last === today && !ending))) return { nextDate: last }
+        return { lastDate: last ?? undefined, ending }
     }
     if (daysBetween(today, next) > FAR_OFF_DAYS) cells.doubt('nextDate', 'farOff')
     if (last && last > next) cells.doubt(last > today ? 'lastDate' : 'nextDate', 'lastAfterNext')
@@ -51,20 +52,38 @@ function openDates(cells: RowCells, last: string | null, next: string | null, to
     return { lastDate: last, nextDate: next }
 }
 
+/** An appeal that is still being heard has a judgment too: the one that it is against. */
+function goesOn(cells: RowCells, decided: string, last: string | null, next: string | null): boolean {
+    return statusIn(cells.text('status')) === 'open' || Boolean(next && last && last > decided)
+}
+
+/** A diary's page has its own day between the two. That is the next date until the row says what followed it. */
+function lastAndNext(cells: RowCells, locale: Locale): [last: string | null, next: string | null] {
+    const previous = dateAt(cells, 'lastDate', locale)
+    const after = previous ?? addDays(locale.today, -HALF_YEAR)
+    const listed = dateAt(cells, 'listedOn', locale, after)
+    const next = dateAt(cells, 'nextDate', locale, after)
+    if (listed && listed > (previous ?? '')) return cells.text('nextDate') ? [listed, next] : [previous, listed]
+    cells.keep('listedOn')
+    return [previous, next]
+}
+
 /** A decision overrides any next date, and a next date that equals the last says nothing of an outcome. */
-export function datesIn(cells: RowCells, locale: Locale): FileDates {
+export function datesIn(cells: RowCells, locale: Locale, fromCourt: boolean): FileDates {
     const { today } = locale
-    const last = dateAt(cells, 'lastDate', locale)
-    const next = dateAt(cells, 'nextDate', locale, last ?? addDays(today, -HALF_YEAR))
+    const [last, next] = lastAndNext(cells, locale)
     const decided = dateAt(cells, 'decidedOn', locale)
     const result = cells.name('decision', LIMITS.title) ?? undefined
-    const end = endIn(cells)
-    if (decided && statusIn(cells.text('status')) !== 'open') {
+    const end = fromCourt ? undefined : endIn(cells, (next ?? '') >= today)
+    if (decided && (fromCourt || end || !goesOn(cells, decided, last, next))) {
         if (decided > today) cells.doubt('decidedOn', 'lastAhead')
+        else if (!fromCourt && next && next > today) cells.doubt('decidedOn', 'decidedButListed')
         return { lastDate: decided, ending: 'disposed', result: result ?? end?.result }
     }
     cells.keep('decidedOn')
     cells.keep('decision')
+    // A court's own old dates are no slips of the pen.
+    if (!end && !fromCourt && next && daysBetween(next, today) > FAR_OFF_DAYS) cells.doubt('nextDate', 'farOff')
     if (!end) return openDates(cells, last, next, today)
     if (next && next > today) cells.doubt('status', 'decidedButListed', end.result)
     // A register's last "next date" is the day on which the case ended.

@@ -38,7 +38,7 @@ function countsRows(values: readonly string[]): boolean {
     return numbers.filter((number, at) => number === (numbers[at - 1] ?? 0) + 1).length > values.length / 2
 }
 
-function guessOf({ heading, values }: Sample): { guess: Guess; sure: boolean } {
+function guessOf({ heading, values }: Sample, following?: Sample): { guess: Guess; sure: boolean } {
     const said = roleOfHeading(heading)
     const shown = (signs: typeof SIGNS): Guess | undefined => signs.find(([, test]) => mostly(values, test))?.[0]
     const unsure = (guess: Guess): ReturnType<typeof guessOf> => ({ guess, sure: false })
@@ -48,7 +48,14 @@ function guessOf({ heading, values }: Sample): { guess: Guess; sure: boolean } {
     switch (said) {
         case 'serial':
             return unsure(mostly(values, looksLikeCaseNumber) ? 'otherNumber' : 'none')
+        case 'cnr':
+            return mostly(values, looksLikeCaseNumber) ? unsure('caseNumber') : { guess: said, sure: true }
+        case 'nextDate':
+        case 'lastDate':
+            return { guess: said, sure: values.some(looksLikeDate) }
         case 'number':
+            // Connected suits have running numbers too.
+            if (roleOfHeading(following?.heading ?? '') === 'year') return { guess: 'caseNumber', sure: true }
             return unsure(countsRows(values) ? 'none' : 'caseNumber')
         case 'name':
             return unsure(shown(SIGNS) ?? 'title')
@@ -62,7 +69,7 @@ function guessOf({ heading, values }: Sample): { guess: Guess; sure: boolean } {
             )
         case 'respondent':
             return {
-                guess: mostly(values, (value) => value.length < 8 && VERSUS.test(` ${value} `)) ? 'none' : said,
+                guess: values.every((value) => value.length < 8 && VERSUS.test(` ${value} `)) ? 'none' : said,
                 sure: true,
             }
         case undefined:
@@ -89,13 +96,14 @@ function middleDate({ values }: Sample): string {
 /** Each column's role, from its heading and its cells. Headings that are sure choose first. */
 export function guessRoles(samples: readonly Sample[]): Role[] {
     const roles: Role[] = samples.map(() => 'extra')
-    const guesses = samples.map((sample, at) => ({ ...guessOf(sample), sample, at }))
+    const guesses = samples.map((sample, at) => ({ ...guessOf(sample, samples[at + 1]), sample, at }))
     const give = (at: number, ...wanted: Role[]): void => {
         roles[at] = wanted.find((role) => mayRepeat(role) || [-1, at].includes(roles.indexOf(role))) ?? 'extra'
     }
-    // Of "Court No." and "Court", the one with words names the court.
+    // Of "Court No." and "Court", the one with words names the court. So it is with "No." and "Case".
     const rank = ({ guess, sure, sample }: (typeof guesses)[number]): number =>
-        Number(!sure) + Number(guess === 'court' && mostly(sample.values, Number))
+        Number(!sure) +
+        Number((guess === 'court' || (guess === 'caseNumber' && !sure)) && mostly(sample.values, Number))
     for (const { guess, sample, at } of [...guesses].sort((a, b) => rank(a) - rank(b))) {
         if (guess !== 'date') give(at, guess, secondRole(guess, sample))
     }
@@ -104,7 +112,8 @@ export function guessRoles(samples: readonly Sample[]): Role[] {
         .map((each) => ({ ...each, middle: middleDate(each.sample) }))
     const needed = !roles.includes('nextDate')
     for (const { at, sample } of dates.sort((a, b) => (a.middle < b.middle ? 1 : -1))) {
-        if (needed || roleOfHeading(sample.heading) === 'date') give(at, 'nextDate', 'lastDate')
+        if (roleOfHeading(sample.heading) === 'date') give(at, 'nextDate', 'lastDate', 'listedOn')
+        else if (needed) give(at, 'nextDate', 'lastDate')
     }
     const place = samples[roles.indexOf('place')]
     if (place && mostly(place.values, (value) => COURT.test(value))) give(roles.indexOf('place'), 'court', 'place')

@@ -6,6 +6,7 @@ type Vague = 'date' | 'number' | 'name' | 'for' | 'lawyer'
 
 const NO = '(no|nos|num|number|numbers)'
 const DATE = '(date|dates|dt|dated|doh)'
+const SITTING = '(hearing|listing|posting|court|peshi|fixed|adjournment|appearance|returnable|current)'
 const PHONE = '(phone|ph|mobile|mob|mo|cell|tel|telephone|contact(?! person| name)|whats ?app)'
 const LAWYER = '(adv|advt|advocate|counsel|lawyer|attorney|vakil)s?'
 const OPPOSING = '(opp|oppo|opposite|opposing|opponent|other side|other party|op)s?'
@@ -26,11 +27,12 @@ function is(words: string): RegExp {
 export const roleOfHeading = headingReader<Role | Vague>([
     // Notes are shown to colleagues, and fees never are.
     ['none', has('fees?|paid|balance|amount|amt|payments?|advance|dues|outstanding|bill|billed|charges|rs|days|फीस')],
+    ['none', has('retainer|invoice|inr|bal|expenses?')],
+    ['none', is('(total )?(received|recd|due|agreed)|total')],
     ['cnr', has('cnr|cino|cnrno|cnrnumber')],
     ['caseNumber', is('case id')],
-    ['none', has('id|(updated|created|deleted) at')],
     ['opposingPhone', has(`${OPPOSING} ${LAWYER}|oc`, PHONE)],
-    ['extra', has(`${OPPOSING}|${LAWYER}|clerk|court|alternate|alt`, `${PHONE}|e ?mail`)],
+    ['extra', has(`${OPPOSING}|${LAWYER}|clerk|court|alternate|alt`, `${PHONE}|e?mail|e?mailid`)],
     ['opposingLawyer', has(OPPOSING, LAWYER)],
     ['opposingLawyer', is('oc')],
     [
@@ -39,10 +41,12 @@ export const roleOfHeading = headingReader<Role | Vague>([
             `(${LAWYER}|appearing|appear|appeared|we are|we appear|acting) (for|as)( whom)?|on behalf|representing|for whom|(our|client|party) (side|role|type|is)|side|role|capacity|we are`,
         ),
     ],
+    ['email', has('e ?mail|mail|e?mailid')],
+    ['none', has('id|(updated|created|deleted) at')],
     ['lawyer', has(LAWYER)],
-    ['email', has('e ?mail|mail')],
+    ['client', has('clients?', 'name', PHONE)],
     ['phone', has(`${PHONE}|मोबाइल|फोन`)],
-    ['extra', has('address|police|ps|lower|trial court')],
+    ['extra', has('address|police|ps|lower|trial court|impugned')],
     ['decidedOn', has('decision|disposal|disposed|decided|judge?ment|closed|closing|closure', `${DATE}|on`)],
     ['decidedOn', is('dod')],
     ['lastDate', is('ld|pd')],
@@ -55,6 +59,7 @@ export const roleOfHeading = headingReader<Role | Vague>([
             'purpose|(posted|fixed|listed|kept|coming up|adjourned|next date|hearing) for|next (step|steps|stage|action)|प्रयोजन|वास्ते',
         ),
     ],
+    ['otherNumber', has('prev|previous|earlier', `(case|suit) ${NO}`)],
     ['extra', has('last|prev|previous', 'order|orders|stage|proceedings?|updated?|status|name')],
     [
         'lastDate',
@@ -64,7 +69,7 @@ export const roleOfHeading = headingReader<Role | Vague>([
     [
         'date',
         is(
-            `(hearing |listing |posting |court |peshi )?${DATE}( hearing| listing| posting)?(( and)? time)?|hearing( on)?|listed on|peshi|tarikh|तारीख|दिनांक|पेशी|तारीख पेशी`,
+            `(${SITTING} )?${DATE}( ${SITTING})?(( and)? time)?|hearing( on)?|listed on|peshi|tarikh|तारीख|दिनांक|पेशी|तारीख पेशी`,
         ),
     ],
     ['extra', has(`${DATE}|time`)],

@@ -1,4 +1,4 @@
-const DATE_ROLES = ['nextDate', 'lastDate', 'filingDate', 'decidedOn'] as const
+const DATE_ROLES = ['nextDate', 'lastDate', 'listedOn', 'filingDate', 'decidedOn'] as const
 
 /** What a column can hold, in the order in which they are offered. `extra` goes into the notes with its heading. */
 export const ROLES = [

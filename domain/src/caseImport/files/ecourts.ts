@@ -19,7 +19,7 @@ function filingNumber(field: Fields): string {
 /** The High Courts' export names the court where the districts' names the district. */
 function court(field: Fields): string {
     const places = [field('district_name'), field('establishment_name')]
-    const highCourt = /^(..)?HC/i.test(field('cino')) || places.some((place) => HIGH_COURT.test(place))
+    const highCourt = /^(.{2,3})?HC/i.test(field('cino')) || places.some((place) => HIGH_COURT.test(place))
     return field('court_no_desg_name') || (highCourt && places.find(Boolean)) || ''
 }
 

@@ -7,6 +7,9 @@ import { VERSUS } from '../cells/words'
 import { type Labels, NO_COURT } from './labels'
 
 const NO_NUMBER = 'No number'
+/** Also what stands for a number that is still to be given: `Fresh`, `OS ___/27`. */
+const UNNUMBERED = /^\P{Nd}*([ _]\/ ?\d+)?$/u
+const IN_MANY_TITLES = new Set(['state', 'of', 'the', 'and', 'ors', 'others', 'anr'])
 
 /** A row, with the id of its court. */
 export type PlacedRow = CaseRow & { courtId: string }
@@ -27,12 +30,24 @@ function titleOf(named: Named): string {
 
 /** Equal for two spellings of a number. A case without one is known by its title. */
 export function keyOf(named: Named): string {
-    return numberOf(named) === NO_NUMBER ? `?${labelKey(titleOf(named))}` : numberKey(numberOf(named))
+    return UNNUMBERED.test(numberOf(named))
+        ? `?${labelKey(named.title ?? numberOf(named))}`
+        : numberKey(numberOf(named))
+}
+
+function partyWords(named: Named): string[] {
+    return [...new Set(wordsOf(titleOf(named).replace(VERSUS, ' ')))]
+}
+
+/** Two rows of one number and court label, but with no party in common, are cases in two towns. */
+export function partiesDiffer(a: Named, b: Named): boolean {
+    const [first = [], second = []] = [a, b].map((each) => partyWords(each).filter((word) => !IN_MANY_TITLES.has(word)))
+    return first.length > 0 && second.length > 0 && !first.some((word) => second.includes(word))
 }
 
 /** Whether most words of the shorter title are in the other. */
 export function titlesAgree(a: Named, b: Named): boolean {
-    const [first = [], second = []] = [a, b].map((each) => [...new Set(wordsOf(titleOf(each).replace(VERSUS, ' ')))])
+    const [first = [], second = []] = [a, b].map(partyWords)
     return first.filter((word) => second.includes(word)).length > Math.min(first.length, second.length) / 2
 }
 

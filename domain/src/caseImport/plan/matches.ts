@@ -1,8 +1,8 @@
 import { shelve, shelvedBy } from '../../lists/shelves'
 import type { Case } from '../../model'
-import { numberKey } from '../../search/caseNumbers'
+import { numberKey, numberParts } from '../../search/caseNumbers'
 import type { CaseRow } from '../caseRow'
-import { keyOf, type PlacedRow, PROOFS, proofOf, titlesAgree } from './identity'
+import { keyOf, type PlacedRow, PROOFS, partiesDiffer, proofOf, titlesAgree } from './identity'
 import type { Labels } from './labels'
 import { oneRow } from './repeats'
 
@@ -12,18 +12,26 @@ export interface Match {
     matter?: Case
 }
 
+/** Equal for `12/24`, `O.S. 12/2024` and `Original Suit 12 of 2024`. */
+function figuresOf({ caseNumber }: Pick<CaseRow, 'caseNumber'>): string {
+    return numberParts(caseNumber ?? '').numbers.join('/')
+}
+
 /** Finds a file's cases among the user's own, deleted ones too. */
 export class Matches {
     /** The cases that the file has a row for. */
     readonly claimed = new Map<Case, Match>()
     private readonly byCnr: Map<string | null, Case[]>
     private readonly byNumber: Map<string, Case[]>
+    private readonly byFigures: Map<string, Case[]>
     private readonly byOtherNumber = new Map<string, Case[]>()
 
     constructor(own: readonly Case[]) {
         const cases = [...own.filter((each) => !each.deletedAt), ...own.filter((each) => each.deletedAt)]
         this.byCnr = shelvedBy(cases, ({ cnr }) => cnr)
         this.byNumber = shelvedBy(cases, keyOf)
+        this.byFigures = shelvedBy(cases, figuresOf)
+        this.byFigures.delete('')
         for (const matter of cases) {
             for (const number of matter.otherNumbers) shelve(this.byOtherNumber, numberKey(number), matter)
         }
@@ -60,7 +68,7 @@ export class Matches {
             const [taken] =
                 (!match.matter && (open.get(match)?.get('courtAndTitle') ?? open.get(match)?.get('court'))) || []
             const first = taken && this.claimed.get(taken)
-            if (!first || (first.row.cnr && match.row.cnr)) return true
+            if (!first || (first.row.cnr && match.row.cnr) || partiesDiffer(first.row, match.row)) return true
             first.row = oneRow([first.row, match.row], today)
             return false
         })
@@ -72,10 +80,11 @@ export class Matches {
         this.claimed.set(matter, match)
     }
 
-    /** A case of the diary that has or had this row's number, and that the file says nothing else of. */
+    /** A case of the diary that has or had this row's number, or has its figures and parties, and that the file says nothing else of. */
     twinOf(row: CaseRow): Case | undefined {
         const key = keyOf(row)
-        return [...(this.byNumber.get(key) ?? []), ...(this.byOtherNumber.get(key) ?? [])].find(
+        const retyped = this.byFigures.get(figuresOf(row))?.filter((matter) => titlesAgree(matter, row)) ?? []
+        return [...(this.byNumber.get(key) ?? []), ...(this.byOtherNumber.get(key) ?? []), ...retyped].find(
             (matter) => !matter.deletedAt && !this.claimed.has(matter) && !(matter.cnr && row.cnr),
         )
     }

@@ -2,7 +2,7 @@ import { LIMITS } from '../../limits'
 import { shelve, shelvedBy } from '../../lists/shelves'
 import type { Doubt } from '../caseRow'
 import { cutTo } from '../cells/rowCells'
-import { keyOf, type PlacedRow, PROOFS, proofOf } from './identity'
+import { keyOf, type PlacedRow, PROOFS, partiesDiffer, proofOf } from './identity'
 import type { Labels } from './labels'
 
 /** The row that was heard last comes first. Of equals, the one whose date comes soonest, so that it is not missed. */
@@ -53,7 +53,7 @@ export function* distinctRows(rows: readonly PlacedRow[], labels: Labels, today:
     for (const row of byCnr.sort((a, b) => vagueness(a) - vagueness(b) || a.line - b.line)) {
         const key = keyOf(row)
         const proven = shelvedBy((!row.cnr && byNumber.get(key)) || [], ([first]) => proofOf(first, row, labels))
-        const [same] = PROOFS.flatMap((proof) => proven.get(proof) ?? [])
+        const same = PROOFS.flatMap((proof) => proven.get(proof) ?? []).find(([first]) => !partiesDiffer(first, row))
         if (same) same.push(row)
         else shelve(byNumber, key, [row])
         yield

@@ -161,6 +161,28 @@ test.each([
     expect(liveCases(diary)).toHaveLength(cases)
 })
 
+test.each(['1/2024', 'Original Suit 1 of 24'])('a case typed as %j is proposed by its parties', async (caseNumber) => {
+    const diary = bareDiary()
+    const id = await typeCase(diary, 'II Addl Civil Judge', { caseNumber, title: 'Plaintiff 1 vs Tilak' })
+    expect((await importFile(diary, FIRST)).cases).toMatchObject([{ twin: { id } }])
+})
+
+test.each(['OS 57/22', 'Not numbered', 'OS __/27'])(
+    'rows of other parties under %j keep their own dates',
+    async (number) => {
+        const first = `Case No,Parties,Court,Next date\n${number},State v Gore,Civil Judge,15.4.27`
+        const both = `${first}\n${number},State v Patil,Civil Judge,20.4.27`
+        for (const diary of [bareDiary(), await diaryFrom(first)]) {
+            await importFile(diary, both)
+            expect(liveCases(diary).map(({ id }) => diary.rows.hearingsOf(id).map(({ date }) => date))).toEqual([
+                ['2027-04-15'],
+                ['2027-04-20'],
+            ])
+            expect((await importFile(diary, both)).standings).toEqual(['unchanged', 'unchanged'])
+        }
+    },
+)
+
 test('a register imported after the court’s file adds its clients, though it names the complex by its town', async () => {
     const diary = await diaryFrom(FIRST)
     await importFile(
