@@ -4,7 +4,7 @@ import { shelvedBy } from './lists/shelves'
 import type { AnyRow, Entity, ListItem, Rows } from './model'
 import { currencyOf, decimalsOf } from './money'
 import { BASE_FIELDS } from './records/record'
-import { dashedName, ENTITIES, LIST_LINKS, RECORDS } from './records/table'
+import { dashedName, ENTITIES, LIST_LINKS, perEntity, RECORDS } from './records/table'
 
 export type Exported = { [E in Entity]: Rows[E][] }
 
@@ -34,6 +34,10 @@ export class ExportWriter {
     private readonly currencies = new Map<string | undefined, string>()
     private readonly deletedCases = new Set<string | undefined>()
     private readonly begun = new Set<string>()
+    private readonly columns = perEntity((entity) => {
+        const { parent, fields } = RECORDS[entity]
+        return [...BASE_FIELDS[parent], ...Object.keys(fields)].flatMap((field) => this.columnsFor(entity, field))
+    })
 
     write(entity: Entity, rows: readonly AnyRow[]): Piece[] {
         if (rows.length === 0) return []
@@ -82,10 +86,7 @@ export class ExportWriter {
     }
 
     private csv(name: string, entity: Entity, rows: readonly Loose[]): Piece {
-        const { parent, fields } = RECORDS[entity]
-        const columns = [...BASE_FIELDS[parent], ...Object.keys(fields)].flatMap((field) =>
-            this.columnsFor(entity, field),
-        )
+        const columns = this.columns[entity]
         const headings = this.begins(name)
             ? writeCsv(
                   columns.map(([heading]) => heading),

@@ -3,7 +3,8 @@ import { constants, crc32, createDeflateRaw } from 'node:zlib'
 import type { Piece } from '@advocate-diary/domain/exportFiles'
 import { Zip, type ZipInputFile } from 'fflate'
 
-const OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 }
+// Each time that a chunk fills, compressing stops until the main thread is free to give it another.
+const OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: 2 * 1024 * 1024 }
 
 /** One file of a zip. Node compresses it on another thread while the next rows are read. */
 class Entry implements ZipInputFile {

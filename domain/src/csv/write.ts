@@ -12,12 +12,15 @@ const OPTIONS = {
 /** Text that needs neither quotes nor a guard. Nearly every cell of an export is such, and the library is slow to see it. */
 const PLAIN = /^\w[\w ./:()-]*(?<! )$/
 
-function written(cell: CsvCell): CsvCell {
-    return typeof cell !== 'string' || cell === '' || PLAIN.test(cell) ? cell : Papa.unparse([[cell]], OPTIONS)
-}
-
 /** More rows for a file that `writeCsv` began. */
 export function csvLines(rows: readonly (readonly CsvCell[])[]): string {
+    // Most other cells are labels, which come again and again.
+    const quoted = new Map<string, string>()
+    const written = (cell: CsvCell): CsvCell => {
+        if (typeof cell !== 'string' || cell === '' || PLAIN.test(cell)) return cell
+        if (!quoted.has(cell)) quoted.set(cell, Papa.unparse([[cell]], OPTIONS))
+        return quoted.get(cell)
+    }
     return rows.map((row) => `${row.map(written).join(',')}\r\n`).join('')
 }
 
