@@ -1,7 +1,7 @@
 import { shortDate } from '@advocate-diary/domain/dates/display'
 import { deleteDeadline } from '@advocate-diary/domain/operations/deadlines/deleteDeadline'
 import { updateDeadline } from '@advocate-diary/domain/operations/deadlines/updateDeadline'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiary, useDiaryValue } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
@@ -20,7 +20,8 @@ export function DeadlinePanel({ caseId, deadlineId: id, onClose }: Props): React
     const { t } = useTranslation()
     const diary = useDiary()
     const stored = useDiaryValue(() => (id ? diary.rows.get('deadlines', id) : undefined))
-    const draft = useDeadlineDraft(useToday(), stored)
+    const [openedOn] = useState(useToday())
+    const draft = useDeadlineDraft(openedOn, stored)
     const { save, busy } = useSave()
     const write = async (): Promise<unknown> => {
         await draft.check()
