@@ -11,7 +11,16 @@ import {
     useLayoutEffect,
     useState,
 } from 'react'
-import { AccessibilityInfo, Animated, BackHandler, Keyboard, StyleSheet, useAnimatedValue, View } from 'react-native'
+import {
+    AccessibilityInfo,
+    Animated,
+    BackHandler,
+    Keyboard,
+    Platform,
+    StyleSheet,
+    useAnimatedValue,
+    View,
+} from 'react-native'
 import { DiaryContext } from '@/src/data/hooks/useDiary'
 import type { LayerProps } from './layerProps'
 import { LayerDepth } from './useEcho'
@@ -60,14 +69,29 @@ export function Layer({ name, onClose, children }: LayerProps): ReactNode {
     return null
 }
 
+/** Android announces no keyboard that stays up for a new layer's field, so its KeyboardAvoidingView makes no room. */
+function useKeyboardLeftUp(): number {
+    const [height, setHeight] = useState(() => (Platform.OS === 'android' && Keyboard.metrics()?.height) || 0)
+    useLayoutEffect(() => {
+        const shown = Keyboard.addListener('keyboardDidShow', () => setHeight(0))
+        const hidden = Keyboard.addListener('keyboardDidHide', () => setHeight(0))
+        return () => {
+            shown.remove()
+            hidden.remove()
+        }
+    }, [])
+    return height
+}
+
 function FadingIn({ covered, children }: { covered: boolean; children: ReactNode }): ReactNode {
     const opacity = useAnimatedValue(0)
+    const paddingBottom = useKeyboardLeftUp()
     useEffect(
         () => Animated.timing(opacity, { toValue: 1, duration: FADE_MS, useNativeDriver: true }).start(),
         [opacity],
     )
     return (
-        <Animated.View aria-hidden={covered} style={[StyleSheet.absoluteFill, { opacity }]}>
+        <Animated.View aria-hidden={covered} style={[StyleSheet.absoluteFill, { opacity, paddingBottom }]}>
             <Suspense>{children}</Suspense>
         </Animated.View>
     )

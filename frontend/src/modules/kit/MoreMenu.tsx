@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native'
 import { corner, size, space } from '@/src/constants/metrics'
 import { AppText } from './AppText'
 import { usePalette } from './appearance'
@@ -18,10 +18,10 @@ export function MoreMenu({ items }: { items: readonly MenuItem[] }): ReactNode {
     const screen = useWindowDimensions()
     const button = useRef<View>(null)
     const [open, setOpen] = useState(false)
-    const [place, setPlace] = useState<{ paddingTop: number; paddingRight: number }>()
+    const [place, setPlace] = useState<ViewStyle>()
     const show = (): void => {
         button.current?.measureInWindow((x, y, width, height) =>
-            setPlace({ paddingTop: y + height, paddingRight: screen.width - x - width }),
+            setPlace({ marginTop: 0, marginRight: 0, paddingTop: y + height, paddingRight: screen.width - x - width }),
         )
         setOpen(true)
     }

@@ -48,10 +48,7 @@ export function Panel(props: Props): ReactNode {
         <Overlay
             name={title}
             onClose={close}
-            style={[
-                wide ? styles.centre : styles.bottom,
-                { paddingTop: insets.top + (tall ? space.xs : space.section) },
-            ]}
+            style={[wide ? styles.centre : styles.bottom, { paddingTop: tall ? space.xs : space.section }]}
         >
             <View style={[styles.panel, shape, fill && styles.fill, { backgroundColor: palette.surface }]}>
                 {!wide && !tall && <View style={[styles.grabber, { backgroundColor: palette.border }]} />}
@@ -87,7 +84,7 @@ export function Panel(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    bottom: { justifyContent: 'flex-end' },
+    bottom: { justifyContent: 'flex-end', marginBottom: 0 },
     centre: { alignItems: 'center', justifyContent: 'center', paddingBottom: space.section },
     panel: { flexShrink: 1, borderTopLeftRadius: corner.panel, borderTopRightRadius: corner.panel, overflow: 'hidden' },
     dialog: { width: size.dialog, paddingTop: space.sm, borderRadius: corner.panel },

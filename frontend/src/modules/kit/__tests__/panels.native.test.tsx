@@ -1,12 +1,14 @@
 import '@/src/locales/i18n'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { useState } from 'react'
-import { DeviceEventEmitter, Platform, TextInput } from 'react-native'
+import { DeviceEventEmitter, Platform, StyleSheet, TextInput } from 'react-native'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import { openApp } from '@/test/app'
 import { phone } from '@/test/phone'
+import { ask } from '../ask'
 import { LayerHost } from '../Layer'
 import { Panel } from '../Panel'
+import { QuestionHost } from '../QuestionHost'
 import { TextField } from '../TextField'
 import { TimeField } from '../TimeField'
 
@@ -20,10 +22,46 @@ const close = () =>
 
 function Host({ children }) {
     return (
-        <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        <SafeAreaInsetsContext value={{ top: 90, right: 80, bottom: 70, left: 60 }}>
             <LayerHost>{children}</LayerHost>
         </SafeAreaInsetsContext>
     )
+}
+
+/** The least room between a text and one edge of the screen. */
+function roomBeside(text, edge) {
+    let room = 0
+    for (let node = screen.getByText(text); node; node = node.parent) {
+        const style = (typeof node.type === 'string' && StyleSheet.flatten(node.props.style)) || {}
+        room += (style[`margin${edge}`] ?? 0) + (style[`padding${edge}`] ?? 0)
+    }
+    return room
+}
+
+test('panels and questions keep clear of the system’s bars and cut-outs on every side', async () => {
+    const clearEdges = (text) =>
+        Object.entries({ Top: 90, Right: 80, Bottom: 70, Left: 60 }).filter(
+            ([edge, inset]) => roomBeside(text, edge) >= inset,
+        )
+    render(<Panel title="Payment" onClose={jest.fn()} />, { wrapper: Host })
+    expect(clearEdges('Payment')).toHaveLength(4)
+
+    render(<QuestionHost />, { wrapper: Host })
+    act(() => void ask({ title: 'Keep both?', choices: [] }))
+    expect(clearEdges('Keep both?')).toHaveLength(4)
+    await press('Cancel')
+})
+
+if (Platform.OS === 'android') {
+    test('a panel that opens while the keyboard stays up is above it, until it goes', async () => {
+        const keyboard = (event, height) =>
+            act(async () => DeviceEventEmitter.emit(event, { endCoordinates: { height, screenY: 800 - height } }))
+        await keyboard('keyboardDidShow', 300)
+        render(<Panel title="New client" onClose={jest.fn()} />, { wrapper: Host })
+        expect(roomBeside('New client', 'Bottom')).toBe(370)
+        await keyboard('keyboardDidHide', 0)
+        expect(roomBeside('New client', 'Bottom')).toBe(70)
+    })
 }
 
 test('panels and questions that close together leave nothing over the screen', async () => {
