@@ -3,7 +3,8 @@ import { exportFiles } from '@advocate-diary/domain/exportFiles'
 import { create } from '@advocate-diary/domain/operations/operation'
 import { unzipSync } from 'fflate'
 import Papa from 'papaparse'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { Scope } from '../store/scope'
 import { openFirm } from './harness'
 
 async function filesOf(backend, { token }) {
@@ -46,4 +47,24 @@ test('the server and a device write the same files from many batches, and none h
         2_100, 2_102,
     ])
     expect(files['cases.json']).toBe('[]')
+})
+
+test('rows that are edited during an export are in it once, whether or not they had been read', async () => {
+    const { owner } = await openFirm()
+    const ids = Array.from({ length: 2_100 }, () => randomUUID())
+    await owner.write(ids.map((id) => create('clients', id, { name: 'Rao' })))
+    const { select } = Scope.prototype
+    const reading = vi.spyOn(Scope.prototype, 'select').mockImplementation(async function (entity, query) {
+        const rows = await select.call(this, entity, query)
+        if (entity !== 'clients') return rows
+        reading.mockRestore()
+        const unread = ids.find((id) => !rows.some((row) => row.id === id))
+        for (const id of [rows[0].id, unread]) await owner.ok('PATCH', `/clients/${id}`, { name: 'Iyer' })
+        return rows
+    })
+    onTestFinished(() => reading.mockRestore())
+
+    const { clients } = await owner.ok('GET', '/export')
+    expect(clients.map(({ id }) => id).sort()).toEqual(ids.sort())
+    expect(clients.filter(({ name }) => name === 'Iyer')).toHaveLength(1)
 })

@@ -28,9 +28,14 @@ function own(entity: Entity, userId: string): Condition[] {
 
 async function* ownRows(scopes: readonly Scope[], entity: Entity): AsyncGenerator<AnyRow[]> {
     for (const scope of scopes) {
-        const sent = new Set<string>()
+        const feed = scope.db.selectFrom('feeds').select('position').where('firmId', '=', scope.viewer.firmId)
+        const { position } = await feed.executeTakeFirstOrThrow()
+        const sent: string[] = []
         for await (const batch of inBatches(scope, entity, own(entity, scope.viewer.userId))) {
-            const rows = batch.filter(({ id }) => !sent.has(id) && sent.add(id))
+            // Only a row that was edited meanwhile can come twice, so the others are not looked up.
+            const earlier = new Set(batch.some(({ seq }) => seq > position) ? sent : [])
+            const rows = earlier.size > 0 ? batch.filter(({ id }) => !earlier.has(id)) : batch
+            for (const { id } of rows) sent.push(id)
             if (rows.length > 0) yield rows
         }
     }
