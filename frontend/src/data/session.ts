@@ -165,10 +165,15 @@ export class Session {
         const { host } = this
         const { account } = this.state.get()
         await host.tokens.write(null)
-        await this.enter(null, null)
+        this.diaries?.close()
         host.tabs.tell()
-        if (account) await forgetDiaries(host, account.user)
-        await host.store.remove([ACCOUNT, WIPED])
+        try {
+            if (account) await forgetDiaries(host, account.user)
+            await host.store.remove([ACCOUNT, WIPED])
+        } finally {
+            // Only now, as whoever sees the sign-in screen may close the page at once.
+            await this.enter(null, null)
+        }
     }
 
     /** After a 401 the copy and queue stay for when that address signs in again, unless its user ended the token. */
