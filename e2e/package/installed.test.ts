@@ -69,7 +69,7 @@ test('it carries the notices of the libraries and the font that it bundles, and 
 })
 
 test.runIf(process.env.NODE_24)('it installs and serves on Node 24', { timeout: 1_200_000 }, async () => {
-    const { NODE_24 } = process.env
+    const NODE_24 = process.env.NODE_24
     const PATH = join(NODE_24, 'bin') + delimiter + process.env.PATH
     expect((await runCommand('node', ['--version'], { PATH })).out).toMatch(/^v24\./)
     const place = join(folder, 'node-24')

@@ -1,7 +1,6 @@
 import { LIST_KINDS, type ListItem } from '@advocate-diary/domain/model'
 import { additionWrites } from '@advocate-diary/domain/operations/lists/addListItems'
-import type { Reader } from '@advocate-diary/domain/operations/operation'
-import { type Actor, create } from '@advocate-diary/domain/operations/operation'
+import { type Actor, create, type Reader } from '@advocate-diary/domain/operations/operation'
 import { type SettledRow, settleWrites } from '@advocate-diary/domain/operations/settle'
 
 /** Without an order, an item goes to the end of its list. */

@@ -26,7 +26,7 @@ export interface Edit {
 const REVISION = 'revision'
 const BY_NAME = new Map(OPERATIONS.map((operation) => [operation.name, operation]))
 
-export function unreadable(): Refusal {
+function unreadable(): Refusal {
     return new Refusal(422, 'unreadable', 'This version of the app cannot read this edit. It is kept for an update.')
 }
 
