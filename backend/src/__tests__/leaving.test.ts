@@ -148,3 +148,11 @@ test('an invitation says that its mail did not go, and inviting again sends it o
     backend.services.sendMail = undefined
     expect(await invite('b@example.com')).toBe(true)
 })
+
+test('a late repeat of an invitation does not bring it back once it is withdrawn', async () => {
+    const { owner } = await openFirm()
+    const invite = () => owner.call('POST', '/invitations', { email: 'a@example.com' }, { 'idempotency-key': 'once' })
+    await owner.ok('DELETE', `/members/${(await invite()).body.id}`)
+    await invite()
+    expect((await owner.ok('GET', '/members')).items.map(({ status }) => status)).toEqual(['active', 'active'])
+})

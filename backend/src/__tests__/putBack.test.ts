@@ -260,3 +260,17 @@ test('an expired plan and a removal refuse it, but only where there is something
     await owner.ok('DELETE', `/members/${(await memberOf(junior)).id}`)
     expect(await statuses()).toEqual([200, 403])
 })
+
+test('putting back blocks no colleague’s outcome, and moves no item to another list', async () => {
+    const { owner, junior, court, addCase } = await openOffice()
+    const [shared, own] = [await addCase(owner, { visibility: 'firm' }), await addCase(junior)]
+    const deadline = { caseId: own.id, dueOn: '2027-04-01', text: 'Reply', updatedAt: own.updatedAt }
+    await putBack(junior, {
+        changes: [
+            ...edited(await deviceOf(junior), court.id, { kind: 'stage' }),
+            { entity: 'deadlines', row: { ...deadline, id: derivedId(shared.hearingId) } },
+        ],
+    })
+    const outcome = await owner.call('POST', `/hearings/${shared.hearingId}/outcome`, { nextDate: '2027-06-01' })
+    expect([outcome.status, (await owner.ok('GET', `/list-items/${court.id}`)).kind]).toEqual([200, 'court'])
+})

@@ -64,6 +64,30 @@ describe.each(['restore', 'putFolderBack'])('after %s', (how) => {
     })
 })
 
+test('a leaver’s device closes the firm in which a folder put back has them again', async () => {
+    const office = await openOffice()
+    const { owner, junior } = office
+    await office.addCase(owner, { visibility: 'firm' })
+    const backup = await office.backUp()
+    await junior.ok('POST', '/firms/leave')
+    await junior.ok('POST', '/firms', { name: 'Own chambers', countryCode: 'IN' })
+    const phone = await deviceOf(junior)
+    await office.putFolderBack(backup)
+    expect([await codeFor(junior, phone), await caseIdsOf(junior)]).toEqual(['new_epoch', []])
+})
+
+test('after a restore a leaver sees no label added since they left, and cannot resume sharing', async () => {
+    const office = await openOffice()
+    const usedKey = { 'idempotency-key': 'used' }
+    await office.addCase(office.junior, { visibility: 'firm' })
+    await office.junior.ok('POST', '/firms/leave', {}, usedKey)
+    const { id } = await office.owner.add('/list-items', { kind: 'court', label: 'Added afterwards' })
+    await office.restore(await office.backUp())
+    const [owner, junior] = [await office.signIn('owner@example.com'), await office.signIn('junior@example.com')]
+    await junior.call('POST', '/sharing/resume', { caseIds: await caseIdsOf(junior) }, usedKey)
+    expect([(await junior.call('GET', `/list-items/${id}`)).status, await caseIdsOf(owner)]).toEqual([404, []])
+})
+
 test('a cursor without a valid signature is 410, counts as no restore, and lets a write through', async () => {
     const { owner, colleague } = await openFirm()
     const [content, signature] = (await colleague.sync()).cursor.split('.')

@@ -49,7 +49,7 @@ interface Tables extends EntityTables {
     messagesOfDay: { firmId: string; day: string; messageId: string }
 }
 
-/** A change to a stored row since the firm's last restore. */
+/** A change to a stored row since the firm's last restore. Adding a hearing to a stored case changes its `id`. */
 export interface Revision {
     firmId: string
     id: string

@@ -3,7 +3,7 @@ import { Refusal } from '@advocate-diary/domain/refusal'
 import type { Caller } from '../auth/findSession'
 import type { Db } from '../db/tables'
 import { packCursor } from '../http/opaque'
-import { type HistoryProof, isInHistory, noticeRestore } from '../recovery/restores'
+import { type HistoryProof, isInHistory, noticeLostLeaving, noticeRestore } from '../recovery/restores'
 
 export interface FirstSync {
     phase: 'current' | 'history'
@@ -61,6 +61,8 @@ async function refuseIfStale(db: Db, cursor: Cursor, caller: Caller): Promise<vo
     const sameFirm = cursor.firmId === caller.firmId
     const isLatest = sameFirm && cursor.epoch === caller.epoch && cursor.mark === caller.mark
     if (!isLatest && (await isLost(db, cursor))) {
+        const hadLeft = !sameFirm && cursor.userId === caller.userId && caller.status === 'active'
+        if (hadLeft) await noticeLostLeaving(db, cursor, caller)
         throw new Refusal(410, 'new_epoch', 'The server was restored from a backup, so the diary must be loaded again.')
     }
     if (!sameFirm || cursor.userId !== caller.userId || cursor.status !== caller.status) throw scopeChanged()

@@ -16,7 +16,7 @@ const MOST_INVITATIONS = 50
 
 /** Inviting an address again changes nothing, and `fresh` is then false. */
 async function storeInvitation(
-    { ledger, scope, actor }: Commit,
+    { ledger, scope, actor, repeat }: Commit,
     email: string,
     unmailed: boolean,
 ): Promise<{ member: Member; fresh: boolean }> {
@@ -25,6 +25,7 @@ async function storeInvitation(
     const known = members.find((member) => member.email === email)
     if (known?.status === 'active') throw invalid('email', 'This person is already in the firm.')
     if (known) return { member: known, fresh: false }
+    if (repeat) throw notFound()
     if (members.filter(({ status }) => status === 'invited').length >= MOST_INVITATIONS) {
         throw invalid('email', `At most ${MOST_INVITATIONS} invitations can wait at once. Withdraw one first.`)
     }

@@ -1,9 +1,11 @@
-import type { AnyRow, Entity } from '@advocate-diary/domain/model'
+import { isRecorded } from '@advocate-diary/domain/caseRules'
+import type { AnyRow, Entity, Hearing } from '@advocate-diary/domain/model'
 import type { Actor } from '@advocate-diary/domain/operations/operation'
 import { parseOrRefuse, shapes } from '@advocate-diary/domain/operations/shapes'
-import { DEFAULTS, perEntity } from '@advocate-diary/domain/records/table'
+import { DEFAULTS, ENTITIES, perEntity } from '@advocate-diary/domain/records/table'
 import { batchesOf, type Revision } from '../db/tables'
 import type { Ledger } from '../store/ledger'
+import type { LoadedRows } from '../store/loadedRows'
 
 /** A row as a device holds it, without what the server decides: its firm, owner, number and derived fields. */
 export interface Copy {
@@ -30,11 +32,20 @@ export function readCopy(index: number, entity: Entity, row: Record<string, unkn
     return { index, entity, id: remade ? userId : id, version: Date.parse(updatedAt), fields, remade }
 }
 
+/** An outcome or a cancellation is of one day, so a hearing does not take it from one history and its date from the other. */
+function keepDateWithState(edited: Set<string>, stored: Hearing, lost: Hearing): void {
+    for (const name of ['date', 'movedFrom']) {
+        if (edited.has('state')) edited.add(name)
+        else if (isRecorded(lost) && !isRecorded(stored)) edited.delete(name)
+    }
+}
+
 /** What has happened to some rows since the firm's last restore. */
 export class Revisions {
     private readonly ofRow = new Map<string, Revision[]>()
 
-    static async load({ db, firmId }: Ledger, ids: readonly string[]): Promise<Revisions> {
+    static async load({ db, firmId }: Ledger, rows: LoadedRows): Promise<Revisions> {
+        const ids = ENTITIES.flatMap((entity) => rows.all(entity).map(({ id }) => id))
         const revisions = new Revisions()
         for (const batch of batchesOf([...new Set(ids)])) {
             const query = db.selectFrom('revisions').selectAll().where('firmId', '=', firmId).where('id', 'in', batch)
@@ -63,8 +74,9 @@ export class Revisions {
     }
 
     /** The copy without the fields that have been edited since the restore, as those edits stand. */
-    withoutEdited(copy: Copy): Copy {
+    withoutEdited(copy: Copy, stored: AnyRow): Copy {
         const edited = this.edited(copy)
+        if (copy.entity === 'hearings') keepDateWithState(edited, stored as Hearing, copy.fields as unknown as Hearing)
         return {
             ...copy,
             fields: Object.fromEntries(Object.entries(copy.fields).filter(([name]) => !edited.has(name))),

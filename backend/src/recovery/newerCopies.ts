@@ -23,7 +23,7 @@ export function newerPart(given: Copy, rows: Reader, revisions: Revisions, self:
     // A colleague's row is passed on whole, to be refused like any other id that is taken.
     if (!stored || ('ownerId' in stored && stored.ownerId !== self.userId)) return [copy]
     const version = copy.remade ? revisions.lastPutBack(copy) : revisions.restoredVersion(copy, stored)
-    return copy.version > version ? [revisions.withoutEdited(copy)] : []
+    return copy.version > version ? [revisions.withoutEdited(copy, stored)] : []
 }
 
 /** The derived ids in use, each with the case of the row that it follows from. */

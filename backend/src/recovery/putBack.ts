@@ -6,6 +6,7 @@ import type { Commit } from '../store/commitRequest'
 import { type LoadedRows, loadReads } from '../store/loadedRows'
 import { type Copy, Revisions, readCopy } from './copies'
 import { CopyWriter } from './copyWriter'
+import { datesAtStake, keepLostDates } from './datesAtStake'
 import { newerPart, withTakenIds } from './newerCopies'
 import { erasedIds, putBackPurges, putBackWithdrawals } from './removals'
 import { attempt, caseIdOf } from './settleCopies'
@@ -61,12 +62,13 @@ export async function putBack(commit: Commit, held: readonly Held[]): Promise<Co
     const { copies, faults } = readCopies(held, commit)
     const rows = await loadFor(copies, commit)
     const ids = copies.flatMap((copy) => [copy.id, caseIdOf(copy) ?? copy.id])
-    const revisions = await Revisions.load(ledger, ids)
+    const revisions = await Revisions.load(ledger, rows)
     const erased = await erasedIds(commit, ids)
     const self = rows.get('members', scope.viewer.memberId) as Member
     const newer = copies
         .filter((copy) => !erased.has(copy.id) && !erased.has(caseIdOf(copy) ?? copy.id))
         .flatMap((copy) => newerPart(copy, rows, revisions, self))
+    const atStake = datesAtStake(copies, rows, revisions, actor.userId)
     const taken = await withTakenIds(ledger, newer, rows)
 
     const writer = new CopyWriter(commit, rows)
@@ -77,6 +79,7 @@ export async function putBack(commit: Commit, held: readonly Held[]): Promise<Co
     await writer.storeLists(free.filter(({ entity }) => entity === 'listItems'))
     await writer.storeGroups(free.filter((copy) => copy.entity !== 'listItems' && !caseIdOf(copy)).map((one) => [one]))
     await writer.storeGroups(grouped(free.filter(caseIdOf), caseIdOf))
+    await keepLostDates(commit, atStake, rows)
     for (const { id, fields } of free.filter(({ entity }) => entity === 'members')) {
         const userId = fields.status === 'removed' && rows.get('members', id)?.userId
         if (userId) await endAttending(ledger, userId, Date.parse(actor.now))

@@ -1,8 +1,11 @@
+import { force } from '@advocate-diary/domain/operations/operation'
+import { settleWrites } from '@advocate-diary/domain/operations/settle'
 import { batchesOf } from '../db/tables'
 import { dropInvitation } from '../firms/invitations'
 import type { Commit } from '../store/commitRequest'
-import { LoadedRows } from '../store/loadedRows'
+import { loadReads } from '../store/loadedRows'
 import { Revisions } from './copies'
+import { datesAtStake } from './datesAtStake'
 
 /** Those of the ids whose rows the server has erased for this user. */
 export async function erasedIds({ ledger, actor }: Commit, ids: readonly string[]): Promise<Set<string>> {
@@ -24,10 +27,9 @@ export async function erasedIds({ ledger, actor }: Commit, ids: readonly string[
  */
 export async function putBackPurges(commit: Commit, ids: readonly string[]): Promise<void> {
     const { ledger, scope, actor } = commit
-    const rows = new LoadedRows()
-    await rows.load(scope, 'cases', 'id', ids)
+    const rows = await loadReads(scope, { cases: ids })
     const erased = await erasedIds(commit, ids)
-    const revisions = await Revisions.load(ledger, ids)
+    const revisions = await Revisions.load(ledger, rows)
     const unknown = ids.filter((id) => !erased.has(id) && !rows.get('cases', id))
     const standing = rows
         .all('cases')
@@ -42,15 +44,11 @@ export async function putBackPurges(commit: Commit, ids: readonly string[]): Pro
         unknown.map((id) => ({ id, ownerId: actor.userId })),
         'owner',
     )
-    await ledger.store(
-        standing.map((before) => ({
-            entity: 'cases',
-            before,
-            row: { ...before, deletedAt: actor.now, updatedAt: actor.now },
-            stamps: rows.stampsOf('cases', before.id) ?? {},
-            changed: true,
-        })),
-    )
+    const writes = [
+        ...standing.map(({ id }) => force('cases', id, { deletedAt: actor.now })),
+        ...datesAtStake([], rows, revisions, actor.userId),
+    ]
+    await ledger.store(settleWrites(writes, actor.now, rows, actor).rows)
 }
 
 /** Withdraws again the invitations that the lost feed had ended, if the caller owns the firm. */

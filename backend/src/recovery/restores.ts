@@ -45,11 +45,17 @@ async function closeAfterRestore(ledger: Ledger, epoch: string, restoredAt: numb
     await recordLoss(ledger, epoch)
     await db.updateTable('feeds').set({ epoch: shortId(), restoredAt }).where('firmId', '=', firmId).execute()
     await db.deleteFrom('revisions').where('firmId', '=', firmId).where('seq', '<=', restoredAt).execute()
+    // These keep their feed numbers, as a removed member sees the firm's rows up to their own.
+    await db
+        .updateTable('members')
+        .set({ sharingPaused: 1 })
+        .where((row) => row.and({ firmId, status: 'removed' }))
+        .execute()
     const members = await db
         .selectFrom('members')
         .selectAll()
         .where('firmId', '=', firmId)
-        .where('status', '<>', 'invited')
+        .where('status', '=', 'active')
         .where('sharingPaused', '=', 0)
         .execute()
     // Dated as it was, so that a later removal which a device puts back is still the newer after a second restore.
@@ -68,6 +74,12 @@ export async function noticeRestore(db: Db, lost: HistoryProof): Promise<void> {
         const restoredAt = lost.run === feed.run ? ledger.position : Math.max(feed.startedAt, feed.restoredAt)
         await closeAfterRestore(ledger, feed.epoch, restoredAt)
     })
+}
+
+/** A user who changed firms in a lost history is back in the earlier one, which has therefore lost their leaving. */
+export async function noticeLostLeaving(db: Db, lost: HistoryProof, { firmId, memberSeq }: Caller): Promise<void> {
+    const feed = await feedOf(db, firmId)
+    if (feed && memberSeq <= feed.startedAt) await noticeRestore(db, { ...lost, firmId })
 }
 
 /** Notes where each feed stands as a server starts. */

@@ -19,6 +19,7 @@ function lay(draft: Draft, { entity, id, version, fields }: Copy): void {
     if (!draft.get(entity, id)) draft.write({ entity, id, fields, mode: 'create' })
     const { before, row, stamps } = draft.open(entity, named(draft, entity, id, draft.actor, 'id'))
     if ('caseId' in row && row.caseId !== fields.caseId) throw unknownId('caseId')
+    if ('kind' in row && row.kind !== fields.kind) throw unknownId('id')
     if (!before) stamps['*'] = version
     for (const name in fields) if (!sameValue(row[name as keyof AnyRow], fields[name])) stamps[name] = version
     Object.assign(row, fields, { updatedAt: new Date(version).toISOString() })

@@ -48,7 +48,7 @@ export const recoveryRoutes = [
         headers: CURSOR_HEADER,
         handle: ({ caseIds }, call) =>
             commitRequest(call, { whenExpired: true }, async (commit) => {
-                await resumeSharing(commit, caseIds)
+                if (!commit.repeat) await resumeSharing(commit, caseIds)
                 return {}
             }),
     }),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import type { Entity } from '@advocate-diary/domain/model'
+import { isDerivedId } from '@advocate-diary/domain/hearings/otherDates'
+import type { Entity, Hearing } from '@advocate-diary/domain/model'
 import { changedFields, type SettledRow } from '@advocate-diary/domain/operations/settle'
 import { ENTITIES, RECORDS } from '@advocate-diary/domain/records/table'
 import { unknownId } from '@advocate-diary/domain/refusal'
@@ -41,16 +42,19 @@ export class Ledger {
     /** Stores settled rows, setting `seq` on those that changed, and tells colleagues what sharing gave or took. */
     async store(settled: readonly SettledRow[]): Promise<void> {
         const made = settled.filter(({ entity, before }) => !before && OWN_IDS.includes(entity))
-        if ((await this.takenIds(made.map(({ row }) => row.id))).length > 0) throw unknownId('id')
-        await this.write(settled, ({ before, row }) => ({
-            fields: changedFields(before, row).join(),
-            version: (before ?? row).updatedAt,
-        }))
+        const ids = new Set(made.map(({ row }) => row.id))
+        // A derived id is no caller's choice, so a row of another kind that was put back under it must not block it.
+        if ((await this.takenIds([...ids].filter((id) => !isDerivedId(id)))).length > 0) throw unknownId('id')
+        await this.write(settled, ({ entity, before, row }) => {
+            if (before) return { fields: changedFields(before, row).join(), version: before.updatedAt }
+            const isAddedToCase = entity === 'hearings' && !ids.has((row as Hearing).caseId)
+            return isAddedToCase ? { fields: 'id', version: row.updatedAt } : undefined
+        })
     }
 
     /** As `store`, for rows that are no edits but copies, from a device or another firm. The caller checks their ids. */
     storeCopies(settled: readonly SettledRow[]): Promise<void> {
-        return this.write(settled, ({ row }) => ({ fields: null, version: row.updatedAt }))
+        return this.write(settled, ({ before, row }) => before && { fields: null, version: row.updatedAt })
     }
 
     /** The rows of any kind and firm that have one of these ids. An id names one thing. */
@@ -113,7 +117,7 @@ export class Ledger {
 
     private async write(
         settled: readonly SettledRow[],
-        revisionOf: (change: SettledRow) => Pick<Revision, 'fields' | 'version'>,
+        revisionOf: (change: SettledRow) => Pick<Revision, 'fields' | 'version'> | undefined,
     ): Promise<void> {
         const { db, firmId } = this
         const revisions: Revision[] = []
@@ -121,7 +125,8 @@ export class Ledger {
             const rows = settled.filter((each) => each.entity === entity)
             for (const change of rows.filter(({ changed }) => changed)) {
                 const seq = ++this.position
-                if (change.before) revisions.push({ firmId, id: change.row.id, seq, entity, ...revisionOf(change) })
+                const revision = revisionOf(change)
+                if (revision) revisions.push({ firmId, id: change.row.id, seq, entity, ...revision })
                 change.row.seq = seq
                 this.numbered.add(entity)
                 advanceVersion(change)
