@@ -33,8 +33,9 @@ export function doubtAbout(
     { date, inferred }: GivenDate,
     today: string,
     previous: string | undefined,
-): 'before' | 'far' | 'past' | undefined {
+): 'before' | 'sameDay' | 'far' | 'past' | undefined {
     if (previous && date < previous) return 'before'
+    if (date === previous) return 'sameDay'
     const ahead = daysBetween(today, date)
     if (ahead > FAR_AHEAD_DAYS) return 'far'
     return inferred && ahead < -LONG_PAST_DAYS ? 'past' : undefined

@@ -56,6 +56,10 @@ function partsOf(text: string, countryCode: string): { weekday: number; parts: s
     return { weekday: indexOfName(WEEKDAYS, named ?? ''), parts: dayMonthYear(spaced, writesMonthFirst(countryCode)) }
 }
 
+function yearOf(date: string): number {
+    return Number(date.slice(0, 4))
+}
+
 function withYear(year: string, month: number, day: number, thisYear: number): string | undefined {
     // Two digits reach 20 years ahead, and otherwise back: old cases are still in court.
     const latest = thisYear + 20
@@ -80,8 +84,10 @@ export function readTypedDate(text: string, context: DateContext): TypedDate {
     if (!/^\d\d? \d\d?( \d\d| (19|20)\d\d)?$/.test(parts.join(' ')) || text.includes('+'))
         return { problem: 'unreadable' }
     const [day = 0, month = 0] = parts.map(Number)
-    const thisYear = Number(('after' in context ? context.after : context.notAfter).slice(0, 4))
-    const date = parts[2] ? withYear(parts[2], month, day, thisYear) : withoutYear(month, day, thisYear, context)
+    const start = 'after' in context ? context.after : context.notAfter
+    const date = parts[2]
+        ? withYear(parts[2], month, day, yearOf(context.today ?? start))
+        : withoutYear(month, day, yearOf(start), context)
     if (!date) return { problem: 'noSuchDay' }
     return weekday < 0 || weekday === weekdayOf(date) ? { date } : { problem: 'wrongWeekday' }
 }

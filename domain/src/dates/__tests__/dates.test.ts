@@ -103,6 +103,11 @@ test('with nothing to follow, a date without a year is the nearest', () => {
     expect(['5/1/27', '050127', '6w', '2 months', ''].some((text) => lacksYear(text, 'IN'))).toBe(false)
 })
 
+test('two digits of a year are read from today, however old the date that is followed', () => {
+    const context = { countryCode: 'IN', today: '2027-01-09', after: '2000-01-01' }
+    expect(readTypedDate('31/12/27', context).date).toBe('2027-12-31')
+})
+
 test('a distance is told in days, months or years', () => {
     const told = (date) => Object.values(spanBetween('2027-01-07', date)).join(' ')
     expect(['2026-12-01', '2027-08-01', '2028-01-07', '2072-03-14'].map(told)).toEqual([

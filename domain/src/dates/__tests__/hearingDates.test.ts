@@ -28,7 +28,8 @@ test.each([
     expect(doubtAbout({ date: addDays(TODAY, days), inferred }, TODAY, undefined)).toBe(doubt),
 )
 
-test('a date before the hearing that led to it is doubted', () => {
+test('a date on or before the hearing that led to it is doubted', () => {
     expect(doubtAbout({ date: '2027-01-04' }, TODAY, '2027-01-05')).toBe('before')
+    expect(doubtAbout({ date: '2027-01-05' }, TODAY, '2027-01-05')).toBe('sameDay')
     expect(doubtAbout({ date: '2027-01-06' }, TODAY, '2027-01-05')).toBeUndefined()
 })

@@ -38,7 +38,6 @@ export function MonthScreen(): ReactNode {
     const { t } = useTranslation()
     const palette = usePalette()
     const { today, date, goTo } = useAskedDate()
-    useDayShortcuts(date, today, goTo)
     const ownerId = useShownOwner()
     const day = useDay(date)
     const { cases, remarks } = useCalendarDay(date, ownerId)
@@ -51,6 +50,7 @@ export function MonthScreen(): ReactNode {
         setReturns(returns + 1)
         goTo(today)
     }
+    useDayShortcuts(date, today, (next) => (next === today ? goToToday() : goTo(next)))
 
     const month = (
         <View style={[styles.month, { backgroundColor: palette.surface }]}>

@@ -31,6 +31,8 @@ export type DateBoxProps = {
 type Props = DateBoxProps & {
     yearRule: YearRule
     periodsFrom: string | undefined
+    /** The start of the range that this date ends. Nothing else, such as midnight, changes a date once it is typed. */
+    rangeStart?: string
     /** Grows with each date that is tapped, which replaces what was typed. */
     picks: number
     /** What the button in the box does to the calendar. */
@@ -71,9 +73,8 @@ export function DateBox(props: Props): ReactNode {
         if (next.date !== value || (next.date && next.inferred !== typed?.inferred)) onChange(next.date, next.inferred)
     }
     // The end of a range follows its start, also where the start is typed second.
-    const readAgain = useEffectEvent(() => typed?.inferred && take(typed.text))
-    const ruledBy = Object.values(yearRule).join()
-    useEffect(() => void readAgain(), [ruledBy])
+    const readAgain = useEffectEvent(() => typed && take(typed.text))
+    useEffect(() => void readAgain(), [props.rangeStart])
 
     // Half a date is not yet a mistake.
     const error = (typing ? null : problem) ?? props.error

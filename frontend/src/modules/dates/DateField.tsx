@@ -33,6 +33,7 @@ export function DateField({ from, past, near, ...box }: Props): ReactNode {
                 {...box}
                 yearRule={past ? { notAfter: today } : ahead}
                 periodsFrom={past ? undefined : start}
+                rangeStart={from}
                 picks={picks}
                 calendar={picking ? 'hide' : 'show'}
                 onCalendar={() => setPicking(!picking)}

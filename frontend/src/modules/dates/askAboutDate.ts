@@ -29,7 +29,7 @@ async function isSureOf(given: GivenDate, today: string, previous?: string): Pro
         previous: previous && longDate(previous),
         span: spanText(today, given.date),
     }
-    const message = i18n.t(doubt === 'before' ? 'hearings.ask.beforeMessage' : 'hearings.ask.dateMessage', facts)
+    const message = i18n.t(`hearings.ask.${doubt === 'far' || doubt === 'past' ? 'date' : doubt}Message`, facts)
     return confirms(i18n.t(`hearings.ask.${doubt}Title`, facts), message, i18n.t('hearings.ask.saveDate'))
 }
 

@@ -35,6 +35,8 @@ export function NotSittingPanel({ date, courtId, onClose }: Props): ReactNode {
         awaited: false,
     })
     const [problem, setProblem] = useState<string | null>(null)
+    // Ticking Date awaited starts the date afresh, with any half-typed text gone.
+    const [awaitedTaps, setAwaitedTaps] = useState(0)
     const [reason, setReason] = useState('')
     const { ticked: leftOut, toggle } = useTicks()
     const courts = day.filter(({ court }) => reach === 'day' || court?.id === courtId)
@@ -45,7 +47,8 @@ export function NotSittingPanel({ date, courtId, onClose }: Props): ReactNode {
 
     const adjourn = async (): Promise<void> => {
         const nextDate = next.date
-        if (!nextDate && !next.awaited) return setErrors({ nextDate: problem ?? t('hearings.chooseAdjournment') })
+        if (problem || (!nextDate && !next.awaited))
+            return setErrors({ nextDate: problem ?? t('hearings.chooseAdjournment') })
         const heard = chosen.map(({ hearing }) => hearing)
         const moves = await askAboutOutcomes(
             diary,
@@ -85,6 +88,7 @@ export function NotSittingPanel({ date, courtId, onClose }: Props): ReactNode {
                 />
             )}
             <HearingDateField
+                key={awaitedTaps}
                 label={t('hearings.nextDate')}
                 open
                 after={date}
@@ -102,7 +106,10 @@ export function NotSittingPanel({ date, courtId, onClose }: Props): ReactNode {
                     label={t('hearings.awaited')}
                     mark="checkbox"
                     checked={next.awaited}
-                    onPress={() => setNext({ date: null, awaited: !next.awaited })}
+                    onPress={() => {
+                        setAwaitedTaps(awaitedTaps + 1)
+                        setNext({ date: null, awaited: !next.awaited })
+                    }}
                 />
             </PanelRows>
             <View>

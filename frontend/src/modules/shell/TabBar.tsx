@@ -32,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     }
     const shape = wide
         ? [styles.rail, { paddingTop: insets.top + space.sm, paddingLeft: insets.left }]
-        : [styles.bar, { paddingBottom: insets.bottom }]
+        : [styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]
     return (
         <View role="tablist" style={[shape, { backgroundColor: palette.surface, borderColor: palette.border }]}>
             {tabs.map((tab) => {

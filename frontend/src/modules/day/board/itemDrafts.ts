@@ -1,5 +1,6 @@
 import type { Hearing } from '@advocate-diary/domain/model'
 import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
+import { Refusal } from '@advocate-diary/domain/refusal'
 import type { Diary } from '@/src/data/diary'
 import { draftNames, dropDraft, keepDraft, readDraft } from '@/src/modules/hearings/drafts'
 
@@ -31,7 +32,12 @@ export function saveItemNumber(diary: Diary, hearing: Hearing, text: string): Pr
     return saveDraft(diary, nameOf(hearing), text)
 }
 
-/** Saves the item numbers that were being typed when the app was closed. */
+/** Saves the item numbers that were being typed when the app was closed. One that is not valid is refused only once. */
 export async function saveLeftItemNumbers(diary: Diary): Promise<void> {
-    for (const name of await draftNames(diary, START)) await saveDraft(diary, name, await readDraft(diary, name))
+    for (const name of await draftNames(diary, START)) {
+        await saveDraft(diary, name, await readDraft(diary, name)).catch((error: unknown) => {
+            if (error instanceof Refusal && error.status < 500) dropDraft(diary, name)
+            throw error
+        })
+    }
 }

@@ -14,7 +14,7 @@ import { useLeaveGuard } from '@/src/modules/kit/useLeaveGuard'
 import { useTicks } from '@/src/modules/kit/useTicks'
 import { restoreCaseFirst } from '@/src/modules/sync/restoring'
 import { useSave } from '@/src/modules/sync/useSave'
-import { dropDraft, keepDraft, readDraft } from '../drafts'
+import { dropNotes, keepNotes, readNotes } from './notesDraft'
 import { changedParts, type OutcomeDraft, type OutcomeView } from './outcomeDraft'
 import { saveOutcome } from './saveOutcome'
 
@@ -42,7 +42,11 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
     const diary = useDiary()
     const { hearing, matter, start } = view
     const { save, errors, setErrors, busy } = useSave()
-    const [{ heardOn, seen }] = useState(() => ({ heardOn: hearing.date, seen: seenOf(diary.rows, matter.id) }))
+    const [{ heardOn, seen, seenNotes }] = useState(() => ({
+        heardOn: hearing.date,
+        seen: seenOf(diary.rows, matter.id),
+        seenNotes: start.notes,
+    }))
     const [changes, setChanges] = useState<Partial<OutcomeDraft>>({})
     const [inferred, setInferred] = useState(false)
     const [dateProblem, setDateProblem] = useState<string | null>(null)
@@ -55,17 +59,18 @@ export function useOutcomeForm(view: OutcomeView, onClose: () => void): OutcomeF
     const dirty = changed.length > 0 || companions.length > 0 || deadline.dirty
     useLeaveGuard(changed.includes('notes'))
 
-    const notesName = `notes/${hearing.id}`
     useEffect(() => {
-        void readDraft(diary, notesName).then((notes) => notes && setChanges((typed) => ({ notes, ...typed })))
-    }, [diary, notesName])
+        void readNotes(diary, hearing.id, seenNotes).then(
+            (notes) => notes && setChanges((typed) => ({ notes, ...typed })),
+        )
+    }, [diary, hearing.id, seenNotes])
 
     const close = (): void => {
-        dropDraft(diary, notesName)
+        dropNotes(diary, hearing.id)
         onClose()
     }
     const change = (parts: Partial<OutcomeDraft>): void => {
-        if (parts.notes !== undefined) keepDraft(diary, notesName, parts.notes)
+        if (parts.notes !== undefined) keepNotes(diary, hearing.id, parts.notes, seenNotes)
         setChanges((earlier) => ({ ...earlier, ...parts }))
         setErrors({})
     }
