@@ -41,7 +41,7 @@ type Props = DateBoxProps & {
     beside?: ReactNode
 }
 
-type Typed = { text: string; date: string | null; problem: string | null; inferred: boolean; picks: number }
+type Typed = { text: string; date: string | null; problem: string | null; inferred: boolean }
 
 /** The box in which a date is typed, with the date spelled out beside its label. */
 export function DateBox(props: Props): ReactNode {
@@ -53,7 +53,6 @@ export function DateBox(props: Props): ReactNode {
     const example = t(writesMonthFirst(countryCode) ? 'hearings.dateExampleMonthFirst' : 'hearings.dateExample')
     const [typed, setTyped] = useState<Typed | null>(null)
     const [typing, setTyping] = useState(false)
-    if (typed && (typed.date !== value || typed.picks !== picks)) setTyped(null)
 
     const problem = typed?.problem ?? null
     const report = useEffectEvent((message: string | null) => onProblem?.(message))
@@ -67,14 +66,24 @@ export function DateBox(props: Props): ReactNode {
             return { date: null, problem: t('hearings.dateTooEarly', { date: shortDate(after) }) }
         return { date, problem: null }
     }
+    const reading = (text: string): Typed => ({ ...read(text), text, inferred: lacksYear(text, countryCode) })
     const take = (text: string): void => {
-        const next = { ...read(text), text, inferred: lacksYear(text, countryCode), picks }
+        const next = reading(text)
         setTyped(next)
         if (next.date !== value || (next.date && next.inferred !== typed?.inferred)) onChange(next.date, next.inferred)
     }
+
+    // Only a change from outside replaces the text. In a phone's panel, `value` comes a render after each key.
+    const { rangeStart } = props
+    const [last, setLast] = useState({ value, picks, rangeStart })
+    if (last.value !== value || last.picks !== picks || last.rangeStart !== rangeStart) {
+        setLast({ value, picks, rangeStart })
+        if (typed?.date !== value || last.picks !== picks) setTyped(null)
+        else if (last.rangeStart !== rangeStart) setTyped(reading(typed.text))
+    }
     // The end of a range follows its start, also where the start is typed second.
-    const readAgain = useEffectEvent(() => typed && take(typed.text))
-    useEffect(() => void readAgain(), [props.rangeStart])
+    const followStart = useEffectEvent(() => typed && typed.date !== value && onChange(typed.date, typed.inferred))
+    useEffect(() => void followStart(), [rangeStart])
 
     // Half a date is not yet a mistake.
     const error = (typing ? null : problem) ?? props.error

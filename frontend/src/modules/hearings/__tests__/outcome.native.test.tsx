@@ -31,6 +31,9 @@ test('an outcome is recorded in three taps with no signal, and is sent later', a
     renderRouter('app')
     jest.setSystemTime(NOW)
     fireEvent.press(await screen.findByLabelText('Record outcome, OS 7/2027'))
+    // Text that is already a date stays as typed, as the year may be still to come.
+    fireEvent.changeText(screen.getByLabelText('Next date'), '14/4')
+    expect(screen.getByDisplayValue('14/4')).toBeTruthy()
     fireEvent.press(screen.getByLabelText(/^Friday, 28 May 2027/))
     fireEvent.press(screen.getByLabelText('Save'))
     expect(await screen.findByLabelText('Correct outcome, OS 7/2027, Done, Fri 28 May')).toBeTruthy()
