@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDiary } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
-import { SteadyIconButton } from '@/src/modules/dates/plain/SteadyIconButton'
+import { PlainIconButton } from '@/src/modules/dates/plain/PlainIconButton'
 import { AppText } from '@/src/modules/kit/AppText'
 import { DayCell } from './DayCell'
 import { gridKeys } from './gridKeys'
@@ -34,7 +34,8 @@ export function MonthGrid({ value, onChoose, ownerId, height }: Props): ReactNod
     const today = useToday()
     const { userId } = useDiary()
     const [turned, setTurned] = useState({ from: value, months: 0 })
-    const months = turned.from === value ? turned.months : 0
+    if (turned.from !== value) setTurned({ from: value, months: 0 })
+    const { months } = turned
     const month = addMonths(value ?? today, months).slice(0, 7)
     const first = `${month}-01`
     const days = useCalendarDays({
@@ -51,11 +52,11 @@ export function MonthGrid({ value, onChoose, ownerId, height }: Props): ReactNod
     return (
         <View>
             <View style={styles.line}>
-                <SteadyIconButton icon="chevron-left" name={t('hearings.previousMonth')} onPress={() => turn(-1)} />
+                <PlainIconButton icon="chevron-left" name={t('hearings.previousMonth')} onPress={() => turn(-1)} />
                 <AppText role="heading" aria-level={3} aria-live="polite" bold centred style={styles.share}>
                     {monthAndYear(first)}
                 </AppText>
-                <SteadyIconButton icon="chevron-right" name={t('hearings.nextMonth')} onPress={() => turn(1)} />
+                <PlainIconButton icon="chevron-right" name={t('hearings.nextMonth')} onPress={() => turn(1)} />
             </View>
             <WeekdayNames />
             {/* Cells are keyed by their place, so that another month changes them and does not make them anew. */}

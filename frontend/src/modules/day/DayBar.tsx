@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { corner, space } from '@/src/constants/metrics'
 import { MonthGrid } from '@/src/modules/dates/MonthGrid'
-import { SteadyIconButton } from '@/src/modules/dates/plain/SteadyIconButton'
+import { PlainIconButton } from '@/src/modules/dates/plain/PlainIconButton'
 import { useCramped } from '@/src/modules/dates/useCramped'
 import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 import { ActionButton } from '@/src/modules/kit/ActionButton'
@@ -36,12 +36,12 @@ export function DayBar({ date, today, onChange, remaining, onRemaining }: Props)
     const [picking, setPicking] = useState(false)
     return (
         <View style={[styles.bar, cramped && styles.wraps]}>
-            <SteadyIconButton
+            <PlainIconButton
                 icon="chevron-left"
                 name={t('hearings.previousDay')}
                 onPress={() => onChange(addDays(date, -1))}
             />
-            <SteadyIconButton
+            <PlainIconButton
                 icon="chevron-right"
                 name={t('hearings.nextDay')}
                 onPress={() => onChange(addDays(date, 1))}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import { useDiary } from '@/src/data/hooks/useDiary'
-import { SteadyIconButton } from '@/src/modules/dates/plain/SteadyIconButton'
+import { PlainIconButton } from '@/src/modules/dates/plain/PlainIconButton'
 import { useAskedDate } from '@/src/modules/dates/useAskedDate'
 import { useCramped } from '@/src/modules/dates/useCramped'
 import { DayDeadlines } from '@/src/modules/deadlines/DayDeadlines'
@@ -84,7 +84,7 @@ export function TodayScreen(): ReactNode {
     const right = (
         <>
             <DayOutputButtons date={date} day={day} />
-            <SteadyIconButton
+            <PlainIconButton
                 icon="plus"
                 name={t('hearings.newCase')}
                 disabled={!canEdit}

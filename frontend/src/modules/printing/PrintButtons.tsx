@@ -6,7 +6,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { useDiary } from '@/src/data/hooks/useDiary'
-import { SteadyIconButton } from '@/src/modules/dates/plain/SteadyIconButton'
+import { PlainIconButton } from '@/src/modules/dates/plain/PlainIconButton'
 import { useShownOwner } from '@/src/modules/firm/WholeFirm'
 import { notify } from '@/src/modules/kit/notify'
 import { printPage } from '@/src/platform/printer'
@@ -34,8 +34,8 @@ export function DayOutputButtons({ date, day }: { date: string; day: CourtDay[] 
     }
     return (
         <>
-            <SteadyIconButton icon="share-alt" name={t(SHARE)} onPress={share} />
-            <SteadyIconButton icon="print" name={t('printing.printDay')} onPress={print} />
+            <PlainIconButton icon="share-alt" name={t(SHARE)} onPress={share} />
+            <PlainIconButton icon="print" name={t('printing.printDay')} onPress={print} />
         </>
     )
 }
@@ -43,5 +43,5 @@ export function DayOutputButtons({ date, day }: { date: string; day: CourtDay[] 
 export function ExportListButton({ date }: { date: string }): ReactNode {
     const { t } = useTranslation()
     const open = (): void => router.push({ pathname: '/print', params: { date } })
-    return <SteadyIconButton icon="download" name={t('printing.open')} onPress={open} />
+    return <PlainIconButton icon="download" name={t('printing.open')} onPress={open} />
 }

@@ -1,12 +1,15 @@
 import type { JSXElementConstructor, ReactNode } from 'react'
 import { Keyboard, Pressable, StyleSheet, Text, TextInput, View } from 'react-native'
-import type { PlainButtonProps, PlainInputProps, PlainTextProps, PlainViewProps } from './plainProps'
+import { Icon } from '@/src/modules/kit/Icon'
+import type { PlainButtonProps, PlainIconProps, PlainInputProps, PlainTextProps, PlainViewProps } from './plainProps'
 
 // The parts of what is drawn by the hundred: a calendar's days and the board's rows.
 
 export const PlainView: JSXElementConstructor<PlainViewProps> = View
 
 export const PlainText: JSXElementConstructor<PlainTextProps> = Text
+
+export const PlainIcon: JSXElementConstructor<PlainIconProps> = Icon
 
 export function PlainButton({
     name,

@@ -1,5 +1,7 @@
 import type { ReactNode, Ref } from 'react'
 import type { Role, StyleProp, TextInput, TextStyle, View, ViewStyle } from 'react-native'
+import type { Tone } from '@/src/constants/palette'
+import type { IconName } from '@/src/modules/kit/Icon'
 
 export type PlainViewProps = {
     testID?: string
@@ -19,6 +21,8 @@ export type PlainTextProps = {
     style?: StyleProp<TextStyle>
     children?: ReactNode
 }
+
+export type PlainIconProps = { name: IconName; size: number; tone: Tone }
 
 export type PlainButtonProps = {
     name: string

@@ -1,4 +1,4 @@
 declare module 'react-native-web' {
     /** A DOM element that takes React Native's styles and accessibility props. */
-    export function unstable_createElement(tag: string, props: object): import('react').ReactElement
+    export function unstable_createElement(tag: string, props: object): import('react').ReactElement<object>
 }
