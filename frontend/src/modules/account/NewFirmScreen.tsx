@@ -2,7 +2,7 @@ import { isCountry } from '@advocate-diary/domain/countries'
 import { COUNTRY_NAMES } from '@advocate-diary/domain/countryNames'
 import { getCalendars, getLocales } from 'expo-localization'
 import { Redirect } from 'expo-router'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { size } from '@/src/constants/metrics'
 import { session } from '@/src/data/device'
@@ -13,7 +13,8 @@ import { ChoicePicker } from '../kit/ChoicePicker'
 import { Group } from '../kit/Group'
 import { Page } from '../kit/Page'
 import { TextField } from '../kit/TextField'
-import { useSave } from '../sync/useSave'
+import { clearTraces } from '../reminders/clearTraces'
+import { reportFailure, useSave } from '../sync/useSave'
 import { SignOutRow } from './SignOutRow'
 import { Unstarted } from './Unstarted'
 
@@ -35,6 +36,11 @@ export function NewFirmScreen(): ReactNode {
     const ownName = typedName ?? diary?.member.displayName ?? ''
     const [country, setCountry] = useState(deviceCountry)
     const [registering, setRegistering] = useState(false)
+    // Reminders outlast a lapsed sign-in, and are not for the next person to read.
+    const newcomer = Boolean(account) && !diary
+    useEffect(() => {
+        if (newcomer) clearTraces().catch(reportFailure)
+    }, [newcomer])
     if (!started) return <Unstarted />
     if (!account) return <Redirect href="/sign-in" />
     if (account.member?.status === 'active') return <Redirect href={registering ? '/welcome' : '/'} />
