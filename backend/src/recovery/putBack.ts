@@ -3,6 +3,7 @@ import { perEntity, RECORDS } from '@advocate-diary/domain/records/table'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { endAttending } from '../firms/endAttending'
 import type { Commit } from '../store/commitRequest'
+import { idFrom } from '../store/idFrom'
 import { type LoadedRows, loadReads } from '../store/loadedRows'
 import { type Copy, Revisions, readCopy } from './copies'
 import { CopyWriter } from './copyWriter'
@@ -41,6 +42,16 @@ function readCopies(held: readonly Held[], { actor }: Commit): { copies: Copy[];
     return { copies: [...copies.values()], faults }
 }
 
+/** An owner and a junior may each put the lost firm's closed days back into a firm of their own. */
+async function renameSharedClosures(copies: readonly Copy[], { ledger: { db, firmId } }: Commit): Promise<void> {
+    const closures = new Map(copies.flatMap((copy) => (copy.entity === 'closures' ? [[copy.id, copy] as const] : [])))
+    if (closures.size === 0) return
+    const elsewhere = db.selectFrom('closures').select('id').where('firmId', '<>', firmId)
+    for (const { id } of await elsewhere.where('id', 'in', [...closures.keys()]).execute()) {
+        Object.assign(closures.get(id) as Copy, { id: idFrom(`${firmId} ${id}`) })
+    }
+}
+
 function loadFor(copies: readonly Copy[], { scope }: Commit): Promise<LoadedRows> {
     const ids = perEntity((entity) => copies.filter((copy) => copy.entity === entity).map(({ id }) => id))
     return loadReads(scope, {
@@ -60,6 +71,7 @@ export async function putBack(commit: Commit, held: readonly Held[]): Promise<Co
     await putBackWithdrawals(commit, bareIds(held, 'members'))
 
     const { copies, faults } = readCopies(held, commit)
+    await renameSharedClosures(copies, commit)
     const rows = await loadFor(copies, commit)
     const ids = copies.flatMap((copy) => [copy.id, caseIdOf(copy) ?? copy.id])
     const revisions = await Revisions.load(ledger, rows)

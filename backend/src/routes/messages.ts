@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto'
+import { randomUUID } from 'node:crypto'
 import { LIMITS } from '@advocate-diary/domain/limits'
 import { addressOf, CHANNELS, LONGEST_SMS, nextListingOf, smsLength } from '@advocate-diary/domain/messages'
 import type { Case, Message } from '@advocate-diary/domain/model'
@@ -12,6 +12,7 @@ import { deliver, type Envelope } from '../messages/deliver'
 import { countForToday, firmsDay, QUEUED, recordResult, storeMessage } from '../messages/records'
 import { countTrialSms } from '../messages/trialSms'
 import { type Commit, commitRequest } from '../store/commitRequest'
+import { idFrom } from '../store/idFrom'
 import { oneOf } from '../store/scope'
 
 /** Without an envelope, there is nothing to send. */
@@ -50,8 +51,7 @@ async function queueAndSend(call: MemberCall, prepare: (commit: Commit) => Promi
 function idFromKey({ caller, request }: MemberCall): string {
     const key = request.headers[HEADERS.idempotencyKey]
     if (!key) return randomUUID()
-    const hex = createHash('sha256').update(`${caller.userId} ${key}`).digest('hex')
-    return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5')
+    return idFrom(`${caller.userId} ${key}`)
 }
 
 function checkLength({ channel, body }: Pick<Message, 'channel' | 'body'>): void {
