@@ -24,9 +24,8 @@ test('dates that clash with another device’s are all listed until the user cho
     await button(page, /3 dates clash/).waitFor()
 
     await page.goto('/?date=2027-03-17')
-    await expect.poll(() => page.getByText('Date clashes', { exact: true }).count()).toBe(3)
-    await page.getByText('Date clashes', { exact: true }).first().click()
-    await button(page, 'Review').click()
+    await expect.poll(() => page.getByText(/^Date clashes/).count()).toBe(3)
+    await page.getByText('Settle the date').first().click()
     await page.getByText('Typed in the corridor').waitFor()
     await button(page, 'Keep, Next on Wed 17 Mar 2027, OS 1/2027').click()
     await page.getByText('OS 1/2027: your choice is saved').waitFor()
