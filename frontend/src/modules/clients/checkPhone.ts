@@ -6,7 +6,7 @@ export async function checkPhone(
     countryCode: string,
 ): Promise<{ phone: string | null; problem?: string }> {
     if (!typed?.trim()) return { phone: null }
-    const { readTypedPhone } = await import('@advocate-diary/domain/phones')
+    const { readTypedPhone } = await import('@/src/data/largeTools')
     const phone = readTypedPhone(typed, countryCode)
     return phone ? { phone } : { phone, problem: i18n.t('clients.badPhone') }
 }

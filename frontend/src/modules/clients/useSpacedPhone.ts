@@ -4,7 +4,7 @@ import { Watched } from '@/src/data/watched'
 const loaded = new Watched<{ spacedPhone?: (stored: string) => string }>({})
 
 function load(): void {
-    import('@advocate-diary/domain/phones').then(
+    import('@/src/data/largeTools').then(
         ({ spacedPhone }) => loaded.patch({ spacedPhone }),
         () => undefined,
     )

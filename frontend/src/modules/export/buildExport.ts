@@ -20,7 +20,7 @@ async function filesFromServer({ api, rows }: Diary, onProgress: OnProgress): Pr
 }
 
 async function filesFromDevice(diary: Diary, onProgress: OnProgress): Promise<JSZip> {
-    const { EXPORT_FILE_COUNT, exportFiles } = await import('@/src/data/csvTools')
+    const { EXPORT_FILE_COUNT, exportFiles } = await import('@/src/data/largeTools')
     const files = new Map<string, string[]>()
     for (const { name, text } of exportFiles(await diary.exported())) {
         shelve(files, name, text)

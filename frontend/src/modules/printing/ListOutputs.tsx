@@ -23,7 +23,7 @@ type Output = 'print' | 'pdf' | 'csv'
 async function send(output: Output, days: ListedDay[], heading: PageHeading): Promise<void> {
     if (output === 'print') return printPage(listPage(days, heading))
     if (output === 'pdf') return sharePdf?.(`${heading.title}.pdf`, listPage(days, heading))
-    const { writeCsv } = await import('@/src/data/csvTools')
+    const { writeCsv } = await import('@/src/data/largeTools')
     await shareFile(`${heading.title}.csv`, 'text/csv', writeCsv(...listSheet(days, heading)))
 }
 

@@ -28,7 +28,7 @@ export function useListMenu(kind: ListKind, screen: Screen): { setUp: MenuItem[]
         disabled: !enabled,
     })
     const exportCsv = async (): Promise<void> => {
-        const { listCsv } = await import('@/src/data/csvTools')
+        const { listCsv } = await import('@/src/data/largeTools')
         await shareFile(
             t(`lists.file.${kind}`),
             'text/csv',

@@ -43,7 +43,7 @@ async function work(
     report: (findings: Findings) => boolean,
 ): Promise<void> {
     const [{ readListFile, readPastedList }] = await Promise.all([
-        import('@/src/data/csvTools'),
+        import('@/src/data/largeTools'),
         pause(typeof source === 'string' ? TYPING_PAUSE_MS : 0),
     ])
     if (!report({ progress: 0 })) return
