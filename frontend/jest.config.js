@@ -19,6 +19,7 @@ function project({ watchPlugins: _rootOnly, ...preset }) {
 }
 
 module.exports = {
+    globalSetup: '<rootDir>/test/buildBackend.ts',
     projects: [project(getIOSPreset()), project(getAndroidPreset())],
     // The first render transforms most of React Native, which is slow on a cold cache.
     testTimeout: 180_000,

@@ -8,7 +8,7 @@ import { phone } from './phone'
  * the test's. The app's requests reach it while `phone.connected`. Start it before signing in, and close it after.
  */
 export async function startBackend() {
-    const child = fork(require.resolve('./backendProcess.mts'), { execArgv: ['--import=tsx'] })
+    const child = fork(process.env.BACKEND_BUNDLE)
     const [url] = await once(child, 'message')
     const overHttp = axios.getAdapter('http')
     axios.defaults.adapter = async (config) => {

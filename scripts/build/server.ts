@@ -3,10 +3,10 @@ import { build } from 'esbuild'
 export const SERVER_FILE = 'dist/cli.js'
 
 /** One file, so that the installed product needs no package but the native SQLite addon. Gives its sources. */
-export async function buildServer(outfile: string = SERVER_FILE): Promise<string[]> {
+export async function buildServer(outfile: string = SERVER_FILE, entry = 'backend/src/cli.ts'): Promise<string[]> {
     const { metafile } = await build({
         metafile: true,
-        entryPoints: ['backend/src/cli.ts'],
+        entryPoints: [entry],
         outfile,
         bundle: true,
         platform: 'node',
