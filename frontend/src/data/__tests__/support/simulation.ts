@@ -72,9 +72,13 @@ export class Simulation {
         await this.addDevice(this.devices.indexOf(device))
     }
 
-    historyLost() {
+    async historyLost() {
         this.losses.count++
         this.dates.historyLost()
+        // An edit that the backup has is only repeated if it is sent again, and gives nothing anew.
+        for (const { key } of await this.server.db.selectFrom('idempotencyKeys').select('key').execute()) {
+            if (this.applied.has(key)) this.applied.get(key).repeatsIn = this.losses.count
+        }
     }
 
     async witness(request, reply, device) {
@@ -95,6 +99,7 @@ export class Simulation {
             const edit = edits[at]
             if (status >= 500) faults.push(`${edit.name}: ${status}`)
             if (status !== 200 || this.applied.get(edit.id)?.losses === losses.count) continue
+            if (this.applied.get(edit.id)?.repeatsIn === losses.count) continue
             this.applied.set(edit.id, { edit, user: device.user, losses: losses.count })
             this.dates.applied(edit)
             const text = JSON.stringify(edit.input)

@@ -13,7 +13,7 @@ async function loseHistory(simulation, disaster, backup) {
     await disaster(server, backup)
     if (disaster === putFolderBack) losses.sharedSince.clear()
     else losses.pauseSharing(simulation.emails)
-    simulation.historyLost(disaster)
+    await simulation.historyLost()
 }
 
 function fromBackup(disaster) {
