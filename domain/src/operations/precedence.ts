@@ -57,7 +57,11 @@ export class Precedence {
     /** Whether the edit is known not to have seen the stored value of one of these fields. */
     missed(entity: Entity, id: string | null, ...fields: string[]): boolean {
         const row = this.judged && id ? this.stored.get(entity, id) : undefined
-        return row !== undefined && fields.some((field) => !this.marks.has(markOf(entity, row, field)))
+        return row !== undefined && this.missedIn(entity, row, fields)
+    }
+
+    missedIn(entity: Entity, row: AnyRow, fields: readonly string[]): boolean {
+        return this.judged && fields.some((field) => !this.marks.has(markOf(entity, row, field)))
     }
 
     /** Whether one of these fields was written later, by an edit that this one may not have seen. */

@@ -70,7 +70,15 @@ export const confirmReport = defineOperation({
             force('hearings', hearing.id, { attendingId: report.reporterId, formerAttendingId: null }),
             ...(restores ? [force('cases', matter.id, { deletedAt: null })] : []),
             force('reports', report.id, { status: 'confirmed' }),
-            ...(corrected ? [reportWrite(successorId(report, rows), report, rows)] : []),
+            ...(corrected
+                ? [
+                      reportWrite(
+                          successorId(report, rows, () => false),
+                          report,
+                          rows,
+                      ),
+                  ]
+                : []),
         ]
     },
     reply({ id }, rows) {

@@ -8,6 +8,7 @@ import { statedEnding } from '../hearings/outcome'
 import { resultShapes } from '../hearings/outcomeShapes'
 import { reachedBy } from '../hearings/reached'
 import { type Actor, defineOperation, type Reader } from '../operation'
+import { precedenceOf } from '../precedence'
 import { REPORTED_FIELDS, reportWrite, successorId } from './reported'
 
 /** Without an id, a report corrects the caller's open one on that hearing. */
@@ -55,14 +56,25 @@ export const reportHearing = defineOperation({
             return [reportWrite(id, fields, rows)]
         }
         if (earlier.reporterId !== actor.userId || earlier.caseId !== hearing.caseId) throw unknownId('id')
-        if (earlier.status === 'open') return [reportWrite(id, fields, rows)]
+        const precedence = precedenceOf(rows, input.updatedAt)
+        // A device knows its own earlier correction under the id that it gave, wherever that was then stored.
+        const wasSeen = (report: typeof earlier): boolean => {
+            const changed = REPORTED_FIELDS.filter((name) => report[name] !== fields[name])
+            return [report, { ...report, id }].some((row) => !precedence.missedIn('reports', row, changed))
+        }
+        if (earlier.status === 'open' && wasSeen(earlier)) return [reportWrite(id, fields, rows)]
         const repeated =
             earlier.status === 'confirmed' && REPORTED_FIELDS.every((name) => earlier[name] === fields[name])
-        return repeated ? [] : [reportWrite(successorId(earlier, rows), fields, rows)]
+        return repeated ? [] : [reportWrite(successorId(earlier, rows, wasSeen), fields, rows)]
     },
     reply({ hearingId, id }, rows, actor) {
         const hearing = reachedBy(hearingId, rows)
         const report = hearing && rows.get('reports', reportIdOf(id, hearing, rows, actor))
-        return !report || report.status === 'open' ? report : (rows.get('reports', successorId(report, rows)) ?? report)
+        return !report || report.status === 'open'
+            ? report
+            : (rows.get(
+                  'reports',
+                  successorId(report, rows, () => true),
+              ) ?? report)
     },
 })

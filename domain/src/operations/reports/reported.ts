@@ -13,9 +13,12 @@ export const REPORTED_FIELDS = [
     'outcome',
 ] as const
 
-/** The id of the report that takes corrections once this one has been answered. */
-export function successorId({ id }: Report, rows: Reader): string {
-    return freeId(`report ${id}`, (each) => (rows.get('reports', each)?.status ?? 'open') !== 'open')
+/** The id of the report that takes a correction which this one cannot: a new one, or an open one that it `replaces`. */
+export function successorId({ id }: Report, rows: Reader, replaces: (open: Report) => boolean): string {
+    return freeId(`report ${id}`, (each) => {
+        const held = rows.get('reports', each)
+        return held !== undefined && !(held.status === 'open' && replaces(held))
+    })
 }
 
 /** Makes an open report, or replaces what one says. */

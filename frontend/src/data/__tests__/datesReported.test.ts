@@ -18,7 +18,8 @@ async function reported() {
     const id = junior.device.diary.newId()
     const report = (nextDate) => junior.do('reportHearing', { id, hearingId, nextDate })
     await report(MARCH)
-    return { senior, junior, user, caseId, id, report, sync }
+    const juniorsOther = async () => handsOn(await device(user.email), caseId, clock)
+    return { senior, junior, juniorsOther, hearingId, user, caseId, id, report, sync }
 }
 
 test('a reported date is the owner’s to confirm, and Undo makes it so again', async () => {
@@ -32,6 +33,21 @@ test('a reported date is the owner’s to confirm, and Undo makes it so again', 
     await confirmed.undo()
     await sync(senior)
     expect([senior.timeline(), senior.looseEnds().reports]).toMatchObject([[`${TODAY} scheduled`], [{ id }]])
+})
+
+test('corrections from two devices that had not seen each other both wait, each in its last form', async () => {
+    const { senior, junior, juniorsOther, hearingId, id, report, sync } = await reported()
+    await sync(junior)
+    const tablet = await juniorsOther()
+    await tablet.do('reportHearing', { id, hearingId, nextDate: '2027-05-03' })
+    for (const date of ['2027-06-01', APRIL]) await report(date)
+    await sync(tablet, junior, senior)
+    expect(
+        senior
+            .looseEnds()
+            .reports.map(({ nextDate }) => nextDate)
+            .sort(),
+    ).toEqual([APRIL, '2027-05-03'])
 })
 
 test.each([
