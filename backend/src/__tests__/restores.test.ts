@@ -88,6 +88,17 @@ test('after a restore a leaver sees no label added since they left, and cannot r
     expect([(await junior.call('GET', `/list-items/${id}`)).status, await caseIdsOf(owner)]).toEqual([404, []])
 })
 
+test('a shared case that was deleted when sharing resumed comes back private', async () => {
+    const office = await openOffice()
+    const { id } = await office.addCase(office.junior, { visibility: 'firm' })
+    await office.junior.ok('DELETE', `/cases/${id}`)
+    await office.restore(await office.backUp())
+    const [owner, junior] = [await office.signIn('owner@example.com'), await office.signIn('junior@example.com')]
+    await junior.ok('POST', '/sharing/resume', { caseIds: [] })
+    await junior.ok('POST', `/cases/${id}/restore`, {})
+    expect([await caseIdsOf(junior), await caseIdsOf(owner)]).toEqual([[id], []])
+})
+
 test('a cursor without a valid signature is 410, counts as no restore, and lets a write through', async () => {
     const { owner, colleague } = await openFirm()
     const [content, signature] = (await colleague.sync()).cursor.split('.')

@@ -49,10 +49,18 @@ export async function resumeSharing({ ledger, scope, actor }: Commit, caseIds: r
     const chosen = new Set(caseIds)
     const shared = (await sharedCasesOf(ledger, actor.userId)).map(({ id }) => id)
     const kept = shared.filter((id) => chosen.has(id))
+    // Deleted cases too, which were not shown and would be shared again on being restored.
+    const marked = await ledger.db
+        .selectFrom('cases')
+        .select('id')
+        .where('firmId', '=', ledger.firmId)
+        .where('ownerId', '=', actor.userId)
+        .where('visibility', '=', 'firm')
+        .execute()
     await unshareCases(
         ledger,
         scope,
-        shared.filter((id) => !chosen.has(id)),
+        marked.flatMap(({ id }) => (chosen.has(id) ? [] : id)),
         actor.now,
     )
     await reviseMember(ledger, memberId, { sharingPaused: false }, Date.parse(actor.now))
