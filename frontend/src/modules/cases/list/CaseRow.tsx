@@ -53,19 +53,14 @@ export const CaseRow = memo(function CaseRow(props: Props): ReactNode {
     const own = useDiary().userId === matter.ownerId
     const selecting = ticked !== undefined
     const line = useCaseLine(matter, today, sought, selecting)
-    const facts = joinFacts(line.sharing, line.court, line.stage)
+    const facts = table
+        ? [line.title, line.court, joinFacts(line.stage, line.sharing), line.standing]
+        : [line.standing, line.title, joinFacts(line.sharing, line.court, line.stage)]
     return (
         <Tappable
             role={selecting ? 'checkbox' : 'button'}
             testID="case-row"
-            name={spokenFacts(
-                line.number,
-                line.standing,
-                line.title,
-                facts,
-                line.matched,
-                notSynced && t('cases.notSynced'),
-            )}
+            name={spokenFacts(line.number, ...facts, line.matched, notSynced && t('cases.notSynced'))}
             checked={ticked}
             disabled={selecting && !own}
             style={[styles.row, chosen && { backgroundColor: palette.wash }]}
