@@ -1,35 +1,21 @@
 import { randomUUID } from 'node:crypto'
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
-import { session } from '@/src/data/device'
-import { startBackend } from '@/test/backend'
+import { act, fireEvent, screen } from 'expo-router/testing-library'
+import { openApp } from '@/test/app'
 import { phone } from '@/test/phone'
 
-const EMAIL = 'advocate@example.com'
 const NOW = new Date('2027-03-10T11:00:00').getTime()
 
-let backend = null
-afterEach(() => {
-    jest.useRealTimers()
-    backend.close()
-})
-
 test('an outcome is recorded in three taps with no signal, and is sent later', async () => {
-    backend = await startBackend()
-    jest.useFakeTimers({ now: NOW, advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] })
-    const { token } = await backend.register(EMAIL)
-    const add = async (path, fields) =>
-        (await backend.call(token, 'POST', path, { id: randomUUID(), ...fields })).body.id
-    const courtId = await add('/list-items', { kind: 'court', label: 'Saket Court 12' })
-    const caseId = await add('/cases', { caseNumber: 'OS 7/2027', title: 'Rao v. Rao', courtId })
-    await add('/hearings', { caseId, date: '2027-03-10' })
-    await session.requestCode(EMAIL)
-    await session.signIn(EMAIL, await backend.lastCode(EMAIL))
-    const { diary } = session.state.get()
-    await diary.sync()
+    const seed = async (call) => {
+        const add = async (path, fields) => (await call('POST', path, { id: randomUUID(), ...fields })).id
+        const courtId = await add('/list-items', { kind: 'court', label: 'Saket Court 12' })
+        const caseId = await add('/cases', { caseNumber: 'OS 7/2027', title: 'Rao v. Rao', courtId })
+        await add('/hearings', { caseId, date: '2027-03-10' })
+        return caseId
+    }
+    const { diary, call, seeded: caseId } = await openApp({ now: NOW, seed })
 
     phone.connected = false
-    renderRouter('app')
-    jest.setSystemTime(NOW)
     fireEvent.press(await screen.findByLabelText('Record outcome, OS 7/2027'))
     // Text that is already a date stays as typed, as the year may be still to come.
     fireEvent.changeText(screen.getByLabelText('Next date'), '14/4')
@@ -41,7 +27,7 @@ test('an outcome is recorded in three taps with no signal, and is sent later', a
 
     phone.connected = true
     await act(() => diary.sync())
-    const { items } = (await backend.call(token, 'GET', `/hearings?caseId=${caseId}`)).body
+    const { items } = await call('GET', `/hearings?caseId=${caseId}`)
     expect(items.map(({ date, state }) => `${date} ${state}`).sort()).toEqual([
         '2027-03-10 done',
         '2027-05-28 scheduled',
