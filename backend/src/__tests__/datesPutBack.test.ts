@@ -41,3 +41,12 @@ test('a pair that the lost server had stored comes back as a pair', async () => 
     await putBack(owner, { changes: [...phone.changes, { entity: 'hearings', row: { ...row, id: randomUUID() } }] })
     expect((await list('hearings')).map(({ date }) => date)).toEqual([HEARD, JUNE, JUNE])
 })
+
+test('a lost join does not hide a hearing that has been recorded since', async () => {
+    const { owner, phone, lostId, list } = await lostOutcome()
+    const { row } = phone.changes.findLast(({ row }) => row.date === HEARD)
+    await owner.ok('POST', `/hearings/${row.id}/outcome`, { outcome: 'Heard since' })
+    const joined = { ...row, state: 'cancelled', hidden: true, joinedToId: lostId, nextHearingId: null }
+    await putBack(owner, { changes: [{ entity: 'hearings', row: joined }] })
+    expect(await list('hearings')).toMatchObject([{ id: row.id, state: 'done', outcome: 'Heard since' }])
+})

@@ -34,6 +34,10 @@ export function readCopy(index: number, entity: Entity, row: Record<string, unkn
 
 /** An outcome or a cancellation is of one day, so a hearing does not take it from one history and its date from the other. */
 function keepDateWithState(edited: Set<string>, stored: Hearing, lost: Hearing): void {
+    // Nor does a lost undo or join hide what has been recorded or noted since.
+    if (edited.has('state') || (lost.hidden && edited.has('outcome'))) {
+        for (const name of ['state', 'hidden', 'joinedToId', 'cancelledWithCase']) edited.add(name)
+    }
     for (const name of ['date', 'movedFrom']) {
         if (edited.has('state')) edited.add(name)
         else if (isRecorded(lost) && !isRecorded(stored)) edited.delete(name)
