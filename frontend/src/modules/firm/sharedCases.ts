@@ -2,7 +2,7 @@ import { isShared } from '@advocate-diary/domain/caseRules'
 import type { Case } from '@advocate-diary/domain/model'
 import type { Diary } from '@/src/data/diary'
 
-type Card = NonNullable<Case['clientCard']>
+type ClientCard = NonNullable<Case['clientCard']>
 
 /** By title. */
 export function sharedCasesOf({ rows }: Diary, userId: string): Case[] {
@@ -22,10 +22,10 @@ export function casesToCopy(diary: Diary, leaverId: string): Case[] {
 
 /** New ids for copies of these cases. Cases with the same card get one client, who may be one that the user has. */
 export function copiesOf(diary: Diary, cases: readonly Case[]): { caseId: string; id: string; clientId?: string }[] {
-    const keyOf = ({ name, phone, email }: Card): string => JSON.stringify([name, phone, email])
+    const keyOf = ({ name, phone, email }: ClientCard): string => JSON.stringify([name, phone, email])
     const clients = diary.rows.all('clients').filter(({ deletedAt }) => !deletedAt)
     const clientIds = new Map(clients.map((client) => [keyOf(client), client.id]))
-    const clientIdFor = (card: Card): string => {
+    const clientIdFor = (card: ClientCard): string => {
         const id = clientIds.get(keyOf(card)) ?? diary.newId()
         clientIds.set(keyOf(card), id)
         return id
