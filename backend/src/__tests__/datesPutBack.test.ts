@@ -50,3 +50,23 @@ test('a lost join does not hide a hearing that has been recorded since', async (
     await putBack(owner, { changes: [{ entity: 'hearings', row: joined }] })
     expect(await list('hearings')).toMatchObject([{ id: row.id, state: 'done', outcome: 'Heard since' }])
 })
+
+test.each([false, true])(
+    'a device that synced before a restore was noticed undoes no put back (first: %s)',
+    async (first) => {
+        const office = await openOffice()
+        const { owner, clock } = office
+        const path = `/hearings/${(await office.addCase(owner)).hearingId}`
+        const backup = await office.backUp()
+        clock.now += DAY
+        await owner.ok('PATCH', path, { date: JUNE })
+        const phone = await deviceOf(owner)
+        await office.putFolderBack(backup)
+        clock.now += DAY
+        await owner.ok('PATCH', path, { itemNumber: '7' })
+        const laptop = await deviceOf(owner)
+        expect((await owner.call('GET', `/sync?cursor=${phone.cursor}`)).status).toBe(410)
+        for (const device of first ? [laptop, phone] : [phone, laptop]) await putBack(owner, device)
+        expect(await owner.ok('GET', path)).toMatchObject({ date: JUNE, itemNumber: '7' })
+    },
+)

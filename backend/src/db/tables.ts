@@ -59,6 +59,8 @@ export interface Revision {
     fields: string | null
     /** The `updatedAt` that the edit replaced, or that of the copy. */
     version: string
+    /** The `updatedAt` that the row had until then. */
+    replaced: string | null
 }
 
 /** Who is told that a row has gone. */

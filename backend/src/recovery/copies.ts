@@ -15,6 +15,8 @@ export interface Copy {
     id: string
     /** Its `updatedAt`, which rose with each change that the lost feed made to it. */
     version: number
+    /** Its number in the feed that it came from. */
+    seq?: unknown
     fields: Record<string, unknown>
     /** The server lost the row and has made it afresh with defaults, so the stored row's date says nothing. */
     remade: boolean
@@ -29,7 +31,7 @@ export function readCopy(index: number, entity: Entity, row: Record<string, unkn
     const { id, updatedAt, ...fields } = parseOrRefuse(SHAPES[entity], { ...DEFAULTS[entity], ...row })
     // Settings go by their user's id, which is a new one on a server that has lost its users.
     const remade = entity === 'settings' && (id !== userId || row.firmId !== firmId)
-    return { index, entity, id: remade ? userId : id, version: Date.parse(updatedAt), fields, remade }
+    return { index, entity, id: remade ? userId : id, version: Date.parse(updatedAt), seq: row.seq, fields, remade }
 }
 
 /** An outcome or a cancellation is of one day, so a hearing does not take it from one history and its date from the other. */
@@ -71,6 +73,13 @@ export class Revisions {
     /** The stored row's version, but for the edits made since the restore. */
     restoredVersion(copy: Copy, stored: AnyRow): number {
         return Math.max(Date.parse(this.of(copy)[0]?.version ?? stored.updatedAt), this.lastPutBack(copy))
+    }
+
+    /** Whether the copy came from this very history, as when a device synced before a restore was noticed. */
+    gave(copy: Copy, stored: AnyRow): boolean {
+        const revisions = this.of(copy)
+        const at = revisions.findIndex(({ seq }) => seq === copy.seq)
+        return at >= 0 && copy.version === Date.parse(revisions[at + 1]?.replaced ?? stored.updatedAt)
     }
 
     edited(row: Pick<Copy, 'entity' | 'id'>): Set<string> {

@@ -22,6 +22,7 @@ export function newerPart(given: Copy, rows: Reader, revisions: Revisions, self:
     const stored = rows.get(copy.entity, copy.id)
     // A colleague's row is passed on whole, to be refused like any other id that is taken.
     if (!stored || ('ownerId' in stored && stored.ownerId !== self.userId)) return [copy]
+    if (revisions.gave(copy, stored)) return []
     const version = copy.remade ? revisions.lastPutBack(copy) : revisions.restoredVersion(copy, stored)
     return copy.version > version ? [revisions.withoutEdited(copy, stored)] : []
 }

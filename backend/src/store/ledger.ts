@@ -126,7 +126,8 @@ export class Ledger {
             for (const change of rows.filter(({ changed }) => changed)) {
                 const seq = ++this.position
                 const revision = revisionOf(change)
-                if (revision) revisions.push({ firmId, id: change.row.id, seq, entity, ...revision })
+                const replaced = change.before?.updatedAt ?? null
+                if (revision) revisions.push({ firmId, id: change.row.id, seq, entity, replaced, ...revision })
                 change.row.seq = seq
                 this.numbered.add(entity)
                 advanceVersion(change)

@@ -26,7 +26,7 @@ export const recovery = [
     'create table "lostEpochs" ("firmId" text not null, epoch text not null, primary key ("firmId", epoch))',
     `create table revisions (
         "firmId" text not null, id text not null, seq bigint not null, entity text not null, fields text,
-        version text not null, primary key ("firmId", id, seq))`,
+        version text not null, replaced text, primary key ("firmId", id, seq))`,
     'create index removals_owner on removals ("ownerId", id)',
     `create table deletions (
         "caseId" text not null primary key, "deletedAt" text not null, "seenOn" text not null, days integer not null)`,
