@@ -21,8 +21,8 @@ if (Object.entries(packagesIn('package-lock.json')).some(missing)) {
 const [task, ...args] = process.argv.slice(2)
 if (task === 'start') {
     run(process.execPath, ['--import=tsx', 'scripts/build.ts'])
-    // The server runs in this process, so that it gets the signals.
-    process.argv.splice(2, 1)
+    // The server runs in this process, so that it gets the signals. It starts its backups by the script's name.
+    process.argv.splice(1, 2, 'dist/cli.js')
     await import('../dist/cli.js')
 } else {
     run(process.execPath, ['--import=tsx', `scripts/${task}.ts`, ...args])
