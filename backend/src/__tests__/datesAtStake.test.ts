@@ -1,3 +1,4 @@
+import { derivedId } from '@advocate-diary/domain/operations/derivedId'
 import { expect, test } from 'vitest'
 import { DAY } from './harness'
 import { caseIdsOf, deviceOf, openOffice, putBack } from './office'
@@ -74,4 +75,35 @@ test.each([
     await owner.ok('POST', `/clashes/${(await rowsOf('clashes'))[0].id}/resolve`, { keep: 'diary' })
     await putBack(owner, phone)
     expect(await dates()).toEqual([`${HEARD} done`, `${JUNE} rejected clash`, `${JULY} scheduled`])
+})
+
+test('lost notes that meet notes written since are kept as clashes, once, unless the writer saw them', async () => {
+    const office = await openOffice()
+    const write = async (user, matter, notes) => {
+        await user.ok('PATCH', `/cases/${matter.id}`, { notes })
+        await change({ outcome: notes })(user, matter)
+    }
+    const [unseen, seen] = [await office.addCase(office.owner), await office.addCase(office.owner)]
+    const next = { hearingId: derivedId(seen.hearingId) }
+    await write(office.owner, seen, 'Backed up')
+    const backup = await office.backUp()
+    await write(office.owner, unseen, 'Lost')
+    await record(JUNE)(office.owner, seen)
+    await change({ outcome: 'Lost with its hearing' })(office.owner, next)
+    const phone = await deviceOf(office.owner)
+    await office.restore(backup)
+    office.clock.now += DAY
+    const owner = await office.signIn('owner@example.com')
+    await record(JUNE)(owner, seen)
+    for (const matter of [unseen, seen]) await write(owner, matter, 'Since')
+
+    const openClashes = async () => (await owner.ok('GET', '/clashes?status=open')).items
+    await putBack(owner, phone)
+    const clashes = await openClashes()
+    expect(clashes.map(({ caseId, hearingId, notes }) => `${hearingId ?? caseId} ${notes}`).sort()).toEqual(
+        [`${unseen.id} Lost`, `${unseen.hearingId} Lost`, `${next.hearingId} Lost with its hearing`].sort(),
+    )
+    for (const { id } of clashes) await owner.ok('POST', `/clashes/${id}/resolve`, { keep: 'both' })
+    await putBack(owner, phone)
+    expect([await openClashes(), (await owner.ok('GET', `/cases/${unseen.id}`)).notes]).toEqual([[], 'Since\n\nLost'])
 })

@@ -55,7 +55,7 @@ export interface Revision {
     id: string
     seq: number
     entity: Entity
-    /** The fields that an edit changed, with commas between them. Null where a device's copy was put back. */
+    /** An edit's `editedFields`, with commas between them. Null where a device's copy was put back. */
     fields: string | null
     /** The `updatedAt` that the edit replaced, or that of the copy. */
     version: string

@@ -32,8 +32,8 @@ export function datesAtStake(copies: readonly Copy[], rows: LoadedRows, revision
         .map(dateClash)
 }
 
-/** Stores the clashes whose dates the diary now lacks. One that the user has answered is not opened again. */
-export async function keepLostDates(commit: Commit, atStake: readonly Write[], rows: LoadedRows): Promise<void> {
+/** Stores the clashes, but for dates that the diary now has. One that the user has answered is not opened again. */
+export async function storeClashes(commit: Commit, atStake: readonly Write[], rows: LoadedRows): Promise<void> {
     const { ledger, actor } = commit
     const clashes = settleWrites(atStake, actor.now, rows, actor).rows.filter(({ before }) => !before)
     if (clashes.length === 0) return

@@ -1,4 +1,5 @@
 import { type Entity, LIST_KINDS, type Member } from '@advocate-diary/domain/model'
+import { notesClash } from '@advocate-diary/domain/operations/rules/clashes'
 import { perEntity, RECORDS } from '@advocate-diary/domain/records/table'
 import { Refusal } from '@advocate-diary/domain/refusal'
 import { endAttending } from '../firms/endAttending'
@@ -7,8 +8,9 @@ import { idFrom } from '../store/idFrom'
 import { type LoadedRows, loadReads } from '../store/loadedRows'
 import { type Copy, Revisions, readCopy } from './copies'
 import { CopyWriter } from './copyWriter'
-import { datesAtStake, keepLostDates } from './datesAtStake'
+import { datesAtStake, storeClashes } from './datesAtStake'
 import { newerPart, withTakenIds } from './newerCopies'
+import { notesAtStake } from './notesAtStake'
 import { erasedIds, putBackPurges, putBackWithdrawals } from './removals'
 import { attempt, caseIdOf } from './settleCopies'
 
@@ -80,7 +82,8 @@ export async function putBack(commit: Commit, held: readonly Held[]): Promise<Co
     const newer = copies
         .filter((copy) => !erased.has(copy.id) && !erased.has(caseIdOf(copy) ?? copy.id))
         .flatMap((copy) => newerPart(copy, rows, revisions, self))
-    const atStake = datesAtStake(copies, rows, revisions, actor.userId)
+    const dates = datesAtStake(copies, rows, revisions, actor.userId)
+    const notes = notesAtStake(copies, rows, revisions, actor.userId)
     const taken = await withTakenIds(ledger, newer, rows)
 
     const writer = new CopyWriter(commit, rows)
@@ -91,7 +94,7 @@ export async function putBack(commit: Commit, held: readonly Held[]): Promise<Co
     await writer.storeLists(free.filter(({ entity }) => entity === 'listItems'))
     await writer.storeGroups(free.filter((copy) => copy.entity !== 'listItems' && !caseIdOf(copy)).map((one) => [one]))
     await writer.storeGroups(grouped(free.filter(caseIdOf), caseIdOf))
-    await keepLostDates(commit, atStake, rows)
+    await storeClashes(commit, [...dates, ...notes.flatMap((each) => notesClash(each, rows))], rows)
     for (const { id, fields } of free.filter(({ entity }) => entity === 'members')) {
         const userId = fields.status === 'removed' && rows.get('members', id)?.userId
         if (userId) await endAttending(ledger, userId, Date.parse(actor.now))

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto'
 import { isDerivedId } from '@advocate-diary/domain/hearings/otherDates'
 import type { Entity, Hearing } from '@advocate-diary/domain/model'
-import { changedFields, type SettledRow } from '@advocate-diary/domain/operations/settle'
+import type { SettledRow } from '@advocate-diary/domain/operations/settle'
 import { ENTITIES, RECORDS } from '@advocate-diary/domain/records/table'
 import { unknownId } from '@advocate-diary/domain/refusal'
 import { sql } from 'kysely'
 import { newsOf } from '../db/news'
 import { type Audience, batchesOf, type Db, type Revision } from '../db/tables'
+import { editedFields } from './editedFields'
 import { followSharing } from './followSharing'
 import type { Condition } from './visibility'
 import { insertRows, overwriteRows } from './writeRows'
@@ -45,8 +46,9 @@ export class Ledger {
         const ids = new Set(made.map(({ row }) => row.id))
         // A derived id is no caller's choice, so a row of another kind that was put back under it must not block it.
         if ((await this.takenIds([...ids].filter((id) => !isDerivedId(id)))).length > 0) throw unknownId('id')
-        await this.write(settled, ({ entity, before, row }) => {
-            if (before) return { fields: changedFields(before, row).join(), version: before.updatedAt }
+        await this.write(settled, (change) => {
+            const { entity, before, row } = change
+            if (before) return { fields: editedFields(change).join(), version: before.updatedAt }
             const isAddedToCase = entity === 'hearings' && !ids.has((row as Hearing).caseId)
             return isAddedToCase ? { fields: 'id', version: row.updatedAt } : undefined
         })

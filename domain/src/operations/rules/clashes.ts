@@ -1,11 +1,11 @@
 import { isScheduled, isStanding } from '../../caseRules'
 import { isListed } from '../../hearings/listed'
-import type { Fields } from '../../model'
+import type { Case, Entity, Fields, Hearing } from '../../model'
 import { derivedId } from '../derivedId'
 import type { Draft } from '../draft'
-import { reached } from '../hearings/reached'
+import { reachedBy } from '../hearings/reached'
 import { dateClash } from '../hearings/reschedule'
-import { clash, create, force, type Write } from '../operation'
+import { clash, create, force, type Reader, type Write } from '../operation'
 import { wasGiven } from './status'
 
 type Loss = Fields<'clashes'>
@@ -28,32 +28,42 @@ function lostDates(draft: Draft): Write[] {
     return [...unseen, ...hidden].map(dateClash)
 }
 
+/** Notes that were written for a row. */
+export interface Notes {
+    entity: Entity
+    id: string
+    notes: string | null | undefined
+}
+
+/** The text that is kept as a clash if it gives way: a case's notes, or a hearing's. */
+export function notesOf(entity: Entity, fields: object | undefined): Notes['notes'] {
+    if (entity === 'cases') return (fields as Case | undefined)?.notes
+    return entity === 'hearings' ? (fields as Hearing | undefined)?.outcome : undefined
+}
+
+/** A clash for these notes, unless the diary shows them. */
+export function notesClash({ entity, id, notes }: Notes, rows: Reader): Write[] {
+    if (!notes) return []
+    if (entity === 'cases') return notes === rows.get('cases', id)?.notes ? [] : [clash({ caseId: id, notes })]
+    const hearing = reachedBy(id, rows)
+    if (!hearing || (notes === hearing.outcome && !hearing.hidden)) return []
+    return [clash({ caseId: hearing.caseId, hearingId: hearing.id, notes })]
+}
+
 /** The notes that this edit wrote in vain, and those that it replaced unseen. */
 function lostNotes(draft: Draft, writes: readonly Write[]): Write[] {
     const { precedence } = draft
     if (!precedence.judged) return []
-    const ofCase = (id: string, notes: unknown): Write[] =>
-        notes && notes !== draft.get('cases', id)?.notes ? [clash({ caseId: id, notes: notes as string })] : []
-    const ofHearing = (id: string, notes: unknown): Write[] => {
-        const written = draft.get('hearings', id)
-        const hearing = written && reached(written, draft)
-        if (!hearing || !notes || (notes === hearing.outcome && !hearing.hidden)) return []
-        return [clash({ caseId: hearing.caseId, hearingId: hearing.id, notes: notes as string })]
-    }
+    const replaced = (entity: Entity, field: string): Notes[] =>
+        draft
+            .rowsOf(entity)
+            .filter(({ row }) => precedence.missed(entity, row.id, field))
+            .map(({ before, row }) => ({ entity, id: row.id, notes: notesOf(entity, before) }))
     return [
-        ...writes.flatMap(({ entity, id, fields }) => (entity === 'cases' ? ofCase(id, fields.notes) : [])),
-        ...writes.flatMap(({ entity, id, fields }) => (entity === 'hearings' ? ofHearing(id, fields.outcome) : [])),
-        ...draft
-            .rowsOf('cases')
-            .flatMap(({ before, row }) =>
-                precedence.missed('cases', row.id, 'notes') ? ofCase(row.id, before?.notes) : [],
-            ),
-        ...draft
-            .rowsOf('hearings')
-            .flatMap(({ before, row }) =>
-                precedence.missed('hearings', row.id, 'outcome') ? ofHearing(row.id, before?.outcome) : [],
-            ),
-    ]
+        ...writes.map(({ entity, id, fields }) => ({ entity, id, notes: notesOf(entity, fields) })),
+        ...replaced('cases', 'notes'),
+        ...replaced('hearings', 'outcome'),
+    ].flatMap((notes) => notesClash(notes, draft))
 }
 
 /** Whether the diary lacks this date or ending. */
