@@ -66,7 +66,8 @@ test.each([false, true])(
         await owner.ok('PATCH', path, { itemNumber: '7' })
         const laptop = await deviceOf(owner)
         expect((await owner.call('GET', `/sync?cursor=${phone.cursor}`)).status).toBe(410)
-        for (const device of first ? [laptop, phone] : [phone, laptop]) await putBack(owner, device)
-        expect(await owner.ok('GET', path)).toMatchObject({ date: JUNE, itemNumber: '7' })
+        const again = await office.signIn(owner.user.email)
+        for (const device of first ? [laptop, phone] : [phone, laptop]) await putBack(again, device)
+        expect(await again.ok('GET', path)).toMatchObject({ date: JUNE, itemNumber: '7' })
     },
 )

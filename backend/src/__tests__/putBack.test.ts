@@ -105,7 +105,7 @@ describe.each(['restore', 'putFolderBack'])('after %s', (how) => {
         const owner = await office.signIn(OWNER)
         await meanwhile?.(owner)
         expect((await owner.call('GET', `/sync?cursor=${cursor}`)).body.code).toBe('new_epoch')
-        return owner
+        return office.signIn(OWNER)
     }
 
     test('a laptop puts back the 25 outcomes of a phone that was lost', async () => {

@@ -64,6 +64,20 @@ async function closeAfterRestore(ledger: Ledger, epoch: string, restoredAt: numb
     )
 }
 
+/** Ends the tokens, codes and links that an older database revives: those of a firm's people, or else everyone's. */
+async function endSignIns(db: Db, firmId?: string): Promise<void> {
+    let tokens = db.deleteFrom('tokens')
+    let codes = db.updateTable('signInCodes').set({ hash: null })
+    let links = db.updateTable('planChoices').set({ linkExpiresAt: 0 })
+    if (firmId) {
+        const emails = db.selectFrom('members').select('email').where('firmId', '=', firmId)
+        tokens = tokens.where('userId', 'in', db.selectFrom('users').select('id').where('email', 'in', emails))
+        codes = codes.where('email', 'in', emails)
+        links = links.where('firmId', '=', firmId)
+    }
+    for (const query of [tokens, codes, links]) await query.execute()
+}
+
 /** Treats a lost history as a restore of that firm, once. */
 export async function noticeRestore(db: Db, lost: HistoryProof): Promise<void> {
     if (!(await feedOf(db, lost.firmId))) return
@@ -73,6 +87,8 @@ export async function noticeRestore(db: Db, lost: HistoryProof): Promise<void> {
         // A folder is put back while the server is stopped, so all that it has stored since it started came afterwards.
         const restoredAt = lost.run === feed.run ? ledger.position : Math.max(feed.startedAt, feed.restoredAt)
         await closeAfterRestore(ledger, feed.epoch, restoredAt)
+        // The caller's token too, as the device that was signed out may be the one that shows the loss.
+        await endSignIns(ledger.db, lost.firmId)
     })
 }
 
@@ -98,8 +114,6 @@ export function startEpoch(db: Db): Promise<void> {
             await closeAfterRestore(await lock(feed.firmId), epoch + feed.epoch, feed.position)
         }
         await trx.updateTable('installation').set({ epoch: randomUUID() }).execute()
-        await trx.deleteFrom('tokens').execute()
-        await trx.updateTable('signInCodes').set({ hash: null }).execute()
-        await trx.updateTable('planChoices').set({ linkExpiresAt: 0 }).execute()
+        await endSignIns(trx)
     })
 }

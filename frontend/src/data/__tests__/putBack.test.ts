@@ -39,6 +39,14 @@ function contentsOf({ diary }) {
 
 const lacks = ({ diary }) => diary.state.get().serverLacks
 
+/** Signs in again those of the devices that a noticed restore has signed out, and syncs them. */
+async function carryOn(...devices) {
+    for (const device of devices) {
+        await device.diary?.sync()
+        if (!(await device.isSignedIn())) await device.signIn(EMAIL)
+    }
+}
+
 test('after the server is lost, a device reads and exports its copy, and puts it back in one step', async () => {
     const { server, device } = await openPractice(200)
     const [phone, laptop] = [await device(), await device()]
@@ -155,8 +163,7 @@ test.each([restore, putFolderBack])('a laptop puts back the 25 outcomes of a los
     await stale.signIn(EMAIL)
     for (let at = 1; at <= 100; at++) await stale.diary.perform(updateCase, { id: hearings[0].caseId, notes: `${at}` })
     await syncAll(stale)
-    await laptop.signIn(EMAIL)
-    await syncAll(stale)
+    await carryOn(laptop, stale)
     expect(stale.diary.rows.hearingsOn('2027-09-01')).toHaveLength(25)
     expect(laptop.diary.rows.get('cases', hearings[0].caseId).notes).toBe('100')
     expect([contentsOf(stale), stale.diary.member.sharingPaused]).toEqual([contentsOf(laptop), true])
@@ -212,7 +219,7 @@ test('a put back goes on where it was cut off, and starts over after a second re
         if (tries === 2) await putFolderBack(server, backup)
         requests = 1
         await phone.start()
-        await syncAll(phone)
+        await carryOn(phone)
     }
     expect((await device()).diary.rows.all('hearings')).toHaveLength(3_000)
 })

@@ -7,9 +7,12 @@ export async function signInAgain({ server }, device) {
     const { online } = device
     device.online = true
     device.store.capacity = Number.POSITIVE_INFINITY
-    await server.db.deleteFrom('signInCodes').execute()
     await device.start()
-    await device.signIn(device.email)
+    // A device that shows the server a lost history is signed out by that.
+    do {
+        await server.db.deleteFrom('signInCodes').execute()
+        await device.signIn(device.email)
+    } while (!(await device.isSignedIn()))
     device.online = online
 }
 

@@ -221,14 +221,18 @@ export class Simulation {
         await device.start()
         await this.attempt(device, () => device.session.refreshAccount())
         await device.session.resume()
-        if (!device.session.state.get().account) await signInAgain(this, device)
-        await device.diary?.sync()
+        await this.syncSignedIn(device)
         if (!device.diary || device.diary.state.get().serverLacks) {
             await findFirm(this, device)
             await this.setPlan('active')
-            await device.diary.sync()
+            await this.syncSignedIn(device)
         }
         if (mayResume && this.chance(0.5)) await resumeSharing(this, device)
+    }
+
+    async syncSignedIn(device) {
+        await device.diary?.sync()
+        if (!(await device.isSignedIn())) await signInAgain(this, device)
     }
 
     /** The edits that a user can find under "Needs attention". */

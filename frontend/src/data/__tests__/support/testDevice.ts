@@ -110,6 +110,12 @@ export class TestDevice {
         return this
     }
 
+    /** Waits first for the session to act on any 401. */
+    async isSignedIn() {
+        await this.tabs.exclusively('session', async () => undefined)
+        return this.session.state.get().account !== null
+    }
+
     async carry(config, life) {
         const fault = this.fault(config)
         if (!this.online || life.dead || fault === 'lose request') throw new Error('Network Error')
