@@ -274,3 +274,30 @@ test('putting back blocks no colleague’s outcome, and moves no item to another
     const outcome = await owner.call('POST', `/hearings/${shared.hearingId}/outcome`, { nextDate: '2027-06-01' })
     expect([outcome.status, (await owner.ok('GET', `/list-items/${court.id}`)).kind]).toEqual([200, 'court'])
 })
+
+test('putting back takes no id that a colleague’s later hearing, clash or report will have', async () => {
+    const { owner, junior, addCase } = await openOffice()
+    const own = await addCase(junior)
+    const fields = { caseId: own.id, hearingId: own.hearingId, updatedAt: own.updatedAt, date: '2027-04-01' }
+    const OF_KIND = {
+        deadlines: { dueOn: '2027-04-01', text: 'Reply' },
+        reports: { reporterId: junior.user.id, heardOn: '2027-03-09', ending: 'awaited' },
+    }
+    const copy = (entity, id) => ({ entity, row: { ...fields, ...OF_KIND[entity], id } })
+    const share = () => addCase(owner, { visibility: 'firm' })
+    for (const entity of ['hearings', 'deadlines', 'clashes', 'reports']) {
+        const { hearingId } = await share()
+        const next = derivedId(hearingId)
+        await putBack(junior, { changes: [copy(entity, next), copy('hearings', derivedId(next))] })
+        await owner.ok('POST', `/hearings/${hearingId}/outcome`, { nextDate: '2027-06-01' })
+        await owner.ok('POST', `/hearings/${next}/outcome`, { nextDate: '2027-07-01' })
+    }
+    const { id, hearingId } = await share()
+    const changes = [
+        copy('clashes', derivedId(JSON.stringify([id, hearingId, null, '2027-03-09', null]))),
+        copy('reports', derivedId(`report ${hearingId} ${junior.user.id}`)),
+        copy('clashes', randomUUID()),
+        copy('reports', randomUUID()),
+    ]
+    expect((await putBack(junior, { changes })).refused.map(({ index }) => index).sort()).toEqual([0, 1])
+})

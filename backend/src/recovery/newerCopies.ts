@@ -1,12 +1,10 @@
-import { isDerivedId } from '@advocate-diary/domain/hearings/otherDates'
 import type { Member } from '@advocate-diary/domain/model'
-import { freeId } from '@advocate-diary/domain/operations/derivedId'
 import type { Reader } from '@advocate-diary/domain/operations/operation'
-import { CASE_PARTS, isCasePart, RECORDS } from '@advocate-diary/domain/records/table'
+import { RECORDS } from '@advocate-diary/domain/records/table'
 import type { Ledger } from '../store/ledger'
 import type { LoadedRows } from '../store/loadedRows'
 import type { Copy, Revisions } from './copies'
-import { caseIdOf } from './settleCopies'
+import { withUnfoundedIds } from './unfoundedIds'
 
 /** What the caller could have changed of a member by an ordinary call: their own name, or as the owner a removal. */
 function allowedOfMember(copy: Copy, stored: Member | undefined, self: Member): Copy | undefined {
@@ -27,17 +25,7 @@ export function newerPart(given: Copy, rows: Reader, revisions: Revisions, self:
     return copy.version > version ? [revisions.withoutEdited(copy, stored)] : []
 }
 
-/** The derived ids in use, each with the case of the row that it follows from. */
-function derivableIds(copies: readonly Copy[], rows: LoadedRows): Map<string, string | undefined> {
-    const stored = CASE_PARTS.flatMap((part) => rows.all(part).map(({ id, caseId }) => ({ id, caseId })))
-    const sources = [...stored, ...copies.map((copy) => ({ id: copy.id, caseId: caseIdOf(copy) }))]
-    const used = new Set(sources.map(({ id }) => id))
-    const derivable = new Map<string, string | undefined>()
-    for (const { id, caseId } of sources) freeId(id, (next) => used.has(next) && Boolean(derivable.set(next, caseId)))
-    return derivable
-}
-
-/** The new rows whose ids are another's, or are kept for the outcome of another case's hearing. */
+/** The new rows whose ids are another's, or may be kept for a row that another case has yet to get. */
 export async function withTakenIds(ledger: Ledger, copies: readonly Copy[], rows: LoadedRows): Promise<Set<Copy>> {
     const made = copies.filter(({ entity, id }) => !RECORDS[entity].parentsId && !rows.get(entity, id))
     const found = await ledger.takenIds(made.map(({ id }) => id))
@@ -45,11 +33,6 @@ export async function withTakenIds(ledger: Ledger, copies: readonly Copy[], rows
     // Another firm may have the same list item, as a junior may have put it back there.
     const isTaken = ({ entity, id }: Copy): boolean =>
         holders.has(id) && !(entity === 'listItems' && holders.get(id) === entity)
-    const derivable = derivableIds(
-        made.filter((copy) => !isTaken(copy)),
-        rows,
-    )
-    const isReserved = (copy: Copy): boolean =>
-        copy.entity === 'hearings' ? derivable.get(copy.id) !== caseIdOf(copy) : !isCasePart(copy.entity)
-    return new Set(made.filter((copy) => isTaken(copy) || (isDerivedId(copy.id) && isReserved(copy))))
+    const untaken = made.filter((copy) => !isTaken(copy))
+    return new Set([...made.filter(isTaken), ...withUnfoundedIds(untaken, rows)])
 }

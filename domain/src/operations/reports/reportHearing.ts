@@ -9,11 +9,11 @@ import { resultShapes } from '../hearings/outcomeShapes'
 import { reachedBy } from '../hearings/reached'
 import { type Actor, defineOperation, type Reader } from '../operation'
 import { precedenceOf } from '../precedence'
-import { REPORTED_FIELDS, reportWrite, successorId } from './reported'
+import { REPORTED_FIELDS, reportName, reportWrite, successorId } from './reported'
 
 /** Without an id, a report corrects the caller's open one on that hearing. */
 function reportIdOf(id: string | undefined, hearing: Hearing, rows: Reader, { userId }: Actor): string {
-    return id ?? openReportOn(rows, hearing, userId)?.id ?? derivedId(`report ${hearing.id} ${userId}`)
+    return id ?? openReportOn(rows, hearing, userId)?.id ?? derivedId(reportName(hearing.id, userId))
 }
 
 export const reportHearing = defineOperation({

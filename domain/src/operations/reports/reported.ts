@@ -13,9 +13,14 @@ export const REPORTED_FIELDS = [
     'outcome',
 ] as const
 
+/** What a report's id is derived from: the ids of its hearing and reporter, or that of the report before it. */
+export function reportName(...ids: string[]): string {
+    return `report ${ids.join(' ')}`
+}
+
 /** The id of the report that takes a correction which this one cannot: a new one, or an open one that it `replaces`. */
 export function successorId({ id }: Report, rows: Reader, replaces: (open: Report) => boolean): string {
-    return freeId(`report ${id}`, (each) => {
+    return freeId(reportName(id), (each) => {
         const held = rows.get('reports', each)
         return held !== undefined && !(held.status === 'open' && replaces(held))
     })

@@ -93,10 +93,14 @@ function gathered(losses: readonly Loss[], draft: Draft): Loss[] {
     return [...results.values(), ...alone]
 }
 
+export function clashId({ caseId, hearingId, ending, date, notes }: Loss): string {
+    return derivedId(JSON.stringify([caseId, hearingId, ending, date, notes]))
+}
+
 export function storeLosses(draft: Draft): void {
     for (const loss of gathered(draft.losses, draft)) {
-        const { caseId, hearingId, ending, date, notes, status } = loss
-        const id = derivedId(JSON.stringify([caseId, hearingId, ending, date, notes]))
+        const { status } = loss
+        const id = clashId(loss)
         draft.write(draft.get('clashes', id) ? force('clashes', id, { status }) : create('clashes', id, loss))
     }
 }
