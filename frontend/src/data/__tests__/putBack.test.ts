@@ -2,8 +2,10 @@ import { readFileSync } from 'node:fs'
 import { gunzipSync } from 'node:zlib'
 import { DAY, openBackend } from '@advocate-diary/backend/__tests__/harness'
 import { purgeCases } from '@advocate-diary/backend/jobs/purgeCases'
+import { closeCase } from '@advocate-diary/domain/operations/cases/closeCase'
 import { deleteCase } from '@advocate-diary/domain/operations/cases/deleteCase'
 import { updateCase } from '@advocate-diary/domain/operations/cases/updateCase'
+import { createClient } from '@advocate-diary/domain/operations/clients/createClient'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { expect, test } from 'vitest'
 import { backUp, loseEverything, putFolderBack, restore } from './support/disasters'
@@ -258,4 +260,33 @@ test('a case that the server will not take back stays on the device, and in its 
     expect([lacks(phone), todaysHearings(phone).length]).toEqual(['refused', 25])
     expect((await phone.diary.exported()).cases).toHaveLength(30)
     expect(todaysHearings(await device())).toHaveLength(24)
+})
+
+test('a refused row stays on the device in place of the server’s older one, until that changes', async () => {
+    const { server, clock, device } = await openPractice()
+    const phone = await device()
+    const oldId = await addCase(phone)
+    await phone.diary.perform(closeCase, { id: oldId, status: 'closed' })
+    await syncAll(phone)
+    const backup = await backUp(server)
+    // One comes with the current rows, and the other with the history.
+    const caseIds = [todaysHearings(phone)[0].caseId, oldId]
+    const clientId = phone.diary.newId()
+    await phone.diary.perform(createClient, { id: clientId, name: 'Sita' })
+    for (const id of caseIds) await phone.diary.perform(updateCase, { id, clientId, notes: 'Newer' })
+    await syncAll(phone)
+    expect(phone.diary.rows.get('cases', oldId).activeUntil < '2027').toBe(true)
+    await restore(server, backup)
+    const { token } = await server.register('stranger@example.com')
+    await server.call(token, 'POST', '/clients', { id: clientId, name: 'Taken' })
+
+    await phone.signIn(EMAIL)
+    await phone.start()
+    await syncAll(phone)
+    const notes = () => caseIds.map((id) => phone.diary.rows.get('cases', id).notes)
+    expect([lacks(phone), notes()]).toEqual(['refused', ['Newer', 'Newer']])
+    clock.now += HOUR
+    await phone.diary.perform(updateCase, { id: oldId, notes: 'Since' })
+    await syncAll(phone)
+    expect([phone.edits, notes()]).toEqual([[], ['Newer', 'Since']])
 })

@@ -48,6 +48,28 @@ export function changesToPutBack({ copy, recovery }: Held): Change[][] {
     return [...alone.map((change) => [change]), ...[...cases.values()].flatMap(withinLimit)]
 }
 
+/** The user's rows and the lists' that the server would not take, by `rowKey`. The newest copy of a row gives it. */
+function refusedRows(copies: readonly Held[]): Map<string, RowChange> {
+    const rows = copies.flatMap(({ copy, recovery }) =>
+        recovery.refused.flatMap((key) => {
+            const [entity, id] = key.split('/') as [Entity, string]
+            const row = copy.backendRow(entity, id)
+            return row && entity !== 'members' && !isColleagues(entity, row, copy) ? ({ entity, row } as RowChange) : []
+        }),
+    )
+    rows.sort((a, b) => Date.parse(a.row.updatedAt) - Date.parse(b.row.updatedAt))
+    return new Map(rows.map((change) => [rowKey(change), change]))
+}
+
+/** The feed's changes, without the server's older forms of the rows that it refused. */
+export function sparingRefused(changes: readonly Change[], copies: readonly Held[]): readonly Change[] {
+    const refused = refusedRows(copies)
+    if (refused.size === 0) return changes
+    return changes.filter(
+        (change) => !('row' in change) || change.row.updatedAt >= (refused.get(rowKey(change))?.row.updatedAt ?? ''),
+    )
+}
+
 /** The user's rows in old copies that a fresh load has not brought yet. Numbered 0, they yield to any that it brings. */
 export function stopgapsFor(
     loaded: readonly RowChange[],
@@ -55,17 +77,16 @@ export function stopgapsFor(
     owner: LocalCopy['owner'],
 ): RowChange[] {
     const taken = new Set(loaded.map(rowKey))
-    const refused = new Set(old.flatMap(({ recovery }) => recovery.refused))
-    return old.flatMap(({ copy }) =>
-        copy.backendRows().flatMap((change) => {
-            const { entity, row } = change
-            const key = rowKey(change)
-            const awaited = followsCase(entity) || (refused.has(key) && entity !== 'members')
-            if (!awaited || isColleagues(entity, row, copy) || taken.has(key)) return []
-            taken.add(key)
-            return { entity, row: { ...row, seq: 0, ownerId: owner.userId, firmId: owner.firmId } } as RowChange
-        }),
+    const awaited = old.flatMap(({ copy }) =>
+        copy.backendRows().filter(({ entity, row }) => followsCase(entity) && !isColleagues(entity, row, copy)),
     )
+    return [...refusedRows(old).values(), ...awaited].flatMap((change) => {
+        const { entity, row } = change
+        const key = rowKey(change)
+        if (taken.has(key)) return []
+        taken.add(key)
+        return { entity, row: { ...row, seq: 0, ownerId: owner.userId, firmId: owner.firmId } } as RowChange
+    })
 }
 
 /** The stopgaps that a whole load, ending with these changes, has not replaced. Rows that the server refused stay. */

@@ -2,7 +2,7 @@ import { Refusal } from '@advocate-diary/domain/refusal'
 import type { FeedPage, RowChange } from '@advocate-diary/domain/wire'
 import type { HeldDiary } from '../heldDiary'
 import { passOn } from '../recovery/earlierDiaries'
-import { stopgapsFor } from '../recovery/ownRows'
+import { sparingRefused, stopgapsFor } from '../recovery/ownRows'
 import { KNOWN_FIELDS } from '../rows/knownRows'
 import { readJson, removeAll } from '../storage/stores'
 import type { Api } from './api'
@@ -53,7 +53,7 @@ export async function loadAfresh(held: HeldDiary, earlier: readonly HeldDiary[],
         throw error
     })
     const last = pages.at(-1) as FeedPage
-    const rows = pages.flatMap(({ changes }) => changes as RowChange[])
+    const rows = pages.flatMap(({ changes }) => sparingRefused(changes, old) as RowChange[])
     await removeAll(held.store, ARRIVED)
     if (rows.some(({ entity, row }) => entity === 'firms' && row.id !== held.owner.firmId)) {
         throw new Refusal(410, 'scope_changed', 'This account has moved to another firm.')

@@ -1,6 +1,7 @@
 import { LIMITS } from '@advocate-diary/domain/limits'
 import type { FeedPage } from '@advocate-diary/domain/wire'
 import type { HeldDiary } from '../heldDiary'
+import { sparingRefused } from '../recovery/ownRows'
 import type { SortedRows } from '../storage/currentRows'
 import type { Place } from '../storage/storedCopy'
 import type { Api } from './api'
@@ -52,7 +53,7 @@ export async function pull(held: HeldDiary, api: Api, first: FeedPage, between: 
     let since = held.host.now()
     const store = async (): Promise<void> => {
         const last = unstored.at(-1)
-        const changes = unstored.flatMap((page) => page.changes)
+        const changes = unstored.flatMap((page) => sparingRefused(page.changes, [held]))
         unstored = []
         if (last) await held.take(changes, placeOf(last, held.stored.place), partOf(last))
         since = held.host.now()
