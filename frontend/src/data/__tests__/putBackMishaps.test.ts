@@ -1,3 +1,4 @@
+import { LIMITS } from '@advocate-diary/domain/limits'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
 import { expect, test } from 'vitest'
 import { segmentRows, segmentText } from '../storage/columns'
@@ -33,27 +34,32 @@ test('a put back that was cut off skips nothing after the device has given up so
     expect(kept.filter(({ id }) => !rows.get('hearings', id))).toEqual([])
 })
 
-test('a case too long for one ordinary request goes back whole', async () => {
+test.each([loseEverything, restore])('a case too large for any request goes back whole (%o)', async (disaster) => {
     const { server, device } = await openPractice()
     const phone = await device()
+    const backup = disaster === restore && (await backUp(server))
     const [{ caseId }] = todaysHearings(phone)
-    for (let year = 2028; year < 2032; year++) {
-        for (let month = 1; month <= 9; month++) {
-            const { id } = phone.diary.rows.hearingsOf(caseId).find(({ state }) => state === 'scheduled')
-            await phone.diary.perform(recordOutcome, {
-                id,
-                nextDate: `${year}-0${month}-10`,
-                outcome: 'x'.repeat(15_000),
-            })
-        }
+    const outcome = 'क'.repeat(LIMITS.notes)
+    for (let year = 2028; year <= 2098; year++) {
+        const { id } = phone.diary.rows.hearingsOf(caseId).find(({ state }) => state === 'scheduled')
+        const ending = year < 2098 ? { nextDate: `${year}-01-10` } : { disposed: true }
+        await phone.diary.perform(recordOutcome, { id, outcome, ...ending })
     }
     await syncAll(phone)
-    const { length } = phone.diary.rows.hearingsOf(caseId)
-    expect(JSON.stringify(phone.diary.rows.hearingsOf(caseId)).length).toBeGreaterThan(400_000)
-    await loseEverything(server)
+    const shown = ({ diary: { rows } }) => [
+        rows.get('cases', caseId)?.status,
+        ...rows
+            .hearingsOf(caseId)
+            .map((one) => [one.id, one.state, one.nextHearingId, one.outcome?.length].join())
+            .sort(),
+    ]
+    const before = shown(phone)
+    expect(Buffer.byteLength(JSON.stringify(phone.diary.rows.hearingsOf(caseId)))).toBeGreaterThan(LIMITS.requestBytes)
+    await disaster(server, backup)
     await phone.signIn(EMAIL)
-    await phone.session.putBack(phone.diary)
-    expect([lacks(phone), (await device()).diary.rows.hearingsOf(caseId).length]).toEqual([null, length])
+    if (!backup) await phone.session.putBack(phone.diary)
+    expect(lacks(phone)).toBeNull()
+    expect(shown(await device())).toEqual(before)
 })
 
 test('a lost diary stays on screen while the server fails on putting it back', async () => {

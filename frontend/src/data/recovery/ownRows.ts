@@ -1,9 +1,10 @@
 import type { Exported } from '@advocate-diary/domain/exportFiles'
 import type { AnyRow, Entity } from '@advocate-diary/domain/model'
 import { ENTITIES, followsCase, isCasePart, isOwned, perEntity } from '@advocate-diary/domain/records/table'
-import { type Change, type Removal, type RowChange, SYNC_LIMITS } from '@advocate-diary/domain/wire'
+import type { Change, Removal, RowChange } from '@advocate-diary/domain/wire'
 import type { LocalCopy } from '../rows/localCopy'
 import { rootOf } from '../storage/currentRows'
+import { groupsOfCase } from './largeCases'
 import type { RecoveryNotes } from './recoveryNotes'
 
 interface Held {
@@ -26,26 +27,21 @@ function rankOf({ entity, row }: RowChange): number {
     return rank + (row.kind === 'complex' ? 0 : 0.5) + (row.mergedIntoId ? 0.25 : 0)
 }
 
-function withinLimit(group: Change[]): Change[][] {
-    const { putBack } = SYNC_LIMITS
-    return group.length > putBack ? [group.slice(0, putBack), ...withinLimit(group.slice(putBack))] : [group]
-}
-
 /**
  * All that a copy can give back, in the order that the server needs: removals, the firm's rows and the user's own.
- * A case is in one group with its parts, so that they go in one request.
+ * A case is in one group with its parts, so that they go in one request if they fit.
  */
 export function changesToPutBack({ copy, recovery }: Held): Change[][] {
     const rows = copy.backendRows().filter(({ entity, row }) => entity !== 'firms' && !isColleagues(entity, row, copy))
     // Sorted by id too, so that a count says where to go on after a restart.
     rows.sort((a, b) => rankOf(a) - rankOf(b) || (a.row.id < b.row.id ? -1 : 1))
     const alone: Change[] = recovery.removals.filter(({ entity, id }) => !copy.backendRow(entity, id))
-    const cases = new Map<string, Change[]>()
+    const cases = new Map<string, RowChange[]>()
     for (const change of rows) {
         if (change.entity !== 'cases' && !isCasePart(change.entity)) alone.push(change)
         else if (!cases.get(rootOf(change.row))?.push(change)) cases.set(rootOf(change.row), [change])
     }
-    return [...alone.map((change) => [change]), ...[...cases.values()].flatMap(withinLimit)]
+    return [...alone.map((change) => [change]), ...[...cases.values()].flatMap(groupsOfCase)]
 }
 
 /** The user's rows and the lists' that the server would not take, by `rowKey`. The newest copy of a row gives it. */
