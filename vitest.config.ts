@@ -9,6 +9,11 @@ export default defineConfig({
     test: {
         testTimeout: 400_000,
         hookTimeout: 120_000,
+        // Loading the backend anew for each file would take longer than most files' tests. So no test mocks a module.
+        isolate: false,
+        restoreMocks: true,
+        unstubGlobals: true,
+        execArgv: ['--max-semi-space-size=64'],
         projects: [
             { extends: true, test: { name: 'unit', include: ['**/__tests__/**/*.test.ts'] } },
             {
@@ -18,7 +23,7 @@ export default defineConfig({
                     include: ['e2e/*.test.ts'],
                     ...IN_BROWSER,
                     // Each worker runs a browser and a backend too.
-                    maxWorkers: '50%',
+                    maxWorkers: '75%',
                     sequence: { groupOrder: 1 },
                 },
             },

@@ -112,7 +112,7 @@ export class Practice {
     private row<E extends Entity>(entity: E, given: NewFields<E>, id = this.newId()): Rows[E] {
         const { firmId, ownerId } = this.owner
         const stored = { id, seq: 0, updatedAt: this.updatedAt, firmId, ...(entity !== 'listItems' && { ownerId }) }
-        return { ...stored, ...create(entity, id, given).fields } as Rows[E]
+        return Object.assign(stored, create(entity, id, given).fields) as Rows[E]
     }
 
     private person(): string {

@@ -7,10 +7,10 @@ const [kind, ...args] = process.argv.slice(2)
 
 await runSteps(
     {
-        unit: () => runTool('vitest', ['run', '--project=unit', ...args]),
-        native: () => runTool('jest', [...args], { cwd: 'frontend' }),
         e2e: async () =>
             (await ensureChromium()) && (await buildProduct()) && runTool('vitest', ['run', '--project=e2e', ...args]),
+        native: () => runTool('jest', [...args], { cwd: 'frontend' }),
+        unit: () => runTool('vitest', ['run', '--project=unit', ...args]),
     },
     kind,
 )

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto'
+import { addDays } from '@advocate-diary/domain/dates/days'
 import { newHearing } from '@advocate-diary/domain/operations/hearings/newHearing'
 import { update } from '@advocate-diary/domain/operations/operation'
 import fc from 'fast-check'
 import { describe, expect, test, vi } from 'vitest'
+import { issueToken } from '../auth/tokens'
 import { Scope } from '../store/scope'
 import { openFirm } from './harness'
 
@@ -59,10 +61,12 @@ describe('a first sync', () => {
         // Nothing but hearings follows the first page, so no other rows can fill a page that came short.
         const later = []
         for (const { id } of open) later.push(await firm.owner.add('/hearings', { caseId: id, date: '2027-06-01' }))
-        const { id: caseId } = await addMatter(firm, firm.colleague, { closed: true })
+        const closed = []
+        while (closed.length < 10) closed.push((await addMatter(firm, firm.colleague, { closed: true })).id)
+        const past = (n) => ({ caseId: closed[n % 10], date: addDays('2010-01-01', n) })
         await firm.colleague.write(
-            Array.from({ length: 3000 }, () => newHearing(randomUUID(), { caseId, date: '2020-01-01' })),
-            { cases: [caseId] },
+            Array.from({ length: 3000 }, (_, n) => newHearing(randomUUID(), past(n))),
+            { cases: closed },
         )
         // Of the numbers before these, only that of the colleague's settings is not sent.
         const first = await firm.owner.ok('GET', `/sync?limit=${later[0].seq - 2}`)
@@ -210,7 +214,8 @@ test('a cursor of another firm or epoch is 410, on a write too', async () => {
     expect((await edit(cursor)).feeModule).toBe(true)
     await backend.db.updateTable('installation').set({ epoch: 'restored' }).execute()
     expect((await edit(cursor)).code).toBe('new_epoch')
-    expect(await colleague.call('GET', `/sync?cursor=${cursor}`)).toMatchObject({
+    const { token } = await issueToken(backend.services, colleague.user.email)
+    expect(await backend.call(token, 'GET', `/sync?cursor=${cursor}`)).toMatchObject({
         status: 410,
         body: { code: 'new_epoch' },
     })

@@ -102,8 +102,9 @@ test.each(Object.keys(CALLERS))('no route shows or changes a private case for %s
 
     // These two change who the caller is, so they go last.
     const lateness = ({ route }) => ['post /firms', 'post /auth/sign-out'].indexOf(route)
-    const requests = [...secrets, firm.colleague.user.id].flatMap((id) => requestsFrom(document, id, usual))
-    requests.push(...searchesFrom(document, MARKER))
+    const probes = [...secrets, firm.colleague.user.id].flatMap((id) => requestsFrom(document, id, usual))
+    const distinct = new Map(probes.map((request) => [JSON.stringify(request), request]))
+    const requests = [...distinct.values(), ...searchesFrom(document, MARKER)]
     const seen = [caller.firm ? JSON.stringify(await caller.sync()) : '']
     for (const { route, open, method, url, body } of requests.sort((a, b) => lateness(a) - lateness(b))) {
         const reply = await caller.call(method.toUpperCase(), url, body)

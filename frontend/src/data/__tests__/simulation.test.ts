@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto'
+import crypto from 'node:crypto'
+import { syncBuiltinESMExports } from 'node:module'
 import { freshDatabase } from '@advocate-diary/backend/__tests__/harness'
 import { forkStandIn } from '@advocate-diary/backend/__tests__/processes'
 import { startStandIn } from '@advocate-diary/backend/standIn'
 import fc from 'fast-check'
-import { expect, onTestFinished, test, vi } from 'vitest'
+import { expect, onTestFinished, test } from 'vitest'
 import { expectSoundAtRest } from './support/atRest'
 import { loseEverything } from './support/disasters'
 import { Simulation } from './support/simulation'
@@ -13,10 +14,10 @@ const RUNS = Number(process.env.SIMULATION_RUNS ?? 5)
 const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1)
 const STEPS = 400
 
-vi.mock('node:crypto', async (original) => {
-    const crypto = await original()
-    return { ...crypto, randomUUID: vi.fn(crypto.randomUUID) }
-})
+function makeIdsWith(randomUUID) {
+    Object.assign(crypto, { randomUUID })
+    syncBuiltinESMExports()
+}
 
 function randomFrom(seed) {
     const numbers = fc.sample(fc.noBias(fc.infiniteStream(fc.noBias(fc.nat()))), { seed, numRuns: 1 })[0]
@@ -30,6 +31,7 @@ test('three users on five unreliable devices lose nothing and leak nothing', { t
     const servers = [await startStandIn(options)]
     if (options.databaseUrl) servers.push(await forkStandIn(servers[0], options))
     onTestFinished(() => Promise.all(servers.map((server) => server.close())))
+    onTestFinished(makeIdsWith.bind(null, crypto.randomUUID))
     const spareBackups = []
     const total = { operations: 0, losses: 0 }
     for (let seed = FIRST_SEED; seed < FIRST_SEED + RUNS; seed++) {
@@ -37,9 +39,7 @@ test('three users on five unreliable devices lose nothing and leak nothing', { t
         await loseEverything(servers[0])
         const simulation = new Simulation(servers, clock, randomFrom(seed), spareBackups)
         // The backend's ids come from the seed too, so that a failure can be run again.
-        vi.mocked(randomUUID)
-            .mockClear()
-            .mockImplementation(new Simulation(servers, clock, randomFrom(-seed)).newId)
+        makeIdsWith(new Simulation(servers, clock, randomFrom(-seed)).newId)
         try {
             await simulation.open()
             for (let step = 0; step < STEPS; step++) await simulation.step()

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test, vi } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { textStore } from '../../platform/textStore.web'
 
 /** An IndexedDB request or transaction that succeeds with `result`. */
@@ -15,7 +15,6 @@ test('the web store asks for persistent storage, waits for the disk at each writ
     const database = Object.assign(new EventTarget(), { transaction })
     const open = vi.fn(() => succeeding(database))
     vi.stubGlobal('indexedDB', { open })
-    onTestFinished(() => vi.unstubAllGlobals())
     await textStore.set('queue/1', '{}')
     expect(persist).toHaveBeenCalledOnce()
     expect(transaction).toHaveBeenCalledWith(expect.any(String), 'readwrite', { durability: 'strict' })

@@ -1,7 +1,5 @@
-import { afterEach, expect, it, vi } from 'vitest'
+import { expect, it, vi } from 'vitest'
 import { i18n } from '../i18n'
-
-afterEach(() => vi.unstubAllGlobals())
 
 it('chooses plurals without Intl.PluralRules, as on Hermes', () => {
     vi.stubGlobal('Intl', {})
