@@ -12,6 +12,10 @@ export async function buildServer(outfile: string = SERVER_FILE, entry = 'backen
         platform: 'node',
         format: 'esm',
         target: 'node20',
+        // Half the text to parse at each start. Names stay, for the log's stack traces, and NOTICES.txt has the licences.
+        minifyWhitespace: true,
+        lineLimit: 200,
+        legalComments: 'none',
         external: ['better-sqlite3'],
         // The bundled CommonJS packages require Node's own modules.
         banner: {

@@ -19,6 +19,12 @@ export interface Described {
     headers?: z.ZodObject
 }
 
+declare module 'fastify' {
+    interface FastifyContextConfig {
+        described?: Described
+    }
+}
+
 const ERROR = {
     description: 'A refusal. `fields` maps the name of each faulty field to its message.',
     ...jsonSchema(
@@ -44,7 +50,7 @@ export function rowShape(entity: Entity): z.ZodObject {
 }
 
 /** Splits a route's one input into the parts of a request. */
-export function schemaOf({ method, path, summary, access, input, output, headers }: Described): FastifySchema {
+function schemaOf({ method, path, summary, access, input, output, headers }: Described): FastifySchema {
     const { properties = {}, required = [] } = input ? jsonSchema(input) : {}
     const part = (place: string, inPath: boolean): object => {
         const names = Object.keys(properties).filter((name) => path.split('/').includes(`:${name}`) === inPath)
@@ -62,10 +68,8 @@ export function schemaOf({ method, path, summary, access, input, output, headers
     }
 }
 
-/** Call before adding routes. Their schemas only describe: zod checks input, and replies are sent as they are. */
+/** Call before adding routes. Zod checks their input, so their schemas are made only when the document is asked for. */
 export async function describeRoutes(app: FastifyInstance): Promise<void> {
-    app.setValidatorCompiler(() => () => true)
-    app.setSerializerCompiler(() => (data) => JSON.stringify(data))
     await app.register(swagger, {
         openapi: {
             openapi: '3.1.0',
@@ -73,5 +77,6 @@ export async function describeRoutes(app: FastifyInstance): Promise<void> {
             servers: [{ url: '/api' }],
             components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
         },
+        transform: ({ url, route }) => ({ url, schema: schemaOf(route.config?.described as Described) }),
     })
 }

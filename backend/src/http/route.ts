@@ -6,7 +6,7 @@ import type { Caller } from '../auth/findSession'
 import { type Session, sessionOf } from '../auth/tokens'
 import type { Services } from '../services'
 import { Scope } from '../store/scope'
-import { type Described, schemaOf } from './openApi'
+import type { Described } from './openApi'
 
 interface PublicCall {
     services: Services
@@ -68,8 +68,7 @@ export function addRoutes(app: FastifyInstance, services: Services, routes: read
         app.route({
             method: route.method,
             url: route.path,
-            schema: schemaOf(route),
-            config: { ...route.config },
+            config: { ...route.config, described: route },
             onRequest: route.access === 'public' ? [] : [checkToken],
             handler(request, reply) {
                 const session = request.getDecorator<Session | null>('session')
