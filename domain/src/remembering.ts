@@ -1,8 +1,11 @@
 /** A function that works out its result once for each argument. */
-export function remembering<Key, Value>(work: (key: Key) => Value): (key: Key) => Value {
-    const results = new Map<Key, Value>()
-    return (key) => {
-        if (!results.has(key)) results.set(key, work(key))
-        return results.get(key) as Value
+export function remembering<Given, Result>(work: (given: Given) => Result): (given: Given) => Result {
+    const results = new Map<Given, Result>()
+    return (given) => {
+        const known = results.get(given)
+        if (known !== undefined) return known
+        const result = work(given)
+        results.set(given, result)
+        return result
     }
 }

@@ -2,6 +2,7 @@ import { clientOf } from '../caseRules'
 import { complexOf, itemOf } from '../lists/keeper'
 import type { Case } from '../model'
 import type { Reader } from '../operations/operation'
+import { remembering } from '../remembering'
 import { spelledOut } from '../text/abbreviations'
 import { isNumberWord, labelKey, plainText, withoutZeros, wordsOf } from '../text/labelKey'
 import { numberParts } from './caseNumbers'
@@ -39,18 +40,6 @@ export interface Searchable extends Keys {
 }
 
 export type Links = Pick<Reader, 'get'>
-
-/** Remembers each answer, as names and courts recur. */
-export function once<Given, Result>(work: (given: Given) => Result): (given: Given) => Result {
-    const results = new Map<Given, Result>()
-    return (given) => {
-        const known = results.get(given)
-        if (known !== undefined) return known
-        const result = work(given)
-        results.set(given, result)
-        return result
-    }
-}
 
 export function nameKeys(name: string | null | undefined, sound = soundOf): Pick<Keys, 'key' | 'sounds'> {
     let key = ''
@@ -93,9 +82,9 @@ export function courtNames(links: Links, courtId: string): CourtName[] {
 
 /** Prepares cases for searching. */
 export function searchPreparer(links: Links): (matter: Case) => Searchable {
-    const sound = once(soundOf)
-    const keysOf = once((name: string | null | undefined) => nameKeys(name, sound))
-    const courtOf = once((id: string) => courtNames(links, id))
+    const sound = remembering(soundOf)
+    const keysOf = remembering((name: string | null | undefined) => nameKeys(name, sound))
+    const courtOf = remembering((id: string) => courtNames(links, id))
     return (matter) => {
         const card = clientOf(links, matter)
         const parts = numberParts(matter.caseNumber)

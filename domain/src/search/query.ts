@@ -1,9 +1,10 @@
 import { namesOfTown } from '../lists/towns'
+import { remembering } from '../remembering'
 import { inFull, isFiller } from '../text/abbreviations'
 import { isNumberWord, plainText, withoutZeros, wordsOf } from '../text/labelKey'
 import { numberIn, type Term, termsOf } from '../text/terms'
 import { numberParts } from './caseNumbers'
-import { type CourtName, type Keys, nameKeys, once, wholeWords } from './keys'
+import { type CourtName, type Keys, nameKeys, wholeWords } from './keys'
 import { soundOf } from './sounds'
 
 const SHORTEST_SEARCH = 2
@@ -53,7 +54,7 @@ function wordTerm(words: string[]): SoughtTerm {
         wholes: [wholeWords(words.join('.'))],
         id: '',
         sound: soundOf(word),
-        namesCourt: once((court) => court.some(isIn)),
+        namesCourt: remembering((court) => court.some(isIn)),
     }
 }
 
@@ -64,7 +65,7 @@ function numberTerm(digits: string): SoughtTerm {
         wholes: [` ${number} `],
         id: number.length >= SHORTEST_ID ? number.slice(-PHONE_DIGITS) : '',
         sound: '',
-        namesCourt: once((court) => court.some(({ numbers }) => numbers.includes(number))),
+        namesCourt: remembering((court) => court.some(({ numbers }) => numbers.includes(number))),
     }
 }
 
