@@ -5,7 +5,7 @@ import { hearingDates } from '../demo/hearingDates'
 import { Random } from '../demo/random'
 import { seedPractice } from '../demo/seedPractice'
 import { screenshot, storedForOffline } from './support/browser'
-import { button, DAY, NOW } from './support/courtDay'
+import { button, DAY, NOW, rowsOf } from './support/courtDay'
 import { openDiary } from './support/diary'
 import { field } from './support/listScreen'
 import { printedDay } from './support/printing'
@@ -25,8 +25,6 @@ async function openCity(device = {}) {
     await expect.poll(() => rowsOf(diary.page).count()).toBe(31)
     return diary
 }
-
-const rowsOf = (page) => page.getByTestId('hearing-row')
 
 /** The names of those that can be seen from top to bottom without scrolling. */
 function inSight(elements) {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { openDevice, screenshot, storedForOffline } from './support/browser'
-import { button, hearingsOf, NOW, seedCourtDay } from './support/courtDay'
+import { button, hearingsOf, NOW, rowsOf, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
 import { exported, printed } from './support/printing'
 
@@ -26,9 +26,7 @@ test('the month counts hearings and names holidays, offline too, and a holiday w
     await page.getByText('Mon 22 Mar 2027 is a public holiday: Holi').waitFor()
     await button(page, 'Save').click()
     await button(page, 'Monday, 22 March 2027, 1 hearing, Holi').click()
-    await expect
-        .poll(() => page.getByTestId('hearing-row').allInnerTexts())
-        .toEqual([expect.stringContaining('OS 1/2027')])
+    await expect.poll(() => rowsOf(page).allInnerTexts()).toEqual([expect.stringContaining('OS 1/2027')])
     await context.setOffline(false)
     await expect.poll(() => hearingsOf(api, seeded.cases[0])).toContain('2027-03-22 scheduled')
 })
@@ -40,7 +38,7 @@ test('without holidays the month is unshaded and still opens a day', async () =>
     await signIn(page, 'advocate@example.com', server)
     await page.goto('/calendar?date=2027-03-01')
     await button(page, 'Wednesday, 10 March 2027, 4 hearings').click()
-    await expect.poll(() => page.getByTestId('hearing-row').count()).toBe(4)
+    await expect.poll(() => rowsOf(page).count()).toBe(4)
     const holi = button(page, 'Monday, 22 March 2027, No hearings')
     expect(await shadeOf(holi)).toBe(await shadeOf(button(page, /^Tuesday, 23 March/)))
 })
@@ -68,7 +66,7 @@ test('closed days and leave show in the month and warn by complex, and the print
         await page.getByText(line).waitFor()
     const shades = await Promise.all([13, 30, 27, 11].map((day) => shadeOf(button(page, new RegExp(`, ${day} March`)))))
     expect([new Set(shades).size, shades[2]]).toEqual([3, shades[3]])
-    expect(await page.getByTestId('hearing-row').last().innerText()).toContain('Civil Judge (Sira)')
+    expect(await rowsOf(page).last().innerText()).toContain('Civil Judge (Sira)')
     await screenshot(page, 'board-closed-days')
 
     const panel = page.getByRole('dialog')

@@ -3,7 +3,7 @@ import { plan } from '@advocate-diary/backend/commands/plan'
 import { startEpoch } from '@advocate-diary/backend/recovery/restores'
 import { expect, test } from 'vitest'
 import { openDevice } from './support/browser'
-import { button, NOW, seedCourtDay } from './support/courtDay'
+import { button, NOW, rowsOf, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
 import { apiFor, startServer } from './support/server'
 
@@ -45,7 +45,7 @@ test('a junior leaves, the senior copies their cases, and they take their own in
     await field(page, 'Your name').fill('Kiran Rao')
     await confirm(page, 'Join the firm')
     await expect.poll(() => button(page, 'Record outcome, OS 4/2027').isEnabled()).toBe(true)
-    expect(await page.getByTestId('hearing-row').count()).toBe(4)
+    expect(await rowsOf(page).count()).toBe(4)
     expect((await next.get('/members')).items[0].displayName).toBe('Kiran Rao')
     expect([(await next.get('/cases')).items.length, (await api.get('/cases')).items.length]).toEqual([0, 2])
 })
@@ -70,7 +70,7 @@ test('after a restore, a colleague sees only the cases that their owner resumes 
     await button(page, 'Remove junior').waitFor()
     await page.getByRole('checkbox', { name: /Party 2/ }).click()
     await button(page, 'Resume sharing').click()
-    await expect.poll(() => junior.getByTestId('hearing-row').count()).toBe(3)
+    await expect.poll(() => rowsOf(junior).count()).toBe(3)
     expect(await junior.getByText('Rao v. Party 2').count()).toBe(0)
 })
 

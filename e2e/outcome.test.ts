@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { expect, onTestFinished, test } from 'vitest'
 import { openDevice, storedForOffline } from './support/browser'
-import { button, DAY, hearingsOf, NOW, seedCourtDay } from './support/courtDay'
+import { button, DAY, hearingsOf, NOW, rowsOf, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
 import { apiFor, startServer } from './support/server'
 
@@ -149,7 +149,7 @@ test('an outcome recorded offline reaches a second browser, and outlives a resta
         await signIn(other.page, email, backend)
         await other.page.goto('/?date=2027-03-17')
         await button(other.page, 'Record outcome, OS 1/2027').waitFor()
-        expect(await other.page.getByTestId('hearing-row').innerText()).toContain('Prev. Wed 10 Mar')
+        expect(await rowsOf(other.page).innerText()).toContain('Prev. Wed 10 Mar')
     }
     await findsNextHearing(server)
     await server.close()

@@ -4,7 +4,7 @@ import Papa from 'papaparse'
 import { expect, test } from 'vitest'
 import { openDevice } from './support/browser'
 import { recordPatches } from './support/casePage'
-import { button, NOW, seedCourtDay } from './support/courtDay'
+import { button, NOW, rowsOf, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor()
@@ -77,7 +77,7 @@ test('acceptance check 8: sharing', async () => {
     await page.goto(`/cases/${seeded.cases[0].id}`)
     await page.getByRole('switch').click()
     await shown(b, 'Rao v. Party 1')
-    expect(await b.getByTestId('hearing-row').count()).toBe(1)
+    expect(await rowsOf(b).count()).toBe(1)
     await button(b, 'Record outcome, OS 1/2027').click()
     await b
         .getByRole('dialog')

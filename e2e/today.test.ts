@@ -1,9 +1,8 @@
 import { expect, test } from 'vitest'
 import { openDevice } from './support/browser'
-import { button, DAY, hearingsOf, NOW, seedCourtDay } from './support/courtDay'
+import { button, DAY, hearingsOf, NOW, rowsOf, seedCourtDay } from './support/courtDay'
 import { openDiary, signIn } from './support/diary'
 
-const rowsOf = (page) => page.getByTestId('hearing-row')
 const orderOf = async (page) => (await rowsOf(page).allInnerTexts()).map((text) => /OS (\d)/.exec(text)[1]).join('')
 const itemField = (page, number) => page.getByRole('textbox', { name: `Item number, OS ${number}/2027` })
 

@@ -91,7 +91,7 @@ test.each([
     ['desktop', 'light'],
 ])('a new user’s first day on a %s', { timeout: 600_000 }, async (size, colorScheme) => {
     const server = await startServer({ now: NOW })
-    const { page, context } = await openDevice(server, { now: NOW, size, colorScheme, permissions: ['notifications'] })
+    const { page, context } = await openDevice(server, { now: NOW, size, colorScheme })
     const look = (name) => screenshot(page, `day-${size}-${name}`)
     await signIn(page, EMAIL, server)
     await field(page, 'Firm name').fill('Rao & Rao')

@@ -21,10 +21,18 @@ export interface DeviceOptions {
     plainHttp?: boolean
 }
 
+/** A test's page lives for seconds, which repays neither more processes nor the optimising compilers. */
+const THRIFTY = [
+    '--disable-gpu',
+    '--in-process-gpu',
+    '--enable-features=NetworkServiceInProcess2',
+    '--js-flags=--no-maglev --no-turbofan --single-threaded-gc',
+]
+
 const browsers = new Map<string, Promise<Browser>>()
 
 function browserAt(executablePath: string): Promise<Browser> {
-    const args = [`--host-resolver-rules=MAP ${PLAIN_HTTP_HOST} 127.0.0.1`, '--no-proxy-server', '--disable-gpu']
+    const args = [`--host-resolver-rules=MAP ${PLAIN_HTTP_HOST} 127.0.0.1`, '--no-proxy-server', ...THRIFTY]
     if (!browsers.has(executablePath)) browsers.set(executablePath, chromium.launch({ executablePath, args }))
     return browsers.get(executablePath)
 }
@@ -50,6 +58,18 @@ function watchForFaults(context: BrowserContext, origin: string): string[] {
     return faults
 }
 
+const storeApp = new WeakMap<BrowserContext, (value?: unknown) => void>()
+
+/** Storing the app costs more than most tests do, so the service worker waits until `storedForOffline` asks for it. */
+async function holdServiceWorker(context: BrowserContext): Promise<void> {
+    const wanted = new Promise((resolve) => storeApp.set(context, resolve))
+    await context.exposeFunction('serviceWorkerIsWanted', () => wanted)
+    await context.addInitScript(`if (navigator.serviceWorker) {
+        const register = navigator.serviceWorker.register.bind(navigator.serviceWorker)
+        navigator.serviceWorker.register = (url) => serviceWorkerIsWanted().then(() => register(url))
+    }`)
+}
+
 /** A browser with its own storage, closed when the test ends. Paths given to `page.goto` are the server's. */
 export async function openDevice(server: { url: string }, options: DeviceOptions = {}) {
     const { size = 'phone', colorScheme = 'light', timeZone = 'Asia/Kolkata', now, permissions, plainHttp } = options
@@ -67,6 +87,7 @@ export async function openDevice(server: { url: string }, options: DeviceOptions
     })
     context.setDefaultTimeout(30_000)
     const faults = watchForFaults(context, address.origin)
+    await holdServiceWorker(context)
     if (now) await context.clock.install({ time: new Date(now) })
     const page = await context.newPage()
     onTestFinished(async ({ task }) => {
@@ -89,6 +110,7 @@ export async function screenshot(page: Page, name: string): Promise<string> {
 
 /** Waits until the app is stored, so that the page can be reloaded with no connection. */
 export async function storedForOffline(page: Page): Promise<void> {
+    storeApp.get(page.context())()
     await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated')
 }
 

@@ -24,6 +24,11 @@ export function button(within: Page | Locator, name: string | RegExp): Locator {
     return within.getByRole('button', { name, exact: true })
 }
 
+/** The hearings of the day on screen. The days beside it are drawn too, unseen. */
+export function rowsOf(page: Page): Locator {
+    return page.getByTestId('hearing-row').filter({ visible: true })
+}
+
 /** A case's hearings on the backend, as "date state", in order. */
 export async function hearingsOf(api, matter): Promise<string[]> {
     const { items } = await api.get(`/hearings?caseId=${matter.id}`)
