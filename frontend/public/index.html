@@ -25,13 +25,13 @@
             [data-plain]:enabled {
                 cursor: pointer;
             }
-            [data-plain]:enabled:active {
-                opacity: 0.5;
-            }
             @media (hover: hover) {
                 [data-plain]:enabled:hover {
                     background-image: linear-gradient(#8882, #8882);
                 }
+            }
+            [data-plain]:enabled:active {
+                background-image: linear-gradient(#8885, #8885);
             }
             @media (prefers-color-scheme: dark) {
                 body {

@@ -9,7 +9,7 @@ import { useAskedDate } from '@/src/modules/dates/useAskedDate'
 import { useCalendarDay } from '@/src/modules/dates/useCalendarDays'
 import { DayHearings } from '@/src/modules/day/DayHearings'
 import { EmptyDay } from '@/src/modules/day/EmptyDay'
-import { useDay } from '@/src/modules/day/useDay'
+import { useDays } from '@/src/modules/day/useDays'
 import { useDayShortcuts } from '@/src/modules/day/useShortcuts'
 import { DayDeadlines } from '@/src/modules/deadlines/DayDeadlines'
 import { useShownOwner, WholeFirmSwitch } from '@/src/modules/firm/WholeFirm'
@@ -39,7 +39,7 @@ export function MonthScreen(): ReactNode {
     const palette = usePalette()
     const { today, date, goTo } = useAskedDate()
     const ownerId = useShownOwner()
-    const day = useDay(date)
+    const dayOn = useDays()
     const { cases, remarks } = useCalendarDay(date, ownerId)
     const count = cases.length
     const { width, height, fontScale } = useWindowDimensions()
@@ -102,7 +102,7 @@ export function MonthScreen(): ReactNode {
                 <View style={beside ? styles.list : styles.fill}>
                     <DayHearings
                         date={date}
-                        day={day}
+                        dayOn={dayOn}
                         wide={false}
                         header={header}
                         monthHeight={beside ? 0 : LOWEST_MONTH}

@@ -1,4 +1,4 @@
-import { addMonths, daysBetween, mondayOf } from '@advocate-diary/domain/dates/days'
+import { addMonths } from '@advocate-diary/domain/dates/days'
 import { monthAndYear } from '@advocate-diary/domain/dates/display'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -7,17 +7,11 @@ import { useDiary } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
 import { PlainIconButton } from '@/src/modules/dates/plain/PlainIconButton'
 import { AppText } from '@/src/modules/kit/AppText'
-import { DayCell } from './DayCell'
-import { gridKeys } from './gridKeys'
-import { MonthRemarks } from './MonthRemarks'
-import { PlainView } from './plain/plainParts'
+import { MonthWeeks } from './MonthWeeks'
+import { drawPages } from './plain/pages'
+import { usePainted } from './plain/usePainted'
 import { useSteady } from './plain/useSteady'
-import { useCalendarDays } from './useCalendarDays'
 import { WeekdayNames } from './WeekdayNames'
-
-const SEVEN = [0, 1, 2, 3, 4, 5, 6]
-/** The height of a day that names three cases. */
-const LOWEST_NAMING = 76
 
 type Props = {
     value: string | null
@@ -36,17 +30,9 @@ export function MonthGrid({ value, onChoose, ownerId, height }: Props): ReactNod
     const [turned, setTurned] = useState({ from: value, months: 0 })
     if (turned.from !== value) setTurned({ from: value, months: 0 })
     const { months } = turned
-    const month = addMonths(value ?? today, months).slice(0, 7)
-    const first = `${month}-01`
-    const days = useCalendarDays({
-        first,
-        length: daysBetween(first, addMonths(first, 1)),
-        ownerId: ownerId === undefined ? userId : ownerId,
-    })
-    const blanks = daysBetween(mondayOf(first), first)
-    const weeks = SEVEN.slice(0, Math.ceil((blanks + days.length) / 7))
-    const dayHeight = height && Math.max(Math.floor(height / weeks.length), LOWEST_NAMING)
-    const tabStop = value?.startsWith(month) ? value : first
+    const first = `${addMonths(value ?? today, months).slice(0, 7)}-01`
+    const painted = usePainted(first)
+    const beside = painted ? [addMonths(painted, -1), painted, addMonths(painted, 1)] : []
     const choose = useSteady(onChoose)
     const turn = (by: number): void => setTurned({ from: value, months: months + by })
     return (
@@ -59,35 +45,21 @@ export function MonthGrid({ value, onChoose, ownerId, height }: Props): ReactNod
                 <PlainIconButton icon="chevron-right" name={t('hearings.nextMonth')} onPress={() => turn(1)} />
             </View>
             <WeekdayNames />
-            {/* Cells are keyed by their place, so that another month changes them and does not make them anew. */}
-            <View {...gridKeys}>
-                {weeks.map((week) => (
-                    <PlainView key={week} style={styles.week}>
-                        {SEVEN.map((column) => {
-                            const day = days[week * 7 + column - blanks]
-                            if (!day) return <PlainView key={column} style={styles.share} />
-                            return (
-                                <DayCell
-                                    key={column}
-                                    day={day}
-                                    chosen={day.date === value}
-                                    today={day.date === today}
-                                    tabStop={day.date === tabStop}
-                                    height={dayHeight}
-                                    onChoose={choose}
-                                />
-                            )
-                        })}
-                    </PlainView>
-                ))}
-            </View>
-            <MonthRemarks days={days} />
+            {drawPages(first, beside, (page) => (
+                <MonthWeeks
+                    first={page}
+                    chosen={value?.startsWith(page.slice(0, 7)) ? value : null}
+                    today={today}
+                    ownerId={ownerId === undefined ? userId : ownerId}
+                    height={height}
+                    onChoose={choose}
+                />
+            ))}
         </View>
     )
 }
 
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'center' },
-    week: { flexDirection: 'row' },
     share: { flex: 1 },
 })

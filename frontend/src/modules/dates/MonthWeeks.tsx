@@ -22,7 +22,14 @@ type Props = {
 }
 
 /** The days of one month, Monday first, and its remarks. */
-export const MonthWeeks = memo(function MonthWeeks({ first, chosen, today, ownerId, height, onChoose }: Props): ReactNode {
+export const MonthWeeks = memo(function MonthWeeks({
+    first,
+    chosen,
+    today,
+    ownerId,
+    height,
+    onChoose,
+}: Props): ReactNode {
     const days = useCalendarDays({ first, length: daysBetween(first, addMonths(first, 1)), ownerId })
     const blanks = daysBetween(mondayOf(first), first)
     const weeks = SEVEN.slice(0, Math.ceil((blanks + days.length) / 7))

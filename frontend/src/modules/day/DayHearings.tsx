@@ -1,5 +1,6 @@
 import type { CourtDay } from '@advocate-diary/domain/dayList'
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
+import { remembering } from '@advocate-diary/domain/remembering'
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import type { Diary } from '@/src/data/diary'
@@ -14,7 +15,7 @@ import { LastSynced } from '@/src/modules/sync/LastSynced'
 import { useCanEdit } from '@/src/modules/sync/useCanEdit'
 import { useNotSynced } from '@/src/modules/sync/useNotSynced'
 import { reportFailure } from '@/src/modules/sync/useSave'
-import { BoardScroll, linesToFill } from './board/BoardScroll'
+import { BoardScroll } from './board/BoardScroll'
 import { type BoardControls, type BoardLayout, hasColumns } from './board/boardControls'
 import { type BoardLine, boardLines } from './board/boardLines'
 import { HearingRow } from './board/HearingRow'
@@ -22,6 +23,7 @@ import { saveLeftItemNumbers } from './board/itemDrafts'
 import { PlaceHeading } from './board/PlaceHeading'
 import { useDayKeys } from './board/useDayKeys'
 import { NotSittingPanel } from './NotSittingPanel'
+import type { DayOn } from './useDays'
 
 /** The least that stands above the list. */
 const FRAME_HEIGHT = 108
@@ -29,7 +31,7 @@ const LAST_SYNCED = <LastSynced />
 
 type Props = {
     date: string
-    day: CourtDay[]
+    dayOn: DayOn
     wide: boolean
     /** Hides what is recorded. */
     remaining?: boolean
@@ -46,10 +48,14 @@ function hasColleagues(diary: Diary): boolean {
     return colleaguesOf(diary).some(({ status }) => status === 'active')
 }
 
+function linesOfDays(diary: Diary, remaining: boolean, courtHeadings: boolean): (day: CourtDay[]) => BoardLine[] {
+    return remembering((day) => boardLines(diary, day, remaining, courtHeadings))
+}
+
 /** The board: a day's hearings by complex and court, and the panels that open from it. */
 export function DayHearings({
     date,
-    day,
+    dayOn,
     wide,
     remaining = false,
     header,
@@ -67,8 +73,9 @@ export function DayHearings({
     const canEdit = useCanEdit()
     const notSynced = useNotSynced()
     const inFirm = useRows(['members'], hasColleagues)
-    const { courts, keys } = useDayKeys(day)
-    const lines = useRows([...DAY_ROWS, 'members', 'firms'], boardLines, courts, remaining, !hasColumns(layout))
+    const { courts, keys } = useDayKeys(dayOn(date))
+    const linesOf = useRows([...DAY_ROWS, 'members', 'firms'], linesOfDays, remaining, !hasColumns(layout))
+    const linesOn = useCallback((other: string) => linesOf(dayOn(other)), [linesOf, dayOn])
 
     const [briefId, setBriefId] = useState<string | null>(null)
     const [recording, setRecording] = useState<string | null>(null)
@@ -119,8 +126,10 @@ export function DayHearings({
         <>
             <BoardScroll
                 date={date}
-                lines={lines}
-                inSight={linesToFill(lines, height - FRAME_HEIGHT - monthHeight, layout)}
+                lines={linesOf(courts)}
+                linesOn={linesOn}
+                layout={layout}
+                height={height - FRAME_HEIGHT - monthHeight}
                 rewinds={monthHeight === 0}
                 style={wide && styles.wide}
                 header={header}

@@ -16,7 +16,7 @@ import { Segments } from '@/src/modules/kit/Segments'
 import { TextField } from '@/src/modules/kit/TextField'
 import { useTicks } from '@/src/modules/kit/useTicks'
 import { useSave } from '@/src/modules/sync/useSave'
-import { useDay } from './useDay'
+import { useDays } from './useDays'
 
 const REASONS = ['leave', 'strike', 'holiday'] as const
 const REACHES = ['court', 'day'] as const
@@ -27,7 +27,7 @@ type Props = { date: string; courtId: string | undefined; onClose: () => void }
 export function NotSittingPanel({ date, courtId, onClose }: Props): ReactNode {
     const { t } = useTranslation()
     const diary = useDiary()
-    const day = useDay(date)
+    const day = useDays()(date)
     const { save, errors, setErrors, busy } = useSave()
     const [reach, setReach] = useState<(typeof REACHES)[number]>('court')
     const [next, setNext] = useState<{ date: string | null; inferred?: boolean; awaited: boolean }>({

@@ -26,7 +26,7 @@ import { DayBar } from './DayBar'
 import { DayHearings } from './DayHearings'
 import { EmptyDay } from './EmptyDay'
 import { LooseEndsLine } from './LooseEndsLine'
-import { useDay } from './useDay'
+import { useDays } from './useDays'
 import { useDayShortcuts } from './useShortcuts'
 
 const COLUMNS_FROM = 1100
@@ -54,7 +54,8 @@ export function TodayScreen(): ReactNode {
     const diary = useDiary()
     const { today, date, goTo } = useAskedDate()
     useDayShortcuts(date, today, goTo)
-    const day = useDay(date)
+    const dayOn = useDays()
+    const day = dayOn(date)
     const ownerId = useShownOwner()
     const canEdit = useCanEdit()
     const { width, fontScale } = useWindowDimensions()
@@ -117,7 +118,7 @@ export function TodayScreen(): ReactNode {
                 {!cramped && bar}
                 <DayHearings
                     date={date}
-                    day={day}
+                    dayOn={dayOn}
                     wide={roomy && !openCaseId}
                     remaining={remaining}
                     header={

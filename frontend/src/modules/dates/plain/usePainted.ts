@@ -4,8 +4,14 @@ import { startTransition, useEffect, useState } from 'react'
 export function usePainted<Value>(value: Value): Value | undefined {
     const [painted, setPainted] = useState<Value>()
     useEffect(() => {
-        const frame = requestAnimationFrame(() => startTransition(() => setPainted(value)))
-        return () => cancelAnimationFrame(frame)
+        let timer: ReturnType<typeof setTimeout> | undefined
+        const frame = requestAnimationFrame(() => {
+            timer = setTimeout(() => startTransition(() => setPainted(() => value)))
+        })
+        return () => {
+            cancelAnimationFrame(frame)
+            clearTimeout(timer)
+        }
     }, [value])
     return painted
 }

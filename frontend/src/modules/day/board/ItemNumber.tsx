@@ -46,15 +46,15 @@ export function ItemNumber({ hearing, caseNumber, editable, layout, keys }: Prop
         store()
         input.current?.blur()
     })
-    const { id } = hearing
+    const { id, date } = hearing
     useEffect(() => {
         if (!editable) return undefined
-        keys.itemRef(id, input.current)
+        keys.itemRef({ id, date }, input.current)
         return () => {
-            keys.itemRef(id, null)
+            keys.itemRef({ id, date }, null)
             leave()
         }
-    }, [keys, id, editable])
+    }, [keys, id, date, editable])
 
     const needed = text.length * LETTER_WIDTH * (layout === 'stacked' ? LARGEST_TEXT : 1) + space.sm
     return (

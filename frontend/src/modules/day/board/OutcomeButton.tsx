@@ -64,7 +64,7 @@ export function OutcomeButton({ line, layout, controls }: Props): ReactNode {
     const compact = layout === 'compact'
     return (
         <PlainButton
-            ref={(button) => controls.outcomeRef(id, line.recordable ? button : null)}
+            ref={(button) => controls.outcomeRef(line.entry.hearing, line.recordable ? button : null)}
             name={name}
             disabled={disabled}
             onPress={() => (tentative ? router.push('/attention') : controls.record(id))}

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import { size, space, textStyles } from '@/src/constants/metrics'
 import { i18n } from '@/src/locales/i18n'
 import { PlainText, PlainView } from '@/src/modules/dates/plain/plainParts'
@@ -51,7 +51,7 @@ export const PlaceHeading = memo(function PlaceHeading(props: Props): ReactNode 
             ? { backgroundColor: palette.page }
             : { backgroundColor: palette.surface, borderColor: palette.border, borderTopWidth: COURT_BREAK }
     return (
-        <PlainView style={[styles.heading, props.dense && styles.dense, ground]}>
+        <PlainView style={[styles.heading, kind === 'complex' && styles.sticks, props.dense && styles.dense, ground]}>
             <PlainText
                 role="heading"
                 aria-level={kind === 'court' && entries[0]?.court?.complexId ? 3 : 2}
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
         paddingLeft: space.sm,
         zIndex: 2,
     },
+    sticks: { ...Platform.select<object>({ web: { position: 'sticky', top: 0, zIndex: 10 } }) },
     dense: { minHeight: 26 },
     complex: { ...textStyles.label, flexShrink: 1, fontWeight: '600' },
     court: { ...textStyles.caption, flexShrink: 1, fontWeight: '600' },

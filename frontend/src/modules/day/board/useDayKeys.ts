@@ -1,5 +1,6 @@
 import { isRecorded } from '@advocate-diary/domain/caseRules'
 import type { CourtDay, DayEntry } from '@advocate-diary/domain/dayList'
+import type { Hearing } from '@advocate-diary/domain/model'
 import { useEffect, useMemo, useRef, useState } from 'react'
 
 /** Long enough for the tap that ended the typing to land before rows move. */
@@ -9,10 +10,17 @@ interface Control {
     focus(): void
 }
 
+/** A hearing that has just been moved has, for a moment, a row in two days. */
+type Listing = Pick<Hearing, 'id' | 'date'>
+
+function keyOf({ id, date }: Listing): string {
+    return `${date} ${id}`
+}
+
 /** What the rows of a day use to pass the keyboard along. It never changes, so it leaves rows memoised. */
 export interface DayKeys {
-    itemRef(hearingId: string, control: Control | null): void
-    outcomeRef(hearingId: string, control: Control | null): void
+    itemRef(hearing: Listing, control: Control | null): void
+    outcomeRef(hearing: Listing, control: Control | null): void
     holdOrder(): void
     releaseOrder(): void
     /** Moves to the item number below (1) or above (-1). False at the end of the list. */
@@ -46,8 +54,9 @@ export function useDayKeys(sorted: CourtDay[]): { courts: CourtDay[]; keys: DayK
         const outcomes = new Map<string, Control>()
         const ids = (): string[] => shown.current.map(({ hearing }) => hearing.id)
         return {
-            itemRef: (id, control) => void (control ? items.set(id, control) : items.delete(id)),
-            outcomeRef: (id, control) => void (control ? outcomes.set(id, control) : outcomes.delete(id)),
+            itemRef: (row, control) => void (control ? items.set(keyOf(row), control) : items.delete(keyOf(row))),
+            outcomeRef: (row, control) =>
+                void (control ? outcomes.set(keyOf(row), control) : outcomes.delete(keyOf(row))),
             holdOrder(): void {
                 clearTimeout(settling.current)
                 setHeld(ids())
@@ -57,15 +66,16 @@ export function useDayKeys(sorted: CourtDay[]): { courts: CourtDay[]; keys: DayK
                 settling.current = setTimeout(() => setHeld(null), SETTLE_MS)
             },
             stepItem(id: string, step: 1 | -1): boolean {
-                const editable = ids().filter((one) => items.has(one))
-                const next = items.get(editable[editable.indexOf(id) + step] ?? '')
-                next?.focus()
+                const editable = shown.current.filter(({ hearing }) => items.has(keyOf(hearing)))
+                const next = editable[editable.findIndex(({ hearing }) => hearing.id === id) + step]
+                if (next) items.get(keyOf(next.hearing))?.focus()
                 return !!next
             },
             focusOutcome(id: string): void {
                 const rest = shown.current.slice(ids().indexOf(id))
-                const waiting = rest.find(({ hearing }) => !isRecorded(hearing) && outcomes.has(hearing.id))
-                outcomes.get(waiting?.hearing.id ?? id)?.focus()
+                const waiting = rest.find(({ hearing }) => !isRecorded(hearing) && outcomes.has(keyOf(hearing)))
+                const next = waiting ?? rest.find(({ hearing }) => hearing.id === id)
+                if (next) outcomes.get(keyOf(next.hearing))?.focus()
             },
         }
     }, [])
