@@ -21,8 +21,6 @@ export interface RecordKind<Fields extends FieldSet = FieldSet, Of extends Paren
     unmade: Partial<Record<NoInfer<keyof Fields>, unknown>> | null
     /** The order and filters of `GET /<name>`. `period` is the date that `from` and `to` bound. Null for no route. */
     listed: { orderBy: Names<Fields>; filters?: Names<Fields>; period?: Names<Fields>[number] } | null
-    /** The fields that a device looks rows up by, besides `caseId`. */
-    groupedBy?: Names<Fields>
 }
 
 type Names<Fields> = readonly NoInfer<keyof Fields & string>[]

@@ -35,5 +35,4 @@ export const clashes = defineRecord({
     },
     unmade: { status: 'withdrawn' },
     listed: { orderBy: [], filters: ['caseId', 'status'] },
-    groupedBy: ['status'],
 })

@@ -61,5 +61,4 @@ export const hearings = defineRecord({
     },
     unmade: { state: 'cancelled', hidden: true },
     listed: { orderBy: ['date'], filters: ['caseId'], period: 'date' },
-    groupedBy: ['date', 'state'],
 })

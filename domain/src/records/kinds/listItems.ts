@@ -28,5 +28,4 @@ export const listItems = defineRecord({
     },
     unmade: { archived: true, undone: true },
     listed: { orderBy: ['kind', 'order'], filters: ['kind'] },
-    groupedBy: ['kind'],
 })

@@ -25,5 +25,4 @@ export const reports = defineRecord({
     },
     unmade: { status: 'withdrawn' },
     listed: { orderBy: ['heardOn'], filters: ['caseId', 'hearingId', 'status'], period: 'heardOn' },
-    groupedBy: ['status'],
 })

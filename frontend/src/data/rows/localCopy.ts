@@ -47,10 +47,8 @@ export class LocalCopy {
         this.uncover()
         if (afresh) this.tables.clear()
         for (const change of changes) {
-            if (!('row' in change)) this.drop(change.entity, change.id)
-            else if (change.row.seq >= (this.tables.get(change.entity, change.row.id)?.seq ?? 0)) {
-                this.tables.put(change.entity, change.row.id, change.row)
-            }
+            if ('row' in change) this.tables.putIfNewer(change.entity, change.row)
+            else this.drop(change.entity, change.id)
         }
         this.edits = this.editsToShow()
         this.cover(this.edits)

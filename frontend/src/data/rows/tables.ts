@@ -1,6 +1,6 @@
 import type { AnyRow, Case, Entity, Hearing, ListItem, ListKind, Rows } from '@advocate-diary/domain/model'
 import type { Reader } from '@advocate-diary/domain/operations/operation'
-import { type CasePart, ENTITIES, isCasePart, RECORDS } from '@advocate-diary/domain/records/table'
+import { type CasePart, ENTITIES } from '@advocate-diary/domain/records/table'
 
 const NONE: readonly never[] = []
 
@@ -11,8 +11,9 @@ class Grouping {
     private readonly leaving = new Map<AnyRow[], Set<AnyRow>>()
     private readonly field: string
 
-    constructor(field: string) {
+    constructor(field: string, rows: Map<string, AnyRow>) {
         this.field = field
+        rows.forEach((row) => void this.groupOf(row)?.push(row))
     }
 
     get(key: string): readonly AnyRow[] {
@@ -28,18 +29,16 @@ class Grouping {
     }
 
     swap(old: AnyRow | undefined, row: AnyRow | undefined): void {
-        if (old) {
-            const group = this.groupOf(old)
-            this.leaving.set(group, (this.leaving.get(group) ?? new Set<AnyRow>()).add(old))
-        }
-        if (row) {
-            const group = this.groupOf(row)
-            if (!this.leaving.get(group)?.delete(row)) group.push(row)
-        }
+        const from = old && this.groupOf(old)
+        if (from) this.leaving.set(from, (this.leaving.get(from) ?? new Set<AnyRow>()).add(old))
+        const to = row && this.groupOf(row)
+        if (to && !this.leaving.get(to)?.delete(row)) to.push(row)
     }
 
-    private groupOf(row: AnyRow): AnyRow[] {
+    private groupOf(row: AnyRow): AnyRow[] | undefined {
         const key = row[this.field as keyof AnyRow] as string
+        // Only scheduled hearings are looked up by state: the other groups would be as large as the history.
+        if (this.field === 'state' && key !== 'scheduled') return undefined
         let group = this.groups.get(key)
         if (!group) {
             group = []
@@ -51,6 +50,7 @@ class Grouping {
 
 interface Table {
     rows: Map<string, AnyRow>
+    /** Each is made when it is first read. */
     groupings: Map<string, Grouping>
     version: number
 }
@@ -72,9 +72,10 @@ export class Tables implements Reader {
         return [...this.tables[entity].rows.values()] as Rows[E][]
     }
 
-    /** The field is `caseId`, or one that the kind is `groupedBy`. */
     rowsWith<E extends Entity>(entity: E, field: string, key: string): readonly Rows[E][] {
-        return (this.tables[entity].groupings.get(field)?.get(key) ?? NONE) as readonly Rows[E][]
+        const { rows, groupings } = this.tables[entity]
+        if (!groupings.has(field)) groupings.set(field, new Grouping(field, rows))
+        return groupings.get(field)?.get(key) as readonly Rows[E][]
     }
 
     partsOf<E extends CasePart>(entity: E, caseId: string): readonly Rows[E][] {
@@ -111,15 +112,14 @@ export class Tables implements Reader {
     /** Stores a row, or with undefined drops it. */
     put(entity: Entity, id: string, row: AnyRow | undefined): void {
         const table = this.tables[entity]
-        const old = table.rows.get(id)
-        if (row) table.rows.set(id, row)
-        else table.rows.delete(id)
-        for (const [field, grouping] of table.groupings) {
-            // Only scheduled hearings are looked up by state: the other groups would be as large as the history.
-            if (field === 'state') grouping.swap(ifScheduled(old), ifScheduled(row))
-            else grouping.swap(old, row)
-        }
-        table.version++
+        replace(table, id, table.rows.get(id), row)
+    }
+
+    /** Stores a row of the backend's, unless a later version of it is here. */
+    putIfNewer(entity: Entity, row: AnyRow): void {
+        const table = this.tables[entity]
+        const old = table.rows.get(row.id)
+        if (!old || row.seq >= old.seq) replace(table, row.id, old, row)
     }
 
     clear(): void {
@@ -127,15 +127,16 @@ export class Tables implements Reader {
     }
 
     private empty(entity: Entity, version: number): void {
-        const fields = [...(isCasePart(entity) ? ['caseId'] : []), ...(RECORDS[entity].groupedBy ?? [])]
-        const groupings = new Map(fields.map((field) => [field, new Grouping(field)]))
-        this.tables[entity] = { rows: new Map(), groupings, version }
+        this.tables[entity] = { rows: new Map(), groupings: new Map(), version }
     }
 }
 
-function ifScheduled(row: AnyRow | undefined): AnyRow | undefined {
-    return (row as Hearing | undefined)?.state === 'scheduled' ? row : undefined
+function replace(table: Table, id: string, old: AnyRow | undefined, row: AnyRow | undefined): void {
+    if (row) table.rows.set(id, row)
+    else table.rows.delete(id)
+    if (table.groupings.size > 0) for (const grouping of table.groupings.values()) grouping.swap(old, row)
+    table.version++
 }
 
 /** What screens may do with the local copy. */
-export type DiaryRows = Omit<Tables, 'put' | 'clear'>
+export type DiaryRows = Omit<Tables, 'put' | 'putIfNewer' | 'clear'>
