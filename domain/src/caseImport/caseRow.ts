@@ -9,6 +9,7 @@ type Cause =
     | 'lastAfterNext'
     | 'lastAhead'
     | 'decidedButListed'
+    | 'mayHaveEnded'
     | 'noNumber'
     | 'numberAsDate'
     | 'noTitle'

@@ -188,6 +188,38 @@ test('neither the judgment appealed against nor a purpose ends a case, and a dro
     expect(doubtsIn(reading)).toEqual(['4 decidedButListed'])
 })
 
+describe('words that may end a case', () => {
+    const rowWith = async (heading, words, next) =>
+        (await read(`Case No,Last date,Next date,${heading}\nSC 1/24,1.2.27,${next},${words}\nSC 2/24,,,Pending`))
+            .rows[0]
+
+    test.each([
+        ['Stage', 'Convicted - for sentence', '2027-04-05', []],
+        ['Status', 'Convicted - for sentence', '2027-03-08', []],
+        ['Stage', 'Notice returned', '2027-04-05', []],
+        ['Stage', 'Returned', '2027-04-05', ['mayHaveEnded']],
+        ['Stage', 'Returned', '2027-03-08', ['mayHaveEnded']],
+        ['Stage', 'Abated against D2', '2027-04-05', ['mayHaveEnded']],
+        ['Stage', 'Partly withdrawn', '2027-04-05', ['mayHaveEnded']],
+        ['Purpose', 'Conviction', '2027-03-08', ['mayHaveEnded']],
+        ['Status', 'Dismissed - for restoration', '2027-03-10', ['mayHaveEnded']],
+    ])('leave it its date: %s %j, next on %s', async (heading, words, nextDate, causes) => {
+        const { dates, doubts } = await rowWith(heading, words, nextDate)
+        expect([dates, doubts.map(({ cause }) => cause)]).toEqual([{ lastDate: '2027-02-01', nextDate }, causes])
+    })
+
+    test.each([
+        ['Status', 'Disposed of', '5.4.27', 'disposed'],
+        ['Status', 'Appeal allowed with costs', '5.4.27', 'disposed'],
+        ['Stage', 'Dismissed for default', '5.4.27', 'disposed'],
+        ['Status', 'Convicted', '8.3.27', 'disposed'],
+        ['Stage', 'Convicted and sentenced', '1.2.27', 'disposed'],
+        ['Stage', 'Returned', '', 'closed'],
+    ])('end it: %s %j, next on %j', async (heading, result, next, ending) =>
+        expect((await rowWith(heading, result, next)).dates).toMatchObject({ ending, result }),
+    )
+})
+
 test('in an eCourts export only a decision ends a case, and no note repeats another case’s', async () => {
     const second = { note: 'same', purpose_name: 'CONVICTION', date_next_list: '2027-03-01' }
     const { rows } = await read(myCases(ecourtsCase(1, { note: 'File 9' }), ecourtsCase(2, second)))

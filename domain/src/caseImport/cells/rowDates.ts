@@ -4,7 +4,7 @@ import type { FileDates } from '../../operations/imports/judgeDates'
 import type { DateRole } from '../columns/roles'
 import { readDateCell } from './dates'
 import type { RowCells } from './rowCells'
-import { statusIn, waitingIn } from './words'
+import { isDecision, statusIn, waitingIn } from './words'
 
 export interface Locale {
     today: string
@@ -27,14 +27,30 @@ export function dateAt(cells: RowCells, role: DateRole, { today, timeZone }: Loc
     return date ?? null
 }
 
-/** How the case ended and in what words, wherever the row says so. The purpose of a date `toCome` ends nothing. */
-function endIn(cells: RowCells, toCome: boolean): Pick<FileDates, 'ending' | 'result'> | undefined {
+/**
+ * How the case ended and in what words, wherever the row says so. Only a plain decision overrides a date to come, and
+ * the purpose of that date ends nothing. A stage or purpose may also be that of a date which has passed unrecorded.
+ */
+function endIn(
+    cells: RowCells,
+    last: string | null,
+    next: string | null,
+    today: string,
+): Pick<FileDates, 'ending' | 'result'> | undefined {
     const stated = statusIn(cells.text('status'))
     if (!stated) cells.keep('status')
+    const toCome = (next ?? '') >= today
+    const unheard = toCome || (next ?? '') > (last ?? '')
+    let guess: string | undefined
     for (const role of stated ? (['status'] as const) : (['nextDate', 'stage', 'purpose'] as const)) {
-        const ending = role === 'purpose' && toCome ? undefined : statusIn(cells.text(role))
-        if (ending && ending !== 'open') return { ending, result: cells.name(role, LIMITS.title) ?? undefined }
+        const text = cells.text(role)
+        const ending = role === 'purpose' && toCome ? undefined : statusIn(text)
+        if (!ending || ending === 'open') continue
+        const listed = role === 'stage' || role === 'purpose' ? unheard : toCome
+        if (!listed || isDecision(text)) return { ending, result: cells.name(role, LIMITS.title) ?? undefined }
+        guess = text
     }
+    if (guess) cells.doubt('status', 'mayHaveEnded', guess)
     return undefined
 }
 
@@ -74,8 +90,9 @@ export function datesIn(cells: RowCells, locale: Locale, fromCourt: boolean): Fi
     const [last, next] = lastAndNext(cells, locale)
     const decided = dateAt(cells, 'decidedOn', locale)
     const result = cells.name('decision', LIMITS.title) ?? undefined
-    const end = fromCourt ? undefined : endIn(cells, (next ?? '') >= today)
-    if (decided && (fromCourt || end || !goesOn(cells, decided, last, next))) {
+    const over = decided && (fromCourt || !goesOn(cells, decided, last, next))
+    const end = fromCourt ? undefined : endIn(cells, last, over ? null : next, today)
+    if (decided && (over || end)) {
         if (decided > today) cells.doubt('decidedOn', 'lastAhead')
         else if (!fromCourt && next && next > today) cells.doubt('decidedOn', 'decidedButListed')
         return { lastDate: decided, ending: 'disposed', result: result ?? end?.result }

@@ -11,10 +11,15 @@ const AWAITED =
 const RESERVED = /reserved|^c\.?a\.?v\.?$/i
 const SUBJECT = '^((case|suit|appeal|petition|matter|complaint|file|(un)?contested|partly|finally)\\W+)*'
 const DISPOSED = new RegExp(
-    `${SUBJECT}(dispos+ed|decided|decreed|dismissed|allowed|acquitt(ed|al)|convict(ed|ion)|withdrawn|settled|compromised|compounded|abated|quashed|rejected|won|lost|निर्णीत|निस्तारित)(?![a-z])`,
+    `${SUBJECT}(dispos+ed|decided|decreed|dismissed|allowed|acquitt(ed|al)|convict(ed|ion)(?!.*sentenc(e|ing)\\b)|withdrawn|settled|compromised|compounded|abated|quashed|rejected|won|lost|निर्णीत|निस्तारित)(?![a-z])`,
     'i',
 )
 const CLOSED = new RegExp(`${SUBJECT}(closed?|inactive|archived|completed|finished|noc( given)?|returned)\\W*$`, 'i')
+const FINAL =
+    '(dispos+ed|decided|decreed|dismissed|acquitted|withdrawn|abated|quashed|closed|inactive|archived|निर्णीत|निस्तारित|(case|suit|appeal|matter|complaint) (allowed|rejected|settled|compromised))'
+const MANNER =
+    '(off?|on|as|in|for|with|without|merits?|costs?|default|non|prosecution|not pressed|withdrawn|ex\\W?parte|(un)?contested)'
+const DECISION = new RegExp(`^(?!.*partly)${SUBJECT}${FINAL}([^a-z]+${MANNER})*[^\\p{L}]*$`, 'u')
 const OPEN = new RegExp(`${SUBJECT}(pending|open|active|live|running|on-? ?going|in progress|current|लंबित)\\W*$`, 'i')
 const FIRST_SIDE =
     /^(petitioner|plaintiff|appellant|complainant|applicant|claimant|decreeholder|revisionist|(petr?|plff|pltf|plf|appt|compl?|dh|dhr|p)s?(no)?$)/
@@ -43,6 +48,11 @@ export function statusIn(text: string): Case['status'] | undefined {
     if (DISPOSED.test(plain)) return 'disposed'
     if (CLOSED.test(plain)) return 'closed'
     return OPEN.test(plain) ? 'open' : undefined
+}
+
+/** Whether the words can only mean that the whole case is over, unlike "Returned" or "Abated against D2". */
+export function isDecision(text: string): boolean {
+    return DECISION.test(plainText(text))
 }
 
 export function sideIn(text: string): Case['clientSide'] {
