@@ -121,6 +121,7 @@ test.each([
     ['Type,No,Year\nOS,212,2021\nOS,213,2021\nOS,214,2021', 'caseType caseNumber year'],
     ['No.,Case,Date fixed\n7,OS 5/20,1.4.27\n2,OS 6/20,2.4.27', 'otherNumber caseNumber nextDate'],
     ['Petitioner,Vs,Respondent\nGore,Vs,Naik', 'petitioner none respondent'],
+    ['Case No,WS pending,Status,Disposed\n5/20,Yes,Evidence,No', 'caseNumber extra stage status'],
     [
         'Case No,Title,Received,Due,Retainer,Total (₹)\n5/20,A v B,500,200,100,800',
         'caseNumber title none none none none',
@@ -134,6 +135,20 @@ test.each([
 test('a role that the user gives to one column leaves the other for the notes', async () => {
     const { rows } = await read('Case No,Court,Hall\nOS 1/2020,Old,New', { choices: { roles: { 2: 'court' } } })
     expect(rows).toMatchObject([{ court: 'New', notes: 'Court: Old' }])
+})
+
+test.each([
+    ['Disposed', 'Yes', 'No', 'disposed'],
+    ['Whether decided (Y/N)', 'Y', 'N', 'disposed'],
+    ['Case closed?', '✓', '', 'closed'],
+    ['Pending', 'No', 'Yes', 'disposed'],
+    ['isActive', '0', '1', 'closed'],
+])('a column %j of %j and %j gives the status', async (heading, ended, live, ending) => {
+    const { rows } = await read(`Case No,Next date,${heading}\nOS 1/20,1.2.27,${ended}\nOS 2/20,5.4.27,${live}`)
+    expect(rows).toMatchObject([
+        { stage: null, notes: null, dates: { ending } },
+        { stage: null, notes: null, dates: { nextDate: '2027-04-05' } },
+    ])
 })
 
 test('numbers are read through a spreadsheet’s formats', async () => {

@@ -10,6 +10,7 @@ import { clientIn } from './rowClient'
 import { dateAt, datesIn, type Locale } from './rowDates'
 import { caseNumberIn, caseTypeIn, cnrIn, courtIn, partNumberAndTitle, titleIn } from './rowNames'
 import { isDitto, looksLikeCaseNumber, meansNothing, sideIn, VERSUS } from './words'
+import { statusUnder } from './yesNo'
 
 export interface Reading {
     rows: CaseRow[]
@@ -84,7 +85,8 @@ function sortCells(
         const { role, index, heading } = column
         const given = (mends[`${row.line}/${role}`] ?? row.cells[index] ?? '').slice(0, LIMITS.notes + 1).trim()
         if (!given || role === 'none') return ''
-        const text = above && isDitto(given) ? (above[at] ?? '') : given
+        const own = role === 'status' ? statusUnder(heading, given) : given
+        const text = above && isDitto(given) ? (above[at] ?? '') : own
         if (!text && !mayRepeat(role)) cells.doubt(role, 'nothingAbove', given)
         if (meansNothing(text)) return ''
         if (role === 'otherNumber')

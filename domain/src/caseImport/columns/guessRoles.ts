@@ -2,6 +2,7 @@ import { cnrOf } from '../../cnr'
 import { mostly } from '../../csv/row'
 import { looksLikeDate, readDateCell } from '../cells/dates'
 import { looksLikeCaseNumber, sideIn, statusIn, VERSUS } from '../cells/words'
+import { answersUnder, isYesOrNo } from '../cells/yesNo'
 import { roleOfHeading } from './headings'
 import { mayRepeat, type Role } from './roles'
 
@@ -43,6 +44,10 @@ function guessOf({ heading, values }: Sample, following?: Sample): { guess: Gues
     const shown = (signs: typeof SIGNS): Guess | undefined => signs.find(([, test]) => mostly(values, test))?.[0]
     const unsure = (guess: Guess): ReturnType<typeof guessOf> => ({ guess, sure: false })
     if (mostly(values, cnrOf)) return { guess: 'cnr', sure: true }
+    if (mostly(values, isYesOrNo)) {
+        if (answersUnder(heading)) return { guess: 'status', sure: true }
+        if (said === 'status') return unsure('extra')
+    }
     if (/next|ndoh/i.test(heading) && mostly(values, looksLikeDate))
         return { guess: 'nextDate', sure: said === 'nextDate' }
     switch (said) {
