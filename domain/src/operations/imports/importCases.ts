@@ -4,7 +4,8 @@ import { Holders } from '../../lists/holders'
 import { shelvedBy } from '../../lists/shelves'
 import { LIST_KINDS } from '../../model'
 import { unknownId } from '../../refusal'
-import { additionWrites } from '../lists/addListItems'
+import { sortLabels } from '../../text/naturalOrder'
+import { additionWrites, lastOrderIn } from '../lists/addListItems'
 import { type Actor, alreadyMade, create, defineOperation, named, type Reader, update, type Write } from '../operation'
 import { settleWrites } from '../settle'
 import type { NewClient, NewLabel } from './entries'
@@ -23,9 +24,16 @@ function placingWrites(labels: readonly NewLabel[], rows: Reader): Write[] {
     })
 }
 
+/** Gives courts their places from A to Z, after the list's. They keep their turns, which decide who joins whom. */
+function withOrders(courts: readonly NewLabel[], rows: Reader): (NewLabel & { order?: number })[] {
+    const first = lastOrderIn(rows.listOf('court')) + 1
+    const orders = new Map(sortLabels(courts).map(({ id }, at) => [id, first + at]))
+    return courts.map((court) => ({ ...court, order: orders.get(court.id) }))
+}
+
 function labelWrites(labels: readonly NewLabel[], rows: Reader): Write[] {
     const added = [...shelvedBy(labels, ({ kind }) => kind)].flatMap(([kind, items]) =>
-        additionWrites(kind, items, rows, { adopt: true }),
+        additionWrites(kind, kind === 'court' ? withOrders(items, rows) : items, rows, { adopt: true }),
     )
     const standing = new Set(
         added.flatMap(({ id, mode, fields }) => (mode === 'create' && !fields.mergedIntoId ? id : [])),

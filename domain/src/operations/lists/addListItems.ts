@@ -6,6 +6,10 @@ import { create, defineOperation, force, type Reader, type Write } from '../oper
 
 type Addition = ListDraft & Pick<ListItem, 'id'> & Partial<Pick<ListItem, 'order' | 'archived' | 'complexId'>>
 
+export function lastOrderIn(items: readonly ListItem[]): number {
+    return items.reduce((last, item) => Math.max(last, item.order), -1)
+}
+
 /**
  * A taken label never fails, as an offline device may have cases on the new id: it is stored as merged. With
  * `adopt`, as in an import, a court of the same label that has no complex is taken for the new one, and put into its complex.
@@ -20,7 +24,7 @@ export function additionWrites(
     const holders = new Holders(rows, items)
     const handled = new Set<string>()
     const writes: Write[] = []
-    let lastOrder = items.reduce((last, item) => Math.max(last, item.order), -1)
+    let lastOrder = lastOrderIn(items)
 
     function adopted({ label, complexId }: Addition): ListItem | undefined {
         const court = holders.unplaced(label)

@@ -117,6 +117,19 @@ test('each CNR prefix gives a complex, named with its district where names colli
     expect(labelsOf(await diaryFrom(REGISTER), 'complex')).toEqual(['Talpur', 'Vadgaon'])
 })
 
+test('new courts go from A to Z, with numbers by value, after the existing ones', async () => {
+    const diary = await diaryFrom('Case No,Court\nOS 9/20,Rent Court')
+    const courts = ['Court 10', 'IX Addl Judge', 'Rent Court', 'Court 2', 'V Additional Judge']
+    await importFile(diary, `Case No,Court\n${courts.map((court, at) => `OS ${at + 1}/24,${court}`).join('\n')}`)
+    expect(labelsOf(diary, 'court')).toEqual([
+        'Rent Court',
+        'V Additional Judge',
+        'IX Addl Judge',
+        'Court 2',
+        'Court 10',
+    ])
+})
+
 test('alike labels become one, unless the user keeps them apart', async () => {
     const file = myCases(ecourtsCase(1, { purpose_name: 'EVIDENCES' }), ecourtsCase(2), ecourtsCase(3))
     const [joined, parted] = [bareDiary(), bareDiary()]
