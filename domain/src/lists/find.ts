@@ -1,5 +1,5 @@
 import type { ListItem } from '../model'
-import { labelTerms } from '../text/abbreviations'
+import { labelTerms, withNumeralsApart } from '../text/abbreviations'
 import { labelKey } from '../text/labelKey'
 import { choicesOf } from './choices'
 import { type Unnamed, unnamedCounter } from './finding/coverage'
@@ -63,13 +63,16 @@ export function listFinder(
         .filter(({ item }) => withArchived || !item.archived)
         .sort((a, b) => inOrder(a.item, b.item))
         .map((choice) => entryOf(choice, towns.get(complexOf(rows, choice.item)) ?? ''))
-    return (query, recentIds = []) => {
+    return function find(query, recentIds = []): ListItem[] {
         const score = scorer(query, recentIds)
         const byScore = new Map<number, ListItem[]>()
         for (const entry of entries) {
             const found = score(entry)
             if (found !== null) shelve(byScore, found, entry.item)
         }
+        // Only now, since the letters of a numeral may be a word's own.
+        const parted = byScore.size === 0 ? withNumeralsApart(query) : query
+        if (parted !== query) return find(parted, recentIds)
         return ([] as ListItem[]).concat(...[...byScore].sort(([a], [b]) => a - b).map(([, same]) => same))
     }
 }

@@ -26,6 +26,13 @@ export function isFiller(word: string): boolean {
     return FILLERS.has(word)
 }
 
+/** Parts a Roman numeral from the abbreviation that it is typed against: `adjiv`, `ivadj`. */
+export function withNumeralsApart(text: string): string {
+    return text.replace(/\b([ivxl]{0,8})([a-z]+?)([ivxl]{0,8})\b/gi, (word, before, letters, after) =>
+        inFull(letters.toLowerCase()).length > 1 ? `${before} ${letters} ${after}`.trim() : word,
+    )
+}
+
 const CLASSES: Record<string, string> = { 1: 'first', 2: 'second' }
 
 /** A label's terms. "Second Judge" has a number, but a magistrate's "1st Class" is a rank, and "No." is left out. */

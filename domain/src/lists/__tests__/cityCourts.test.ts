@@ -61,7 +61,7 @@ describe.each([
         const hallsFor = (typed) => find(typed).map(({ label }) => label.split(' ')[0])
         for (const typed of ['ch 70', 'court hall 70']) expect(hallsFor(typed), typed).toEqual(['CCH70'])
         expect(hallsFor('ch 28')[0]).toBe('CCH28')
-        expect(hallsFor('mayo hall 70').sort()).toEqual(['CCH70', 'CCH76'])
+        expect(hallsFor('mayo hall 70')).toEqual(['CCH70', 'CCH76'])
     })
 
     test('no two show alike, and each short name has a number if its label has', () => {

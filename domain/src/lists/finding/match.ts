@@ -48,6 +48,7 @@ function addedWordMatcher(terms: readonly Term[], at: number): Matcher | undefin
     const { word } = terms[at] as Term
     const typed = terms.flatMap((term) => (term.number ? [] : inFull(term.word))).filter((each) => !isFiller(each))
     if (word === 'court' && typed.length > 1) return ({ item }) => (item.kind === 'court' ? FIT.words : FIT.none)
+    if (word === 'judge' && typed.length > 1) return ({ words }) => (words.includes(' court ') ? FIT.loose : FIT.none)
     if (meansHall(terms, at)) return ({ halls }) => (halls.length > 0 ? FIT.words : FIT.none)
     if (!typed.includes('district') || !inFull(word).includes('sessions')) return undefined
     // A "District and Sessions Judge" is often listed as a "District Judge".
@@ -65,13 +66,15 @@ function numberMatcher(terms: readonly Term[], at: number): Matcher {
     const asWord = isNumberWord(word) ? null : at === terms.length - 1 ? ` ${word}` : ` ${word} `
     const whole = ` ${number} `
     const anyHall = meansHall(terms, at - 1)
-    const mayBeHall = terms.length === 1 || (isNumberWord(word) && at === terms.length - 1 && before?.endsWith('hall'))
+    // `mayo hall 70` is likelier the hall's number than a judge's.
+    const afterHall = isNumberWord(word) && at === terms.length - 1 && before?.endsWith('hall')
     return ({ numbers, halls, numbered, words, town, note }) => {
         const named = halls.filter(({ letters }) => anyHall || letters === before || letters === after)
         if (named.length > 0) return named.some((hall) => hall.number === number) ? FIT.words : FIT.none
-        if (numbers.includes(number)) return FIT.words
         const inHall = halls.some((hall) => hall.number === number)
-        if (inHall && mayBeHall) return FIT.loose
+        if (inHall && afterHall) return FIT.words
+        if (numbers.includes(number)) return afterHall && halls.length > 0 ? FIT.loose : FIT.words
+        if (inHall && terms.length === 1) return FIT.loose
         if (numbered && !typed.some((other) => numbers.includes(other))) return FIT.none
         if (asWord && (words.includes(asWord) || town.includes(asWord))) return FIT.wordStarts
         return inHall ? FIT.loose : note.includes(whole) ? FIT.note : FIT.none
