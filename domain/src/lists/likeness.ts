@@ -48,7 +48,8 @@ function townKey(words: readonly string[]): string {
 /**
  * The typing slips between two labels that have the same numbers, or null where they are not alike. Only the words
  * that differ earn an allowance, so "Senior Civil Judge" is no slip for "Junior Civil Judge". Where the labels name
- * `places`, a word that is not the trade's is a town, and one letter makes it another town.
+ * `places`, a word that is not the trade's is a town, and one letter makes it another town. So does another order
+ * of the same letters: Patna and Patan.
  */
 export function slipsBetween(a: Outline, b: Outline, { places }: { places: boolean }): number | null {
     if (!fewBitsDiffer(a.parity, b.parity)) return null
@@ -68,5 +69,6 @@ export function slipsBetween(a: Outline, b: Outline, { places }: { places: boole
     const slips = distance(restA, restB)
     if (slips > allowed) return null
     const towns = places && !onlyA.every(isTradeWord) && !onlyB.every(isTradeWord)
-    return towns && townKey(onlyA) !== townKey(onlyB) ? null : slips
+    const transposed = swapped && slips > 0 && restA.length === restB.length
+    return towns && (transposed || townKey(onlyA) !== townKey(onlyB)) ? null : slips
 }

@@ -98,6 +98,7 @@ describe('labels are alike', () => {
         ['Family Court, Raipur', 'Family Court, Jaipur'],
         ['Family Court Raipur', 'Family Court Rampur'],
         ['CJM Nagpur', 'CJM Nagaur'],
+        ['CJM Patna', 'CJM Patan'],
         ['Sr Civil Judge', 'Jr Civil Judge'],
         ['ACJM', 'CJM'],
         ['JMFC', 'JMFC 1'],
