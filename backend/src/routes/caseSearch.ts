@@ -42,7 +42,8 @@ function narrowing({ terms, id }: Sought, lists: LoadedRows): Condition[] {
     return terms.slice(0, MOST_TERMS).map((term) => {
         const courtIds = courts.flatMap((court) => (term.namesCourt(court.names) ? court.id : []))
         const inCourt = courtIds.length > 0 ? sql`${oneOf('courtId', courtIds)} or` : sql``
-        return sql`(${inCourt} ${holding([...term.parts, ...term.wholes, term.sound && `|${term.sound}|`, term.id, id])})`
+        const sounds = term.sounds.map((sound) => `|${sound}|`)
+        return sql`(${inCourt} ${holding([...term.parts, ...term.wholes, ...sounds, term.id, id])})`
     })
 }
 

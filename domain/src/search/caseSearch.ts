@@ -41,7 +41,8 @@ export function rankOfTerm(term: SoughtTerm, keys: Keys): number {
     if (holdsOne(keys.key, term.parts) || term.namesCourt(keys.court)) return RANK.anywhere
     if (term.id && keys.ids.includes(term.id)) return RANK.anywhere
     if (keys.notes && holdsOne(keys.notes, term.wholes)) return RANK.notes
-    return term.sound && keys.sounds.includes(term.sound) ? RANK.similar : RANK.none
+    for (const sound of term.sounds) if (keys.sounds.includes(sound)) return RANK.similar
+    return RANK.none
 }
 
 function rankByNumber({ numbers, letters }: Searchable, sought: Sought): number {

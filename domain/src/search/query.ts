@@ -5,7 +5,7 @@ import { isNumberWord, plainText, withoutZeros, wordsOf } from '../text/labelKey
 import { numberIn, type Term, termsOf } from '../text/terms'
 import { numberParts } from './caseNumbers'
 import { type CourtName, type Keys, nameKeys, wholeWords } from './keys'
-import { soundOf } from './sounds'
+import { soundsLike } from './sounds'
 
 const SHORTEST_SEARCH = 2
 /** Fewer digits are in too many phones and CNRs. */
@@ -22,7 +22,7 @@ export interface SoughtTerm {
     wholes: string[]
     /** What its ids or its sounds would hold. Empty where those do not count. */
     id: string
-    sound: string
+    sounds: string[]
     namesCourt(court: Keys['court']): boolean
 }
 
@@ -53,7 +53,7 @@ function wordTerm(words: string[]): SoughtTerm {
         parts: [word],
         wholes: [wholeWords(words.join('.'))],
         id: '',
-        sound: soundOf(word),
+        sounds: soundsLike(word),
         namesCourt: remembering((court) => court.some(isIn)),
     }
 }
@@ -64,7 +64,7 @@ function numberTerm(digits: string): SoughtTerm {
         parts: [number],
         wholes: [` ${number} `],
         id: number.length >= SHORTEST_ID ? number.slice(-PHONE_DIGITS) : '',
-        sound: '',
+        sounds: [],
         namesCourt: remembering((court) => court.some(({ numbers }) => numbers.includes(number))),
     }
 }
@@ -75,7 +75,7 @@ function serialTerm(numbers: string[]): SoughtTerm {
     const first = numbers.slice(0, -1).map(withoutZeros).join(' ')
     const years = last.length <= 2 ? [`20${last}`, `19${last}`] : []
     const parts = [withoutZeros(last), ...years].map((ending) => ` ${first} ${ending}`)
-    return { parts, wholes: parts.map((part) => `${part} `), id: '', sound: '', namesCourt: () => false }
+    return { parts, wholes: parts.map((part) => `${part} `), id: '', sounds: [], namesCourt: () => false }
 }
 
 function termOf(words: string[]): SoughtTerm {

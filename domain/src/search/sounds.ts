@@ -32,3 +32,9 @@ export function soundOf(word: string): string {
     const name = CONTRACTIONS.get(word) ?? word
     return LATIN_NAME.test(name) ? RESPELLINGS.reduce((sound, [from, to]) => sound.replace(from, to), name) : ''
 }
+
+/** The sounds by which a typed word is sought. Its own is stored, so the openings of Iyer and Aiyar are joined here. */
+export function soundsLike(word: string): string[] {
+    const spellings = ['iy', 'aiy'].map((opening) => word.replace(/^(a?iy+|ayy)(?=[ae])/, opening))
+    return [...new Set([word, ...spellings].map(soundOf))].filter(Boolean)
+}

@@ -92,6 +92,8 @@ test.each([
     ['Sreenivas', 'Shrinivas'],
     ['Gouda', 'Gowda'],
     ['Sheikh', 'Shaik'],
+    ['Aiyar', 'Iyer'],
+    ['Iyengar', 'Ayyangar'],
 ])('%s finds %s as a similar spelling, after the same one', (typed, stored) => {
     const cases = [{ title: `${stored} v. State` }, { client: typed }, { client: `${stored}nathan`.replace('.', '') }]
     expect(search(cases, typed)).toEqual({ direct: [1], loose: [0] })
