@@ -13,7 +13,6 @@ import { Group } from '../kit/Group'
 import { Page } from '../kit/Page'
 import { Row } from '../kit/Row'
 import { Segments } from '../kit/Segments'
-import { ReminderBanner } from '../reminders/ReminderBanner'
 import { ReminderSettings } from '../reminders/ReminderSettings'
 import { LastBackupRow } from './LastBackupRow'
 import { PracticeSettings } from './PracticeSettings'
@@ -46,7 +45,6 @@ export function PreferencesScreen(): ReactNode {
                 ))}
                 <Row label={t('closures.title')} mark="chevron" onPress={() => router.push('/settings/closed-days')} />
             </Group>
-            <ReminderBanner />
             <ReminderSettings />
             <PracticeSettings />
             <Group padded heading={t('preferences.appearance')}>

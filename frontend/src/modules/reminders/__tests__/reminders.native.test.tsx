@@ -196,6 +196,6 @@ test('reminders are set again after a force stop and after exact alarms are allo
     if (Platform.OS === 'android') phone.channels.get('hearings').importance = AndroidImportance.NONE
     else phone.permission = 'denied'
     await comeBack()
-    fireEvent.press((await screen.findAllByText('Turn on')).at(-1))
+    fireEvent.press(await screen.findByText('Turn on'))
     expect([phone.opened.at(-1), screen.queryAllByText('Next reminder').length]).toEqual(['app-settings:', 0])
 })
