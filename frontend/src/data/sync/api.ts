@@ -11,6 +11,16 @@ function unreachable(): Refusal {
     return new Refusal(0, 'unreachable', 'The server cannot be reached. Check your connection and try again.')
 }
 
+/** A refusal is JSON, but comes as bytes to a request that asked for a file. */
+function refusalIn({ data }: AxiosResponse, { responseType }: AxiosRequestConfig): Partial<Refusal> | undefined {
+    if (responseType !== 'arraybuffer') return data
+    try {
+        return JSON.parse(new TextDecoder().decode(new Uint8Array(data)))
+    } catch {
+        return undefined
+    }
+}
+
 interface FeedQuery {
     cursor: string | undefined
     limit?: number
@@ -63,7 +73,7 @@ export class Api {
         if (reply.status < 300) return reply
         if (reply.status === 413) throw new Refusal(413, 'too_large', 'This is too large to send at once.')
         // Only the backend's own word refuses an edit: a proxy's error page does not.
-        const { code, message, fields } = reply.data ?? {}
+        const { code, message, fields } = refusalIn(reply, config) ?? {}
         if (typeof code !== 'string' || typeof message !== 'string') throw unreachable()
         if (reply.status === 401) this.onUnauthorized?.(code)
         throw new Refusal(reply.status, code, message, fields)
