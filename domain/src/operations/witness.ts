@@ -5,7 +5,7 @@ import { MARK_SEPARATOR, markOf } from './precedence'
 import { REPORTED_FIELDS } from './reports/reported'
 import { type SettledRow, settle } from './settle'
 
-const HEARING_FIELDS = ['date', 'state', 'ending', 'outcome']
+const HEARING_FIELDS = ['date', 'state', 'ending']
 
 /** The fields by which the backend judges an edit, besides those that it writes. */
 const JUDGED_BY: Partial<Record<Entity, readonly string[]>> = {
@@ -14,14 +14,24 @@ const JUDGED_BY: Partial<Record<Entity, readonly string[]>> = {
     reports: REPORTED_FIELDS,
 }
 
+/** A hearing's notes count only if the edit takes them away: the backend may have them on another that it writes. */
+function fieldsReplaced({ entity, before, row, stamps }: SettledRow): string[] {
+    // A device keeps no stamps, so these name the fields that this edit wrote.
+    const written = Object.keys(stamps)
+    if (entity !== 'hearings') return written
+    const { outcome, hidden } = row as Hearing
+    const keepsNotes = !hidden && outcome === (before as Hearing | undefined)?.outcome
+    return keepsNotes ? written.filter((field) => field !== 'outcome') : [...written, 'outcome']
+}
+
 function marksOf(settled: readonly SettledRow[], rows: Reader): string[] {
     const marks = new Set<string>()
     const mark = (entity: Entity, row: AnyRow | undefined, written: readonly string[] = []): void => {
         if (row) for (const field of [...written, ...(JUDGED_BY[entity] ?? [])]) marks.add(markOf(entity, row, field))
     }
-    for (const { entity, before, row, stamps } of settled) {
-        // A device keeps no stamps, so these name the fields that this edit wrote.
-        mark(entity, before, Object.keys(stamps))
+    for (const change of settled) {
+        const { entity, before, row, stamps } = change
+        mark(entity, before, fieldsReplaced(change))
         if (entity === 'hearings') {
             mark('cases', rows.get('cases', (row as Hearing).caseId))
             mark(entity, rows.get(entity, (before as Hearing | undefined)?.nextHearingId ?? ''))
@@ -39,7 +49,7 @@ function datesAndNotesOf(rows: Reader, caseId: string): string[] {
         rows.partsOf(part, caseId).flatMap((row) => fields.map((field) => markOf(part, row, field)))
     return [
         markOf('cases', matter, 'notes'),
-        ...ofParts('hearings', HEARING_FIELDS),
+        ...ofParts('hearings', [...HEARING_FIELDS, 'outcome']),
         ...ofParts('reports', REPORTED_FIELDS),
     ]
 }

@@ -268,3 +268,16 @@ test('a date or note that arrives while a form is open counts as unseen', async 
             .sort(),
     ).toEqual([MARCH, 'From A'])
 })
+
+test('correcting an outcome keeps the next hearing’s notes, though the server has the two as one hearing', async () => {
+    const { a, b, sync } = await caseOnTwoDevices()
+    await a.record({ nextDate: APRIL })
+    await a.record({ id: a.on(APRIL).id, ending: 'awaited' })
+    await b.record({ nextDate: MARCH })
+    await b.record({ id: b.on(MARCH).id, nextDate: APRIL })
+    await b.record({ id: b.on(APRIL).id, nextDate: MAY, outcome: 'Of April' })
+    await b.record({ id: b.on(MARCH).id, nextDate: APRIL, outcome: 'Of March' })
+    await sync()
+    const notes = [a.on(APRIL).outcome, ...a.looseEnds().clashes.flatMap((clash) => clash.notes ?? [])]
+    expect(notes.sort()).toEqual(['Of April', 'Of March'])
+})
