@@ -1,5 +1,7 @@
 import { LIMITS } from '@advocate-diary/domain/limits'
+import { createHearing } from '@advocate-diary/domain/operations/hearings/createHearing'
 import { recordOutcome } from '@advocate-diary/domain/operations/hearings/recordOutcome'
+import { updateHearing } from '@advocate-diary/domain/operations/hearings/updateHearing'
 import { expect, test } from 'vitest'
 import { segmentRows, segmentText } from '../storage/columns'
 import { rootOf } from '../storage/currentRows'
@@ -60,6 +62,27 @@ test.each([loseEverything, restore])('a case too large for any request goes back
     if (!backup) await phone.session.putBack(phone.diary)
     expect(lacks(phone)).toBeNull()
     expect(shown(await device())).toEqual(before)
+})
+
+test('a large case keeps a hearing on the day that another has left since the backup', async () => {
+    const { server, device } = await openPractice(1)
+    const phone = await device()
+    const { diary } = phone
+    const [added, moved] = ['00000000', 'ffffffff'].map((start) => start + diary.newId().slice(start.length))
+    const caseId = await addCase(phone, { nextHearing: { id: moved, date: TODAY } })
+    await syncAll(phone)
+    const backup = await backUp(server)
+    await diary.perform(updateHearing, { id: moved, date: '2027-06-01' })
+    await diary.perform(createHearing, { id: added, caseId, date: TODAY })
+    for (let year = 1950; year <= 2020; year++) {
+        const id = diary.newId()
+        await diary.perform(createHearing, { id, caseId, date: `${year}-01-10` })
+        await diary.perform(recordOutcome, { id, outcome: 'क'.repeat(LIMITS.notes) })
+    }
+    await syncAll(phone)
+    await restore(server, backup)
+    await phone.signIn(EMAIL)
+    expect(scheduledDates(await device(), caseId).sort()).toEqual([TODAY, '2027-06-01'])
 })
 
 test('a lost diary stays on screen while the server fails on putting it back', async () => {

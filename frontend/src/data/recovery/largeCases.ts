@@ -1,3 +1,4 @@
+import { isScheduled } from '@advocate-diary/domain/caseRules'
 import { LIMITS } from '@advocate-diary/domain/limits'
 import { type RowChange, SYNC_LIMITS } from '@advocate-diary/domain/wire'
 
@@ -24,12 +25,13 @@ function outlineOf(change: RowChange): RowChange[] {
     return entity === 'clashes' && row.date ? [change] : []
 }
 
-/**
- * A case's rows as groups that each fit a request. One that is too large goes as an outline, then its parts, and
- * last the case itself, as its status is checked against its hearings.
- */
+/** A case's status is checked against its hearings, and a scheduled hearing joins one that has yet to leave its day. */
+function goesLast({ entity, row }: RowChange): boolean {
+    return entity === 'cases' || (entity === 'hearings' && isScheduled(row))
+}
+
+/** A case's rows as groups that each fit a request. One that is too large goes as an outline, and then whole. */
 export function groupsOfCase(rows: RowChange[]): RowChange[][] {
     if (fitsRequest(rows)) return [rows]
-    const isCase = ({ entity }: RowChange): boolean => entity === 'cases'
-    return [rows.flatMap(outlineOf), rows.filter((row) => !isCase(row)), rows.filter(isCase)].flatMap(halvedToFit)
+    return [rows.flatMap(outlineOf), rows.filter((row) => !goesLast(row)), rows.filter(goesLast)].flatMap(halvedToFit)
 }
