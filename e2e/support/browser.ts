@@ -21,12 +21,12 @@ export interface DeviceOptions {
     plainHttp?: boolean
 }
 
-/** A test's page lives for seconds, which repays neither more processes nor the optimising compilers. */
+/** A test's page lives for seconds, which repays neither more processes nor the slowest compiler. */
 const THRIFTY = [
     '--disable-gpu',
     '--in-process-gpu',
     '--enable-features=NetworkServiceInProcess2',
-    '--js-flags=--no-maglev --no-turbofan --single-threaded-gc',
+    '--js-flags=--no-turbofan --single-threaded-gc',
 ]
 
 const browsers = new Map<string, Promise<Browser>>()

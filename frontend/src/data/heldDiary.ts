@@ -88,11 +88,18 @@ export class HeldDiary {
     }
 
     /** Reads the queue and the current rows: at a start, and when another tab has written. */
-    async readCurrent(): Promise<void> {
+    async readCurrent(onToday?: () => void): Promise<void> {
         const { stored, clock, recovery, queue } = this
-        const read = (): Promise<unknown> =>
-            Promise.all([stored.readCurrent(), clock.load(), recovery.load(), queue.load()])
+        const read = (): Promise<unknown> => {
+            const notes = Promise.all([clock.load(), recovery.load(), queue.load()])
+            return Promise.all([notes, stored.readCurrent(onToday && (() => notes.then(onToday)))])
+        }
         await this.holding('cache', () => this.holding('queue', read))
+    }
+
+    /** Resolves once today's list can be drawn. The rest follows under the same locks, so edits and syncs wait for it. */
+    readToday(): Promise<void> {
+        return new Promise((resolve, reject) => void this.readCurrent(resolve).then(resolve, reject))
     }
 
     async readWhole(): Promise<void> {

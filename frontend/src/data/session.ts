@@ -60,6 +60,8 @@ export class Session {
 
     /** Opens what the store holds, without the network: at a start, and when another tab has written. */
     async resume(): Promise<void> {
+        // This opens the store while the lock is on its way.
+        this.host.store.get(WIPED).catch(() => undefined)
         await this.exclusively(async () => {
             const [token, account] = await Promise.all([
                 // An open diary outlasts a failed read. At a start, signing in again mends it and loses no edit.

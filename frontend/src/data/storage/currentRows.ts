@@ -1,9 +1,11 @@
-import { RECENT_DAYS } from '@advocate-diary/domain/caseRules'
+import { isScheduled, isStanding, RECENT_DAYS } from '@advocate-diary/domain/caseRules'
 import { addDays, localDate } from '@advocate-diary/domain/dates/days'
 import type { AnyRow } from '@advocate-diary/domain/model'
 import { followsCase } from '@advocate-diary/domain/records/table'
+import { remembering } from '@advocate-diary/domain/remembering'
 import type { RowChange } from '@advocate-diary/domain/wire'
 import type { LocalCopy } from '../rows/localCopy'
+import type { RowTest } from './segments'
 
 export type SortedRows = Record<'current' | 'history', RowChange[]>
 
@@ -25,6 +27,18 @@ export function splitCurrent(rows: readonly RowChange[], copy: LocalCopy, now: n
         sorted[!followsCase(entity) || needed.has(rootOf(row)) ? 'current' : 'history'].push(change)
     }
     return sorted
+}
+
+/** Picks out the hearings that no day from today on lists, or gives as a previous date. */
+export function isBygone({ tables }: LocalCopy, now: number): RowTest {
+    const today = localDate(now)
+    const lastDateOf = remembering((caseId: string) =>
+        tables
+            .hearingsOf(caseId)
+            .reduce((last, one) => (one.date > last && one.date < today && isStanding(one) ? one.date : last), ''),
+    )
+    return (change) =>
+        change.entity === 'hearings' && !isScheduled(change.row) && change.row.date < lastDateOf(change.row.caseId)
 }
 
 /** The backend's rows without which the waiting edits could not be shown. */

@@ -3,12 +3,17 @@ import type { TextStore } from '../host'
 import { segmentRows, segmentText } from './columns'
 
 const PREFIX = 'rows/'
+const READ_LAST = `${PREFIX}last-`
 const ROWS_PER_SEGMENT = 1_000
 
 export type RowTest = (change: RowChange) => boolean
 
 function versionOf({ entity, row }: RowChange): string {
     return `${entity}/${row.id}/${row.seq}/${row.updatedAt}`
+}
+
+export function isReadLast(key: string): boolean {
+    return key.startsWith(READ_LAST)
 }
 
 /** Batches of rows, each written under a new key. */
@@ -26,14 +31,20 @@ export class Segments {
         return segmentRows((await this.store.get(key)) ?? '')
     }
 
-    async write(rows: readonly RowChange[]): Promise<string[]> {
+    async write(rows: readonly RowChange[], prefix = PREFIX): Promise<string[]> {
         const keys: string[] = []
         for (let start = 0; start < rows.length; start += ROWS_PER_SEGMENT) {
-            const key = PREFIX + this.newId()
+            const key = prefix + this.newId()
             await this.store.set(key, segmentText(rows.slice(start, start + ROWS_PER_SEGMENT)))
             keys.push(key)
         }
         return keys
+    }
+
+    /** Puts the rows that a start can do without for a moment into segments of their own. */
+    async writeApart(rows: readonly RowChange[], canWait: RowTest): Promise<string[]> {
+        const first = await this.write(rows.filter((change) => !canWait(change)))
+        return [...first, ...(await this.write(rows.filter(canWait), READ_LAST))]
     }
 
     /** Those of the rows that these segments do not hold in the same version. */

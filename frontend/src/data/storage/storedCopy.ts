@@ -2,8 +2,8 @@ import type { Change, FeedPage, RowChange } from '@advocate-diary/domain/wire'
 import type { Host, TextStore } from '../host'
 import { KNOWN_FIELDS } from '../rows/knownRows'
 import type { LocalCopy } from '../rows/localCopy'
-import { editedRows, rootOf, type SortedRows, splitCurrent } from './currentRows'
-import { type RowTest, Segments } from './segments'
+import { editedRows, isBygone, rootOf, type SortedRows, splitCurrent } from './currentRows'
+import { isReadLast, type RowTest, Segments } from './segments'
 import { readJson } from './stores'
 
 /** How far into the feed a set of rows reaches. */
@@ -63,8 +63,11 @@ export class StoredCopy {
         return this.manifest?.currentOnly ?? false
     }
 
-    /** Reads the current rows that memory lacks: all at a start, and later what another tab stored. */
-    async readCurrent(): Promise<void> {
+    /**
+     * Reads the current rows that memory lacks: all at a start, and later what another tab stored.
+     * Given `onToday`, it calls that as soon as all but bygone hearings are in memory.
+     */
+    async readCurrent(onToday?: () => Promise<void>): Promise<void> {
         const stored = await readJson<Manifest>(this.store, MANIFEST)
         if (!stored?.place || !Array.isArray(stored.current) || !Array.isArray(stored.history)) return
         if (JSON.stringify(stored) === JSON.stringify(this.manifest)) return
@@ -80,9 +83,9 @@ export class StoredCopy {
         this.place = kept ?? stored.place
         this.manifest = stored
         if (kept && (stored.place.position <= kept.position || stored.place.epoch !== kept.epoch)) return
-        const batches = await Promise.all(stored.current.map((key) => this.readOnce(key)))
-        this.torn = batches.includes(undefined) || (this.torn && !afresh)
-        this.copy.receive(([] as Change[]).concat(...batches.map((batch) => batch ?? [])), afresh)
+        await this.readTogether(onToday ? stored.current.filter((key) => !isReadLast(key)) : stored.current, afresh)
+        await onToday?.()
+        await this.readTogether(stored.current, false)
     }
 
     get holdsHistory(): boolean {
@@ -103,7 +106,7 @@ export class StoredCopy {
         this.torn = this.outdated = false
         this.copy.receive([...rows, ...stopgaps], true)
         await this.guarded(async () => {
-            const fresh = { ...this.fresh(place, await this.segments.write(rows)), stopgaps: stopgaps.length > 0 }
+            const fresh = { ...this.fresh(place, await this.writeCurrent(rows)), stopgaps: stopgaps.length > 0 }
             await this.commit(await this.extended(fresh, this.split(stopgaps)), true)
         })
     }
@@ -164,6 +167,17 @@ export class StoredCopy {
             await this.commit(this.fresh(manifest.place, manifest.current, true), false)
     }
 
+    private async readTogether(keys: readonly string[], afresh: boolean): Promise<void> {
+        const batches = await Promise.all(keys.map((key) => this.readOnce(key)))
+        this.torn = batches.includes(undefined) || (this.torn && !afresh)
+        this.copy.receive(([] as Change[]).concat(...batches.map((batch) => batch ?? [])), afresh)
+    }
+
+    /** Only for all the current rows at once, or a start would first show an older version of one. */
+    private writeCurrent(rows: readonly RowChange[]): Promise<string[]> {
+        return this.segments.writeApart(rows, isBygone(this.copy, this.host.now()))
+    }
+
     /** Undefined for a damaged segment, after which the diary is loaded afresh. */
     private async readOnce(key: string): Promise<Change[] | undefined> {
         if (this.seen.has(key)) return []
@@ -213,7 +227,7 @@ export class StoredCopy {
         const aged = manifest.currentOnly ? [] : await this.segments.write(history.filter(({ row }) => ids.has(row.id)))
         return {
             ...manifest,
-            current: await this.segments.write(current),
+            current: await this.writeCurrent(current),
             history: [...manifest.history, ...aged],
             appended: 0,
         }

@@ -30,19 +30,21 @@ interface FeedQuery {
 
 /** The backend, as one token sees it. Every failure is a `Refusal`; status 0 means unreachable. */
 export class Api {
-    private readonly http: AxiosInstance
+    private readonly defaults: AxiosRequestConfig
+    /** Made at the first request, which a start does not wait for. */
+    private http?: AxiosInstance
     private readonly refused: boolean
     private readonly onUnauthorized?: (code: string) => void
 
     constructor(host: Host, token?: string, onUnauthorized?: (code: string) => void) {
         this.onUnauthorized = onUnauthorized
         this.refused = host.apiIsRefused ?? false
-        this.http = create({
+        this.defaults = {
             baseURL: `${host.apiUrl}/api`,
             headers: token ? { authorization: `Bearer ${token}` } : {},
             validateStatus: null,
             ...(host.adapter && { adapter: host.adapter }),
-        })
+        }
     }
 
     /** A `timeout` is how long the connection may be silent, however long the whole takes. */
@@ -67,6 +69,7 @@ export class Api {
 
     private async request(config: AxiosRequestConfig): Promise<AxiosResponse> {
         if (this.refused) throw new Refusal(0, 'insecure', 'This app was built without an HTTPS server address.')
+        this.http ??= create(this.defaults)
         const reply = await untilSilent(this.http, config).catch(() => {
             throw unreachable()
         })
