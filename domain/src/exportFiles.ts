@@ -93,7 +93,8 @@ export class ExportWriter {
                   [],
               )
             : ''
-        return { name, text: headings + csvLines(rows.map((row) => columns.map((column) => column[1](row)))) }
+        const readers = columns.map(([, read]) => read)
+        return { name, text: headings + csvLines(rows, readers) }
     }
 
     /** A field's own column, and those that make it readable. */

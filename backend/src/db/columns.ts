@@ -20,7 +20,7 @@ const AS_JSON = perEntity((entity) => columnsOfKind(entity, 'json'))
 /** Converts in place, as a feed page does this a thousand times. */
 export function toRow<E extends Entity>(entity: E, record: DbRecord): Rows[E] {
     for (const name of FLAGS[entity]) record[name] = record[name] === 1
-    for (const name of AS_JSON[entity]) record[name] = JSON.parse(record[name] as string)
+    for (const name of AS_JSON[entity]) record[name] = record[name] === '[]' ? [] : JSON.parse(record[name] as string)
     return record as unknown as Rows[E]
 }
 
