@@ -39,6 +39,8 @@ export interface DiaryState {
     epoch: string | undefined
 }
 
+type Part = 'queue' | 'cache' | 'sync'
+
 /** What one user holds of one firm on this device, in memory and in the store. */
 export class HeldDiary {
     open = true
@@ -79,27 +81,18 @@ export class HeldDiary {
     }
 
     /** Runs `work` while no other tab or task uses that part of the store, then shows the result. */
-    async holding<T>(part: 'queue' | 'cache' | 'sync', work: () => Promise<T>): Promise<T> {
-        try {
-            return await this.host.tabs.exclusively(`${this.owner.userId}/${part}`, work)
-        } finally {
-            this.publish()
-        }
+    async holding<T>(part: Part, work: () => Promise<T>): Promise<T> {
+        // An edit or a sync needs all of a case's hearings.
+        if (this.stored.todayOnly) await this.readCurrent()
+        return this.locking(part, work)
     }
 
-    /** Reads the queue and the current rows: at a start, and when another tab has written. */
-    async readCurrent(onToday?: () => void): Promise<void> {
+    /** Reads the queue and the current rows. A start reads `todayOnly`, which leaves bygone hearings for the next read. */
+    async readCurrent({ todayOnly = false } = {}): Promise<void> {
         const { stored, clock, recovery, queue } = this
-        const read = (): Promise<unknown> => {
-            const notes = Promise.all([clock.load(), recovery.load(), queue.load()])
-            return Promise.all([notes, stored.readCurrent(onToday && (() => notes.then(onToday)))])
-        }
-        await this.holding('cache', () => this.holding('queue', read))
-    }
-
-    /** Resolves once today's list can be drawn. The rest follows under the same locks, so edits and syncs wait for it. */
-    readToday(): Promise<void> {
-        return new Promise((resolve, reject) => void this.readCurrent(resolve).then(resolve, reject))
+        const read = (): Promise<unknown> =>
+            Promise.all([stored.readCurrent(todayOnly), clock.load(), recovery.load(), queue.load()])
+        await this.locking('cache', () => this.locking('queue', read))
     }
 
     async readWhole(): Promise<void> {
@@ -142,7 +135,7 @@ export class HeldDiary {
         const { stored, copy, queue, recovery, earlier } = this
         copy.showEdits()
         const usable = !stored.torn && copy.tables.get('firms', this.owner.firmId) !== undefined
-        const whole = stored.place?.phase === 'live' && stored.unreadHistory().length === 0
+        const whole = stored.place?.phase === 'live' && !stored.todayOnly && stored.unreadHistory().length === 0
         this.state.patch({
             version: copy.tables.version(),
             usable,
@@ -154,6 +147,10 @@ export class HeldDiary {
             epoch: stored.place?.epoch,
             ...fields,
         })
+    }
+
+    private locking<T>(part: Part, work: () => Promise<T>): Promise<T> {
+        return this.host.tabs.exclusively(`${this.owner.userId}/${part}`, work).finally(() => this.publish())
     }
 
     private async readHistory(): Promise<void> {

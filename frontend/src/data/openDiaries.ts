@@ -39,7 +39,10 @@ export class OpenDiaries {
         const { user, firm, member } = account
         const diaries = new OpenDiaries()
         const held = firm && new HeldDiary(host, { userId: user.id, firmId: firm.id })
-        const [, earlier] = await Promise.all([held?.readToday(), openEarlier(host, user, held?.owner)])
+        const [, earlier] = await Promise.all([
+            held?.readCurrent({ todayOnly: true }),
+            openEarlier(host, user, held?.owner),
+        ])
         for (const each of earlier) {
             await dropColleaguesRows(each)
             const { recovery, owner, copy } = each

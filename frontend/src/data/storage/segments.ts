@@ -62,7 +62,7 @@ export class Segments {
         const kept: string[] = []
         for (const key of keys) {
             const rest = await this.restOf(key, isGone)
-            kept.push(...(rest ? await this.write(rest) : [key]))
+            kept.push(...(rest ? await this.write(rest, isReadLast(key) ? READ_LAST : PREFIX) : [key]))
         }
         return kept
     }

@@ -40,6 +40,8 @@ export class StoredCopy {
     behind = false
     /** Whether some of the current rows could not be read. */
     torn = false
+    /** Whether the current cases' bygone hearings are still to be read. */
+    todayOnly = false
     private manifest: Manifest | undefined
     private swept = false
     private readonly seen = new Set<string>()
@@ -63,16 +65,19 @@ export class StoredCopy {
         return this.manifest?.currentOnly ?? false
     }
 
-    /**
-     * Reads the current rows that memory lacks: all at a start, and later what another tab stored.
-     * Given `onToday`, it calls that as soon as all but bygone hearings are in memory.
-     */
-    async readCurrent(onToday?: () => Promise<void>): Promise<void> {
+    /** Reads the current rows that memory lacks: all at a start, and later what another tab stored. */
+    async readCurrent(todayOnly = false): Promise<void> {
         const stored = await readJson<Manifest>(this.store, MANIFEST)
-        if (!stored?.place || !Array.isArray(stored.current) || !Array.isArray(stored.history)) return
-        if (JSON.stringify(stored) === JSON.stringify(this.manifest)) return
+        if (stored?.place && Array.isArray(stored.current) && Array.isArray(stored.history)) {
+            if (this.todayOnly || JSON.stringify(stored) !== JSON.stringify(this.manifest))
+                await this.follow(stored, todayOnly)
+        } else if (this.todayOnly) this.outdated = true
+        this.todayOnly = todayOnly && Boolean(this.manifest?.current.some(isReadLast))
+    }
+
+    private async follow(stored: Manifest, todayOnly: boolean): Promise<void> {
         // History that was dropped before this tab read it can only be fetched again.
-        if (stored.currentOnly && this.unreadHistory().length > 0) this.outdated = true
+        if (stored.currentOnly && (this.todayOnly || this.unreadHistory().length > 0)) this.outdated = true
         // A copy without history cannot take the place of the one in memory. It only adds its newer rows.
         const kept = stored.currentOnly && !this.outdated ? this.place : undefined
         const afresh = !kept && stored.generation !== this.manifest?.generation
@@ -83,9 +88,10 @@ export class StoredCopy {
         this.place = kept ?? stored.place
         this.manifest = stored
         if (kept && (stored.place.position <= kept.position || stored.place.epoch !== kept.epoch)) return
-        await this.readTogether(onToday ? stored.current.filter((key) => !isReadLast(key)) : stored.current, afresh)
-        await onToday?.()
-        await this.readTogether(stored.current, false)
+        const keys = todayOnly ? stored.current.filter((key) => !isReadLast(key)) : stored.current
+        const batches = await Promise.all(keys.map((key) => this.readOnce(key)))
+        this.torn = batches.includes(undefined) || (this.torn && !afresh)
+        this.copy.receive(([] as Change[]).concat(...batches.map((batch) => batch ?? [])), afresh)
     }
 
     get holdsHistory(): boolean {
@@ -165,12 +171,6 @@ export class StoredCopy {
         await this.segments.keepOnly(manifest?.current ?? [])
         if (manifest && !manifest.currentOnly)
             await this.commit(this.fresh(manifest.place, manifest.current, true), false)
-    }
-
-    private async readTogether(keys: readonly string[], afresh: boolean): Promise<void> {
-        const batches = await Promise.all(keys.map((key) => this.readOnce(key)))
-        this.torn = batches.includes(undefined) || (this.torn && !afresh)
-        this.copy.receive(([] as Change[]).concat(...batches.map((batch) => batch ?? [])), afresh)
     }
 
     /** Only for all the current rows at once, or a start would first show an older version of one. */
