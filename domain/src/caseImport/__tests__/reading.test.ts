@@ -121,6 +121,8 @@ test.each([
     ['Type,No,Year\nOS,212,2021\nOS,213,2021\nOS,214,2021', 'caseType caseNumber year'],
     ['No.,Case,Date fixed\n7,OS 5/20,1.4.27\n2,OS 6/20,2.4.27', 'otherNumber caseNumber nextDate'],
     ['Petitioner,Vs,Respondent\nGore,Vs,Naik', 'petitioner none respondent'],
+    ['Case No,Next date,Appeal pending\nOS 1/20,5.4.27,No', 'caseNumber nextDate extra'],
+    ['Case No,Archived,Status\nOS 1/20,No,Disposed', 'caseNumber extra status'],
     ['Case No,WS pending,Status,Disposed\n5/20,Yes,Evidence,No', 'caseNumber extra stage status'],
     [
         'Case No,Title,Received,Due,Retainer,Total (₹)\n5/20,A v B,500,200,100,800',

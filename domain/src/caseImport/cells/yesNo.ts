@@ -10,7 +10,12 @@ export function isYesOrNo(text: string): boolean {
 
 /** What Yes and No mean under a heading that names a status, such as "Disposed?" or "Is pending (Y/N)". */
 export function answersUnder(heading: string): { yes: string; no: string } | undefined {
-    const asked = headingWords(heading).replace(/^(is|whether) | (yn|yes (or )?no|or not)$/g, '')
+    const asked = headingWords(heading).replace(
+        /^((is|whether) )?(the )?((case|matter) )?| (yn|yes (or )?no|or not)$/g,
+        '',
+    )
+    // "Appeal pending" may ask about something other than the case.
+    if (!/^\S+( off?)?$/.test(asked)) return undefined
     if (statusIn(asked) === 'open') return { yes: 'Pending', no: asked.endsWith('pending') ? 'Disposed' : 'Closed' }
     if (!isDecision(asked)) return undefined
     return { yes: statusIn(asked) === 'closed' ? 'Closed' : 'Disposed', no: 'Pending' }

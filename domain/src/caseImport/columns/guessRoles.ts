@@ -45,7 +45,7 @@ function guessOf({ heading, values }: Sample, following?: Sample): { guess: Gues
     const unsure = (guess: Guess): ReturnType<typeof guessOf> => ({ guess, sure: false })
     if (mostly(values, cnrOf)) return { guess: 'cnr', sure: true }
     if (mostly(values, isYesOrNo)) {
-        if (answersUnder(heading)) return { guess: 'status', sure: true }
+        if (answersUnder(heading)) return unsure('status')
         if (said === 'status') return unsure('extra')
     }
     if (/next|ndoh/i.test(heading) && mostly(values, looksLikeDate))
@@ -105,9 +105,10 @@ export function guessRoles(samples: readonly Sample[]): Role[] {
     const give = (at: number, ...wanted: Role[]): void => {
         roles[at] = wanted.find((role) => mayRepeat(role) || [-1, at].includes(roles.indexOf(role))) ?? 'extra'
     }
-    // Of "Court No." and "Court", the one with words names the court. So it is with "No." and "Case".
+    // Of "Court No." and "Court", the one with words names the court. So it is with "No." and "Case", and a status.
     const rank = ({ guess, sure, sample }: (typeof guesses)[number]): number =>
         Number(!sure) +
+        Number(guess === 'status' && mostly(sample.values, isYesOrNo)) +
         Number((guess === 'court' || (guess === 'caseNumber' && !sure)) && mostly(sample.values, Number))
     for (const { guess, sample, at } of [...guesses].sort((a, b) => rank(a) - rank(b))) {
         if (guess !== 'date') give(at, guess, secondRole(guess, sample))
