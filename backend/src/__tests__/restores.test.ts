@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { join as joinPath } from 'node:path'
 import { sql } from 'kysely'
 import { describe, expect, onTestFinished, test, vi } from 'vitest'
+import { backup } from '../commands/backup'
+import { first } from '../db/migrations/first'
 import { withDatabase } from '../db/open'
 import { purgeCases } from '../jobs/purgeCases'
 import { startEpoch } from '../recovery/restores'
@@ -191,7 +193,20 @@ describe.runIf(process.env.TEST_DATABASE_URL)('PostgreSQL', () => {
     test('a database that is not UTF8 is refused, but for a backup', async () => {
         const { databaseUrl } = await ownDatabase('WIN1252')
         await expect(withDatabase({ databaseUrl }, async () => {})).rejects.toThrow(/WIN1252.*needs UTF8/)
-        expect(await withDatabase({ databaseUrl, anyEncoding: true }, async () => 'open')).toBe('open')
+        expect(await withDatabase({ databaseUrl, asItIs: true }, async () => 'open')).toBe('open')
+    })
+
+    test('a backup leaves a database of an earlier format as it was', async () => {
+        const database = await ownDatabase('WIN1252')
+        const asItIs = (work) => withDatabase({ ...database, asItIs: true }, work)
+        const installed = (db) => db.selectFrom('installation').selectAll().execute()
+        const marked = `create table installation as select 1 as version, 'old'::text as epoch`
+        await asItIs((db) => sql.raw([...first, marked].join(';')).execute(db))
+        const file = `${tempFolder()}/backup.sqlite`
+        vi.spyOn(console, 'log').mockImplementation(() => {})
+        await backup.run([file], { database })
+        expect(await asItIs(installed)).toEqual([{ version: 1, epoch: 'old' }])
+        expect(await withDatabase({ file }, installed)).toMatchObject([{ epoch: 'old' }])
     })
 
     test('a server that has lost its connections takes its lock again, so a restore is refused', async () => {

@@ -3,6 +3,7 @@ import { mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs'
 import { dirname } from 'node:path'
 import Sqlite from 'better-sqlite3'
 import { sql } from 'kysely'
+import { migrate } from '../db/migrate'
 import { withDatabase } from '../db/open'
 import type { Db } from '../db/tables'
 import { copyTables, tablesOf } from './copyTables'
@@ -33,6 +34,20 @@ export function snapshotSqlite(file: string, draft: string): void {
     }
 }
 
+/** A diary of an earlier format is migrated for the copy alone, and stays as it was. */
+async function snapshotPostgres(source: Db, draft: string): Promise<void> {
+    const snapshot = await source.startTransaction().setIsolationLevel('repeatable read').execute()
+    try {
+        await migrate(snapshot)
+        await withDatabase({ file: draft }, async (copy) => {
+            await copyTables(await tablesOf(copy), snapshot, copy)
+            await sql`pragma journal_mode = delete`.execute(copy)
+        })
+    } finally {
+        await snapshot.rollback().execute()
+    }
+}
+
 /** Reads every page and index of a backup again. */
 function checkBackup(file: string): void {
     const sqlite = new Sqlite(file, { readonly: true })
@@ -47,12 +62,7 @@ function checkBackup(file: string): void {
 export function writeBackup(source: string | Db, file: string): Promise<void> {
     return withDraftOf(file, async (draft) => {
         if (typeof source === 'string') snapshotSqlite(source, draft)
-        else {
-            await withDatabase({ file: draft }, async (copy) => {
-                await copyTables(await tablesOf(copy), source, copy)
-                await sql`pragma journal_mode = delete`.execute(copy)
-            })
-        }
+        else await snapshotPostgres(source, draft)
         checkBackup(draft)
         renameSync(draft, file)
     })

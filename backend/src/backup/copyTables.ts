@@ -41,11 +41,12 @@ async function copyTable({ name, key }: Table, from: AnyDb, to: AnyDb): Promise<
 
 /** Makes `to` hold exactly what `from` holds at one moment, or leaves it as it was. */
 export async function copyTables(tables: readonly Table[], from: Db, to: Db): Promise<void> {
-    const snapshot = from.transaction().setIsolationLevel('repeatable read')
-    await snapshot.execute((source) =>
-        to.transaction().execute(async (target) => {
-            for (const { name } of [...tables].reverse()) await sql`delete from ${sql.id(name)}`.execute(target)
-            for (const table of tables) await copyTable(table, source as unknown as AnyDb, target as unknown as AnyDb)
-        }),
-    )
+    if (!from.isTransaction) {
+        const snapshot = from.transaction().setIsolationLevel('repeatable read')
+        return snapshot.execute((source) => copyTables(tables, source, to))
+    }
+    await to.transaction().execute(async (target) => {
+        for (const { name } of [...tables].reverse()) await sql`delete from ${sql.id(name)}`.execute(target)
+        for (const table of tables) await copyTable(table, from as unknown as AnyDb, target as unknown as AnyDb)
+    })
 }

@@ -15,7 +15,7 @@ export const backup: Command = {
                 throw new Error(`No backup was made: ${cause.message}`, { cause })
             })
         await (database.databaseUrl
-            ? withDatabase({ ...database, anyEncoding: true }, write)
+            ? withDatabase({ ...database, asItIs: true }, write)
             : write(existingFile(database.file)))
         console.log(`Backed up to ${file}. It holds every case unencrypted, so keep it private.`)
     },

@@ -11,19 +11,16 @@ type Step = string | ((trx: Db) => Promise<void>)
 /** A database's version is how many of these it has had. */
 const MIGRATIONS: readonly (readonly Step[])[] = [first, second, third]
 
-/** Brings the database up to date in one transaction. `lock` keeps out other processes that start at the same time. */
-export async function migrate(db: Db, lock?: string): Promise<void> {
-    await db.transaction().execute(async (trx) => {
-        if (lock) await sql.raw(lock).execute(trx)
-        await sql`create table if not exists installation (version integer not null, epoch text not null)`.execute(trx)
-        const found = await trx.selectFrom('installation').select('version').executeTakeFirst()
-        const version = found?.version ?? 0
-        if (version > MIGRATIONS.length) throw new Error('it was written by a newer version of Advocate Diary')
-        if (version === MIGRATIONS.length) return
-        if (!found) await trx.insertInto('installation').values({ version, epoch: randomUUID() }).execute()
-        for (const step of MIGRATIONS.slice(version).flat()) {
-            await (typeof step === 'string' ? sql.raw(step).execute(trx) : step(trx))
-        }
-        await trx.updateTable('installation').set({ version: MIGRATIONS.length }).execute()
-    })
+/** Brings the database up to date, within a transaction. */
+export async function migrate(trx: Db): Promise<void> {
+    await sql`create table if not exists installation (version integer not null, epoch text not null)`.execute(trx)
+    const found = await trx.selectFrom('installation').select('version').executeTakeFirst()
+    const version = found?.version ?? 0
+    if (version > MIGRATIONS.length) throw new Error('it was written by a newer version of Advocate Diary')
+    if (version === MIGRATIONS.length) return
+    if (!found) await trx.insertInto('installation').values({ version, epoch: randomUUID() }).execute()
+    for (const step of MIGRATIONS.slice(version).flat()) {
+        await (typeof step === 'string' ? sql.raw(step).execute(trx) : step(trx))
+    }
+    await trx.updateTable('installation').set({ version: MIGRATIONS.length }).execute()
 }

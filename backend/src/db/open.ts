@@ -11,14 +11,14 @@ export interface DbLocation {
     file?: string
     /** Refuses a database that another process has open, and keeps others out until it is closed. */
     alone?: boolean
-    /** Opens a PostgreSQL database that is not UTF8, so that it can be backed up. */
-    anyEncoding?: boolean
+    /** Opens a PostgreSQL database unmigrated and in any encoding, so that it can be backed up. */
+    asItIs?: boolean
 }
 
 /** The database, migrated. */
-export async function openDatabase({ databaseUrl, file, alone = false, anyEncoding = false }: DbLocation): Promise<Db> {
+export async function openDatabase({ databaseUrl, file, alone = false, asItIs = false }: DbLocation): Promise<Db> {
     try {
-        return await (databaseUrl ? openPostgres(databaseUrl, alone, anyEncoding) : openSqlite(file, alone))
+        return await (databaseUrl ? openPostgres(databaseUrl, alone, asItIs) : openSqlite(file, alone))
     } catch (cause) {
         if (cause instanceof InUse) throw cause
         const { message, code } = cause as NodeJS.ErrnoException

@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises'
-import { Kysely, PostgresDialect } from 'kysely'
+import { Kysely, PostgresDialect, sql } from 'kysely'
 import pg from 'pg'
 import { InUse } from './inUse'
 import { migrate } from './migrate'
@@ -29,7 +29,7 @@ async function requireUtf8(pool: pg.Pool): Promise<void> {
     )
 }
 
-export async function openPostgres(connectionString: string, alone: boolean, anyEncoding: boolean): Promise<Db> {
+export async function openPostgres(connectionString: string, alone: boolean, asItIs: boolean): Promise<Db> {
     // A live server that has just lost its connections gets the time to take its lock again.
     if (alone) await pause(4 * RECONNECT_MS)
     // One connection stays open, so that an idle server still holds its lock.
@@ -48,8 +48,13 @@ export async function openPostgres(connectionString: string, alone: boolean, any
     const db: Db = new Kysely({ dialect: new PostgresDialect({ pool }) })
     newsOf(db).relay = postgresRelay(pool)
     try {
-        if (!anyEncoding) await requireUtf8(pool)
-        await migrate(db, `select pg_advisory_xact_lock(hashtext('advocate-diary ' || current_schema()))`)
+        if (asItIs) return await pool.query('select 1').then(() => db)
+        await requireUtf8(pool)
+        await db.transaction().execute(async (trx) => {
+            // Other processes may be starting at the same time.
+            await sql`select pg_advisory_xact_lock(hashtext('advocate-diary ' || current_schema()))`.execute(trx)
+            await migrate(trx)
+        })
         return db
     } catch (error) {
         await pool.end()

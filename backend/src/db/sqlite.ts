@@ -76,7 +76,7 @@ export async function openSqlite(file: string | undefined, alone: boolean): Prom
         // A large sort must not need room on a full disk.
         sqlite.pragma('temp_store = MEMORY')
         const db: Db = new Kysely({ dialect: new SqliteDialect({ database: keepingStatements(sqlite) }) })
-        await migrate(db)
+        await db.transaction().execute(migrate)
         unlessDiskIsFull(() => sqlite.transaction(fixQueryPlans).immediate(sqlite))
         return db
     } catch (error) {
