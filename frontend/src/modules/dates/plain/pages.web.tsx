@@ -1,6 +1,6 @@
 import { type CSSProperties, type ReactNode, useLayoutEffect, useRef } from 'react'
 
-const SHOWN: CSSProperties = { flexShrink: 0, contain: 'layout style paint' }
+const SHOWN: CSSProperties = { flexShrink: 0, contain: 'layout style' }
 // Unlike `display: none`, this keeps the layout.
 const UNSEEN: CSSProperties = { ...SHOWN, contentVisibility: 'hidden' }
 const KEEPS_LAYOUT = CSS.supports('content-visibility', 'hidden')
