@@ -6,13 +6,9 @@ const MOST_STATEMENTS = 500
 
 /** The addon takes twice as long to hand over a row as an object as to hand over its values, so they are named here. */
 function namingRows(statement: Sqlite.Statement): SqliteStatement {
-    const names = statement.columns().map(({ name }) => name)
-    const blank: DbRecord = Object.fromEntries(names.map((name) => [name, null]))
-    const named = (values: unknown): DbRecord => {
-        const record = { ...blank }
-        for (let at = 0; at < names.length; at++) record[names[at] as string] = (values as unknown[])[at]
-        return record
-    }
+    const fields = statement.columns().map(({ name }, at) => `${JSON.stringify(name)}: values[${at}]`)
+    // An object literal is several times as fast as a loop. The names are those of our own queries, and quoted.
+    const named = new Function('values', `return { ${fields} }`) as (values: unknown) => DbRecord
     statement.raw()
     return { reader: true, all: (parameters) => statement.all(parameters).map(named) } as SqliteStatement
 }

@@ -20,7 +20,10 @@ class Entry implements ZipInputFile {
         this.filename = filename
     }
 
-    async write(bytes: Buffer): Promise<void> {
+    async write(text: string): Promise<void> {
+        // Buffer.from would read the text twice, first for its size.
+        const room = Buffer.allocUnsafe(3 * text.length)
+        const bytes = room.subarray(0, room.write(text))
         this.size += bytes.length
         this.crc = crc32(bytes, this.crc)
         await this.taken
@@ -47,7 +50,7 @@ export async function* compressed(groups: Iterable<AsyncIterable<Piece[]>>): Asy
                 const entry = entries.get(name) ?? new Entry(name)
                 if (!entries.has(name)) zip.add(entry)
                 entries.set(name, entry)
-                await entry.write(Buffer.from(text))
+                await entry.write(text)
             }
             yield* ready.splice(0)
         }
