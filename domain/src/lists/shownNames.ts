@@ -1,4 +1,5 @@
 import type { ListItem } from '../model'
+import { remembering } from '../remembering'
 import { cutKeepingNumbers } from '../text/cut'
 import { labelKey } from '../text/labelKey'
 import { complexOf, itemOf, readerOf } from './keeper'
@@ -16,6 +17,8 @@ const NARROW = 30
 const NARROWEST = 20
 const UNKNOWN: ShownName = { full: '', short: '' }
 
+type Naming = (item: ListItem) => string
+
 function shortened({ kind, code, label }: ListItem): string {
     if (code || label.length <= NARROW) return code ?? label
     const { name, town } = splitTown(label)
@@ -23,12 +26,18 @@ function shortened({ kind, code, label }: ListItem): string {
     return `${cutKeepingNumbers(name, Math.max(NARROW - town.length, NARROWEST))}, ${town}`.replace('…,', '…')
 }
 
-/** Prepares to list the other courts that go by the same name as one. They are read only once a court is asked about. */
-function namesakes(courts: readonly ListItem[], nameOf: (court: ListItem) => string): (court: ListItem) => ListItem[] {
-    let shelves: Map<string, ListItem[]> | undefined
+/** Prepares to list the other courts that go by the same name as one. It names only those that `startOf` leaves in doubt. */
+function namesakes(courts: readonly ListItem[], nameOf: Naming, startOf = nameOf): (court: ListItem) => ListItem[] {
+    const keyOf = remembering((court: ListItem) => labelKey(nameOf(court)))
+    let byStart: Map<string, ListItem[]> | undefined
+    const startingWith = remembering((start: string) => shelvedBy(byStart?.get(start) ?? [], keyOf))
     return (court) => {
-        shelves ??= shelvedBy(courts, (each) => labelKey(nameOf(each)))
-        return shelves.get(labelKey(nameOf(court)))?.filter((other) => other !== court) ?? []
+        byStart ??= shelvedBy(courts, (each) => labelKey(startOf(each)))
+        const key = keyOf(court)
+        const starts = Array.from({ length: key.length + 1 }, (_, length) => key.slice(0, length))
+        return starts
+            .flatMap((start) => (byStart?.has(start) && startingWith(start).get(key)) || [])
+            .filter((other) => other !== court)
     }
 }
 
@@ -37,7 +46,7 @@ export function shownNames(items: readonly ListItem[]): (id: string | null | und
     const rows = readerOf(items)
     const courts = items.filter((item) => item.kind === 'court' && !item.mergedIntoId && !item.undone)
     const sameLabel = namesakes(courts, ({ label }) => label)
-    const sameShort = namesakes(courts, shortened)
+    const sameShort = namesakes(courts, shortened, ({ code, label }) => code ?? label.split(/[\s,(]/, 1).join())
     const names = new Map<ListItem, ShownName>()
 
     function fullName(item: ListItem): string {
