@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config'
 
 const IN_BROWSER = { setupFiles: ['e2e/support/setup.ts'], expect: { poll: { timeout: 30_000 } } }
 
-// The time-outs only end a hung test, so they allow for two slow cores that CI’s other lane shares.
+// The time-outs only end a hung test, so they allow for two slow cores that CI’s other lanes share.
 export default defineConfig({
     resolve: { alias: { '@/': fileURLToPath(new URL('./frontend/', import.meta.url)) } },
     test: {
@@ -11,6 +11,7 @@ export default defineConfig({
         hookTimeout: 120_000,
         // Loading the backend anew for each file would take longer than most files' tests. So no test mocks a module.
         isolate: false,
+        maxWorkers: '100%',
         restoreMocks: true,
         unstubGlobals: true,
         execArgv: ['--max-semi-space-size=64'],
@@ -22,8 +23,6 @@ export default defineConfig({
                     name: 'e2e',
                     include: ['e2e/*.test.ts'],
                     ...IN_BROWSER,
-                    // Each worker runs a browser and a backend too.
-                    maxWorkers: '75%',
                     sequence: { groupOrder: 1 },
                 },
             },

@@ -23,4 +23,6 @@ module.exports = {
     projects: [project(getIOSPreset()), project(getAndroidPreset())],
     // The first render transforms most of React Native, which is slow on a cold cache.
     testTimeout: 400_000,
+    // One for each platform. More would all transform the same files at once.
+    maxWorkers: 2,
 }

@@ -7,9 +7,9 @@ const [kind, ...args] = process.argv.slice(2)
 
 await runSteps(
     {
+        native: () => runTool('jest', [...args], { cwd: 'frontend' }),
         e2e: async () =>
             (await ensureChromium()) && (await buildProduct()) && runTool('vitest', ['run', '--project=e2e', ...args]),
-        native: () => runTool('jest', [...args], { cwd: 'frontend' }),
         unit: () => runTool('vitest', ['run', '--project=unit', ...args]),
     },
     kind,
