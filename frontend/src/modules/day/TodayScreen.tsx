@@ -55,7 +55,6 @@ export function TodayScreen(): ReactNode {
     const { today, date, goTo } = useAskedDate()
     useDayShortcuts(date, today, goTo)
     const dayOn = useDays()
-    const day = dayOn(date)
     const ownerId = useShownOwner()
     const canEdit = useCanEdit()
     const { width, fontScale } = useWindowDimensions()
@@ -71,6 +70,7 @@ export function TodayScreen(): ReactNode {
         [roomy],
     )
 
+    const day = dayOn(date)
     const entries = day.flatMap((court) => court.entries)
     const total = entries.length
     const recorded = entries.filter((entry) => isDealtWith(diary, entry)).length
