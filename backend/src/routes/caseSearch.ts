@@ -65,8 +65,11 @@ export async function searchPage(
     const lists = await loadReads(scope, { lists: ['court', 'complex'] })
     // Only the best are kept, with one more to tell whether a page follows.
     let best: Ranked[] = []
+    let links: Links = lists
+    // One for all the batches, as it remembers each court and name.
+    const prepare = searchPreparer({ get: (entity, id) => links.get(entity, id) })
     for await (const cases of inBatches(scope, 'cases', [...where, ...narrowing(sought, lists)])) {
-        const prepare = searchPreparer(await linksOf(scope, lists, cases))
+        links = await linksOf(scope, lists, cases)
         // A case that is edited meanwhile is read twice, and counts once.
         const found = new Map(best.map((one) => [one.matter.id, one]))
         for (const matter of cases) {
@@ -76,7 +79,7 @@ export async function searchPage(
         best = [...found.values()].sort((a, b) => a.rank - b.rank || byCaseOrder(a.matter, b.matter)).slice(0, end + 1)
     }
     const page = best.slice(start, end).map(({ matter }) => matter)
-    const links = await linksOf(scope, lists, page)
+    links = await linksOf(scope, lists, page)
     return {
         items: page.map((matter) => ({ ...matter, matched: matchesIn(matter, links, sought) })),
         nextCursor: end < best.length ? packCursor(end) : null,
