@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, type TextInput, View } from 'react-native'
 import { space } from '@/src/constants/metrics'
 import { HearingDateField } from '@/src/modules/dates/HearingDateField'
+import { usePainted } from '@/src/modules/dates/plain/usePainted'
 import { AppText } from '@/src/modules/kit/AppText'
 import { Banner } from '@/src/modules/kit/Banner'
 import { Segments } from '@/src/modules/kit/Segments'
@@ -23,6 +24,8 @@ export function ResultFields({ view, form, dateRef }: Props): ReactNode {
     const { draft, errors, change } = form
     // Choosing an ending starts the date afresh, with any half-typed text gone.
     const [endingsChosen, setEndingsChosen] = useState(0)
+    // The lists are slow to draw and lie below the weeks, so the weeks show first.
+    const listsShown = usePainted(true)
     const endings = ENDINGS.filter((ending) => !superseded || ending !== 'disposed')
     const waits = draft.ending === 'awaited' || draft.ending === 'reserved'
     const choices = <Id extends string>(ids: readonly Id[]) => ids.map((id) => ({ id, label: t(`hearings.${id}`) }))
@@ -74,7 +77,7 @@ export function ResultFields({ view, form, dateRef }: Props): ReactNode {
                 value={draft.state}
                 onChange={(state) => change({ state })}
             />
-            {!superseded && (
+            {listsShown && !superseded && (
                 <ListField
                     kind="stage"
                     label={t('hearings.stage')}
@@ -85,7 +88,7 @@ export function ResultFields({ view, form, dateRef }: Props): ReactNode {
                     onChange={(stageId) => change({ stageId })}
                 />
             )}
-            {draft.ending === 'nextDate' && (
+            {listsShown && draft.ending === 'nextDate' && (
                 <ListField
                     kind="purpose"
                     label={t('hearings.nextPurpose')}
