@@ -123,6 +123,8 @@ test.each([
     ['Petitioner,Vs,Respondent\nGore,Vs,Naik', 'petitioner none respondent'],
     ['Case No,Next date,Appeal pending\nOS 1/20,5.4.27,No', 'caseNumber nextDate extra'],
     ['Case No,Archived,Status\nOS 1/20,No,Disposed', 'caseNumber extra status'],
+    ['Case No,Next date,IA result,Disposed\nOS 1/20,5.4.27,Dismissed,No', 'caseNumber nextDate extra status'],
+    ['Case No,Stage,Result,Disposed\nOS 1/20,Judgment,In our favour,Yes', 'caseNumber stage extra status'],
     ['Case No,WS pending,Status,Disposed\n5/20,Yes,Evidence,No', 'caseNumber extra stage status'],
     [
         'Case No,Title,Received,Due,Retainer,Total (₹)\n5/20,A v B,500,200,100,800',
@@ -143,6 +145,8 @@ test.each([
     ['Disposed', 'Yes', 'No', 'disposed'],
     ['Whether decided (Y/N)', 'Y', 'N', 'disposed'],
     ['Case closed?', '✓', '', 'closed'],
+    ['Suit finally disposed', 'Yes', 'No', 'disposed'],
+    ['File closed', 'Yes', 'No', 'closed'],
     ['Pending', 'No', 'Yes', 'disposed'],
     ['isActive', '0', '1', 'closed'],
 ])('a column %j of %j and %j gives the status', async (heading, ended, live, ending) => {

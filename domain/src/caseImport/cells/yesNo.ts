@@ -11,7 +11,7 @@ export function isYesOrNo(text: string): boolean {
 /** What Yes and No mean under a heading that names a status, such as "Disposed?" or "Is pending (Y/N)". */
 export function answersUnder(heading: string): { yes: string; no: string } | undefined {
     const asked = headingWords(heading).replace(
-        /^((is|whether) )?(the )?((case|matter) )?| (yn|yes (or )?no|or not)$/g,
+        /^((is|whether) )?(the )?((case|matter|suit|file|finally) )*| (yn|yes (or )?no|or not)$/g,
         '',
     )
     // "Appeal pending" may ask about something other than the case.

@@ -1,4 +1,5 @@
 import { cnrOf } from '../../cnr'
+import { headingWords } from '../../csv/headings'
 import { mostly } from '../../csv/row'
 import { looksLikeDate, readDateCell } from '../cells/dates'
 import { looksLikeCaseNumber, sideIn, statusIn, VERSUS } from '../cells/words'
@@ -45,7 +46,7 @@ function guessOf({ heading, values }: Sample, following?: Sample): { guess: Gues
     const unsure = (guess: Guess): ReturnType<typeof guessOf> => ({ guess, sure: false })
     if (mostly(values, cnrOf)) return { guess: 'cnr', sure: true }
     if (mostly(values, isYesOrNo)) {
-        if (answersUnder(heading)) return unsure('status')
+        if (answersUnder(heading)) return { guess: 'status', sure: true }
         if (said === 'status') return unsure('extra')
     }
     if (/next|ndoh/i.test(heading) && mostly(values, looksLikeDate))
@@ -98,6 +99,11 @@ function middleDate({ values }: Sample): string {
     return dates[Math.floor(dates.length / 2)] ?? ''
 }
 
+/** It says more than a Yes or No under "Archived" does. */
+function isStatusInWords({ heading, values }: Sample): boolean {
+    return /^(case )?status$/.test(headingWords(heading)) && mostly(values, statusIn)
+}
+
 /** Each column's role, from its heading and its cells. Headings that are sure choose first. */
 export function guessRoles(samples: readonly Sample[]): Role[] {
     const roles: Role[] = samples.map(() => 'extra')
@@ -105,10 +111,10 @@ export function guessRoles(samples: readonly Sample[]): Role[] {
     const give = (at: number, ...wanted: Role[]): void => {
         roles[at] = wanted.find((role) => mayRepeat(role) || [-1, at].includes(roles.indexOf(role))) ?? 'extra'
     }
-    // Of "Court No." and "Court", the one with words names the court. So it is with "No." and "Case", and a status.
+    // Of "Court No." and "Court", the one with words names the court. So it is with "No." and "Case".
     const rank = ({ guess, sure, sample }: (typeof guesses)[number]): number =>
-        Number(!sure) +
-        Number(guess === 'status' && mostly(sample.values, isYesOrNo)) +
+        Number(!sure) -
+        2 * Number(isStatusInWords(sample)) +
         Number((guess === 'court' || (guess === 'caseNumber' && !sure)) && mostly(sample.values, Number))
     for (const { guess, sample, at } of [...guesses].sort((a, b) => rank(a) - rank(b))) {
         if (guess !== 'date') give(at, guess, secondRole(guess, sample))
