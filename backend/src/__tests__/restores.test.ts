@@ -196,13 +196,14 @@ describe.runIf(process.env.TEST_DATABASE_URL)('PostgreSQL', () => {
         expect(await withDatabase({ databaseUrl, asItIs: true }, async () => 'open')).toBe('open')
     })
 
-    test('a backup leaves a database of an earlier format as it was', async () => {
+    test('a backup refuses an empty database, and leaves one of an earlier format as it was', async () => {
         const database = await ownDatabase('WIN1252')
         const asItIs = (work) => withDatabase({ ...database, asItIs: true }, work)
         const installed = (db) => db.selectFrom('installation').selectAll().execute()
         const marked = `create table installation as select 1 as version, 'old'::text as epoch`
-        await asItIs((db) => sql.raw([...first, marked].join(';')).execute(db))
         const file = `${tempFolder()}/backup.sqlite`
+        await expect(backup.run([file], { database })).rejects.toThrow('it holds no diary')
+        await asItIs((db) => sql.raw([...first, marked].join(';')).execute(db))
         vi.spyOn(console, 'log').mockImplementation(() => {})
         await backup.run([file], { database })
         expect(await asItIs(installed)).toEqual([{ version: 1, epoch: 'old' }])

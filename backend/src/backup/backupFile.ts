@@ -38,6 +38,8 @@ export function snapshotSqlite(file: string, draft: string): void {
 async function snapshotPostgres(source: Db, draft: string): Promise<void> {
     const snapshot = await source.startTransaction().setIsolationLevel('repeatable read').execute()
     try {
+        const { rows } = await sql`select 1 where to_regclass('installation') is not null`.execute(snapshot)
+        if (rows.length === 0) throw new Error('it holds no diary')
         await migrate(snapshot)
         await withDatabase({ file: draft }, async (copy) => {
             await copyTables(await tablesOf(copy), snapshot, copy)
