@@ -9,7 +9,7 @@ import { expectSoundAtRest } from './support/atRest'
 import { loseEverything } from './support/disasters'
 import { Simulation } from './support/simulation'
 
-// The full-size run is `SIMULATION_RUNS=220 npx vitest run simulation`.
+// The full-size run is `SIMULATION_RUNS=180 npx vitest run simulation`.
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 5)
 const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1)
 const STEPS = 400
