@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
 
-const IN_BROWSER = { setupFiles: ['e2e/support/setup.ts'], expect: { poll: { timeout: 30_000 } } }
+const IN_BROWSER = { expect: { poll: { timeout: 30_000 } } }
 
 // The time-outs only end a hung test, so they allow for two slow cores that CI’s other lanes share.
 export default defineConfig({

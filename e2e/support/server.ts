@@ -2,10 +2,15 @@ import { randomUUID } from 'node:crypto'
 import { type StandIn, type StandInOptions, startStandIn } from '@advocate-diary/backend/standIn'
 import { expect, onTestFinished } from 'vitest'
 
+/** This worker's servers take the same port while it is free, as a tab is lent only for the same address. */
+let port = 0
+
 /** The real backend serving the built web app until the test ends. Its clock starts at `now` and runs on. */
 export async function startServer({ now, ...options }: Omit<StandInOptions, 'now'> & { now?: string } = {}) {
     const offset = now ? Date.parse(now) - Date.now() : 0
-    const server = await startStandIn({ webDir: 'dist/web', now: () => Date.now() + offset, ...options })
+    const settings = { webDir: 'dist/web', now: () => Date.now() + offset, ...options }
+    const server = await startStandIn({ port, ...settings }).catch(() => startStandIn(settings))
+    port ||= Number(new URL(server.url).port)
     let closing: Promise<void> | undefined
     const close = () => (closing ??= server.close())
     onTestFinished(close)
