@@ -2,13 +2,19 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatform
 
 /** Packages that ship only as ES modules, or as source, beyond those that the preset knows. */
 const TO_TRANSFORM = ['uuid']
+/** Large files that Node runs as they are. */
+const AS_THEY_ARE = ['/react-native/Libraries/Renderer/implementations/', '/expo/virtual/streams\\.js$']
 
 function project({ watchPlugins: _rootOnly, ...preset }) {
     const [untransformed, ...others] = preset.transformIgnorePatterns
     return {
         ...preset,
         testMatch: ['**/__tests__/**/*.native.test.tsx'],
-        transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${TO_TRANSFORM.join('|')}|`), ...others],
+        transformIgnorePatterns: [
+            untransformed.replace('(?!(', `(?!(${TO_TRANSFORM.join('|')}|`),
+            ...others,
+            ...AS_THEY_ARE,
+        ],
         moduleNameMapper: {
             ...preset.moduleNameMapper,
             // The presets have no XMLHttpRequest, so requests go through Node.
@@ -19,7 +25,7 @@ function project({ watchPlugins: _rootOnly, ...preset }) {
 }
 
 module.exports = {
-    globalSetup: '<rootDir>/test/buildBackend.ts',
+    globalSetup: '<rootDir>/test/startBackendProcess.ts',
     projects: [project(getIOSPreset()), project(getAndroidPreset())],
     // The first render transforms most of React Native, which is slow on a cold cache.
     testTimeout: 400_000,

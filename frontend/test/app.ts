@@ -7,7 +7,7 @@ let backend: Awaited<ReturnType<typeof startBackend>> | undefined
 afterEach(async () => {
     if (!backend) return
     await act(() => session.signOut())
-    backend.close()
+    await backend.close()
     backend = undefined
     jest.useRealTimers()
 })

@@ -1,16 +1,23 @@
-// The stand-in backend in a process of its own, as Jest's phone environment cannot load it.
+// The phone tests' backends, in a process of their own, as Jest's phone environment cannot load them.
 import { startStandIn } from '@advocate-diary/backend/standIn'
+import Fastify from 'fastify'
 
-let offset = 0
-const server = await startStandIn({ now: () => Date.now() + offset })
+const backends = []
+const desk = Fastify()
 
-process.on('message', async ({ id, now, method, args }) => {
-    offset = now - Date.now()
+desk.post('/', async () => {
+    const backend = { offset: 0 }
+    backend.server = await startStandIn({ now: () => Date.now() + backend.offset })
+    return { id: backends.push(backend) - 1, url: backend.server.url }
+})
+desk.post('/:id', async ({ params, body: { now, method, args } }) => {
+    const backend = backends[params.id]
+    backend.offset = now - Date.now()
     try {
-        process.send({ id, result: await server[method](...args) })
+        return { result: await backend.server[method](...args) }
     } catch (error) {
-        process.send({ id, error: error.message })
+        return { error: error.message }
     }
 })
 process.on('disconnect', () => process.exit())
-process.send(server.url)
+process.send(await desk.listen({ host: '127.0.0.1', port: 0 }))

@@ -8,7 +8,8 @@ import { resetPhone } from './phone'
 jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('./fakes/asyncStorage'))
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./fakes/modal'))
 jest.mock('react-native/Libraries/Share/Share', () => jest.requireActual('./fakes/shareSheet'))
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'))
+// Only the drag list uses it, which is faked. The router's test helpers would load all of it.
+jest.mock('react-native-reanimated', () => ({}))
 jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('./fakes/timePicker'))
 jest.mock('react-native-reorderable-list', () => jest.requireActual('./fakes/dragList'))
 jest.mock('expo-background-task', () => jest.requireActual('./fakes/backgroundTask'))

@@ -49,6 +49,6 @@ test('signing in needs a connection, and a keychain that cannot be read signs ou
         await restarted.resume()
         expect(restarted.state.get()).toMatchObject({ started: true, account: null })
     } finally {
-        backend.close()
+        await backend.close()
     }
 })

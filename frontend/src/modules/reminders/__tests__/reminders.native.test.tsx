@@ -24,9 +24,9 @@ const at = (date, time) => new Date(`${date}T${time}:00`).getTime()
 const pending = () => [...phone.scheduled.values()].map(({ trigger, content }) => [trigger.date, content.body]).sort()
 
 let backend = null
-afterEach(() => {
+afterEach(async () => {
     jest.useRealTimers()
-    backend.close()
+    await backend.close()
 })
 
 async function signedInAt(time) {
