@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
+import { BRIEF_RUN } from './scripts/tools'
 
 const IN_BROWSER = { expect: { poll: { timeout: 30_000 } } }
 
@@ -14,7 +15,7 @@ export default defineConfig({
         maxWorkers: '100%',
         restoreMocks: true,
         unstubGlobals: true,
-        execArgv: ['--max-semi-space-size=64'],
+        execArgv: BRIEF_RUN,
         projects: [
             { extends: true, test: { name: 'unit', include: ['**/__tests__/**/*.test.ts'] } },
             {
