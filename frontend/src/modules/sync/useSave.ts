@@ -1,5 +1,5 @@
 import { Refusal } from '@advocate-diary/domain/refusal'
-import { useCallback, useEffect, useRef, useState } from 'react'
+import { type Dispatch, type SetStateAction, useCallback, useEffect, useRef, useState } from 'react'
 import { loadShapes, type Saved } from '@/src/data/diary'
 import { i18n } from '@/src/locales/i18n'
 import { dismissFailure, notify } from '../kit/notify'
@@ -12,7 +12,7 @@ interface Saver {
     /** Resolves to whether the work succeeded. `done` is then shown, with Undo if the work gave a `Saved`. */
     save(work: () => Promise<unknown>, done?: string): Promise<boolean>
     errors: FieldErrors
-    setErrors(errors: FieldErrors): void
+    setErrors: Dispatch<SetStateAction<FieldErrors>>
     busy: boolean
 }
 

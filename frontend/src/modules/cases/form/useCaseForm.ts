@@ -2,7 +2,7 @@ import { otherDatesOf } from '@advocate-diary/domain/hearings/otherDates'
 import type { Case, Hearing } from '@advocate-diary/domain/model'
 import { seenOf } from '@advocate-diary/domain/operations/witness'
 import { Refusal } from '@advocate-diary/domain/refusal'
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDiary, useDiaryValue, useRows } from '@/src/data/hooks/useDiary'
 import { useToday } from '@/src/data/hooks/useToday'
@@ -18,15 +18,19 @@ import { type Answers, useQuestions } from './useQuestions'
 /** What "Save and add another" carries to the next case. */
 export type Carried = Partial<Pick<CaseValues, 'courtId' | 'nextDate'>>
 
-export interface CaseDraft extends Touched<CaseValues>, Pick<Shown, 'next' | 'due'> {
+/** Each clears its field's error, and stays the same function while the form is open. */
+export interface CaseSetters extends Pick<Touched<CaseValues>, 'set'> {
+    setNextDate(date: string | null, inferred: boolean): void
+    /** Notes text that is not a date, which blocks the save. */
+    setProblem(field: 'filingDate' | 'nextDate', problem: string | null): void
+}
+
+export interface CaseDraft extends Touched<CaseValues>, CaseSetters, Pick<Shown, 'next' | 'due'> {
     hearings: readonly Hearing[]
     matter: Case | undefined
     errors: FieldErrors
     dirty: boolean
     busy: boolean
-    setNextDate(date: string | null, inferred: boolean): void
-    /** Notes text that is not a date, which blocks the save. */
-    setProblem(field: 'filingDate' | 'nextDate', problem: string | null): void
     /** Resolves to the case's id once it is stored. */
     submit(): Promise<string | undefined>
 }
@@ -46,7 +50,7 @@ export function useCaseForm(
     const offered = matter?.status === 'open' ? [] : cancelledByClosing(hearings)
     const next = nextHearingAmong(hearings, today) ?? offered.find(({ date }) => date >= today)
     const touched = useTouched({ ...valuesOf(matter, next, visibility), ...carried })
-    const { values, changes } = touched
+    const { values, changes, set } = touched
     const earlier = changes.nextDate ? otherDatesOf(hearings, changes.nextDate, today).due : undefined
     const due = !!earlier && earlier.date === next?.date
     const [id] = useState(() => matter?.id ?? diary.newId())
@@ -87,32 +91,24 @@ export function useCaseForm(
         const done = t('cases.saved', { number: values.caseNumber.trim() })
         return agreed && (await save(() => store(agreed, seen), done)) ? id : undefined
     }
-    const clearError = (field: string): void => {
-        if (errors[field]) setErrors({ ...errors, [field]: '' })
-    }
-    return {
-        values,
-        changes,
-        matter,
-        hearings,
-        next,
-        due,
-        errors,
-        dirty,
-        busy,
-        submit,
-        set: (field, value) => {
-            touched.set(field, value)
-            clearError(field)
-        },
-        setNextDate: (date, lackedYear) => {
-            touched.set('nextDate', date)
-            setInferred(lackedYear)
-            clearError('nextDate')
-        },
-        setProblem: (field, problem) => {
-            setProblems((earlier) => ({ ...earlier, [field]: problem }))
-            clearError(field)
-        },
-    }
+    const setters = useMemo((): CaseSetters => {
+        const clearError = (field: string): void =>
+            setErrors((shown) => (shown[field] ? { ...shown, [field]: '' } : shown))
+        return {
+            set: (field, value) => {
+                set(field, value)
+                clearError(field)
+            },
+            setNextDate: (date, lackedYear) => {
+                set('nextDate', date)
+                setInferred(lackedYear)
+                clearError('nextDate')
+            },
+            setProblem: (field, problem) => {
+                setProblems((noted) => ((noted[field] ?? null) === problem ? noted : { ...noted, [field]: problem }))
+                clearError(field)
+            },
+        }
+    }, [set, setErrors])
+    return { values, changes, matter, hearings, next, due, errors, dirty, busy, submit, ...setters }
 }

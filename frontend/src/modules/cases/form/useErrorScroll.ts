@@ -1,12 +1,14 @@
-import { type RefObject, useRef } from 'react'
+import { type RefObject, useCallback, useRef } from 'react'
 import type { ScrollView, View } from 'react-native'
+
+/** Gives the ref for the view around one field. */
+export type Spot = (field: string) => (view: View | null) => void
 
 interface ErrorScroll {
     scrollRef: RefObject<ScrollView | null>
     /** For the view that holds every field. */
     contentRef: RefObject<View | null>
-    /** The ref for the view around one field. */
-    spot(field: string): (view: View | null) => void
+    spot: Spot
     /** Scrolls to the highest of these fields. */
     reveal(fields: readonly string[]): void
 }
@@ -29,5 +31,6 @@ export function useErrorScroll(): ErrorScroll {
             })
         }
     }
-    return { scrollRef, contentRef, reveal, spot: (field) => (view) => void spots.current.set(field, view) }
+    const spot = useCallback<Spot>((field) => (view) => void spots.current.set(field, view), [])
+    return { scrollRef, contentRef, reveal, spot }
 }
