@@ -1,8 +1,18 @@
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
-import { BRIEF_RUN } from './scripts/tools'
+import { BaseSequencer, type TestSpecification } from 'vitest/node'
 
 const IN_BROWSER = { expect: { poll: { timeout: 30_000 } } }
+
+const SLOW = /\/(access|workingDay|colleagues|simulation|crashes|leaks|anyRequest|shortages|storage)\.test\.ts$/
+
+/** In a fresh clone Vitest goes by a file’s size, and a small, slow one would run on alone at the end. */
+class SlowFirst extends BaseSequencer {
+    override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
+        const rank = ({ moduleId }: TestSpecification): number => (SLOW.test(moduleId) ? 0 : 1)
+        return (await super.sort(files)).sort((a, b) => rank(a) - rank(b))
+    }
+}
 
 // The time-outs only end a hung test, so they allow for two slow cores that CI’s other lanes share.
 export default defineConfig({
@@ -15,7 +25,8 @@ export default defineConfig({
         maxWorkers: '100%',
         restoreMocks: true,
         unstubGlobals: true,
-        execArgv: BRIEF_RUN,
+        execArgv: process.execArgv,
+        sequence: { sequencer: SlowFirst },
         projects: [
             { extends: true, test: { name: 'unit', include: ['**/__tests__/**/*.test.ts'] } },
             {
@@ -24,6 +35,8 @@ export default defineConfig({
                     name: 'e2e',
                     include: ['e2e/*.test.ts'],
                     ...IN_BROWSER,
+                    // A browser test spends a fifth of its time waiting.
+                    maxWorkers: '125%',
                     sequence: { groupOrder: 1 },
                 },
             },

@@ -6,7 +6,7 @@ import { resolve } from 'node:path'
 // TypeScript 7 checks several times as fast. ESLint and Expo still need the API of version 6.
 const PACKAGE_OF: Record<string, string> = { biome: '@biomejs/biome', tsc: 'typescript-native' }
 /** These tools make much short-lived garbage, and end before the fullest compiling of their code has paid. */
-export const BRIEF_RUN = ['--min-semi-space-size=32', '--max-semi-space-size=64', '--no-turbo-inlining']
+const BRIEF_RUN = ['--min-semi-space-size=32', '--max-semi-space-size=64', '--no-turbo-inlining']
 
 interface ToolOptions {
     cwd?: string

@@ -4,7 +4,7 @@ import { runningChromium } from './chromium'
 
 // Compiling the app takes longer than most tests do. So a test's tab is wiped and lent to the next that needs its like.
 
-export interface Tab {
+interface Tab {
     page: Page
     context: BrowserContext
     /** Uncaught errors, breaches of the content security policy and requests to other origins. */
@@ -85,10 +85,17 @@ async function wipe({ page, context, devtools }: Tab): Promise<void> {
     await devtools('Page.resetNavigationHistory')
 }
 
+async function spareTab(kind: string): Promise<Tab | undefined> {
+    const tab = spareTabs.get(kind)?.pop()
+    if (!tab || (await tab.page.evaluate(() => indexedDB.databases())).length === 0) return tab
+    // A page that is being left can still open its database, just after the wipe.
+    await tab.context.close()
+}
+
 /** A tab with empty storage and history. With `now`, its clock starts at that instant. */
 export async function borrowTab(options: BrowserContextOptions, now?: string) {
     const kind = JSON.stringify([options, Boolean(now)])
-    const tab = spareTabs.get(kind)?.pop() ?? (await newTab(options))
+    const tab = (await spareTab(kind)) ?? (await newTab(options))
     const gate = {}
     gate.wanted = new Promise((open) => Object.assign(gate, { open }))
     serviceWorkerGates.set(tab.context, gate)
