@@ -4,7 +4,7 @@ import { NOW } from './support/courtDay'
 import { openDiary } from './support/diary'
 import { startServer } from './support/server'
 
-// Every other file relies on this. Its two tests run in order, in a time zone of their own.
+// Every other file relies on this. Its tests run in order, in a time zone of their own.
 
 const DEVICE = { now: NOW, timeZone: 'Asia/Colombo' }
 let used = null
@@ -20,8 +20,10 @@ test('a test signs in, stores the app, moves the clock and goes offline', async 
 })
 
 test('the next test that is lent its tab finds none of that', async ({ skip }) => {
-    const { page } = await openDevice(await startServer(), DEVICE)
-    skip(page !== used, 'No tab was lent')
+    const server = await startServer()
+    skip(!used?.url().startsWith(`${server.url}/`), 'The first test did not run, or its port has been taken')
+    const { page } = await openDevice(server, DEVICE)
+    expect(page === used).toBe(true)
     await page.reload()
     const found = await page.evaluate(async () => ({
         databases: await indexedDB.databases(),
@@ -32,4 +34,10 @@ test('the next test that is lent its tab finds none of that', async ({ skip }) =
         day: new Date().toISOString().slice(0, 10),
     }))
     expect(found).toEqual({ databases: [], caches: [], workers: 0, history: 1, online: true, day: '2027-03-10' })
+    await Promise.all([page.context().waitForEvent('page'), page.evaluate(() => void window.open(location.href))])
+})
+
+test('a tab that has opened a pop-up is lent no more', async () => {
+    const { page, context } = await openDevice(await startServer(), DEVICE)
+    expect([page === used, context.pages().length]).toEqual([false, 1])
 })

@@ -11,9 +11,8 @@ async function composing(options = {}) {
         await options.seed?.(api, matter)
         return { matter, client }
     }
-    const diary = await openDiary({ now: NOW, ...options, seed })
-    const { page, seeded } = diary
-    await page.goto(`/cases/${seeded.matter.id}`)
+    const diary = await openDiary({ now: NOW, ...options, seed, path: ({ matter }) => `/cases/${matter.id}` })
+    const { page } = diary
     await button(page, 'Message client').click()
     return { ...diary, text: page.getByRole('textbox', { name: 'Message', exact: true }), send: button(page, 'Send') }
 }

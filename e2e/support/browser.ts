@@ -27,11 +27,12 @@ export async function openDevice(server: { url: string }, options: DeviceOptions
     const device = { ...SIZES[size], baseURL: address.origin, colorScheme, locale: 'en-IN', timezoneId: timeZone }
     const { page, context, faults, giveBack } = await borrowTab({ ...device, permissions }, now)
     onTestFinished(async ({ task }) => {
-        if (task.result?.state === 'fail') {
+        const failed = task.result?.state === 'fail'
+        if (failed) {
             const name = `failed-${task.name.replace(/\W+/g, '-').slice(0, 80)}`
             await screenshot(page, name).then(console.error, () => undefined)
         }
-        await giveBack()
+        await giveBack(failed)
         expect(faults, 'faults in the page').toEqual([])
     })
     return { page, context }

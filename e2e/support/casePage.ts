@@ -19,14 +19,14 @@ export async function openCase(path, { more, ...options } = {}) {
     const diary = await openDiary({
         now: NOW,
         ...options,
+        path: ({ matter }) => path.replace(':id', matter.id),
         seed: async (api, setting) => {
             const court = await api.add('/list-items', { kind: 'court', label: 'District Court' })
             const matter = await addCase(api, court.id, { nextHearing: { id: randomUUID(), date: '2027-03-24' } })
             return { court, matter, ...(await more?.(api, { court, matter, ...setting })) }
         },
     })
-    const { api, page, seeded } = diary
-    await page.goto(path.replace(':id', seeded.matter.id))
+    const { api, seeded } = diary
     return {
         ...diary,
         ...seeded,

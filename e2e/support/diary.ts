@@ -13,7 +13,7 @@ interface DiaryOptions<Seeded> extends DeviceOptions {
     /** Runs before the browser opens. What it returns comes back as `seeded`. */
     seed?: (api: Api, setting: { server: StandIn; account: Registered }) => Promise<Seeded>
     /** Where to go once signed in. */
-    path?: string
+    path?: string | ((seeded: Seeded) => string)
 }
 
 /** Signs in through the real screens, and waits until they have gone. */
@@ -49,13 +49,13 @@ async function storeSignIn(page: Page, email: string, server: StandIn): Promise<
 
 /** A new firm on a server of its own, and its owner signed in on one device. */
 export async function openDiary<Seeded>(options: DiaryOptions<Seeded> = {}) {
-    const { email = 'advocate@example.com', firm, seed, path, ...device } = options
+    const { email = 'advocate@example.com', firm, seed, path = '/', ...device } = options
     const server = await startServer({ now: device.now })
     const account = await server.register(email, firm)
     const api = apiFor(server, account.token)
     const seeded = (await seed?.(api, { server, account })) as Seeded
     const { page, context } = await openDevice(server, device)
     await storeSignIn(page, account.user.email, server)
-    await page.goto(path ?? '/')
+    await page.goto(typeof path === 'function' ? path(seeded) : path)
     return { page, context, api, server, account, seeded }
 }

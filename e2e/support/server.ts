@@ -9,7 +9,9 @@ let port = 0
 export async function startServer({ now, ...options }: Omit<StandInOptions, 'now'> & { now?: string } = {}) {
     const offset = now ? Date.parse(now) - Date.now() : 0
     const settings = { webDir: 'dist/web', now: () => Date.now() + offset, ...options }
-    const server = await startStandIn({ port, ...settings }).catch(() => startStandIn(settings))
+    const server = await startStandIn({ port, ...settings }).catch((error) =>
+        error.code === 'EADDRINUSE' ? startStandIn(settings) : Promise.reject(error),
+    )
     port ||= Number(new URL(server.url).port)
     let closing: Promise<void> | undefined
     const close = () => (closing ??= server.close())

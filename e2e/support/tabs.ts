@@ -2,7 +2,8 @@ import type { BrowserContext, BrowserContextOptions, Page } from 'playwright-cor
 import { vi } from 'vitest'
 import { runningChromium } from './chromium'
 
-// Compiling the app takes longer than most tests do. So a test's tab is wiped and lent to the next that needs its like.
+// Compiling the app takes longer than most tests do. So a test's tab is wiped, and lent to the next test that asks for
+// the same device and address.
 
 interface Tab {
     page: Page
@@ -65,15 +66,20 @@ async function newTab(options: BrowserContextOptions): Promise<Tab> {
     return { page, context, faults, devtools }
 }
 
+const LISTENING = ['on', 'once', 'route', 'routeWebSocket', 'addInitScript', 'exposeFunction', 'exposeBinding']
+const SETTINGS = ['setDefaultTimeout', 'setExtraHTTPHeaders']
+const STOPPING_CLOCK = ['pauseAt', 'setFixedTime']
+const MOVING_CLOCK = ['install', 'fastForward', 'runFor', 'resume', 'setSystemTime']
+
 /** Gives a function that says whether the test has changed the tab in a way that wiping does not undo. */
-function watchForLastingChanges({ page, context }: Tab): () => boolean {
-    const inBoth = ['addInitScript', 'exposeFunction', 'route', 'on', 'setDefaultTimeout']
+function watchForLastingChanges({ page, context }: Tab, hasClock: boolean): () => boolean {
     const spies = [
-        [page, [...inBoth, 'setViewportSize']],
-        [context, [...inBoth, 'newPage', 'newCDPSession', 'grantPermissions']],
-        [context.clock, ['pauseAt', 'setFixedTime']],
+        [page, [...LISTENING, ...SETTINGS, 'setViewportSize', 'emulateMedia']],
+        [context, [...LISTENING, ...SETTINGS, 'newCDPSession', 'grantPermissions', 'clearPermissions']],
+        [context.clock, hasClock ? STOPPING_CLOCK : [...STOPPING_CLOCK, ...MOVING_CLOCK]],
     ].flatMap(([target, methods]) => methods.map((method) => vi.spyOn(target, method)))
-    return () => spies.some((spy) => spy.mock.calls.length > 0)
+    // A second page, such as a pop-up, would go on running the app.
+    return () => context.pages().length > 1 || spies.some((spy) => spy.mock.calls.length > 0)
 }
 
 async function wipe({ page, context, devtools }: Tab): Promise<void> {
@@ -85,26 +91,20 @@ async function wipe({ page, context, devtools }: Tab): Promise<void> {
     await devtools('Page.resetNavigationHistory')
 }
 
-async function spareTab(kind: string): Promise<Tab | undefined> {
-    const tab = spareTabs.get(kind)?.pop()
-    if (!tab || (await tab.page.evaluate(() => indexedDB.databases())).length === 0) return tab
-    // A page that is being left can still open its database, just after the wipe.
-    await tab.context.close()
-}
-
 /** A tab with empty storage and history. With `now`, its clock starts at that instant. */
 export async function borrowTab(options: BrowserContextOptions, now?: string) {
     const kind = JSON.stringify([options, Boolean(now)])
-    const tab = (await spareTab(kind)) ?? (await newTab(options))
+    const tab = spareTabs.get(kind)?.pop() ?? (await newTab(options))
     const gate = {}
     gate.wanted = new Promise((open) => Object.assign(gate, { open }))
     serviceWorkerGates.set(tab.context, gate)
     tab.faults.length = 0
     if (now) await tab.context.clock.install({ time: new Date(now) })
-    const isChanged = watchForLastingChanges(tab)
+    const isChanged = watchForLastingChanges(tab, Boolean(now))
 
-    async function giveBack(): Promise<void> {
-        if (isChanged()) return tab.context.close()
+    /** A test that has failed may still be at work in the tab. */
+    async function giveBack(failed: boolean): Promise<void> {
+        if (failed || isChanged()) return tab.context.close()
         await wipe(tab).then(
             () => spareTabs.set(kind, [...(spareTabs.get(kind) ?? []), tab]),
             // The test has closed the tab or its server.
