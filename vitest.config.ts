@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
 import { BaseSequencer, type TestSpecification } from 'vitest/node'
@@ -25,6 +26,7 @@ export default defineConfig({
         maxWorkers: '100%',
         restoreMocks: true,
         unstubGlobals: true,
+        // The flags that scripts/tools.ts gives Node.
         execArgv: process.execArgv,
         sequence: { sequencer: SlowFirst },
         projects: [
@@ -36,7 +38,7 @@ export default defineConfig({
                     include: ['e2e/*.test.ts'],
                     ...IN_BROWSER,
                     // A browser test spends a fifth of its time waiting.
-                    maxWorkers: '125%',
+                    maxWorkers: Math.round(availableParallelism() * 1.25),
                     sequence: { groupOrder: 1 },
                 },
             },

@@ -5,8 +5,8 @@ import { resolve } from 'node:path'
 
 // TypeScript 7 checks several times as fast. ESLint and Expo still need the API of version 6.
 const PACKAGE_OF: Record<string, string> = { biome: '@biomejs/biome', tsc: 'typescript-native' }
-/** These tools make much short-lived garbage, and end before the fullest compiling of their code has paid. */
-const BRIEF_RUN = ['--min-semi-space-size=32', '--max-semi-space-size=64', '--no-turbo-inlining']
+/** These tools make much short-lived garbage, and run so much code that compiling it less thoroughly saves time. */
+const NODE_FLAGS = ['--min-semi-space-size=32', '--max-semi-space-size=64', '--no-turbo-inlining']
 
 interface ToolOptions {
     cwd?: string
@@ -23,7 +23,7 @@ function scriptOf(tool: string): string {
 
 /** Runs an installed tool on this terminal, and says whether it succeeded. */
 export async function runTool(tool: string, args: string[], { cwd, env, signal }: ToolOptions = {}): Promise<boolean> {
-    const child = spawn(process.execPath, [...BRIEF_RUN, scriptOf(tool), ...args], {
+    const child = spawn(process.execPath, [...NODE_FLAGS, scriptOf(tool), ...args], {
         cwd,
         env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
         stdio: 'inherit',
